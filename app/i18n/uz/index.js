@@ -1,0 +1,9 @@
+import common from './common.json';
+import documents from './documents.json';
+import home from './home.json';
+import onboarding from './onboarding.json';
+import path from './path.json';
+import reminders from './reminders.json';
+import settings from './settings.json';
+
+export default { common, documents, home, onboarding, path, reminders, settings };

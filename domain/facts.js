@@ -1,0 +1,13 @@
+export const PROFILE_ID = 'profile';
+
+/** Everything that the rules read about one worker on one day. `list(kind)` gives that kind's records. */
+export function factsFromRecords(list, reference, today) {
+  return {
+    profile: list('user').find(({ id }) => id === PROFILE_ID) ?? {},
+    documents: list('document'),
+    steps: list('step'),
+    payments: list('patentPayment'),
+    reference,
+    today,
+  };
+}
