@@ -1,0 +1,54 @@
+import { object, string } from 'yup';
+import { asciiDigits } from '../typing.js';
+
+export const MIN_LOGIN_LENGTH = 3;
+export const MAX_LOGIN_LENGTH = 254;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+
+// Keyboards and contact lists add invisible direction marks and joiners to what they paste.
+const SPACING = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const APOSTROPHES = /[\u02bb\u02bc\u2018\u2019`]/g;
+const PHONE_NUMBER = /^[\d+().\u2010-\u2015-]+$/;
+const RUSSIAN_DOMESTIC_MOBILE = /^8(9\d{9})$/;
+
+const hasControlCharacter = (text) => Array.from(text).some((character) => character < ' ');
+
+/** The form in which logins are compared. "+7 (900) 123-45-67" and "8 900 1234567" are one login. */
+export function normalizeLogin(login) {
+  const compact = asciiDigits(login.normalize('NFKC'))
+    .toLowerCase()
+    .replace(SPACING, '')
+    .replace(APOSTROPHES, "'");
+  if (!PHONE_NUMBER.test(compact)) return compact;
+  return compact.replace(/\D/g, '').replace(RUSSIAN_DOMESTIC_MOBILE, '7$1');
+}
+
+/** A recovery code is copied from paper, so case, dashes and look-alike letters don't count. */
+export const normalizeRecoveryCode = (code) =>
+  asciiDigits(code)
+    .toUpperCase()
+    .replace(/[АВЕКМНОРСТХУ]/g, (letter) => 'ABEKMHOPCTXY'['АВЕКМНОРСТХУ'.indexOf(letter)])
+    .replace(/[^0-9A-Z]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+
+const requiredText = (maxLength) => string().typeError('required').required('required').max(maxLength, 'tooLong');
+
+const login = requiredText(MAX_LOGIN_LENGTH).test(
+  'visible',
+  'required',
+  (value) => !value || (normalizeLogin(value) !== '' && !hasControlCharacter(normalizeLogin(value))),
+);
+const newLogin = login.test('length', 'tooShort', (value) => {
+  const { length } = normalizeLogin(value ?? '');
+  return length === 0 || length >= MIN_LOGIN_LENGTH;
+});
+const password = requiredText(MAX_PASSWORD_LENGTH);
+const newPassword = password.test('length', 'tooShort', (value) => !value || value.length >= MIN_PASSWORD_LENGTH);
+
+export const signUpSchema = object({ login: newLogin, password: newPassword });
+export const signInSchema = object({ login, password });
+export const recoverSchema = object({ login, recoveryCode: requiredText(64), password: newPassword });
+export const refreshSchema = object({ refreshToken: requiredText(512) });
+export const deleteAccountSchema = object({ password });

@@ -1,0 +1,17 @@
+/** Per request, in either direction. */
+export const MAX_SYNC_CHANGES = 100;
+export const MAX_SYNC_BYTES = 1024 * 1024;
+
+/** A record's body as JSON. */
+export const MAX_RECORD_BYTES = 64 * 1024;
+export const MAX_RECORD_DEPTH = 16;
+
+/** The size of a value as UTF-8 JSON, without Buffer or TextEncoder. */
+export function jsonBytes(value) {
+  let bytes = 0;
+  for (const character of JSON.stringify(value)) {
+    const point = character.codePointAt(0);
+    bytes += 1 + (point > 0x7f) + (point > 0x7ff) + (point > 0xffff);
+  }
+  return bytes;
+}
