@@ -7,3 +7,4 @@ import reminders from './reminders.json';
 import settings from './settings.json';
 
 export default { common, documents, home, onboarding, path, reminders, settings };
+export { default as countries } from 'i18n-iso-countries/langs/ru.json';

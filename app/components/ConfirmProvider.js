@@ -1,0 +1,27 @@
+import { createContext, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, PillButton, Text } from './kit';
+
+export const ConfirmContext = createContext(null);
+
+export function ConfirmProvider({ children }) {
+  const { t } = useTranslation();
+  const [question, setQuestion] = useState(null);
+  const confirm = useCallback((asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })), []);
+  const answer = (agreed) => {
+    setQuestion(null);
+    question.resolve(agreed);
+  };
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {question ? (
+        <Dialog title={question.title} onClose={() => answer(false)}>
+          {question.message ? <Text>{question.message}</Text> : null}
+          <PillButton testID="confirm-yes" label={question.confirmLabel} variant={question.danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
+          <PillButton testID="confirm-no" label={t('common.cancel')} variant="ghost" onPress={() => answer(false)} />
+        </Dialog>
+      ) : null}
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH } from '../../theme/metrics';
+import { IconButton } from './FieldFrame';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+/** A sheet over the screen, shown for as long as it is mounted. */
+export function Dialog({ title, onClose, tall, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Stack flex={1} backgroundColor="$scrim" justifyContent="flex-end" alignItems="center" paddingTop={insets.top + 24}>
+          <Stack flexGrow={tall ? 1 : 0} flexShrink={1} width="100%" maxWidth={COLUMN_WIDTH} backgroundColor="$card" borderTopLeftRadius="$card" borderTopRightRadius="$card" padding="$md" paddingBottom={insets.bottom + 16} gap={12}>
+            <Row>
+              <Text variant="subheading" flex={1}>{title}</Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            {children}
+          </Stack>
+        </Stack>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { CONTROL_HEIGHT } from '../../theme/metrics';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `forceOpen` keeps a section's errors in sight. Folded content stays mounted, so fields keep their text. */
+export function FoldingSection({ title, badge, startOpen = false, forceOpen, children, testID }) {
+  const [unfolded, setUnfolded] = useState(startOpen);
+  if (forceOpen && !unfolded) setUnfolded(true);
+  return (
+    <Card paddingVertical="$xs" gap={0}>
+      <Touchable testID={testID} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
+        <Row minHeight={CONTROL_HEIGHT} gap="$sm">
+          <Text variant="label" flex={1}>{title}</Text>
+          {badge ? <Stack><Badge {...(typeof badge === 'string' ? { label: badge } : badge)} /></Stack> : null}
+          <Icon name={unfolded ? 'chevronDown' : 'chevronRight'} tone="muted" size={20} />
+        </Row>
+      </Touchable>
+      <Stack display={unfolded ? 'flex' : 'none'} gap="$md" paddingBottom={12}>{children}</Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import bell from 'lucide-react-native/icons/bell';
+import passport from 'lucide-react-native/icons/book-user';
+import briefcase from 'lucide-react-native/icons/briefcase';
+import building from 'lucide-react-native/icons/building';
+import calendar from 'lucide-react-native/icons/calendar';
+import check from 'lucide-react-native/icons/check';
+import chevronDown from 'lucide-react-native/icons/chevron-down';
+import chevronRight from 'lucide-react-native/icons/chevron-right';
+import clock from 'lucide-react-native/icons/clock';
+import cloud from 'lucide-react-native/icons/cloud';
+import eye from 'lucide-react-native/icons/eye';
+import eyeOff from 'lucide-react-native/icons/eye-off';
+import contract from 'lucide-react-native/icons/file-pen-line';
+import fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import documents from 'lucide-react-native/icons/folder';
+import exam from 'lucide-react-native/icons/graduation-cap';
+import home from 'lucide-react-native/icons/house';
+import card from 'lucide-react-native/icons/id-card';
+import info from 'lucide-react-native/icons/info';
+import key from 'lucide-react-native/icons/key-round';
+import language from 'lucide-react-native/icons/languages';
+import logOut from 'lucide-react-native/icons/log-out';
+import mapPin from 'lucide-react-native/icons/map-pin';
+import more from 'lucide-react-native/icons/menu';
+import edit from 'lucide-react-native/icons/pencil';
+import plus from 'lucide-react-native/icons/plus';
+import path from 'lucide-react-native/icons/route';
+import search from 'lucide-react-native/icons/search';
+import settings from 'lucide-react-native/icons/settings';
+import shield from 'lucide-react-native/icons/shield-check';
+import phone from 'lucide-react-native/icons/smartphone';
+import visa from 'lucide-react-native/icons/stamp';
+import medical from 'lucide-react-native/icons/stethoscope';
+import trash from 'lucide-react-native/icons/trash';
+import alert from 'lucide-react-native/icons/triangle-alert';
+import undo from 'lucide-react-native/icons/undo-2';
+import user from 'lucide-react-native/icons/user';
+import close from 'lucide-react-native/icons/x';
+import { useColors } from '../../theme/useColors';
+
+const GLYPHS = { alert, bell, briefcase, building, calendar, card, check, chevronDown, chevronRight, clock, close, cloud, contract, documents, edit, exam, eye, eyeOff, fingerprint, home, info, key, language, logOut, mapPin, medical, more, passport, path, phone, plus, search, settings, shield, trash, undo, user, visa };
+const KEEP_SIZE = { flexShrink: 0 };
+
+export function Icon({ name, tone, size = 24 }) {
+  const Glyph = GLYPHS[name];
+  return <Glyph aria-hidden size={size} color={useColors()[tone ?? 'text']} style={KEEP_SIZE} />;
+}

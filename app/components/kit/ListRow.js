@@ -1,0 +1,26 @@
+import { CONTROL_HEIGHT } from '../../theme/metrics';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function ListRow({ title, subtitle, icon, badge, onPress, children, testID }) {
+  const content = (
+    <Row testID={onPress ? undefined : testID} minHeight={CONTROL_HEIGHT} gap={12} paddingVertical="$xs">
+      {icon ? (
+        <Stack backgroundColor="$brandTint" borderRadius="$true" padding="$sm">
+          <Icon name={icon} tone="brand" />
+        </Stack>
+      ) : null}
+      <Stack flex={1} gap={2}>
+        <Text variant="label">{title}</Text>
+        {subtitle ? <Text variant="caption" tone="muted">{subtitle}</Text> : null}
+        {badge ? <Badge {...badge} /> : null}
+        {children}
+      </Stack>
+      {onPress ? <Icon name="chevronRight" tone="muted" size={20} /> : null}
+    </Row>
+  );
+  return onPress ? <Touchable testID={testID} onPress={onPress}>{content}</Touchable> : content;
+}

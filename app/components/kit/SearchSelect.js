@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { CheckRow } from './CheckRow';
+import { Dialog } from './Dialog';
+import { EmptyState } from './EmptyState';
+import { FieldBox, FieldFrame } from './FieldFrame';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextField } from './TextField';
+import { Touchable } from './Touchable';
+
+const searchable = (text) => text.toLowerCase().replace(/ё/g, 'е').replace(/[\s'`‘’ʻʼ-]/g, '');
+
+export function SearchSelect({ label, hint, error, warning, options, value, onChange, testID }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(null);
+  const chosen = options.find((option) => option.value === value)?.label;
+  const matches = (option) => searchable(`${option.label}|${option.value}|${option.keywords ?? ''}`).includes(searchable(query));
+  const choose = (option) => {
+    setQuery(null);
+    onChange(option.value);
+  };
+  return (
+    <FieldFrame {...{ label, hint, error, warning }}>
+      <Touchable testID={testID} aria-label={`${label}: ${chosen ?? t('common.choose')}`} onPress={() => setQuery('')}>
+        <FieldBox invalid={error} paddingHorizontal={12} paddingVertical="$xs" gap="$sm">
+          <Text variant="large" flex={1} tone={chosen ? 'text' : 'muted'}>{chosen ?? t('common.choose')}</Text>
+          <Icon name="chevronDown" tone="muted" />
+        </FieldBox>
+      </Touchable>
+      {query === null ? null : (
+        <Dialog tall title={label} onClose={() => setQuery(null)}>
+          <TextField testID="select-search" label={t('common.search')} value={query} onChange={setQuery} />
+          <FlatList
+            data={options.filter(matches)}
+            keyExtractor={(option) => option.value}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={<EmptyState icon="search" text={t('common.nothingFound')} />}
+            renderItem={({ item }) => <CheckRow testID={`option-${item.value}`} role="radio" label={item.label} value={item.value === value} onChange={() => choose(item)} />}
+          />
+        </Dialog>
+      )}
+    </FieldFrame>
+  );
+}

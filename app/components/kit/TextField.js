@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { formatWithMask } from 'react-native-mask-input';
+import { asciiDigits } from '../../../domain/typing.js';
+import { CONTROL_HEIGHT, fontFamilies, radius } from '../../theme/metrics';
+import { useColors } from '../../theme/useColors';
+import { FieldBox, FieldFrame, IconButton } from './FieldFrame';
+
+export function TextField({ label, hint, error, warning, value, onChange, secret, mask, accessory, ...input }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [revealed, setRevealed] = useState(false);
+  const change = (text) => onChange(mask ? formatWithMask({ text: asciiDigits(text), mask }).masked : text);
+  return (
+    <FieldFrame {...{ label, hint, error, warning }}>
+      <FieldBox invalid={error}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={String(value ?? '')}
+          onChangeText={change}
+          secureTextEntry={secret && !revealed}
+          autoCapitalize={secret ? 'none' : undefined}
+          autoCorrect={false}
+          placeholderTextColor={colors.muted}
+          style={[styles.input, { color: colors.text }]}
+          {...input}
+        />
+        {secret ? <IconButton icon={revealed ? 'eyeOff' : 'eye'} label={t(revealed ? 'common.hide' : 'common.show')} onPress={() => setRevealed(!revealed)} /> : accessory}
+      </FieldBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { borderRadius: radius.input, flex: 1, fontFamily: fontFamilies.regular, fontSize: 18, minHeight: CONTROL_HEIGHT, minWidth: 0, paddingHorizontal: 12 },
+});

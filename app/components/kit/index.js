@@ -1,0 +1,18 @@
+export { Badge } from './Badge';
+export { Card } from './Card';
+export { CheckRow } from './CheckRow';
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { FoldingSection } from './FoldingSection';
+export { Icon } from './Icon';
+export { ListRow } from './ListRow';
+export { Notice } from './Notice';
+export { PillButton } from './PillButton';
+export { Ring } from './Ring';
+export { SearchSelect } from './SearchSelect';
+export { Text } from './Text';
+export { TextField } from './TextField';
+export { Touchable } from './Touchable';
+export { Row, Stack } from './layout';

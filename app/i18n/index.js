@@ -1,0 +1,22 @@
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+const LOADERS = {
+  ru: () => import('./ru'),
+  uz: () => import('./uz'),
+  tg: () => import('./tg'),
+  ky: () => import('./ky'),
+  hi: () => import('./hi'),
+  en: () => import('./en'),
+};
+
+// React escapes what it renders, so i18next must not escape it a second time.
+i18next.use(initReactI18next).init({ resources: {}, fallbackLng: false, showSupportNotice: false, interpolation: { escapeValue: false } });
+
+export async function switchLanguage(language) {
+  const { default: texts, countries } = await LOADERS[language]();
+  i18next.addResourceBundle(language, 'translation', texts);
+  i18next.addResourceBundle(language, 'countries', countries);
+  await i18next.changeLanguage(language);
+}

@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Stack, Text } from '../components/kit';
+
+/** The frame of every screen: an optional white band, scrolling content, and a footer for the main action. */
+export function Page({ title, subtitle, header, footer, children, testID }) {
+  const insets = useSafeAreaInsets();
+  const frame = useRef(null);
+  // Keyboard avoidance must know how far headers and banners have pushed the page down.
+  const [top, setTop] = useState(0);
+  return (
+    <View ref={frame} testID={testID} style={styles.fill} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {title || header ? (
+            <Stack backgroundColor="$card" padding="$md" gap="$xs">
+              {title ? <Text variant="title">{title}</Text> : null}
+              {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+              {header}
+            </Stack>
+          ) : null}
+          <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">{children}</Stack>
+        </ScrollView>
+        {footer ? (
+          <Stack backgroundColor="$card" borderTopWidth={1} borderColor="$line" paddingHorizontal="$md" paddingTop={12} paddingBottom={insets.bottom + 12} gap="$sm">{footer}</Stack>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,2 @@
+// Phones get the fonts at build time, from plugins/withFonts.cjs.
+export function loadFonts() {}

@@ -1,0 +1,7 @@
+export const space = { none: 0, xs: 4, sm: 8, md: 16, true: 16, lg: 24, xl: 32, xxl: 48 };
+export const radius = { input: 8, true: 12, card: 16, pill: 24 };
+export const CONTROL_HEIGHT = 48;
+export const COLUMN_WIDTH = 480;
+
+// One family a weight, since that is how Android finds a bundled font.
+export const fontFamilies = { regular: 'NotoSans-Regular', bold: 'NotoSans-Bold' };
