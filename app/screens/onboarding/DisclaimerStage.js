@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { Card, PillButton, Row, Stack, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { Page } from '../../templates/Page';
+import { ChangeLanguageButton } from './ChangeLanguageButton';
+import { Emblem } from './Emblem';
+
+const POINTS = [
+  { key: 'privateService', icon: 'info' },
+  { key: 'authorities', icon: 'building' },
+  { key: 'information', icon: 'calendar' },
+  { key: 'data', icon: 'shield' },
+];
+
+export function DisclaimerStage({ onAccept, onChangeLanguage }) {
+  const { t } = useTranslation();
+  const [attempt, busy] = useAttempt();
+  return (
+    <Page
+      title={t('onboarding.disclaimer.title')}
+      footer={
+        <PillButton
+          testID="disclaimer-accept"
+          label={t('onboarding.disclaimer.accept')}
+          busy={busy}
+          onPress={() => attempt(onAccept)}
+        />
+      }
+    >
+      <Card>
+        <Stack gap="$md">
+          {POINTS.map(({ key, icon }) => (
+            <Row key={key} gap="$md" alignItems="flex-start">
+              <Emblem icon={icon} />
+              <Stack flex={1}>
+                <Text variant="label">{t(`onboarding.disclaimer.${key}.title`)}</Text>
+                <Text tone="muted">{t(`onboarding.disclaimer.${key}.text`)}</Text>
+              </Stack>
+            </Row>
+          ))}
+        </Stack>
+      </Card>
+      <ChangeLanguageButton onPress={onChangeLanguage} />
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Row, Stack, Text } from '../../components/kit';
+import { LANGUAGES } from '../../config/languages';
+import { useAttempt } from '../../hooks/useAttempt';
+import { Page } from '../../templates/Page';
+import { Emblem } from './Emblem';
+
+export function LanguageStage({ current, onChoose }) {
+  const { t } = useTranslation();
+  const [attempt] = useAttempt();
+  return (
+    <Page>
+      <Stack alignItems="center" gap="$sm" paddingVertical="$md">
+        <Emblem icon="passport" size={80} />
+        <Text variant="heading" textAlign="center">
+          {t('onboarding.welcome.title')}
+        </Text>
+        <Text tone="muted" textAlign="center">
+          {t('onboarding.welcome.text')}
+        </Text>
+      </Stack>
+      <Row gap="$sm" alignItems="center" justifyContent="center">
+        <Icon name="language" tone="brand" />
+        <Text variant="label">{t('onboarding.welcome.chooseLanguage')}</Text>
+      </Row>
+      <Row flexWrap="wrap" gap="$sm" alignItems="stretch">
+        {LANGUAGES.map(({ code, name }) => (
+          <Stack key={code} flexBasis="45%" flexGrow={1}>
+            <Card
+              testID={`language-${code}`}
+              paddingHorizontal="$xs"
+              gap={0}
+              tone={code === current ? 'brand' : undefined}
+              onPress={() => attempt(() => onChoose(code))}
+            >
+              <Text variant="subheading" textAlign="center">
+                {name}
+              </Text>
+              {/* Each language greets in its own words, for those who can't read the rest yet. */}
+              <Text variant="caption" tone="muted" textAlign="center">
+                {t('onboarding.welcome.greeting', { lng: code })}
+              </Text>
+            </Card>
+          </Stack>
+        ))}
+      </Row>
+    </Page>
+  );
+}

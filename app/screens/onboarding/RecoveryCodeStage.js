@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, CheckRow, Notice, PillButton, Stack, Text } from '../../components/kit';
+import { useSession } from '../../hooks/useSession';
+import { Page } from '../../templates/Page';
+import { Emblem } from './Emblem';
+
+export function RecoveryCodeStage() {
+  const { t } = useTranslation();
+  const { user, recoveryCode, dismissRecoveryCode } = useSession();
+  const [kept, setKept] = useState(false);
+  return (
+    <Page
+      title={t('onboarding.recoveryCode.title')}
+      subtitle={t('onboarding.recoveryCode.text')}
+      footer={
+        <Stack gap="$sm">
+          <CheckRow
+            testID="recovery-kept"
+            label={t('onboarding.recoveryCode.kept')}
+            value={kept}
+            onChange={setKept}
+          />
+          <PillButton
+            testID="recovery-continue"
+            label={t('common.next')}
+            disabled={!kept}
+            onPress={dismissRecoveryCode}
+          />
+        </Stack>
+      }
+    >
+      <Card>
+        <Stack alignItems="center" gap="$sm">
+          <Emblem icon="key" size={56} />
+          <Text testID="recovery-code" variant="subheading" textAlign="center" userSelect="text">
+            {recoveryCode}
+          </Text>
+          <Text tone="muted" textAlign="center">
+            {t('onboarding.recoveryCode.login', { login: user.login })}
+          </Text>
+        </Stack>
+      </Card>
+      <Notice tone="warning" text={t('onboarding.recoveryCode.once')} />
+    </Page>
+  );
+}
