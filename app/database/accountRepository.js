@@ -1,0 +1,78 @@
+import { OWNED_TABLES } from './migrations.js';
+
+const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, state }) => ({
+  kind,
+  id,
+  body: JSON.parse(body),
+  stamp,
+  baseStamp,
+  state,
+});
+
+/**
+ * All that one account keeps on this phone. A row is `{kind, id, body, stamp, baseStamp, state}`,
+ * with a null body once deleted. No other module holds SQL for these tables.
+ */
+export function createAccountRepository(database, owner) {
+  // The one place where the owner is enforced: it is bound as the first parameter of every statement.
+  const asOwner = (work) =>
+    database.transaction((sql) =>
+      work({
+        all: (statement) => sql.getAllAsync(statement, [owner]),
+        run: (statement, ...values) => sql.runAsync(statement, [owner, ...values]),
+      }),
+    );
+
+  return {
+    load: () =>
+      asOwner(async ({ all }) => {
+        const rows = await all('SELECT * FROM records WHERE owner = ?');
+        const values = await all('SELECT key, value FROM local_values WHERE owner = ?');
+        const [progress] = await all('SELECT value FROM sync_progress WHERE owner = ?');
+        return {
+          rows: rows.map(rowFromColumns),
+          localValues: Object.fromEntries(values.map(({ key, value }) => [key, JSON.parse(value)])),
+          progress: progress ? JSON.parse(progress.value) : null,
+        };
+      }),
+
+    /** Rows and the pull cursor move together, so a crash can't skip a page. */
+    saveRows: (rows, progress) =>
+      asOwner(async ({ run }) => {
+        for (const { kind, id, body, stamp, baseStamp, state } of rows) {
+          await run(
+            `INSERT OR REPLACE INTO records (owner, kind, id, body, stamp, base_stamp, state)
+             VALUES (?, ?, ?, ?, ?, ?, ?)`,
+            kind,
+            id,
+            body && JSON.stringify(body),
+            stamp,
+            baseStamp,
+            state,
+          );
+        }
+        if (progress) {
+          await run(
+            'INSERT OR REPLACE INTO sync_progress (owner, value) VALUES (?, ?)',
+            JSON.stringify(progress),
+          );
+        }
+      }),
+
+    saveLocalValue: (key, value) =>
+      asOwner(({ run }) =>
+        value === undefined
+          ? run('DELETE FROM local_values WHERE owner = ? AND key = ?', key)
+          : run(
+              'INSERT OR REPLACE INTO local_values (owner, key, value) VALUES (?, ?, ?)',
+              key,
+              JSON.stringify(value),
+            ),
+      ),
+
+    wipe: () =>
+      asOwner(async ({ run }) => {
+        for (const table of OWNED_TABLES) await run(`DELETE FROM ${table} WHERE owner = ?`);
+      }),
+  };
+}

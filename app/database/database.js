@@ -1,0 +1,38 @@
+import { codedError } from '../utils/codedError.js';
+import { createSerialQueue } from '../utils/serialQueue.js';
+import { MIGRATIONS } from './migrations.js';
+
+/**
+ * Migrates an expo-sqlite connection and puts it behind one queue, because two overlapping
+ * transactions on a connection both reject and can still commit a row.
+ */
+export async function createDatabase(connection, migrations = MIGRATIONS) {
+  const enqueue = createSerialQueue();
+
+  const transaction = (work) =>
+    enqueue(async () => {
+      await connection.execAsync('BEGIN');
+      try {
+        const result = await work(connection);
+        await connection.execAsync('COMMIT');
+        return result;
+      } catch (error) {
+        // After some failures (a full disk) SQLite has rolled back already; the first error is the news.
+        await connection.execAsync('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  // Without this, a wiped passport number would stay readable in the file's free pages.
+  await connection.execAsync('PRAGMA secure_delete = ON');
+  const [{ user_version: applied }] = await connection.getAllAsync('PRAGMA user_version', []);
+  if (applied > migrations.length) throw codedError('storeTooNew');
+  for (let number = applied + 1; number <= migrations.length; number += 1) {
+    await transaction(async (sql) => {
+      await sql.execAsync(migrations[number - 1]);
+      await sql.execAsync(`PRAGMA user_version = ${number}`);
+    });
+  }
+
+  return { transaction };
+}

@@ -1,0 +1,21 @@
+import { useObserved } from './useObserved';
+import { useServices } from './useServices';
+
+export function useSession() {
+  const { session } = useServices();
+  const { user, tokenRefused, lastLogin, recoveryCode } = useObserved(session);
+  const { signUp, signIn, recover, signInDemo, signOut, deleteAccount, dismissRecoveryCode } = session;
+  return {
+    user,
+    tokenRefused,
+    lastLogin,
+    recoveryCode,
+    signUp,
+    signIn,
+    recover,
+    signInDemo,
+    signOut,
+    deleteAccount,
+    dismissRecoveryCode,
+  };
+}

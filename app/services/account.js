@@ -1,0 +1,42 @@
+import { createAccountRepository } from '../database/accountRepository.js';
+import { createLocalValues } from './records/localValues.js';
+import { createRecords } from './records/records.js';
+import { createReplica } from './records/replica.js';
+import { createSyncEngine } from './sync/syncEngine.js';
+import { createSyncScheduler } from './sync/syncScheduler.js';
+
+/** Loads one account's data into memory and ties its records, local values and sync together. */
+export async function openAccount({
+  database,
+  user,
+  client,
+  deviceId,
+  isNew,
+  onReferenceVersion,
+  now = Date.now,
+}) {
+  const repository = createAccountRepository(database, user.id);
+  const loaded = await repository.load();
+  const replica = createReplica(repository, loaded);
+  // An account made a moment ago has nothing to wait for.
+  if (isNew) await replica.change(() => ({ progress: { firstSyncDone: true } }));
+
+  const engine = createSyncEngine({ replica, client, now, onReferenceVersion });
+  const sync = createSyncScheduler({ replica, engine });
+  const records = createRecords({ replica, deviceId, now, onEdit: sync.syncSoon });
+  const localValues = createLocalValues(repository, loaded.localValues);
+
+  /** Saves that have begun are finished; nothing is written afterwards. */
+  async function close() {
+    sync.stop();
+    localValues.close();
+    await replica.close();
+  }
+
+  async function wipe() {
+    await close();
+    await repository.wipe();
+  }
+
+  return { client, records, localValues, sync, close, wipe };
+}

@@ -1,0 +1,44 @@
+const isRefusal = (error) => error.code === 'unauthorized';
+
+/**
+ * Requests in one account's name. The tokens live in this closure, so work that outlasts a change of
+ * account can never borrow the next account's. `renew(tokens)` trades them for new ones.
+ */
+export function createAccountClient({ backend, tokens: firstTokens, renew, onRefused }) {
+  let tokens = firstTokens;
+  let renewal = null;
+
+  // A refresh token works once, so requests that fail together share one renewal.
+  function renewOnce() {
+    renewal ??= renew(tokens)
+      .then((renewed) => {
+        tokens = renewed;
+      })
+      .finally(() => {
+        renewal = null;
+      });
+    return renewal;
+  }
+
+  async function sendRenewing(send) {
+    const used = tokens;
+    try {
+      return await send(used.accessToken);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+    }
+    if (tokens === used) await renewOnce();
+    return send(tokens.accessToken);
+  }
+
+  const authorized = (send) =>
+    sendRenewing(send).catch((error) => {
+      if (isRefusal(error)) onRefused();
+      throw error;
+    });
+
+  return {
+    get: (url) => authorized((accessToken) => backend.get(url, accessToken)),
+    post: (url, data) => authorized((accessToken) => backend.post(url, data, accessToken)),
+  };
+}

@@ -1,0 +1,37 @@
+import axios from 'axios';
+import { codedError } from '../../utils/codedError.js';
+
+const TIMEOUT_MS = 15_000;
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+function errorFromFailure({ response, code }) {
+  if (!response) return codedError(TIMEOUT_CODES.includes(code) ? 'timeout' : 'offline');
+  const reported = response.data?.error;
+  // An answer without our error body comes from something in between, such as a proxy or a Wi-Fi portal.
+  if (typeof reported?.code !== 'string') return codedError('offline', { status: response.status });
+  const { field, retryAfterSeconds } = reported;
+  return codedError(reported.code, { field, retryAfterSeconds, status: response.status });
+}
+
+/** True when the backend gave no verdict, so the same request may succeed later. */
+export const isUnreachable = (error) => ['offline', 'timeout'].includes(error.code) || error.status >= 500;
+
+/** The app's one axios instance. It holds no token: each request is handed its account's own. */
+export function createBackendClient({ apiUrl, adapter }) {
+  const http = axios.create({ baseURL: `${apiUrl}/api`, timeout: TIMEOUT_MS, adapter });
+
+  async function request({ accessToken, ...config }) {
+    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    const { data } = await http.request({ ...config, headers }).catch((failure) => {
+      throw errorFromFailure(failure);
+    });
+    // A Wi-Fi portal answers everything with 200 and a page of its own.
+    if (data && typeof data === 'string') throw codedError('offline');
+    return data;
+  }
+
+  return {
+    get: (url, accessToken) => request({ method: 'get', url, accessToken }),
+    post: (url, data, accessToken) => request({ method: 'post', url, data, accessToken }),
+  };
+}

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createDatabase } from '../database/database';
+import { openConnection } from '../database/openConnection';
+import { openAccount } from './account';
+import { createBackendClient } from './api/backendClient';
+import { createJsonStorage } from './platform/jsonStorage';
+import { onForeground } from './platform/onForeground';
+import { onOnline } from './platform/onOnline';
+import { randomHex } from './platform/randomHex';
+import { secrets } from './platform/secrets';
+import { createReference } from './reference';
+import { createServerConfig } from './serverConfig';
+import { createSession } from './session/session';
+import { createSettings } from './settings';
+import { createToday } from './today';
+
+const DATABASE_NAME = 'work-permit-assistant.db';
+
+async function loadDeviceId(storage) {
+  const stored = await storage.read('deviceId');
+  if (stored) return stored;
+  const deviceId = randomHex(8);
+  await storage.write('deviceId', deviceId);
+  return deviceId;
+}
+
+/** Builds every service from what is on the phone. `adapter` replaces axios's transport in tests. */
+export async function createServices({ apiUrl, adapter }) {
+  const storage = createJsonStorage(AsyncStorage);
+  const backend = createBackendClient({ apiUrl, adapter });
+  const [database, deviceId, settings, reference, serverConfig] = await Promise.all([
+    openConnection(DATABASE_NAME).then(createDatabase),
+    loadDeviceId(storage),
+    createSettings(storage),
+    createReference({ storage, backend }),
+    createServerConfig({ storage, backend }),
+  ]);
+  const session = await createSession({
+    backend,
+    secrets: createJsonStorage(secrets),
+    openAccount: (entry) =>
+      openAccount({ ...entry, database, deviceId, onReferenceVersion: reference.refreshTo }),
+  });
+  const today = createToday();
+
+  function catchUp() {
+    today.refresh();
+    serverConfig.refresh();
+    session.get().account?.sync.syncNow();
+  }
+
+  const unsubscribers = [onForeground(catchUp), onOnline(catchUp)];
+  serverConfig.refresh();
+
+  function stop() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    today.stop();
+    session.get().account?.sync.stop();
+  }
+
+  return { settings, reference, serverConfig, session, today, stop };
+}

@@ -1,0 +1,5 @@
+import 'react-native-get-random-values';
+import { bytesToHex } from '@noble/hashes/utils';
+
+export const randomHex = (byteCount) =>
+  bytesToHex(globalThis.crypto.getRandomValues(new Uint8Array(byteCount)));

@@ -1,0 +1,60 @@
+import { nextStamp } from '../../../domain/sync/stamps.js';
+import { checkedEdit } from './checkedEdit.js';
+import { rowKey } from './replica.js';
+
+const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+
+/** Reads are synchronous, and a list or record keeps its identity until its content changes. */
+export function createRecords({ replica, deviceId, now, onEdit }) {
+  const recordsByBody = new WeakMap();
+  const listsByKind = new Map();
+
+  function recordOf({ id, body }) {
+    if (!recordsByBody.has(body)) recordsByBody.set(body, { ...body, id });
+    return recordsByBody.get(body);
+  }
+
+  function list(kind) {
+    const { rows } = replica.get();
+    const cached = listsByKind.get(kind);
+    if (cached?.rows === rows) return cached.records;
+    const fresh = [...rows.values()]
+      .filter((row) => row.kind === kind && row.body)
+      .sort((a, b) => (a.id < b.id ? -1 : 1))
+      .map(recordOf);
+    const records = cached && isSameList(cached.records, fresh) ? cached.records : fresh;
+    listsByKind.set(kind, { rows, records });
+    return records;
+  }
+
+  function get(kind, id) {
+    const row = replica.get().rows.get(rowKey({ kind, id }));
+    return row?.body ? recordOf(row) : null;
+  }
+
+  function editedRow(edit, { rows, progress }) {
+    const previous = rows.get(rowKey(edit));
+    return {
+      ...edit,
+      stamp: nextStamp({ now: now() + progress.clockOffset, after: previous?.stamp ?? null, deviceId }),
+      baseStamp: (previous?.state === 'synced' ? previous.stamp : previous?.baseStamp) ?? null,
+      state: 'dirty',
+    };
+  }
+
+  /** All or nothing: one invalid body saves none. A null body deletes. */
+  async function saveAll(edits) {
+    const checked = edits.map(checkedEdit);
+    await replica.change((state) => ({ rows: checked.map((edit) => editedRow(edit, state)) }));
+    onEdit();
+  }
+
+  return {
+    subscribe: replica.subscribe,
+    list,
+    get,
+    saveAll,
+    save: (kind, id, body) => saveAll([{ kind, id, body }]),
+    remove: (kind, id) => saveAll([{ kind, id, body: null }]),
+  };
+}

@@ -1,0 +1,33 @@
+import { createObservable } from '../utils/observable';
+import { createSerialQueue } from '../utils/serialQueue';
+
+const KEY = 'settings';
+const DEFAULTS = {
+  language: null,
+  disclaimerAcceptedAt: null,
+  reminderDays: [30, 7, 1],
+  notificationsOn: true,
+};
+
+/** This phone's settings, whichever account is open. */
+export async function createSettings(storage) {
+  let stored = { ...DEFAULTS, ...(await storage.read(KEY)) };
+  const { get, set, subscribe } = createObservable(stored);
+  const enqueue = createSerialQueue();
+
+  /** Shows the change at once, and takes it back if it can't be stored. */
+  function update(patch) {
+    const next = { ...get(), ...patch };
+    set(next);
+    return enqueue(async () => {
+      try {
+        await storage.write(KEY, next);
+        stored = next;
+      } finally {
+        if (get() === next) set(stored);
+      }
+    });
+  }
+
+  return { get, subscribe, update };
+}

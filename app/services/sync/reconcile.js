@@ -1,0 +1,41 @@
+import { recordSchemas } from '../../../domain/sync/kinds.js';
+import { rowKey } from '../records/replica.js';
+
+function afterPush(row, sent, isRejected) {
+  if (row.stamp === sent.stamp) return { ...row, state: isRejected ? 'rejected' : 'synced' };
+  // Edited again while on its way: still dirty, but now built on a version that the server knows.
+  return isRejected ? row : { ...row, baseStamp: sent.stamp };
+}
+
+function acceptsPulled(row, pulled) {
+  if (!row || row.state === 'synced' || row.stamp === pulled.stamp) return true;
+  // A dirty row is pushed even when it will lose, so that the server keeps the lost version.
+  return row.state === 'rejected' && pulled.stamp > row.stamp;
+}
+
+function rowFromPulled({ kind, id, body, stamp, deleted }) {
+  return { kind, id, body: deleted ? null : body, stamp, baseStamp: null, state: 'synced' };
+}
+
+/** The rows that change when `reply` answers a push of `sent`. */
+export function reconcileRows({ rows, sent, reply, isServerRestored }) {
+  const changed = new Map();
+  const current = (record) => changed.get(rowKey(record)) ?? rows.get(rowKey(record));
+  const put = (row) => changed.set(rowKey(row), row);
+
+  if (isServerRestored) {
+    for (const row of rows.values()) {
+      if (row.kind in recordSchemas) put({ ...row, state: 'dirty' });
+    }
+  }
+
+  const rejected = new Set(reply.rejected.map(rowKey));
+  for (const record of sent) put(afterPush(current(record), record, rejected.has(rowKey(record))));
+
+  for (const pulled of reply.changes) {
+    const row = current(pulled);
+    const isKnown = row?.state === 'synced' && row.stamp === pulled.stamp;
+    if (!isKnown && acceptsPulled(row, pulled)) put(rowFromPulled(pulled));
+  }
+  return [...changed.values()];
+}
