@@ -1,4 +1,6 @@
-export const PROFILE_ID = 'profile';
+import { PROFILE_ID } from './accounts/records.js';
+
+export { PROFILE_ID };
 
 /** Everything that the rules read about one worker on one day. `list(kind)` gives that kind's records. */
 export function factsFromRecords(list, reference, today) {

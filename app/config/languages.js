@@ -6,3 +6,5 @@ export const LANGUAGES = [
   { code: 'hi', name: 'हिन्दी' },
   { code: 'en', name: 'English' },
 ];
+
+export const DEFAULT_LANGUAGE = 'ru';

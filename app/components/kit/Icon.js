@@ -1,3 +1,4 @@
+import back from 'lucide-react-native/icons/arrow-left';
 import bell from 'lucide-react-native/icons/bell';
 import passport from 'lucide-react-native/icons/book-user';
 import briefcase from 'lucide-react-native/icons/briefcase';
@@ -38,7 +39,46 @@ import user from 'lucide-react-native/icons/user';
 import close from 'lucide-react-native/icons/x';
 import { useColors } from '../../theme/useColors';
 
-const GLYPHS = { alert, bell, briefcase, building, calendar, card, check, chevronDown, chevronRight, clock, close, cloud, contract, documents, edit, exam, eye, eyeOff, fingerprint, home, info, key, language, logOut, mapPin, medical, more, passport, path, phone, plus, search, settings, shield, trash, undo, user, visa };
+const GLYPHS = {
+  alert,
+  bell,
+  briefcase,
+  building,
+  calendar,
+  card,
+  check,
+  chevronDown,
+  chevronRight,
+  clock,
+  close,
+  cloud,
+  contract,
+  documents,
+  edit,
+  exam,
+  eye,
+  eyeOff,
+  fingerprint,
+  home,
+  info,
+  key,
+  language,
+  logOut,
+  mapPin,
+  medical,
+  more,
+  passport,
+  path,
+  phone,
+  plus,
+  search,
+  settings,
+  shield,
+  trash,
+  undo,
+  user,
+  visa,
+};
 const KEEP_SIZE = { flexShrink: 0 };
 
 export function Icon({ name, tone, size = 24 }) {

@@ -16,3 +16,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { Row, Stack } from './layout';
+export { IconButton } from './FieldFrame';

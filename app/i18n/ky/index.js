@@ -1,10 +1,11 @@
 import common from './common.json';
 import documents from './documents.json';
+import exam from './exam.json';
 import home from './home.json';
 import onboarding from './onboarding.json';
 import path from './path.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
 
-export default { common, documents, home, onboarding, path, reminders, settings };
+export default { common, documents, exam, home, onboarding, path, reminders, settings };
 export { default as countries } from 'i18n-iso-countries/langs/ky.json';

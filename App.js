@@ -1,0 +1,27 @@
+import { TamaguiProvider } from '@tamagui/core';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { apiUrl } from './app/config/apiUrl';
+import { AppRoot } from './app/navigation/AppRoot';
+import { PhoneColumn } from './app/navigation/PhoneColumn';
+import { Startup } from './app/navigation/Startup';
+import { createServices } from './app/services/createServices';
+import { useThemeName } from './app/theme/useColors';
+import tamaguiConfig from './tamagui.config';
+
+const openConfiguredServices = () => createServices({ apiUrl: apiUrl() });
+
+export default function App({ openServices = openConfiguredServices }) {
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={useThemeName()}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <PhoneColumn>
+          <Startup openServices={openServices}>
+            <AppRoot />
+          </Startup>
+        </PhoneColumn>
+      </SafeAreaProvider>
+    </TamaguiProvider>
+  );
+}

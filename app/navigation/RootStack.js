@@ -1,0 +1,29 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useColors } from '../theme/useColors';
+import { companions, linking, pushedRoutes } from './features';
+import { ScreenHeader } from './ScreenHeader';
+import { TabBarScreens } from './TabBarScreens';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const header = (props) => <ScreenHeader {...props} />;
+
+export function RootStack() {
+  const { t } = useTranslation();
+  const { page, card, line, text, brand } = useColors();
+  const [isReady, setReady] = useState(false);
+  const colors = { ...DefaultTheme.colors, background: page, card, border: line, text, primary: brand };
+  return (
+    <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={() => setReady(true)}>
+      <Navigator screenOptions={{ header }}>
+        <Screen name="Tabs" component={TabBarScreens} options={{ headerShown: false }} />
+        {pushedRoutes.map(({ name, screen, titleKey }) => (
+          <Screen key={name} name={name} component={screen} options={{ title: t(titleKey) }} />
+        ))}
+      </Navigator>
+      {isReady && companions.map((Companion, index) => <Companion key={index} />)}
+    </NavigationContainer>
+  );
+}

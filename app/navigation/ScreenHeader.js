@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton, Row, Text } from '../components/kit';
+
+/** Our own header, because the stock one cuts long Tajik and Kyrgyz titles to a single line. */
+export function ScreenHeader({ navigation, options }) {
+  const { t } = useTranslation();
+  return (
+    <Row backgroundColor="$card" borderBottomWidth={1} borderColor="$line" padding="$xs" paddingRight="$md">
+      <IconButton testID="header-back" icon="back" label={t('common.back')} onPress={navigation.goBack} />
+      <Text variant="subheading" flex={1}>
+        {options.title}
+      </Text>
+    </Row>
+  );
+}

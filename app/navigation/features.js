@@ -1,0 +1,25 @@
+import { TABS } from '../config/tabs';
+import documents from '../screens/documents/feature';
+import exam from '../screens/exam/feature';
+import home from '../screens/home/feature';
+import more from '../screens/more/feature';
+import path from '../screens/path/feature';
+import reminders from '../screens/reminders/feature';
+import settings from '../screens/settings/feature';
+
+const features = [home, path, documents, exam, more, settings, reminders];
+const routes = features.flatMap((feature) => feature.routes ?? []);
+const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, route.path]));
+
+export const tabRoutes = routes.filter(({ name }) => name in TABS);
+export const pushedRoutes = routes.filter(({ name }) => !(name in TABS));
+export const companions = features.map(({ Companion }) => Companion).filter(Boolean);
+
+/** Every route has an address, which is what makes the browser's Back and reload work. */
+export const linking = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: addresses(tabRoutes) }, ...addresses(pushedRoutes) },
+  },
+};

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, Notice } from '../../components/kit';
+import { SyncBadge } from '../../components/SyncBadge';
+import { useGo } from '../../hooks/useGo';
+import { useSession } from '../../hooks/useSession';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Page } from '../../templates/Page';
+
+export default function MoreScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { user } = useSession();
+  const { state } = useSyncStatus();
+  return (
+    <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
+      <Card>
+        <ListRow
+          testID="row-Settings"
+          icon="settings"
+          title={t('common.settings')}
+          onPress={() => go('Settings')}
+        />
+      </Card>
+      <Notice text={t('common.privateService')} />
+    </Page>
+  );
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import notifications from './notificationsMock';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('expo-notifications', () => ({ __esModule: true, ...require('./notificationsMock').default }));
+jest.mock('expo-sqlite', () => require('./sqliteOnNode'));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+    clear: () => items.clear(),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Each test gets a new phone.
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.requireMock('expo-secure-store').clear();
+  jest.requireMock('expo-sqlite').forgetDatabases();
+  notifications.phone.reset();
+});

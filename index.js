@@ -1,0 +1,9 @@
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { startCrashReports } from './app/services/crashReports';
+import { loadFonts } from './app/theme/loadFonts';
+
+loadFonts();
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+registerRootComponent(App);

@@ -1,0 +1,25 @@
+const SHIPPED_AS_SOURCE = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@tamagui',
+  'lucide-react-native',
+  'uuid',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/app', '<rootDir>/domain'],
+  testMatch: ['<rootDir>/app/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/app/testing/setup.js'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
+});
+
+export default { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { nextStamp } from '../../../domain/sync/stamps.js';
+import { ROOT } from '../../../scripts/lib/run.js';
+import { launchChromium } from './chromium.js';
+import { startServer } from './server.js';
+
+const PHONE = { width: 360, height: 640 };
+// Seeded records must be older than any edit, whatever clock a test gives its browser.
+const SEED_STAMP = nextStamp({ now: Date.UTC(2025, 0), after: null, deviceId: 'seed' });
+
+function chooseLanguageOnce(language) {
+  if (localStorage.getItem('settings')) return;
+  localStorage.setItem(
+    'settings',
+    JSON.stringify({ language, disclaimerAcceptedAt: new Date().toISOString() }),
+  );
+}
+
+/** A server and a browser for one test. Each page is a separate phone; an uncaught error in one fails the test. */
+export async function openSite(test, { demo } = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'work-permit-'));
+  let server = await startServer({ dataDir, demo });
+  const { url } = server;
+  const browser = await launchChromium();
+  const pageErrors = [];
+
+  test.after(async () => {
+    await browser.close();
+    await server.stop();
+    rmSync(dataDir, { recursive: true });
+    assert.deepEqual(pageErrors, []);
+  });
+
+  async function post(path, body, token) {
+    const headers = {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
+    const response = await fetch(`${url}/api${path}`, {
+      method: 'POST',
+      headers,
+      body: JSON.stringify(body),
+    });
+    const reply = await response.json();
+    assert.ok(response.ok, JSON.stringify(reply));
+    return reply;
+  }
+
+  async function newWorker({ profile, records = [] }) {
+    const worker = { login: `worker${randomUUID().slice(0, 8)}`, password: 'correct horse 42' };
+    const { accessToken, recoveryCode } = await post('/auth/sign-up', worker);
+    const changes = [{ kind: 'user', id: 'profile', body: profile }, ...records].map((record) => ({
+      ...record,
+      stamp: SEED_STAMP,
+      baseStamp: null,
+      deleted: false,
+    }));
+    const { rejected } = await post('/sync', { cursor: 0, epoch: null, changes }, accessToken);
+    assert.deepEqual(rejected, []);
+    return { ...worker, accessToken, recoveryCode };
+  }
+
+  async function openPage({ language = 'en', timezoneId = 'Europe/Moscow', now, ...options } = {}) {
+    const context = await browser.newContext({ viewport: PHONE, timezoneId, ...options });
+    context.setDefaultTimeout(45_000);
+    if (language) await context.addInitScript(chooseLanguageOnce, language);
+    if (now) await context.clock.install({ time: new Date(now) });
+    const page = await context.newPage();
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    await page.goto(url);
+    return page;
+  }
+
+  async function signIn(page, { login, password }) {
+    await page.getByTestId('auth-mode-signIn').click();
+    await page.getByTestId('auth-login').fill(login);
+    await page.getByTestId('auth-password').fill(password);
+    await page.getByTestId('auth-submit').click();
+    await page.getByTestId('tab-Home').waitFor();
+  }
+
+  async function restart() {
+    await server.stop();
+    server = await startServer({ dataDir, demo, port: new URL(url).port });
+  }
+
+  const shot = (page, name) => page.screenshot({ path: join(ROOT, 'screenshots', `${name}.png`) });
+
+  return { url, newWorker, openPage, signIn, shot, restart, stop: () => server.stop() };
+}
