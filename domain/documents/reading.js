@@ -1,0 +1,65 @@
+import { asciiDigits, readDay } from '../typing.js';
+import { DOCUMENT_SPECS } from './specs.js';
+
+// Capitals that look the same in both alphabets, position by position.
+const CYRILLIC_TWINS = 'АВЕКМНОРСТУХ';
+const LATIN_TWINS = 'ABEKMHOPCTYX';
+
+const swapLetters = (from, to) => (text) =>
+  [...text].map((letter) => to[from.indexOf(letter)] ?? letter).join('');
+const toLatin = swapLetters(CYRILLIC_TWINS, LATIN_TWINS);
+const toCyrillic = swapLetters(LATIN_TWINS, CYRILLIC_TWINS);
+
+// Marks that come along with text pasted from a messenger. Joiners stay: Devanagari needs them.
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const NUMBER_SIGN = /№|#|\bN(?:O\.|[º°])/g;
+const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
+const APOSTROPHES = /['`´‘’ʻʼʹ′]/g;
+
+const tidy = (text) =>
+  asciiDigits(text.normalize('NFC')).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+const freeCode = (text) => tidy(text.toUpperCase().replace(NUMBER_SIGN, ' '));
+const code = (text) => freeCode(text).replace(SEPARATORS, '');
+
+/**
+ * Repairs a word in which a few look-alikes from the other alphabet have slipped in. A word wholly
+ * in the other alphabet stays as typed: ОМАР is not OMAP.
+ */
+function mendWords(text, ownLetter, convert, wholeName) {
+  return text.replace(/[^\s-]+/g, (word) =>
+    ownLetter.test(word) && wholeName.test(convert(word)) ? convert(word) : word,
+  );
+}
+
+export const LATIN_NAME = /^[A-ZÀ-ɏƏʻʼ .-]+$/;
+export const CYRILLIC_NAME = /^[Ѐ-ӿ' .-]+$/;
+
+function latinName(text) {
+  // Uzbek writes ʻ after O and G, and ʼ elsewhere, whichever mark the keyboard offered.
+  const name = text.toUpperCase().replace(APOSTROPHES, 'ʼ');
+  return mendWords(name, /[A-Z]/, toLatin, LATIN_NAME).replace(/([OG])ʼ/g, '$1ʻ');
+}
+
+const READERS = {
+  date: (text) => readDay(text) ?? text,
+  months: (text) => (/^\d+$/.test(text) ? Number(text) : text),
+  digits: code,
+  latinCode: (text) => toLatin(code(text)),
+  cyrillicCode: (text) => toCyrillic(code(text)),
+  freeCode,
+  phone: (text) => code(text).replace(/[()]/g, ''),
+  latinName,
+  cyrillicName: (text) => mendWords(text.toUpperCase(), /[Ѐ-ӿ]/, toCyrillic, CYRILLIC_NAME),
+};
+
+/** The value to store for what was typed. What can't be read stays, for validation to name. */
+export function readValue(field, typed) {
+  const text = tidy(String(typed ?? ''));
+  return READERS[field.input]?.(text) ?? text;
+}
+
+export function readValues(type, typed) {
+  return Object.fromEntries(
+    DOCUMENT_SPECS[type].fields.map((field) => [field.name, readValue(field, typed[field.name])]),
+  );
+}

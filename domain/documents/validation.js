@@ -1,0 +1,71 @@
+import { mixed, object } from 'yup';
+import { isDay } from '../calendar/index.js';
+import { innProblem, pinflProblem } from './checksums.js';
+import { CYRILLIC_NAME, LATIN_NAME, readValue } from './reading.js';
+import { DOCUMENT_SPECS, MAX_PATENT_MONTHS, MAX_TEXT_LENGTH } from './specs.js';
+import { needsPassportInstead } from './status.js';
+import { isFilled } from './values.js';
+
+const DATE_SHAPE = /^(\d{1,2}\D+\d{1,2}\D+\d{4}|\d{4}\D+\d{1,2}\D+\d{1,2}|\d{8})$/;
+
+function dateProblem(field, values, today) {
+  const day = values[field.name];
+  if (!isDay(day)) return DATE_SHAPE.test(day) ? 'impossibleDate' : 'unreadableDate';
+  if (field.name === 'birthDate' && day > today) return 'bornInFuture';
+  const later = field.notBefore?.find((name) => isDay(values[name]) && day < values[name]);
+  return later ? `before.${later}` : null;
+}
+
+function problemOf(field, values, today) {
+  const value = values[field.name];
+  if (!isFilled(value)) return null;
+  if (String(value).length > MAX_TEXT_LENGTH) return 'tooLong';
+  if (field.input === 'date') return dateProblem(field, values, today);
+  if (field.input === 'months') {
+    return Number.isInteger(value) && value <= MAX_PATENT_MONTHS ? null : 'months';
+  }
+  if (field.name === 'employerInn') return innProblem(value);
+  if (field.name === 'personalNumber' && values.citizenship === 'UZB') return pinflProblem(value);
+  return null;
+}
+
+/**
+ * Casts what was typed to what is stored, and refuses only malformed values. Each message is a code
+ * for the cause. An empty field passes: it makes the document partial.
+ */
+export function editorSchema(type, today) {
+  const schemaOf = (field) =>
+    mixed()
+      .nullable()
+      .transform((typed) => readValue(field, typed))
+      .test('wellFormed', (_, { parent, createError }) => {
+        const message = problemOf(field, parent, today);
+        return message ? createError({ message }) : true;
+      });
+  return object(
+    Object.fromEntries(DOCUMENT_SPECS[type].fields.map((field) => [field.name, schemaOf(field)])),
+  );
+}
+
+const ALPHABETS = {
+  digits: [/^\d+$/, 'notDigits'],
+  latinCode: [/^[A-Z\d]+$/, 'notLatin'],
+  latinName: [LATIN_NAME, 'notLatin'],
+  cyrillicName: [CYRILLIC_NAME, 'notCyrillic'],
+};
+
+function usualFormat({ name, usual }, { citizenship, kind }) {
+  if (name === 'number' && kind === 'idCard') return citizenship === 'KGZ' ? /^ID\d{7}$/ : null;
+  return usual instanceof RegExp ? usual : usual?.[citizenship];
+}
+
+/** A code for what is unusual about a field of the read `values`, or null. It never blocks saving. */
+export function fieldWarning(field, values, { profile, today }) {
+  const value = values[field.name];
+  if (!isFilled(value)) return null;
+  if (field.name === 'kind' && needsPassportInstead(values, profile)) return 'needsPassport';
+  if (field.past && isDay(value) && value > today) return 'inFuture';
+  const [alphabet, wrongAlphabet] = ALPHABETS[field.input] ?? [];
+  if (alphabet && !alphabet.test(value)) return wrongAlphabet;
+  return usualFormat(field, values)?.test(value) === false ? 'unusualFormat' : null;
+}

@@ -1,0 +1,27 @@
+import { DOCUMENT_SPECS } from './specs.js';
+
+export const isFilled = (value) => value !== undefined && value !== null && value !== '';
+
+const filledOnly = (values) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => isFilled(value)));
+
+/** A document's fields and its two dates as one flat object, with no empty values. */
+export function documentValues(document) {
+  const { fields, issueDate, expiryDate } = document ?? {};
+  return filledOnly({ ...fields, issueDate, expiryDate });
+}
+
+/** The record body for flat values that have already been read (see `readValues`). */
+export function documentFromValues(type, values) {
+  const { issueDate = null, expiryDate = null, ...fields } = filledOnly(values);
+  return { type, fields, issueDate, expiryDate };
+}
+
+export const isNeeded = (field, values) => field.required && !isFilled(values[field.orElse]);
+
+/** The required field specs that `values` leaves empty. */
+export function missingFields(type, values) {
+  return DOCUMENT_SPECS[type].fields.filter(
+    (field) => isNeeded(field, values) && !isFilled(values[field.name]),
+  );
+}
