@@ -112,7 +112,7 @@ export const DOCUMENT_SPECS = {
   }),
   workPermit: paper('Разрешение на работу', permitSections(validUntil('issueDate'))),
   patent: paper('Патент', permitSections(required('monthsPaid', 'months', 'Оплачено месяцев'))),
-  insurance: paper('Полис ДМС', {
+  insurance: paper('Медицинский полис', {
     details: [
       required('insurer', 'text', 'Страховщик'),
       required('number', 'freeCode', 'Номер полиса', { textKey: 'policyNumber' }),
