@@ -41,6 +41,7 @@ import { useColors } from '../../theme/useColors';
 
 const GLYPHS = {
   alert,
+  back,
   bell,
   briefcase,
   building,
