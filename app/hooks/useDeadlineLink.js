@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function routeOf({ source, subject, documentType }) {
+  if (source === 'step') return ['PathStep', { kind: subject }];
+  if (source === 'patentPayment') return ['DocumentEdit', { type: 'patent', focus: 'monthsPaid' }];
+  return documentType ? ['DocumentEdit', { type: documentType }] : ['Path', undefined];
+}
+
+/** What a deadline is called, and the screen where the worker deals with it. */
+export function useDeadlineLink() {
+  const { t } = useTranslation();
+  return useMemo(
+    () => ({ titleOf: ({ source, subject }) => t(`path.subjects.${source}.${subject}`), routeOf }),
+    [t],
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { listDeadlines } from '../../../domain/deadlines/index.js';
+import { readiness } from '../../../domain/documents/index.js';
+import { nextStep } from '../../../domain/path/index.js';
+import { Card, EmptyState } from '../../components/kit';
+import { SyncBadge } from '../../components/SyncBadge';
+import { useFacts } from '../../hooks/useFacts';
+import { useFormat } from '../../hooks/useFormat';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Page } from '../../templates/Page';
+import { EntryDatePrompt } from '../path/EntryDatePrompt';
+import { Section } from '../path/Section';
+import { ReminderBanner } from '../reminders/ReminderBanner';
+import { DeadlineList } from './DeadlineList';
+import { NextStepPanel } from './NextStepPanel';
+import { ReadinessPanel } from './ReadinessPanel';
+import { Shortcuts } from './Shortcuts';
+
+const NEAREST_COUNT = 3;
+
+// Its own component, so that a change of sync state does not redraw the whole screen.
+function LiveSyncBadge() {
+  return <SyncBadge state={useSyncStatus().state} />;
+}
+
+function Overdue({ deadlines }) {
+  const { t } = useTranslation();
+  if (deadlines.length === 0) return null;
+  return (
+    <Section testID="home-overdue" title={t('home.overdue')} tone="danger">
+      <DeadlineList deadlines={deadlines} />
+    </Section>
+  );
+}
+
+export default function HomeOverview() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const facts = useFacts();
+  const { status, entryDate } = facts.profile;
+  const step = nextStep(facts);
+  const deadlines = listDeadlines(facts);
+  const overdue = deadlines.filter(({ daysLeft }) => daysLeft < 0);
+  const nearest = deadlines.filter(({ daysLeft }) => daysLeft >= 0).slice(0, NEAREST_COUNT);
+
+  // Whatever is overdue comes first, and an overdue next step is not listed a second time.
+  const stepIsOverdue = step?.state === 'overdue';
+  const otherOverdue = (
+    <Overdue
+      deadlines={overdue.filter(({ subject, source }) => source !== 'step' || subject !== step?.kind)}
+    />
+  );
+  return (
+    <Page
+      testID="home"
+      title={t('home.greeting')}
+      subtitle={`${format.day(facts.today)} · ${t(`common.statuses.${status}`)}`}
+      header={<LiveSyncBadge />}
+    >
+      {stepIsOverdue ? null : otherOverdue}
+      {entryDate || stepIsOverdue ? <NextStepPanel step={step} /> : null}
+      {stepIsOverdue ? otherOverdue : null}
+      {entryDate ? null : <EntryDatePrompt />}
+      <ReminderBanner />
+      <ReadinessPanel readiness={readiness(facts)} hasOverdue={overdue.length > 0} />
+      {entryDate || nearest.length > 0 ? (
+        <Section testID="home-deadlines" title={t('home.deadlines.title')}>
+          {nearest.length > 0 ? (
+            <DeadlineList deadlines={nearest} />
+          ) : (
+            <Card>
+              <EmptyState icon="calendar" text={t('home.deadlines.empty')} />
+            </Card>
+          )}
+        </Section>
+      ) : null}
+      <Section title={t('home.actions.title')}>
+        <Shortcuts status={status} />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Row, Stack, Text } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+
+const toDocument = (type, icon) => ({ name: type, icon, route: ['DocumentEdit', { type }] });
+
+const MAIN_DOCUMENT = {
+  patent: toDocument('patent', 'briefcase'),
+  visa: toDocument('visa', 'visa'),
+  eaeu: toDocument('contract', 'contract'),
+};
+
+export function Shortcuts({ status }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const shortcuts = [
+    toDocument('passport', 'passport'),
+    MAIN_DOCUMENT[status],
+    { name: 'path', icon: 'path', route: ['Path'] },
+  ];
+  return (
+    <Row gap="$sm" alignItems="stretch">
+      {shortcuts.map(({ name, icon, route }) => (
+        <Stack key={name} flex={1}>
+          <Card
+            testID={`quick-${name}`}
+            onPress={() => go(...route)}
+            alignItems="center"
+            paddingHorizontal="$xs"
+          >
+            <Icon name={icon} tone="brand" size={28} />
+            <Text variant="caption" textAlign="center">
+              {t(`home.actions.${name}`)}
+            </Text>
+          </Card>
+        </Stack>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, Row } from '../../components/kit';
+import { useFormat } from '../../hooks/useFormat';
+import { STATE_TONES, urgencyTone } from './urgency';
+
+/** A step's state and the days left. A count of overdue days already says the state. */
+export function StepBadges({ step: { state, fileBy, daysLeft } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCounting = state !== 'done' && Boolean(fileBy);
+  return (
+    <Row gap="$xs" flexWrap="wrap">
+      {isCounting && daysLeft < 0 ? null : (
+        <Badge label={t(`path.states.${state}`)} tone={STATE_TONES[state]} />
+      )}
+      {isCounting ? <Badge label={format.daysLeft(daysLeft)} tone={urgencyTone(daysLeft)} /> : null}
+    </Row>
+  );
+}

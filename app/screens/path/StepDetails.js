@@ -1,0 +1,160 @@
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
+import { buildPath, stepRecord } from '../../../domain/path/index.js';
+import { Card, EmptyState, ListRow, Notice, PillButton, Stack, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFacts } from '../../hooks/useFacts';
+import { useFormat } from '../../hooks/useFormat';
+import { useGo } from '../../hooks/useGo';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { Page } from '../../templates/Page';
+import { ClinicList } from './ClinicList';
+import { LapseNotice } from './LapseNotice';
+import { Section } from './Section';
+import { OFFICE_NAMES_RU, russianBeside, STEP_SIGNS } from './signage';
+import { StepBadges } from './StepBadges';
+import { StepChecklist } from './StepChecklist';
+import { StepDates } from './StepDates';
+import { StepName } from './StepName';
+
+/** An old reminder or link can name a step that a change of status took away. */
+function NotOnPath() {
+  const { t } = useTranslation();
+  const go = useGo();
+  return (
+    <Page>
+      <EmptyState icon="path" text={t('path.notOnPath.text')}>
+        <PillButton label={t('path.notOnPath.action')} onPress={() => go('Path')} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+function AboutStep({ step: { kind, documentType } }) {
+  const { t, i18n } = useTranslation();
+  const go = useGo();
+  const { office } = STEP_SIGNS[kind];
+  return (
+    <Card>
+      <Text>{t(`path.about.${kind}`)}</Text>
+      {office ? (
+        <ListRow
+          icon="mapPin"
+          title={t(`path.offices.${office}`)}
+          subtitle={russianBeside(i18n, OFFICE_NAMES_RU[office])}
+        />
+      ) : null}
+      {documentType ? (
+        <ListRow
+          testID="step-document"
+          icon="documents"
+          title={t('path.openDocument', { document: t(`documents.types.${documentType}`) })}
+          subtitle={russianBeside(i18n, DOCUMENT_SPECS[documentType].nameRu)}
+          onPress={() => go('DocumentEdit', { type: documentType })}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!legalBasis) return null;
+  return (
+    <Section testID="legal-basis" title={t('path.sections.basis')}>
+      <Card>
+        <Text userSelect="text">{legalBasis}</Text>
+        {treatyBasis ? <Text userSelect="text">{treatyBasis}</Text> : null}
+        {unconfirmed ? <Notice tone="warning" text={t('path.basis.unconfirmed')} /> : null}
+        <Text variant="caption" tone="muted">
+          {t('path.basis.checked', { day: format.day(checkedOn) })}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+/** Where a document settles the step, by being there or by running out, a mark can't change it. */
+function MainAction({ step: { state, doneBy, lapsed, documentType }, mark }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  if (lapsed || doneBy === 'document') {
+    const focus = lapsed && documentType === 'patent' ? 'monthsPaid' : undefined;
+    return (
+      <PillButton
+        testID="step-edit-document"
+        variant={lapsed ? 'primary' : 'outline'}
+        icon="edit"
+        label={t('path.actions.updateDocument')}
+        onPress={() => go('DocumentEdit', { type: documentType, focus })}
+      />
+    );
+  }
+  return state === 'done' ? (
+    <PillButton
+      testID="step-undo"
+      variant="outline"
+      icon="undo"
+      label={t('path.actions.undo')}
+      onPress={mark('todo')}
+    />
+  ) : (
+    <PillButton testID="step-done" icon="check" label={t('path.actions.done')} onPress={mark('done')} />
+  );
+}
+
+export default function StepDetails({ route }) {
+  const { t } = useTranslation();
+  const facts = useFacts();
+  const { save } = useRecordWriter();
+  const [attempt] = useAttempt();
+  const { steps, duties } = buildPath(facts);
+  const step = [...steps, ...duties].find(({ kind }) => kind === route.params?.kind);
+  if (!step) return <NotOnPath />;
+
+  const { kind, state, doneBy } = step;
+  const record = (change) =>
+    attempt(() => save('step', kind, stepRecord(facts, kind, change, new Date().toISOString())));
+  const mark = (newState) => () => record({ state: newState });
+  return (
+    <Page
+      testID="step-details"
+      header={
+        <Stack testID="step-summary" gap="$sm">
+          <StepName kind={kind} variant="heading" />
+          <StepDates step={step} variant="label" />
+          <StepBadges step={step} />
+          {state === 'done' && doneBy ? <Text tone="muted">{t(`path.doneBy.${doneBy}`)}</Text> : null}
+        </Stack>
+      }
+      footer={<MainAction step={step} mark={mark} />}
+    >
+      {step.lapsed ? <LapseNotice step={step} facts={facts} /> : null}
+      <AboutStep step={step} />
+      {state === 'todo' ? (
+        <PillButton
+          testID="step-start"
+          variant="outline"
+          icon="clock"
+          label={t('path.actions.start')}
+          onPress={mark('inProgress')}
+        />
+      ) : null}
+      {state === 'inProgress' ? (
+        <PillButton
+          testID="step-stop"
+          variant="ghost"
+          icon="undo"
+          label={t('path.actions.notStarted')}
+          onPress={mark('todo')}
+        />
+      ) : null}
+      <StepChecklist checklist={step.checklist} onChange={(checked) => record({ checked })} />
+      {STEP_SIGNS[kind].office === 'clinic' ? (
+        <ClinicList reference={facts.reference} region={facts.profile.region} />
+      ) : null}
+      <LegalBasis step={step} />
+    </Page>
+  );
+}

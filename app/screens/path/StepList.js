@@ -1,0 +1,79 @@
+import { Card, Icon, Row, Stack, Text, Touchable } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+import { STEP_SIGNS } from './signage';
+import { StepBadges } from './StepBadges';
+import { StepDates } from './StepDates';
+import { StepName } from './StepName';
+
+const MARKER_SIZE = 36;
+const MARKERS = {
+  done: { fill: '$brand', border: '$brand', tone: 'onBrand' },
+  overdue: { fill: '$dangerTint', border: '$danger', tone: 'danger' },
+  next: { fill: '$brandTint', border: '$brand', tone: 'brand' },
+  later: { fill: '$card', border: '$outline', tone: 'muted' },
+};
+
+function Marker({ step, number, isNext }) {
+  const { fill, border, tone } = MARKERS[step.state] ?? MARKERS[isNext ? 'next' : 'later'];
+  const isDone = step.state === 'done';
+  return (
+    <Stack
+      width={MARKER_SIZE}
+      minHeight={MARKER_SIZE}
+      borderRadius={MARKER_SIZE / 2}
+      borderWidth={2}
+      borderColor={border}
+      backgroundColor={fill}
+      alignItems="center"
+      justifyContent="center"
+    >
+      {number && !isDone ? (
+        <Text variant="label" tone={tone}>
+          {number}
+        </Text>
+      ) : (
+        <Icon name={isDone ? 'check' : STEP_SIGNS[step.kind].icon} tone={tone} size={20} />
+      )}
+    </Stack>
+  );
+}
+
+/** `ordered` steps are numbered and joined by a line; the others can be done in any order. */
+export function StepList({ steps, nextKind, ordered }) {
+  const go = useGo();
+  return (
+    <Card gap={0}>
+      {steps.map((step, index) => {
+        const isLast = index === steps.length - 1;
+        return (
+          <Touchable
+            key={step.kind}
+            testID={`step-${step.kind}`}
+            onPress={() => go('PathStep', { kind: step.kind })}
+          >
+            <Row alignItems="stretch" gap={12}>
+              <Stack alignItems="center">
+                <Marker step={step} number={ordered ? index + 1 : null} isNext={step.kind === nextKind} />
+                {ordered && !isLast ? (
+                  <Stack
+                    flexGrow={1}
+                    width={2}
+                    backgroundColor={step.state === 'done' ? '$brand' : '$line'}
+                  />
+                ) : null}
+              </Stack>
+              <Stack flex={1} gap={6} paddingBottom={isLast ? 0 : '$lg'}>
+                <Row justifyContent="space-between" alignItems="flex-start" gap="$xs">
+                  <StepName kind={step.kind} />
+                  <Icon name="chevronRight" tone="muted" size={20} />
+                </Row>
+                <StepDates step={step} />
+                <StepBadges step={step} />
+              </Stack>
+            </Row>
+          </Touchable>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import PathOverview from './PathOverview';
+import StepDetails from './StepDetails';
+
+export default {
+  routes: [
+    { name: 'Path', path: 'path', titleKey: 'path.title', screen: PathOverview },
+    { name: 'PathStep', path: 'path/:kind', titleKey: 'path.stepTitle', screen: StepDetails },
+  ],
+};
