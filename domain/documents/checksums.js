@@ -8,8 +8,7 @@ const PINFL_WEIGHTS = [7, 3, 1, 7, 3, 1, 7, 3, 1, 7, 3, 1, 7];
 /** A company's INN has 10 digits and one check digit; a person's has 12 and two. */
 export function innProblem(inn) {
   if (!/^(\d{10}|\d{12})$/.test(inn)) return 'innLength';
-  const holds = (place) =>
-    (weightedSum(inn, INN_WEIGHTS.slice(-place)) % 11) % 10 === Number(inn[place]);
+  const holds = (place) => (weightedSum(inn, INN_WEIGHTS.slice(-place)) % 11) % 10 === Number(inn[place]);
   return (inn.length === 10 ? [9] : [10, 11]).every(holds) ? null : 'innChecksum';
 }
 

@@ -16,8 +16,7 @@ const NUMBER_SIGN = /№|#|\bN(?:O\.|[º°])/g;
 const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
 const APOSTROPHES = /['`´‘’ʻʼʹ′]/g;
 
-const tidy = (text) =>
-  asciiDigits(text.normalize('NFC')).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+const tidy = (text) => asciiDigits(text.normalize('NFC')).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 const freeCode = (text) => tidy(text.toUpperCase().replace(NUMBER_SIGN, ' '));
 const code = (text) => freeCode(text).replace(SEPARATORS, '');
 

@@ -1,6 +1,7 @@
 import { lazy, number, object, string } from 'yup';
 import { isDay } from '../calendar/index.js';
-import { DOCUMENT_SPECS, DOCUMENT_TYPES, MAX_PATENT_MONTHS, MAX_TEXT_LENGTH } from './specs.js';
+import { MAX_PATENT_MONTHS } from '../patent/index.js';
+import { DOCUMENT_SPECS, DOCUMENT_TYPES, MAX_TEXT_LENGTH } from './specs.js';
 
 const text = string().nullable().max(MAX_TEXT_LENGTH);
 const day = text.test('day', '${path} must be a day', (value) => (value ?? null) === null || isDay(value));

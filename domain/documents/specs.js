@@ -9,8 +9,7 @@
  * - `textKey`: the key of its translated label, where the name alone would be ambiguous.
  */
 const optional = (name, input, labelRu, more) => ({ name, input, labelRu, required: false, ...more });
-const required = (name, input, labelRu, more) =>
-  optional(name, input, labelRu, { ...more, required: true });
+const required = (name, input, labelRu, more) => optional(name, input, labelRu, { ...more, required: true });
 
 const TWO_LETTERS_SEVEN_DIGITS = /^[A-Z]{2}\d{7}$/;
 const PASSPORT_NUMBERS = {
@@ -28,8 +27,7 @@ const PERSONAL_NUMBERS = { KGZ: /^\d{14}$/, TJK: /^\d{13}$/ };
 
 const purpose = { options: ['work', 'private', 'study', 'tourism', 'business', 'other'] };
 const issued = (field, more) => field('issueDate', 'date', 'Дата выдачи', { past: true, ...more });
-const validUntil = (...notBefore) =>
-  required('expiryDate', 'date', 'Действует до', { notBefore });
+const validUntil = (...notBefore) => required('expiryDate', 'date', 'Действует до', { notBefore });
 
 const permitSections = (term) => ({
   details: [
@@ -143,4 +141,3 @@ export const DOCUMENT_SPECS = {
 
 export const DOCUMENT_TYPES = Object.keys(DOCUMENT_SPECS);
 export const MAX_TEXT_LENGTH = 300;
-export const MAX_PATENT_MONTHS = 12;

@@ -31,7 +31,8 @@ export function documentStatus(document, { profile, payments, today }) {
   if (expiry && expiry < today) return 'expired';
   const values = documentValues(document);
   const hasGaps = missingFields(document.type, values).length > 0;
-  return hasGaps || needsPassportInstead(values, profile) ? 'partial' : 'complete';
+  const isUnpaidPatent = document.type === 'patent' && !expiry;
+  return hasGaps || isUnpaidPatent || needsPassportInstead(values, profile) ? 'partial' : 'complete';
 }
 
 /** All that a list needs to know about the current document of one type. */

@@ -1,8 +1,9 @@
 import { mixed, object } from 'yup';
 import { isDay } from '../calendar/index.js';
+import { MAX_PATENT_MONTHS } from '../patent/index.js';
 import { innProblem, pinflProblem } from './checksums.js';
 import { CYRILLIC_NAME, LATIN_NAME, readValue } from './reading.js';
-import { DOCUMENT_SPECS, MAX_PATENT_MONTHS, MAX_TEXT_LENGTH } from './specs.js';
+import { DOCUMENT_SPECS, MAX_TEXT_LENGTH } from './specs.js';
 import { needsPassportInstead } from './status.js';
 import { isFilled } from './values.js';
 
@@ -22,7 +23,8 @@ function problemOf(field, values, today) {
   if (String(value).length > MAX_TEXT_LENGTH) return 'tooLong';
   if (field.input === 'date') return dateProblem(field, values, today);
   if (field.input === 'months') {
-    return Number.isInteger(value) && value <= MAX_PATENT_MONTHS ? null : 'months';
+    // A patent is only handed over once its first month is paid.
+    return Number.isInteger(value) && value >= 1 && value <= MAX_PATENT_MONTHS ? null : 'months';
   }
   if (field.name === 'employerInn') return innProblem(value);
   if (field.name === 'personalNumber' && values.citizenship === 'UZB') return pinflProblem(value);

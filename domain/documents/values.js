@@ -25,3 +25,19 @@ export function missingFields(type, values) {
     (field) => isNeeded(field, values) && !isFilled(values[field.name]),
   );
 }
+
+/** What a new document's form opens with: what the profile knows, and what a renewal rarely changes. */
+export function startingValues(type, { citizenship, region, entryDate }, replaced) {
+  const earlier = documentValues(replaced);
+  const { sections } = DOCUMENT_SPECS[type];
+  const aboutHolder = sections
+    .filter(({ name }) => name === 'holder' || name === 'cyrillicName')
+    .flatMap(({ fields }) => fields.map(({ name }) => [name, earlier[name]]));
+  const known = {
+    passport: { kind: 'passport', citizenship, ...Object.fromEntries(aboutHolder) },
+    migrationCard: { entryDate },
+    workPermit: { region },
+    patent: { region },
+  };
+  return filledOnly(known[type] ?? {});
+}
