@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGo } from './useGo';
+import { useReminderPlan } from './useReminderPlan';
+import { useReminderText } from './useReminderText';
+import { useReminders } from './useReminders';
+import { useSession } from './useSession';
+import { useSettings } from './useSettings';
+
+/**
+ * Hands the plan to the system at launch and after each change, and follows taps.
+ * Unmounting cancels nothing, since Android unmounts the whole app when it is closed.
+ */
+export function useReminderDelivery() {
+  const { t } = useTranslation();
+  const reminders = useReminders();
+  const accountId = useSession().user?.id;
+  const [{ notificationsOn }] = useSettings();
+  const { upcoming } = useReminderPlan();
+  const describe = useReminderText();
+  const go = useGo();
+
+  // Compared as text, so that an edit which moves no reminder costs no call to the system.
+  const planJson = JSON.stringify({
+    channelName: t('reminders.channel'),
+    reminders: (notificationsOn ? upcoming : []).map(({ id, day, deadline, daysBefore }) => ({
+      id,
+      day,
+      dueDate: deadline.dueDate,
+      ...describe(deadline, daysBefore),
+    })),
+  });
+
+  useEffect(() => {
+    reminders.setPlan(JSON.parse(planJson));
+  }, [reminders, accountId, planJson]);
+
+  useEffect(() => reminders.onTap((route) => go(...route)), [reminders, go]);
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { PROFILE_ID } from '../../../domain/accounts/records.js';
+import { ChoiceField, FoldingSection } from '../../components/kit';
+import { LANGUAGES } from '../../config/languages';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useSettings } from '../../hooks/useSettings';
+
+const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
+
+export function LanguageSection() {
+  const { t } = useTranslation();
+  const [{ language }, updateSettings] = useSettings();
+  const profile = useRecord('user', PROFILE_ID);
+  const { save } = useRecordWriter();
+  const [attempt] = useAttempt();
+
+  async function choose(code) {
+    const { id, ...body } = profile;
+    await updateSettings({ language: code });
+    if (body.language !== code) await save('user', id, { ...body, language: code });
+  }
+
+  return (
+    <FoldingSection
+      title={t('settings.language')}
+      badge={OPTIONS.find(({ value }) => value === language)?.label}
+      testID="settings-language"
+    >
+      <ChoiceField
+        options={OPTIONS}
+        value={language}
+        onChange={(code) => attempt(() => choose(code))}
+        testID="settings-language-choice"
+      />
+    </FoldingSection>
+  );
+}

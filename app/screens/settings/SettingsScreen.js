@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/kit';
+import { Page } from '../../templates/Page';
+import { AccountSection } from './AccountSection';
+import { LanguageSection } from './LanguageSection';
+import { ProfileSection } from './ProfileSection';
+import { ReminderSection } from './ReminderSection';
+import { ScheduledList } from './ScheduledList';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <LanguageSection />
+      <ProfileSection />
+      <ReminderSection />
+      <ScheduledList />
+      <AccountSection />
+      <Text variant="caption" tone="muted">
+        {t('settings.disclaimer')}
+      </Text>
+    </Page>
+  );
+}
