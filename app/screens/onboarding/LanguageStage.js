@@ -5,6 +5,16 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { Page } from '../../templates/Page';
 import { Emblem } from './Emblem';
 
+// All six show at once, each in its own language, for those who can't read the rest yet.
+const GREETINGS = {
+  ru: 'Здравствуйте',
+  uz: 'Assalomu alaykum',
+  tg: 'Салом',
+  ky: 'Саламатсызбы',
+  hi: 'नमस्ते',
+  en: 'Hello',
+};
+
 export function LanguageStage({ current, onChoose }) {
   const { t } = useTranslation();
   const [attempt] = useAttempt();
@@ -36,9 +46,8 @@ export function LanguageStage({ current, onChoose }) {
               <Text variant="subheading" textAlign="center">
                 {name}
               </Text>
-              {/* Each language greets in its own words, for those who can't read the rest yet. */}
               <Text variant="caption" tone="muted" textAlign="center">
-                {t('onboarding.welcome.greeting', { lng: code })}
+                {GREETINGS[code]}
               </Text>
             </Card>
           </Stack>
