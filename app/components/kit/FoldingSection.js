@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
 import { Badge } from './Badge';
-import { Card } from './Card';
+import { Card } from './CardSurface';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';

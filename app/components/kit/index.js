@@ -1,5 +1,5 @@
 export { Badge } from './Badge';
-export { Card } from './Card';
+export { Card } from './CardSurface';
 export { CheckRow } from './CheckRow';
 export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
