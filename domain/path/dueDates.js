@@ -1,0 +1,81 @@
+import { addMonths, earliestDay, latestDay } from '../calendar/index.js';
+import { currentDocument } from '../documents/index.js';
+import { patentCover } from '../patent/index.js';
+import { ruleFor, termEnd } from '../reference/terms.js';
+import { assessStay } from '../stay/index.js';
+import { dayDone, markInForce, savedMark } from './marks.js';
+import { paperOfStay } from './papers.js';
+
+/** The day on which the worker began to use the app. What fell due before it happened out of our sight. */
+export const firstDayInApp = ({ profile, today }) => profile.disclaimerAcceptedAt?.slice(0, 10) ?? today;
+
+/** The profile knows of one entry only, so earlier trips can make the true day earlier. */
+export function visaFreeEnd({ profile: { entryDate }, reference, today }) {
+  if (!entryDate) return null;
+  return assessStay({ trips: [{ entryDate }], today, limits: reference.stayLimits }).lastPermittedDay;
+}
+
+const issueOf = (type, facts) => paperOfStay(type, facts)?.document.issueDate;
+const lastDayOf = (type, facts) => paperOfStay(type, facts)?.lastDay;
+
+function patentLastDay(facts) {
+  const patent = paperOfStay('patent', facts)?.document;
+  return patentCover(patent, facts.payments)?.lastPossibleDay;
+}
+
+function newPassport(facts) {
+  const passportIssue = currentDocument(facts.documents, 'passport')?.issueDate;
+  const patentIssue = issueOf('patent', facts);
+  return passportIssue && patentIssue && passportIssue > patentIssue ? passportIssue : null;
+}
+
+/** An end that is still ahead is the agreed one, and the 15 days are only for a contract that ended early. */
+function contractEnd(facts) {
+  const end = lastDayOf('contract', facts);
+  return end && end <= facts.today ? end : null;
+}
+
+/** A first exam's day is not known, since a step may be ticked long after. No exam precedes this day. */
+function earliestFirstMedical(facts) {
+  const { entryDate, holdsPermitForEntry } = facts.profile;
+  const patentIssue = facts.profile.status === 'patent' ? issueOf('patent', facts) : null;
+  if (!patentIssue || patentIssue >= entryDate || markInForce('medical', entryDate, facts)) return entryDate;
+  return earliestDay(savedMark('medical', facts)?.forEntry, holdsPermitForEntry, patentIssue);
+}
+
+function medicalAnniversary(facts, term) {
+  if (!facts.profile.entryDate) return null;
+  const first = earliestFirstMedical(facts);
+  let years = 1;
+  const dueIn = (count) => termEnd(term, addMonths(first, 12 * count), facts.reference.calendar).day;
+  while (dueIn(years) < firstDayInApp(facts)) years += 1;
+
+  const repeat = savedMark('repeatMedical', facts);
+  const lastRepeat = dayDone(repeat);
+  const afterRepeat = lastRepeat ? addMonths(lastRepeat, 12) : repeat?.forDay;
+  return lastRepeat && lastRepeat >= first
+    ? afterRepeat
+    : latestDay(afterRepeat, addMonths(first, 12 * years));
+}
+
+const START_OF = {
+  entry: ({ profile }) => profile.entryDate,
+  visaFreeEnd,
+  visaExpiry: (facts) => lastDayOf('visa', facts),
+  permitIssue: (facts) => issueOf('workPermit', facts),
+  permitExpiry: (facts) => lastDayOf('workPermit', facts),
+  patentIssue: (facts) => issueOf('patent', facts),
+  patentPaidThrough: (facts) => lastDayOf('patent', facts),
+  patentLastDay,
+  newPassport,
+  contractEnd,
+  medicalAnniversary,
+};
+
+/** The worker's rule of a kind, the day that its term runs from and the day it ends; null where unknown. */
+export function dueUnder(kind, facts) {
+  const rule = ruleFor(kind, facts) ?? null;
+  const start = (rule?.term && START_OF[rule.term.from](facts, rule.term)) || null;
+  const end = start ? termEnd(rule.term, start, facts.reference.calendar) : { day: null, isEstimate: false };
+  return { rule, start, ...end };
+}
