@@ -1,0 +1,144 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { sampleBody, sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
+import { DOCUMENT_SPECS } from '../../../../domain/documents/index.js';
+import english from '../../../i18n/en/documents.json';
+import { renderApp } from '../../../testing/renderApp';
+import { textKeyOf } from '../wording';
+
+jest.setTimeout(120_000);
+
+const profile = { status: 'visa', citizenship: 'IND', region: '77', entryDate: '2026-11-20' };
+const press = async (testID) => userEvent.press(await screen.findByTestId(testID));
+const editorCloses = () => waitFor(() => expect(screen.queryByTestId('document-editor')).toBeNull());
+
+async function fill(values) {
+  for (const [name, text] of Object.entries(values)) {
+    await act(async () => fireEvent.changeText(screen.getByTestId(`field-${name}`), text));
+    await act(async () => fireEvent(screen.getByTestId(`field-${name}`), 'blur'));
+  }
+}
+
+async function openDocuments(records) {
+  const { services } = await renderApp({ profile, records, now: '2027-01-06T09:00:00Z' });
+  await press('tab-Documents');
+  const { account } = services.session.get();
+  return { account, stored: () => account.records.list('document') };
+}
+
+test('every section, field and option has a text', () => {
+  for (const { sections, fields } of Object.values(DOCUMENT_SPECS)) {
+    sections.forEach(({ name }) => expect(english.sections).toHaveProperty(name));
+    fields.forEach((field) => expect(english.fields).toHaveProperty(textKeyOf(field)));
+    fields
+      .flatMap(({ options = [] }) => options)
+      .forEach((option) => expect(english.options).toHaveProperty(option));
+  }
+});
+
+test('acceptance 3: a visa that ended yesterday is expired and readiness drops', async () => {
+  await openDocuments([sampleRecord('passport'), sampleRecord('visa')]);
+  expect(screen.getByTestId('documents-ring')).toHaveTextContent('28%');
+  expect(within(screen.getByTestId('documents-others')).getByTestId('document-patent')).toHaveTextContent(
+    /Патент/,
+  );
+
+  await press('document-visa');
+  await fill({ expiryDate: '5.1.2027' });
+  await press('document-save');
+  await editorCloses();
+  expect(screen.getByTestId('document-visa')).toHaveTextContent(/Expired.*5 January 2027/);
+  expect(screen.getByTestId('documents-readiness')).toHaveTextContent(/14%.*To reach 28%, renew this:Visa/);
+});
+
+test('malformed blocks, unusual warns, and missing leaves the document partial', async () => {
+  const { stored } = await openDocuments();
+  await press('document-visa');
+  await press('document-save');
+  expect(await screen.findByText(english.edit.nothingTyped)).toBeOnTheScreen();
+
+  await fill({ number: '№ 12-34', issueDate: '2.3.2027', expiryDate: '01/03/2027' });
+  await press('document-save');
+  expect(await screen.findByText('Not saved. Correct: Valid until')).toBeOnTheScreen();
+  expect(screen.getByText(english.errors.before.issueDate)).toBeOnTheScreen();
+  expect(screen.getByText(english.warnings.unusualFormat)).toBeOnTheScreen();
+  expect(screen.getByTestId('section-dates')).toHaveTextContent(/2\/3/);
+  expect(stored()).toEqual([]);
+
+  await fill({ issueDate: '2.3.2026' });
+  await waitFor(() => expect(screen.queryByText(english.errors.before.issueDate)).toBeNull());
+  await press('document-save');
+  await editorCloses();
+  expect(stored()).toMatchObject([
+    { id: 'visa-1', fields: { number: '1234' }, issueDate: '2026-03-02', expiryDate: '2027-03-01' },
+  ]);
+  expect(screen.getByTestId('document-visa')).toHaveTextContent(
+    /Partly filled.*Still to fill in: Valid from/,
+  );
+});
+
+test('a draft comes back, and only an agreed discard drops it', async () => {
+  const { account } = await openDocuments([sampleRecord('visa')]);
+  await act(() => account.localValues.set('documentDraft:visa', { id: 'visa-1', typed: { number: '765' } }));
+  await press('document-visa');
+  expect(screen.getByTestId('field-number')).toHaveDisplayValue('765');
+  expect(screen.getByText(english.edit.draftRestored)).toBeOnTheScreen();
+  await fill({ series: '24' });
+
+  await press('header-back');
+  await press('confirm-no');
+  expect(account.localValues.get('documentDraft:visa').typed).toEqual({ number: '765', series: '24' });
+  await press('header-back');
+  await press('confirm-yes');
+  await editorCloses();
+  await press('document-visa');
+  expect(screen.getByTestId('field-number')).toHaveDisplayValue('1234567');
+});
+
+test("another phone's edit of a different field survives an open editor", async () => {
+  const { account, stored } = await openDocuments([sampleRecord('visa')]);
+  await press('document-visa');
+  await fill({ series: '24' });
+  await act(() =>
+    account.records.save('document', 'visa-1', sampleBody('visa', { number: '7654321', later: 'kept' })),
+  );
+  await press('document-save');
+  await editorCloses();
+  expect(stored()[0].fields).toMatchObject({ series: '24', number: '7654321', later: 'kept' });
+});
+
+test('a failed save is shown and keeps what was typed', async () => {
+  const { account } = await openDocuments();
+  jest.spyOn(account.records, 'save').mockRejectedValueOnce(new Error('disk full'));
+  await press('document-visa');
+  await fill({ number: '1234567' });
+  await press('document-save');
+  expect(await screen.findByText('That did not work. Try again.')).toBeOnTheScreen();
+  expect(screen.getByTestId('field-number')).toHaveDisplayValue('1234567');
+});
+
+test('a new one keeps the old as history, and deleting it brings the old back', async () => {
+  const { stored } = await openDocuments([sampleRecord('visa', { expiryDate: '2027-01-01' })]);
+  await press('document-visa');
+  await press('document-renew');
+  expect(screen.getByTestId('field-number')).toHaveDisplayValue('');
+  await fill({ number: '7654321', validFrom: '2.1.2027', expiryDate: '18.1.2027' });
+  await press('document-save');
+  await editorCloses();
+  expect(
+    stored()
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(['visa-1', 'visa-2']);
+  expect(screen.getByTestId('document-visa')).toHaveTextContent(/Complete.*in 12 days/);
+
+  await press('document-visa');
+  await press('document-earlier');
+  expect(screen.getByText('1234567')).toBeOnTheScreen();
+  await press('document-delete');
+  await press('confirm-no');
+  expect(stored()).toHaveLength(2);
+  await press('document-delete');
+  await press('confirm-yes');
+  await editorCloses();
+  expect(screen.getByTestId('document-visa')).toHaveTextContent(/Expired/);
+});
