@@ -17,7 +17,7 @@ export default function SettingsScreen() {
       <ScheduledList />
       <AccountSection />
       <Text variant="caption" tone="muted">
-        {t('settings.disclaimer')}
+        {t('common.privateService')}
       </Text>
     </Page>
   );
