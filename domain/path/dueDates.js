@@ -9,10 +9,12 @@ import { paperOfStay } from './papers.js';
 /** The day on which the worker began to use the app. What fell due before it happened out of our sight. */
 export const firstDayInApp = ({ profile, today }) => profile.disclaimerAcceptedAt?.slice(0, 10) ?? today;
 
-/** The profile knows of one entry only, so earlier trips can make the true day earlier. */
-export function visaFreeEnd({ profile: { entryDate }, reference, today }) {
+/** The profile knows of one entry only. Earlier trips shorten the stay, and the migration card may show that. */
+export function visaFreeEnd({ profile: { entryDate }, documents, reference, today }) {
   if (!entryDate) return null;
-  return assessStay({ trips: [{ entryDate }], today, limits: reference.stayLimits }).lastPermittedDay;
+  const { lastPermittedDay } = assessStay({ trips: [{ entryDate }], today, limits: reference.stayLimits });
+  const card = currentDocument(documents, 'migrationCard')?.fields;
+  return earliestDay(lastPermittedDay, card?.entryDate === entryDate && card.stayUntil);
 }
 
 const issueOf = (type, facts) => paperOfStay(type, facts)?.document.issueDate;
@@ -46,16 +48,15 @@ function earliestFirstMedical(facts) {
 function medicalAnniversary(facts, term) {
   if (!facts.profile.entryDate) return null;
   const first = earliestFirstMedical(facts);
-  let years = 1;
-  const dueIn = (count) => termEnd(term, addMonths(first, 12 * count), facts.reference.calendar).day;
-  while (dueIn(years) < firstDayInApp(facts)) years += 1;
-
   const repeat = savedMark('repeatMedical', facts);
   const lastRepeat = dayDone(repeat);
-  const afterRepeat = lastRepeat ? addMonths(lastRepeat, 12) : repeat?.forDay;
-  return lastRepeat && lastRepeat >= first
-    ? afterRepeat
-    : latestDay(afterRepeat, addMonths(first, 12 * years));
+  if (lastRepeat && lastRepeat >= first) return addMonths(lastRepeat, 12);
+
+  const anniversary = (years) => addMonths(first, 12 * years);
+  let years = 1;
+  while (termEnd(term, anniversary(years), facts.reference.calendar).day < firstDayInApp(facts)) years += 1;
+  const yearBegun = repeat?.forEntry === facts.profile.entryDate && repeat.forDay;
+  return latestDay(yearBegun, anniversary(years));
 }
 
 const START_OF = {
