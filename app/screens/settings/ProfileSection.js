@@ -6,14 +6,14 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { ProfileForm } from '../onboarding/ProfileForm';
 
-export function ProfileSection() {
+export function ProfileSection({ startOpen }) {
   const { t } = useTranslation();
   const profile = useRecord('user', PROFILE_ID);
   const { save } = useRecordWriter();
   const [attempt] = useAttempt();
 
   return (
-    <FoldingSection title={t('settings.profile.title')} testID="settings-profile">
+    <FoldingSection title={t('settings.profile.title')} startOpen={startOpen} testID="settings-profile">
       <ProfileForm
         profile={profile}
         submitLabel={t('common.save')}

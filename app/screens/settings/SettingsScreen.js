@@ -7,12 +7,12 @@ import { ProfileSection } from './ProfileSection';
 import { ReminderSection } from './ReminderSection';
 import { ScheduledList } from './ScheduledList';
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ route }) {
   const { t } = useTranslation();
   return (
     <Page>
       <LanguageSection />
-      <ProfileSection />
+      <ProfileSection startOpen={route.params?.section === 'profile'} />
       <ReminderSection />
       <ScheduledList />
       <AccountSection />

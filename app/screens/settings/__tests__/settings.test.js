@@ -82,3 +82,9 @@ test('deletion needs the right password, and then leaves no reminder behind', as
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain('reminders'));
   expect(pendingTimes()).toEqual([]);
 });
+
+test("Home's empty state leads straight to the entry date", async () => {
+  await renderInsuredWorker();
+  await pressEach('add-entry-date');
+  expect(await screen.findByTestId('profile-entryDate')).toBeVisible();
+});
