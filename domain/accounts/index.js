@@ -33,7 +33,8 @@ export const normalizeRecoveryCode = (code) =>
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
 
-const requiredText = (maxLength) => string().typeError('required').required('required').max(maxLength, 'tooLong');
+const requiredText = (maxLength) =>
+  string().typeError('required').required('required').max(maxLength, 'tooLong');
 
 const login = requiredText(MAX_LOGIN_LENGTH).test(
   'visible',
@@ -45,7 +46,11 @@ const newLogin = login.test('length', 'tooShort', (value) => {
   return length === 0 || length >= MIN_LOGIN_LENGTH;
 });
 const password = requiredText(MAX_PASSWORD_LENGTH);
-const newPassword = password.test('length', 'tooShort', (value) => !value || value.length >= MIN_PASSWORD_LENGTH);
+const newPassword = password.test(
+  'length',
+  'tooShort',
+  (value) => !value || value.length >= MIN_PASSWORD_LENGTH,
+);
 
 export const signUpSchema = object({ login: newLogin, password: newPassword });
 export const signInSchema = object({ login, password });

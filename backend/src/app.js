@@ -1,0 +1,38 @@
+import { Hono } from 'hono';
+import { compress } from 'hono/compress';
+import { demoRoutes } from './demo/routes.js';
+import { clientAddress } from './middleware/clientAddress.js';
+import { errorReply } from './middleware/errorReply.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
+import { signedIn } from './middleware/signedIn.js';
+import { authRoutes } from './routes/auth.js';
+import { referenceRoutes } from './routes/reference.js';
+import { syncRoutes } from './routes/sync.js';
+import { webRoutes } from './routes/web.js';
+
+const notFound = (c) => c.json({ error: { code: 'notFound' } }, 404);
+
+async function uncachedByDefault(c, next) {
+  await next();
+  if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
+}
+
+function apiRoutes(services, { demo, proxyCount }) {
+  const api = new Hono()
+    .use(uncachedByDefault, clientAddress(proxyCount))
+    .get('/health', (c) => c.json({ status: 'ok' }))
+    .get('/config', (c) => c.json({ demo }))
+    .get('/me', signedIn(services.sessions), (c) => c.json(c.var.user))
+    .route('/auth', authRoutes(services))
+    .route('/sync', syncRoutes(services))
+    .route('/reference', referenceRoutes(services));
+  if (demo) api.route('/demo', demoRoutes(services));
+  return api.all('*', notFound);
+}
+
+/** The API under /api and, when `config.webDir` is set, the web app everywhere else. */
+export function createApp({ services, config, log }) {
+  const app = new Hono().use(securityHeaders(config), compress()).route('/api', apiRoutes(services, config));
+  if (config.webDir) app.route('/', webRoutes(config.webDir));
+  return app.notFound(notFound).onError(errorReply(log));
+}

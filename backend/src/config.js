@@ -1,0 +1,34 @@
+import { resolve } from 'node:path';
+import { OperatorError } from './errors.js';
+
+const MIN_SECRET_LENGTH = 32;
+
+function wholeNumber(env, name, { fallback, max }) {
+  const text = env[name];
+  if (!text) return fallback;
+  if (/^\d+$/.test(text) && Number(text) <= max) return Number(text);
+  throw new OperatorError(`${name} must be a whole number from 0 to ${max}, not "${text}".`);
+}
+
+function sentryOrigin(dsn) {
+  if (!dsn) return null;
+  if (!URL.canParse(dsn)) throw new OperatorError('EXPO_PUBLIC_SENTRY_DSN must be a web address.');
+  return new URL(dsn).origin;
+}
+
+/** Every setting of the server. Demo mode comes from the command line alone, never from the environment. */
+export function readConfig(env, { demo = false } = {}) {
+  if (env.TOKEN_SECRET && env.TOKEN_SECRET.length < MIN_SECRET_LENGTH) {
+    throw new OperatorError(`TOKEN_SECRET must have at least ${MIN_SECRET_LENGTH} characters.`);
+  }
+  return {
+    demo,
+    host: env.HOST || '127.0.0.1',
+    port: wholeNumber(env, 'PORT', { fallback: 3000, max: 65535 }),
+    databaseFile: demo ? null : resolve(env.DATA_DIR || 'data', 'server.sqlite'),
+    webDir: env.WEB_DIR ? resolve(env.WEB_DIR) : null,
+    proxyCount: wholeNumber(env, 'PROXY_COUNT', { fallback: 0, max: 9 }),
+    tokenSecret: env.TOKEN_SECRET || null,
+    sentryOrigin: sentryOrigin(env.EXPO_PUBLIC_SENTRY_DSN),
+  };
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { normalizeLogin, normalizeRecoveryCode } from '../../../domain/accounts/index.js';
+import { eraseDeletedRows } from '../db/database.js';
+import { ApiError } from '../errors.js';
+import { hashSecret, matchesHash, newRecoveryCode } from './credentials.js';
+
+const wrongCredentials = () => new ApiError(401, 'wrongCredentials');
+
+async function newCredentials(password) {
+  const recoveryCode = newRecoveryCode();
+  const [passwordHash, recoveryHash] = await Promise.all(
+    [password, normalizeRecoveryCode(recoveryCode)].map(hashSecret),
+  );
+  return { recoveryCode, hashes: { passwordHash, recoveryHash } };
+}
+
+export function createAccounts({ db, sessions, throttle, now }) {
+  /** The attempt is spent before the slow check, so that parallel guesses can't slip under the limit. */
+  async function findProven({ loginKey, hashColumn, secret, address }) {
+    const login = `${hashColumn} ${loginKey}`;
+    const giveBack = throttle.spend({ loginAtAddress: `${login} ${address}`, login, address });
+    const user = await db.selectFrom('users').selectAll().where('loginKey', '=', loginKey).executeTakeFirst();
+    if (!(await matchesHash(secret, user?.[hashColumn]))) return null;
+    giveBack();
+    return user;
+  }
+
+  /** Fails if a recovery or a deletion got in while the secret was being checked. */
+  const updateProven = (transaction, user, hashes) =>
+    transaction
+      .updateTable('users')
+      .set(hashes)
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .returning('id')
+      .executeTakeFirstOrThrow(wrongCredentials);
+
+  async function signUp({ login, password }, address) {
+    throttle.spend({ signUp: address });
+    const { recoveryCode, hashes } = await newCredentials(password);
+    const createdAt = new Date(now()).toISOString();
+    const user = await db
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        login: login.trim(),
+        loginKey: normalizeLogin(login),
+        ...hashes,
+        syncEpoch: randomUUID(),
+        createdAt,
+      })
+      .onConflict((conflict) => conflict.column('loginKey').doNothing())
+      .returning(['id', 'login'])
+      .executeTakeFirstOrThrow(() => new ApiError(409, 'loginTaken', { field: 'login' }));
+    return { ...(await sessions.start(user)), recoveryCode };
+  }
+
+  async function signIn({ login, password }, address) {
+    const loginKey = normalizeLogin(login);
+    const user = await findProven({ loginKey, hashColumn: 'passwordHash', secret: password, address });
+    if (!user) throw wrongCredentials();
+    return db.transaction().execute(async (transaction) => {
+      await updateProven(transaction, user, { passwordHash: user.passwordHash });
+      return sessions.start(user, transaction);
+    });
+  }
+
+  /** Sets a new password and a new code, and signs every other device out. */
+  async function recover({ login, recoveryCode: typedCode, password }, address) {
+    const secret = normalizeRecoveryCode(typedCode);
+    const user = await findProven({
+      loginKey: normalizeLogin(login),
+      hashColumn: 'recoveryHash',
+      secret,
+      address,
+    });
+    if (!user) throw wrongCredentials();
+    const { recoveryCode, hashes } = await newCredentials(password);
+    return db.transaction().execute(async (transaction) => {
+      await updateProven(transaction, user, hashes);
+      await sessions.endAll(user.id, transaction);
+      return { ...(await sessions.start(user, transaction)), recoveryCode };
+    });
+  }
+
+  /** Sessions and records go with the user's row. */
+  async function remove(user, { password }, address) {
+    const loginKey = normalizeLogin(user.login);
+    const proven = await findProven({ loginKey, hashColumn: 'passwordHash', secret: password, address });
+    // Not 401, which tells the app that its token was refused.
+    if (proven?.id !== user.id) throw new ApiError(403, 'wrongCredentials', { field: 'password' });
+    await db.deleteFrom('users').where('id', '=', user.id).execute();
+    await eraseDeletedRows(db);
+  }
+
+  return { signUp, signIn, recover, remove };
+}

@@ -1,0 +1,18 @@
+import { createAccounts } from './accounts.js';
+import { createReference } from './reference.js';
+import { createSessions } from './sessions.js';
+import { createSync } from './sync.js';
+import { createThrottle } from './throttle.js';
+import { createTokens } from './tokens.js';
+
+export async function createServices({ db, config, now = Date.now }) {
+  const tokens = await createTokens({ db, secret: config.tokenSecret, now });
+  const sessions = createSessions({ db, tokens, now });
+  return {
+    now,
+    sessions,
+    accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
+    sync: createSync({ db }),
+    reference: createReference({ db, now }),
+  };
+}

@@ -1,0 +1,66 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ValidationError } from 'yup';
+import { defaultReference } from '../../../domain/reference/index.js';
+import { referenceSchema } from '../../../domain/reference/schema.js';
+import { OperatorError } from '../errors.js';
+
+// Devices tell tables apart by version alone, so the operator's must never meet a release's number.
+const FIRST_OPERATOR_VERSION = 1001;
+
+function assertValid(tables) {
+  try {
+    referenceSchema.validateSync(tables, { strict: true, abortEarly: false });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new OperatorError(['Nothing was changed:', ...error.errors].join('\n  '));
+  }
+}
+
+/** The rule tables in force: the operator's latest edition, or else the bundled ones. */
+export function createReference({ db, now, bundled = defaultReference }) {
+  // Read on every use, since the operator's command runs in another process.
+  const latest = () => db.selectFrom('referenceEditions').orderBy('version', 'desc').limit(1);
+
+  async function edition() {
+    const row = await latest()
+      .select((query) => ['version', 'bundledVersion', query('tables', 'is not', null).as('isEdited')])
+      .executeTakeFirst();
+    return row?.isEdited ? row : null;
+  }
+
+  async function tables() {
+    const row = await latest().selectAll().executeTakeFirst();
+    return row?.tables ? { version: row.version, ...JSON.parse(row.tables) } : bundled;
+  }
+
+  async function addEdition(json) {
+    const last = await latest().select('version').executeTakeFirst();
+    const version = last ? last.version + 1 : FIRST_OPERATOR_VERSION;
+    await db
+      .insertInto('referenceEditions')
+      .values({
+        version,
+        tables: json,
+        bundledVersion: bundled.version,
+        createdAt: new Date(now()).toISOString(),
+      })
+      .execute();
+  }
+
+  /** Puts `edited` in force under a new version. False when it is in force already. */
+  async function publish(edited) {
+    assertValid(edited);
+    const current = await tables();
+    if (isDeepStrictEqual({ ...edited, version: current.version }, current)) return false;
+    await addEdition(JSON.stringify({ ...edited, version: undefined }));
+    return true;
+  }
+
+  return {
+    tables,
+    publish,
+    reset: () => addEdition(null),
+    version: async () => (await edition())?.version ?? bundled.version,
+    hidesNewerBundle: async () => (await edition())?.bundledVersion < bundled.version,
+  };
+}
