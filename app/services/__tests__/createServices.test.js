@@ -1,0 +1,245 @@
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { defaultReference } from '../../../domain/reference/index.js';
+import { createServices } from '../createServices';
+import { createScriptedBackend, PASSWORD } from './scriptedBackend';
+
+const PASSPORT = { type: 'passport', fields: { number: 'FA0012345' }, expiryDate: '2034-05-19' };
+
+let backend, services;
+
+async function launch() {
+  services?.stop();
+  services = await createServices({ apiUrl: 'http://backend.test', adapter: backend.adapter });
+}
+
+const account = () => services.session.get().account;
+const documentIds = () =>
+  account()
+    .records.list('document')
+    .map(({ id }) => id);
+const savePassport = () => account().records.save('document', 'passport-1', PASSPORT);
+const sync = () => account().sync.syncNow();
+
+async function signIn(login, password = PASSWORD) {
+  await services.session.signIn({ login, password });
+  await sync();
+}
+
+const signedOut = () =>
+  new Promise((resolve) => services.session.subscribe(({ user }) => !user && setTimeout(resolve)));
+
+beforeEach(async () => {
+  backend = createScriptedBackend();
+  await launch();
+});
+
+afterEach(() => {
+  services.stop();
+  jest.useRealTimers();
+});
+
+describe('accounts', () => {
+  test('case 11: with an expired token and no signal, documents open and can be edited', async () => {
+    await signIn('botir');
+    await savePassport();
+    backend.accessTokens.clear();
+    backend.isOnline = false;
+    await launch();
+
+    expect(account().records.get('document', 'passport-1')).toEqual({ id: 'passport-1', ...PASSPORT });
+    await account().records.save('document', 'insurance-1', { type: 'insurance', fields: {} });
+    await sync();
+    expect(account().sync.get().state).toBe('savedOnPhone');
+
+    backend.isOnline = true;
+    await sync();
+    expect(backend.pushedBy('botir')).toContain('insurance-1');
+    expect(account().sync.get().state).toBe('synced');
+  });
+
+  test("case 12: the next worker sees and uploads nothing of the first's, whose queue is kept", async () => {
+    await signIn('botir');
+    backend.isOnline = false;
+    await savePassport();
+    await account().localValues.set('draft', 'FA00');
+    await services.session.signOut();
+
+    backend.isOnline = true;
+    await signIn('farid');
+    expect(documentIds()).toEqual([]);
+    expect(account().localValues.get('draft')).toBeUndefined();
+    await services.session.signOut();
+
+    await signIn('botir');
+    expect(account().localValues.get('draft')).toBe('FA00');
+    expect(backend.pushedBy('farid')).toEqual([]);
+    expect(backend.pushedBy('botir')).toEqual(['passport-1']);
+  });
+
+  test("a sync under way never takes the next account's token, nor replaces it", async () => {
+    await signIn('botir');
+    await savePassport();
+    backend.accessTokens.clear();
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    backend.beforeAnswer = ({ data }) => data?.changes?.length > 0 && held;
+    const underWay = sync();
+
+    await signIn('farid');
+    release();
+    await underWay;
+
+    expect(backend.pushedBy('farid')).toEqual([]);
+    await launch();
+    expect(services.session.get().user.login).toBe('farid');
+  });
+
+  test('requests that meet an expired token share one refresh, whose tokens survive a relaunch', async () => {
+    await signIn('botir');
+    backend.accessTokens.clear();
+    await Promise.all([account().client.get('/me'), account().client.get('/me'), sync()]);
+    await launch();
+    await account().client.get('/me');
+    expect(backend.requests.filter(({ url }) => url === '/auth/refresh')).toHaveLength(1);
+  });
+
+  test('a refused token leads to sign-in, where only the password opens the data offline', async () => {
+    await signIn('botir');
+    await savePassport();
+    backend.accessTokens.clear();
+    backend.refreshTokens.clear();
+    await Promise.all([signedOut(), sync()]);
+
+    backend.isOnline = false;
+    await launch();
+    expect(services.session.get()).toMatchObject({ user: null, tokenRefused: true, lastLogin: 'botir' });
+    await expect(signIn('botir', 'another password')).rejects.toMatchObject({ code: 'wrongCredentials' });
+    await expect(signIn('farid')).rejects.toMatchObject({ code: 'offline' });
+    await signIn(' BOTIR ');
+    expect(documentIds()).toEqual(['passport-1']);
+
+    backend.isOnline = true;
+    await sync();
+    expect(backend.pushedBy('botir')).toEqual(['passport-1']);
+  });
+
+  test("deleting an account wipes its data and its password check, and nobody else's", async () => {
+    await signIn('farid');
+    await savePassport();
+    await signIn('botir');
+    await savePassport();
+    await expect(services.session.deleteAccount({ password: 'wrong' })).rejects.toMatchObject({
+      code: 'wrongCredentials',
+    });
+    expect(documentIds()).toEqual(['passport-1']);
+
+    await services.session.deleteAccount({ password: PASSWORD });
+    expect(services.session.get()).toMatchObject({ user: null, lastLogin: null });
+    expect(await SecureStore.getItemAsync('session')).toBeNull();
+    backend.isOnline = false;
+    await expect(signIn('botir')).rejects.toMatchObject({ code: 'offline' });
+    await signIn('farid');
+    expect(documentIds()).toEqual(['passport-1']);
+    backend.isOnline = true;
+    await signIn('botir');
+    expect(documentIds()).toEqual([]);
+  });
+
+  test('the recovery code is shown until dismissed and is never stored', async () => {
+    await services.session.signUp({ login: 'botir', password: PASSWORD });
+    expect(services.session.get().recoveryCode).toBe('AAAA-BBBB');
+    expect(await SecureStore.getItemAsync('session')).not.toContain('AAAA');
+    services.session.dismissRecoveryCode();
+    expect(services.session.get().recoveryCode).toBeNull();
+  });
+
+  test('start-up does not wait for a backend that never answers', async () => {
+    await signIn('botir');
+    await savePassport();
+    backend.beforeAnswer = () => new Promise(() => {});
+    await launch();
+    expect(documentIds()).toEqual(['passport-1']);
+  });
+
+  test.each([
+    ['timeout', () => Promise.reject(Object.assign(new Error('slow'), { code: 'ECONNABORTED' }))],
+    ['offline', async () => ({ status: 200, headers: {}, data: '<html>Wi-Fi sign-in</html>' })],
+    ['offline', () => Promise.reject({ response: { status: 401, data: 'Proxy sign-in' } })],
+  ])("an answer that is not the backend's gives %s", async (code, adapter) => {
+    backend.adapter = adapter;
+    await launch();
+    await expect(signIn('botir')).rejects.toMatchObject({ code });
+  });
+});
+
+describe('records', () => {
+  beforeEach(() => signIn('botir'));
+
+  test('one invalid body saves nothing, and the error names the field', async () => {
+    const edits = [
+      { kind: 'document', id: 'passport-1', body: PASSPORT },
+      { kind: 'user', id: 'profile', body: { entryDate: '2027-02-30' } },
+    ];
+    await expect(account().records.saveAll(edits)).rejects.toMatchObject({ field: 'body.entryDate' });
+    expect(documentIds()).toEqual([]);
+  });
+
+  test('a list keeps its identity until one of its records changes', async () => {
+    await savePassport();
+    const { records } = account();
+    const documents = records.list('document');
+    await records.save('user', 'profile', { id: 'profile', status: 'patent' });
+    await sync();
+    expect(records.list('document')).toBe(documents);
+    expect(backend.requests.at(-1).data.changes.at(-1).body).toEqual({ status: 'patent' });
+    await records.remove('document', 'passport-1');
+    expect(records.list('document')).toEqual([]);
+  });
+
+  test('edits go out together, and a failed sync is retried by itself with growing waits', async () => {
+    jest.useFakeTimers();
+    const start = Date.now();
+    const attempts = [];
+    backend.beforeAnswer = () => {
+      if (attempts.push(Date.now() - start) < 3) throw new Error('Network Error');
+    };
+    await savePassport();
+    await savePassport();
+    await jest.advanceTimersByTimeAsync(40_000);
+    expect(attempts).toEqual([500, 2500, 6500, 36_500]);
+    expect(account().sync.get().state).toBe('synced');
+  });
+});
+
+describe('what the phone keeps', () => {
+  test('settings, server configuration and newer tables survive an offline relaunch', async () => {
+    backend.reference = { ...defaultReference, version: defaultReference.version + 1 };
+    await signIn('botir');
+    await services.settings.update({ language: 'tg' });
+    backend.isOnline = false;
+    await launch();
+    expect(services.settings.get()).toMatchObject({ language: 'tg', reminderDays: [30, 7, 1] });
+    expect(services.serverConfig.get().demo).toBe(true);
+    expect(services.reference.get().version).toBe(defaultReference.version + 1);
+  });
+
+  test('malformed tables are not taken', async () => {
+    backend.reference = { version: defaultReference.version + 1 };
+    await signIn('botir');
+    expect(services.reference.get()).toBe(defaultReference);
+  });
+
+  test('today rolls over at local midnight, and on return from the background', async () => {
+    services.stop();
+    jest.useFakeTimers({ now: new Date(2027, 0, 31, 23, 59, 50) });
+    await launch();
+    expect(services.today.get()).toBe('2027-01-31');
+    jest.advanceTimersByTime(10_000);
+    expect(services.today.get()).toBe('2027-02-01');
+
+    jest.setSystemTime(new Date(2027, 1, 5, 8));
+    AppState.addEventListener.mock.lastCall[1]('active');
+    expect(services.today.get()).toBe('2027-02-05');
+  });
+});
