@@ -8,7 +8,7 @@ export function Card({ tone, onPress, testID, ...rest }) {
     <Stack
       testID={onPress ? undefined : testID}
       backgroundColor={tone ? `$${tone}Tint` : '$card'}
-      borderRadius="$card"
+      borderRadius="$panel"
       padding="$md"
       gap="$sm"
       flexGrow={onPress ? 1 : 0}
@@ -16,5 +16,11 @@ export function Card({ tone, onPress, testID, ...rest }) {
       {...rest}
     />
   );
-  return onPress ? <Touchable testID={testID} onPress={onPress}>{surface}</Touchable> : surface;
+  return onPress ? (
+    <Touchable testID={testID} onPress={onPress}>
+      {surface}
+    </Touchable>
+  ) : (
+    surface
+  );
 }

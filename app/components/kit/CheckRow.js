@@ -8,12 +8,25 @@ export function CheckRow({ label, hint, value, onChange, role = 'checkbox', ...r
   return (
     <Touchable role={role} aria-checked={Boolean(value)} onPress={() => onChange(!value)} {...rest}>
       <Row minHeight={CONTROL_HEIGHT} gap={12} paddingVertical="$xs">
-        <Stack width={26} height={26} alignItems="center" justifyContent="center" borderRadius={role === 'radio' ? 13 : 6} borderWidth={2} borderColor={value ? '$brand' : '$outline'} backgroundColor={value ? '$brand' : '$card'}>
+        <Stack
+          width={26}
+          height={26}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius={role === 'radio' ? 13 : 6}
+          borderWidth={2}
+          borderColor={value ? '$brand' : '$outline'}
+          backgroundColor={value ? '$brand' : '$card'}
+        >
           {value ? <Icon name="check" tone="onBrand" size={18} /> : null}
         </Stack>
         <Stack flex={1}>
           <Text>{label}</Text>
-          {hint ? <Text variant="caption" tone="muted">{hint}</Text> : null}
+          {hint ? (
+            <Text variant="caption" tone="muted">
+              {hint}
+            </Text>
+          ) : null}
         </Stack>
       </Row>
     </Touchable>

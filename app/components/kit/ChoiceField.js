@@ -7,7 +7,15 @@ export function ChoiceField({ label, hint, error, warning, options, value, onCha
     <FieldFrame {...{ label, hint, error, warning }}>
       <Stack testID={testID} role="radiogroup" aria-label={label}>
         {options.map((option) => (
-          <CheckRow key={option.value} testID={testID && `${testID}-${option.value}`} role="radio" label={option.label} hint={option.hint} value={option.value === value} onChange={() => onChange(option.value)} />
+          <CheckRow
+            key={option.value}
+            testID={testID && `${testID}-${option.value}`}
+            role="radio"
+            label={option.label}
+            hint={option.hint}
+            value={option.value === value}
+            onChange={() => onChange(option.value)}
+          />
         ))}
       </Stack>
     </FieldFrame>

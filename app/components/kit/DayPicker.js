@@ -21,13 +21,23 @@ export function DayPicker({ label, day, onPick }) {
       <DateTimePicker value={shown} mode="date" onValueChange={(_, date) => pick(date)} onDismiss={close} />
     ) : (
       <Dialog title={label} onClose={close}>
-        <DateTimePicker value={shown} mode="date" display="spinner" locale={i18n.language} onValueChange={(_, date) => setShown(date)} />
+        <DateTimePicker
+          value={shown}
+          mode="date"
+          display="spinner"
+          locale={i18n.language}
+          onValueChange={(_, date) => setShown(date)}
+        />
         <PillButton label={t('common.done')} onPress={() => pick(shown)} />
       </Dialog>
     );
   return (
     <>
-      <IconButton icon="calendar" label={label} onPress={() => setShown(day ? moment(day).hour(12).toDate() : new Date())} />
+      <IconButton
+        icon="calendar"
+        label={label}
+        onPress={() => setShown(day ? moment(day).hour(12).toDate() : new Date())}
+      />
       {shown ? picker() : null}
     </>
   );

@@ -8,7 +8,13 @@ export function DayPicker({ label, day, onPick }) {
   return (
     <>
       <IconButton icon="calendar" label={label} onPress={() => input.current.showPicker()} />
-      <input ref={input} type="date" style={UNSEEN} value={day ?? ''} onChange={(event) => onPick(event.target.value)} />
+      <input
+        ref={input}
+        type="date"
+        style={UNSEEN}
+        value={day ?? ''}
+        onChange={(event) => onPick(event.target.value)}
+      />
     </>
   );
 }

@@ -11,12 +11,37 @@ export function Dialog({ title, onClose, tall, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Stack flex={1} backgroundColor="$scrim" justifyContent="flex-end" alignItems="center" paddingTop={insets.top + 24}>
-          <Stack flexGrow={tall ? 1 : 0} flexShrink={1} width="100%" maxWidth={COLUMN_WIDTH} backgroundColor="$card" borderTopLeftRadius="$card" borderTopRightRadius="$card" padding="$md" paddingBottom={insets.bottom + 16} gap={12}>
+        <Stack
+          flex={1}
+          backgroundColor="$scrim"
+          justifyContent="flex-end"
+          alignItems="center"
+          paddingTop={insets.top + 24}
+        >
+          <Stack
+            flexGrow={tall ? 1 : 0}
+            flexShrink={1}
+            width="100%"
+            maxWidth={COLUMN_WIDTH}
+            backgroundColor="$card"
+            borderTopLeftRadius="$panel"
+            borderTopRightRadius="$panel"
+            padding="$md"
+            paddingBottom={insets.bottom + 16}
+            gap={12}
+          >
             <Row>
-              <Text variant="subheading" flex={1}>{title}</Text>
+              <Text variant="subheading" flex={1}>
+                {title}
+              </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             {children}

@@ -15,12 +15,20 @@ export function FoldingSection({ title, badge, startOpen = false, forceOpen, chi
     <Card paddingVertical="$xs" gap={0}>
       <Touchable testID={testID} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
         <Row minHeight={CONTROL_HEIGHT} gap="$sm">
-          <Text variant="label" flex={1}>{title}</Text>
-          {badge ? <Stack><Badge {...(typeof badge === 'string' ? { label: badge } : badge)} /></Stack> : null}
+          <Text variant="label" flex={1}>
+            {title}
+          </Text>
+          {badge ? (
+            <Stack>
+              <Badge {...(typeof badge === 'string' ? { label: badge } : badge)} />
+            </Stack>
+          ) : null}
           <Icon name={unfolded ? 'chevronDown' : 'chevronRight'} tone="muted" size={20} />
         </Row>
       </Touchable>
-      <Stack display={unfolded ? 'flex' : 'none'} gap="$md" paddingBottom={12}>{children}</Stack>
+      <Stack display={unfolded ? 'flex' : 'none'} gap="$md" paddingBottom={12}>
+        {children}
+      </Stack>
     </Card>
   );
 }

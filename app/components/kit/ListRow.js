@@ -15,12 +15,22 @@ export function ListRow({ title, subtitle, icon, badge, onPress, children, testI
       ) : null}
       <Stack flex={1} gap={2}>
         <Text variant="label">{title}</Text>
-        {subtitle ? <Text variant="caption" tone="muted">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
         {badge ? <Badge {...badge} /> : null}
         {children}
       </Stack>
       {onPress ? <Icon name="chevronRight" tone="muted" size={20} /> : null}
     </Row>
   );
-  return onPress ? <Touchable testID={testID} onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable testID={testID} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }

@@ -18,9 +18,25 @@ export function PillButton({ label, variant = 'primary', icon, busy, disabled, .
   const colors = useColors();
   return (
     <Touchable disabled={busy || disabled} aria-busy={busy} {...rest}>
-      <Row minHeight={CONTROL_HEIGHT} justifyContent="center" gap="$sm" paddingHorizontal="$md" paddingVertical="$sm" borderRadius="$pill" borderWidth={1.5} borderColor={border} backgroundColor={fill}>
-        {busy ? <ActivityIndicator color={colors[tone]} /> : icon && <Icon name={icon} tone={tone} size={20} />}
-        <Text variant="label" tone={tone} textAlign="center">{label}</Text>
+      <Row
+        minHeight={CONTROL_HEIGHT}
+        justifyContent="center"
+        gap="$sm"
+        paddingHorizontal="$md"
+        paddingVertical="$sm"
+        borderRadius="$pill"
+        borderWidth={1.5}
+        borderColor={border}
+        backgroundColor={fill}
+      >
+        {busy ? (
+          <ActivityIndicator color={colors[tone]} />
+        ) : (
+          icon && <Icon name={icon} tone={tone} size={20} />
+        )}
+        <Text variant="label" tone={tone} textAlign="center">
+          {label}
+        </Text>
       </Row>
     </Touchable>
   );

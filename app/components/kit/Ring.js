@@ -11,11 +11,24 @@ const LENGTH = 2 * Math.PI * CIRCLE.r;
 export function Ring({ percent, tone = 'brand', label, testID }) {
   const colors = useColors();
   return (
-    <Stack testID={testID} role="progressbar" aria-label={label} aria-valuenow={percent} width={SIZE} height={SIZE} alignItems="center" justifyContent="center">
+    <Stack
+      testID={testID}
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      width={SIZE}
+      height={SIZE}
+      alignItems="center"
+      justifyContent="center"
+    >
       <Stack position="absolute" rotate="-90deg">
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE} stroke={colors.line} />
-          <Circle {...CIRCLE} stroke={colors[tone === 'brand' ? 'accent' : tone]} strokeDasharray={[(LENGTH * percent) / 100, LENGTH]} />
+          <Circle
+            {...CIRCLE}
+            stroke={colors[tone === 'brand' ? 'accent' : tone]}
+            strokeDasharray={[(LENGTH * percent) / 100, LENGTH]}
+          />
         </Svg>
       </Stack>
       <Text variant="label" fontSize={20} lineHeight={28}>{`${percent}%`}</Text>

@@ -10,22 +10,33 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
-const searchable = (text) => text.toLowerCase().replace(/ё/g, 'е').replace(/[\s'`‘’ʻʼ-]/g, '');
+const searchable = (text) =>
+  text
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/[\s'`‘’ʻʼ-]/g, '');
 
 export function SearchSelect({ label, hint, error, warning, options, value, onChange, testID }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(null);
   const chosen = options.find((option) => option.value === value)?.label;
-  const matches = (option) => searchable(`${option.label}|${option.value}|${option.keywords ?? ''}`).includes(searchable(query));
+  const matches = (option) =>
+    searchable(`${option.label}|${option.value}|${option.keywords ?? ''}`).includes(searchable(query));
   const choose = (option) => {
     setQuery(null);
     onChange(option.value);
   };
   return (
     <FieldFrame {...{ label, hint, error, warning }}>
-      <Touchable testID={testID} aria-label={`${label}: ${chosen ?? t('common.choose')}`} onPress={() => setQuery('')}>
+      <Touchable
+        testID={testID}
+        aria-label={`${label}: ${chosen ?? t('common.choose')}`}
+        onPress={() => setQuery('')}
+      >
         <FieldBox invalid={error} paddingHorizontal={12} paddingVertical="$xs" gap="$sm">
-          <Text variant="large" flex={1} tone={chosen ? 'text' : 'muted'}>{chosen ?? t('common.choose')}</Text>
+          <Text variant="large" flex={1} tone={chosen ? 'text' : 'muted'}>
+            {chosen ?? t('common.choose')}
+          </Text>
           <Icon name="chevronDown" tone="muted" />
         </FieldBox>
       </Touchable>
@@ -37,7 +48,15 @@ export function SearchSelect({ label, hint, error, warning, options, value, onCh
             keyExtractor={(option) => option.value}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={<EmptyState icon="search" text={t('common.nothingFound')} />}
-            renderItem={({ item }) => <CheckRow testID={`option-${item.value}`} role="radio" label={item.label} value={item.value === value} onChange={() => choose(item)} />}
+            renderItem={({ item }) => (
+              <CheckRow
+                testID={`option-${item.value}`}
+                role="radio"
+                label={item.label}
+                value={item.value === value}
+                onChange={() => choose(item)}
+              />
+            )}
           />
         </Dialog>
       )}

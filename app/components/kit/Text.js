@@ -12,5 +12,14 @@ const VARIANTS = {
 };
 
 export function Text({ variant = 'body', tone, ...rest }) {
-  return <TamaguiText fontFamily="$body" color={`$${tone ?? 'text'}`} flexShrink={1} {...VARIANTS[variant]} {...rest} />;
+  return (
+    <TamaguiText
+      fontFamily="$body"
+      color={`$${tone ?? 'text'}`}
+      flexShrink={1}
+      textAlign="left"
+      {...VARIANTS[variant]}
+      {...rest}
+    />
+  );
 }

@@ -7,7 +7,18 @@ import { CONTROL_HEIGHT, fontFamilies, radius } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { FieldBox, FieldFrame, IconButton } from './FieldFrame';
 
-export function TextField({ label, hint, error, warning, value, onChange, secret, mask, accessory, ...input }) {
+export function TextField({
+  label,
+  hint,
+  error,
+  warning,
+  value,
+  onChange,
+  secret,
+  mask,
+  accessory,
+  ...input
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
@@ -27,12 +38,28 @@ export function TextField({ label, hint, error, warning, value, onChange, secret
           style={[styles.input, { color: colors.text }]}
           {...input}
         />
-        {secret ? <IconButton icon={revealed ? 'eyeOff' : 'eye'} label={t(revealed ? 'common.hide' : 'common.show')} onPress={() => setRevealed(!revealed)} /> : accessory}
+        {secret ? (
+          <IconButton
+            icon={revealed ? 'eyeOff' : 'eye'}
+            label={t(revealed ? 'common.hide' : 'common.show')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        ) : (
+          accessory
+        )}
       </FieldBox>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { borderRadius: radius.input, flex: 1, fontFamily: fontFamilies.regular, fontSize: 18, minHeight: CONTROL_HEIGHT, minWidth: 0, paddingHorizontal: 12 },
+  input: {
+    borderRadius: radius.input,
+    flex: 1,
+    fontFamily: fontFamilies.regular,
+    fontSize: 18,
+    minHeight: CONTROL_HEIGHT,
+    minWidth: 0,
+    paddingHorizontal: 12,
+  },
 });
