@@ -11,3 +11,29 @@ export const EXAM_BLUEPRINT = {
     { name: 'law', tasks: 6, passMark: 3 },
   ],
 };
+
+export const TOPICS = ['language', 'history', 'law'];
+
+/** Our own limit for a mock: the test centre's is not published. */
+export const PLAYS_PER_CLIP = 2;
+
+const SLOT_GROUPS = [
+  { skill: 'listening', topic: 'language', slots: [1, 2, 3, 4] },
+  { skill: 'reading', topic: 'language', slots: [5, 6] },
+  { skill: 'writing', topic: 'language', slots: [7] },
+  { skill: 'grammar', topic: 'language', slots: [8, 9, 10, 11] },
+  { skill: 'history', topic: 'history', slots: [12, 13, 14, 15, 16] },
+  { skill: 'law', topic: 'law', slots: [17, 18, 19, 20, 21, 22] },
+];
+
+export const SLOTS = SLOT_GROUPS.flatMap(({ slots }) => slots);
+
+/** The second task of each pair asks about the clip of the first. */
+export const SHARES_CLIP_WITH = { 2: 1, 4: 3 };
+
+const groupOf = (slot) => SLOT_GROUPS.find(({ slots }) => slots.includes(slot));
+export const skillOf = (slot) => groupOf(slot).skill;
+export const topicOf = (slot) => groupOf(slot).topic;
+
+/** A scope is a topic or a skill. */
+export const isInScope = (slot, scope) => topicOf(slot) === scope || skillOf(slot) === scope;
