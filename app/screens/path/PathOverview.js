@@ -29,7 +29,7 @@ export default function PathOverview() {
       }
     >
       {facts.profile.entryDate ? null : <EntryDatePrompt />}
-      <StepList steps={steps} nextKind={nextKind} ordered />
+      <StepList testID="path-steps" steps={steps} nextKind={nextKind} ordered />
       {duties.length > 0 ? (
         <Section testID="also-required" title={t('path.alsoRequired')}>
           <StepList steps={duties} nextKind={nextKind} />

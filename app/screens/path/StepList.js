@@ -39,10 +39,10 @@ function Marker({ step, number, isNext }) {
 }
 
 /** `ordered` steps are numbered and joined by a line; the others can be done in any order. */
-export function StepList({ steps, nextKind, ordered }) {
+export function StepList({ steps, nextKind, ordered, testID }) {
   const go = useGo();
   return (
-    <Card gap={0}>
+    <Card testID={testID} gap={0}>
       {steps.map((step, index) => {
         const isLast = index === steps.length - 1;
         return (

@@ -1,0 +1,139 @@
+import { screen, userEvent, within } from '@testing-library/react-native';
+import { renderApp } from '../../../testing/renderApp';
+
+const NEWCOMER = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-01-11' };
+
+const open = ({ today = '2027-01-14', records, ...profile } = {}) =>
+  renderApp({ profile: { ...NEWCOMER, ...profile }, records, now: `${today}T12:00:00` });
+
+const documentRecord = (type, body) => ({
+  kind: 'document',
+  id: `${type}-1`,
+  body: { type, fields: {}, ...body },
+});
+const patent = (issueDate, monthsPaid) =>
+  documentRecord('patent', {
+    issueDate,
+    fields: { series: '77', number: '2600000001', region: '77', monthsPaid },
+  });
+
+async function press(...testIDs) {
+  for (const testID of testIDs) await userEvent.press(await screen.findByTestId(testID));
+}
+const see = async (testID, text) => within(await screen.findByTestId(testID)).findByText(text);
+const idsLike = (pattern, root = screen) => root.getAllByTestId(pattern).map(({ props }) => props.testID);
+
+describe('Home', () => {
+  test('acceptance 1: a patent worker who entered three days ago is sent to register', async () => {
+    await open();
+    expect(await see('next-step', 'Registration')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('home-deadlines')).getAllByTestId(/^deadline-/)).toHaveLength(3);
+    await press('tab-Path');
+    expect(await see('step-registration', 'Due 20 January 2027')).toBeOnTheScreen();
+    expect(await see('step-registration', /treaty: 25 January 2027/)).toBeOnTheScreen();
+  });
+
+  test('asks for the entry date, and leads to where it is typed', async () => {
+    await open({ entryDate: null });
+    expect(screen.getByText('Add your entry date to see deadlines')).toBeOnTheScreen();
+    expect(screen.queryByTestId('next-step')).toBeNull();
+    await press('add-entry-date');
+    expect(await screen.findByTestId('profile-entryDate')).toBeOnTheScreen();
+  });
+
+  test('puts an expired document above the next step and the percentage', async () => {
+    await open({ records: [documentRecord('insurance', { expiryDate: '2027-01-13' })] });
+    expect(idsLike(/^(home-overdue|next-step|home-readiness)$/)).toEqual([
+      'home-overdue',
+      'next-step',
+      'home-readiness',
+    ]);
+    expect(await see('deadline-document-insurance', '1 day overdue')).toBeOnTheScreen();
+    expect(await see('home-readiness', 'Deal with what is overdue first.')).toBeOnTheScreen();
+  });
+});
+
+describe('Path', () => {
+  test.each([
+    ['patent', 'TJK', ['registration', 'medical', 'fingerprinting', 'exam', 'patent'], 'employmentNotice'],
+    ['visa', 'IND', ['registration', 'medical', 'fingerprinting', 'workPermit'], 'examCertificate'],
+    ['eaeu', 'KGZ', ['registration', 'contract'], 'medical'],
+  ])(
+    'lists the steps of status %s in order, and the further duties apart',
+    async (status, citizenship, kinds, duty) => {
+      await open({ status, citizenship });
+      await press('tab-Path');
+      expect(idsLike(/^step-/, within(await screen.findByTestId('path-steps')))).toEqual(
+        kinds.map((kind) => `step-${kind}`),
+      );
+      expect(within(screen.getByTestId('also-required')).getByTestId(`step-${duty}`)).toBeOnTheScreen();
+    },
+  );
+
+  test('leads with the treaty day when holidays make it the earlier', async () => {
+    await open({ entryDate: '2027-01-03', today: '2027-01-06' });
+    expect(await see('next-step', 'File by 17 January 2027')).toBeOnTheScreen();
+    expect(await see('next-step', /19 January 2027/)).toBeOnTheScreen();
+  });
+
+  test('says that a day past the known calendar is an estimate', async () => {
+    await open({ entryDate: '2029-03-01', today: '2029-03-02' });
+    expect(await see('next-step', /An estimate/)).toBeOnTheScreen();
+  });
+});
+
+describe('a step', () => {
+  test('is started, done and undone, and keeps its ticks', async () => {
+    await open();
+    await press('next-step-open', 'check-passport', 'step-start');
+    expect(await see('step-summary', 'In progress')).toBeOnTheScreen();
+    expect(await see('legal-basis', /109/)).toBeOnTheScreen();
+    await press('step-done');
+    expect(await see('step-summary', 'Done')).toBeOnTheScreen();
+    await press('step-undo');
+    expect(await see('step-summary', 'To do')).toBeOnTheScreen();
+    expect(screen.getByTestId('check-passport')).toBeChecked();
+  });
+
+  test('settled by a saved document offers the document, not an undo', async () => {
+    await open({ records: [patent('2027-01-13', 2)] });
+    await press('tab-Path', 'step-patent');
+    expect(await screen.findByTestId('step-edit-document')).toBeOnTheScreen();
+    expect(screen.queryByTestId('step-undo')).toBeNull();
+  });
+
+  test('for the medical exam has clinics, days left and what is missing', async () => {
+    await open();
+    await press('tab-Path', 'step-medical');
+    expect(await see('step-summary', 'in 26 days')).toBeOnTheScreen();
+    expect(await see('clinics', /Сахарово/)).toBeOnTheScreen();
+    expect(await see('clinics', /Source date: 2021/)).toBeOnTheScreen();
+    const total = screen.getAllByTestId(/^check-/).length;
+    await press('check-passport');
+    expect(await screen.findByText(`Still missing: ${total - 1} of ${total}`)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['01', /We have no clinic list for this region/],
+    [null, 'Choose your region to see its clinics.'],
+  ])('for the medical exam says why region %s shows no clinics', async (region, text) => {
+    await open({ region });
+    await press('tab-Path', 'step-medical');
+    expect(await see('clinics', text)).toBeOnTheScreen();
+  });
+
+  test('for a lapsed patent asks about payment elsewhere, and can not be ticked away', async () => {
+    await open({ entryDate: '2026-10-20', records: [patent('2026-11-10', 2)] });
+    await press('tab-Path', 'step-patent');
+    expect(await see('step-summary', 'Last valid day: 9 January 2027')).toBeOnTheScreen();
+    expect(await see('step-lapsed', 'Did you pay somewhere else?')).toBeOnTheScreen();
+    expect(await see('step-lapsed', /Get help .* before you pay/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('step-done')).toBeNull();
+  });
+
+  test('for a patent past its twelve months does not suggest paying', async () => {
+    await open({ entryDate: '2025-12-01', records: [patent('2025-12-20', 12)] });
+    await press('tab-Path', 'step-patent');
+    expect(await see('step-lapsed', 'This document has ended')).toBeOnTheScreen();
+  });
+});
