@@ -18,6 +18,11 @@ import { Shortcuts } from './Shortcuts';
 
 const NEAREST_COUNT = 3;
 
+function isAbout(step, { source, subject, documentType }) {
+  if (!step) return false;
+  return step.lapsed ? documentType === step.documentType : source === 'step' && subject === step.kind;
+}
+
 // Its own component, so that a change of sync state does not redraw the whole screen.
 function LiveSyncBadge() {
   return <SyncBadge state={useSyncStatus().state} />;
@@ -45,11 +50,7 @@ export default function HomeOverview() {
 
   // Whatever is overdue comes first, and an overdue next step is not listed a second time.
   const stepIsOverdue = step?.state === 'overdue';
-  const otherOverdue = (
-    <Overdue
-      deadlines={overdue.filter(({ subject, source }) => source !== 'step' || subject !== step?.kind)}
-    />
-  );
+  const otherOverdue = <Overdue deadlines={overdue.filter((deadline) => !isAbout(step, deadline))} />;
   return (
     <Page
       testID="home"

@@ -43,7 +43,7 @@ export function ClinicList({ reference, region }) {
                 testID="choose-region"
                 variant="outline"
                 label={t('path.clinics.chooseRegion')}
-                onPress={() => go('Settings')}
+                onPress={() => go('Settings', { section: 'profile' })}
               />
             )}
           </EmptyState>

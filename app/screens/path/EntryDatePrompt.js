@@ -11,7 +11,7 @@ export function EntryDatePrompt() {
         <PillButton
           testID="add-entry-date"
           label={t('path.noEntryDate.action')}
-          onPress={() => go('Settings')}
+          onPress={() => go('Settings', { section: 'profile' })}
         />
       </EmptyState>
     </Card>

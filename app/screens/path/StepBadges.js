@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
-import { STATE_TONES, urgencyTone } from './urgency';
+import { isWaiting, STATE_TONES, urgencyTone } from './urgency';
 
 /** A step's state and the days left. A count of overdue days already says the state. */
-export function StepBadges({ step: { state, fileBy, daysLeft } }) {
+export function StepBadges({ step }) {
   const { t } = useTranslation();
   const format = useFormat();
+  if (isWaiting(step)) return null;
+
+  const { state, fileBy, daysLeft } = step;
   const isCounting = state !== 'done' && Boolean(fileBy);
   return (
     <Row gap="$xs" flexWrap="wrap">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
+import { undatedReason } from './urgency';
 
 /** The day that counts comes first. Where a treaty gives a second day, it stands beside it. */
 export function StepDates({ step, variant = 'body' }) {
@@ -9,7 +10,7 @@ export function StepDates({ step, variant = 'body' }) {
   const { state, dueDate, treatyDate, fileBy, isEstimate, estimateReason, lapsed } = step;
   if (state === 'done') return null;
   if (lapsed) return <Text variant={variant}>{t('path.dates.ended', { day: day(fileBy) })}</Text>;
-  if (!fileBy) return <Text tone="muted">{t('path.dates.none')}</Text>;
+  if (!fileBy) return <Text tone="muted">{t(`path.dates.undated.${undatedReason(step)}`)}</Text>;
 
   const treatyLeads = fileBy !== dueDate;
   const notes = [

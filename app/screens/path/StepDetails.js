@@ -75,12 +75,13 @@ function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } 
   );
 }
 
-/** Where a document settles the step, by being there or by running out, a mark can't change it. */
+/** A mark can't undo what a saved document proves, nor revive a lapsed patent. */
 function MainAction({ step: { state, doneBy, lapsed, documentType }, mark }) {
   const { t } = useTranslation();
   const go = useGo();
-  if (lapsed || doneBy === 'document') {
-    const focus = lapsed && documentType === 'patent' ? 'monthsPaid' : undefined;
+  const isLapsedPatent = lapsed && documentType === 'patent';
+  if (isLapsedPatent || doneBy === 'document') {
+    const focus = isLapsedPatent ? 'monthsPaid' : undefined;
     return (
       <PillButton
         testID="step-edit-document"
@@ -114,6 +115,8 @@ export default function StepDetails({ route }) {
   if (!step) return <NotOnPath />;
 
   const { kind, state, doneBy } = step;
+  // A ticked paper keeps a step in progress by itself.
+  const hasTicks = step.checklist.some(({ checked }) => checked);
   const record = (change) =>
     attempt(() => save('step', kind, stepRecord(facts, kind, change, new Date().toISOString())));
   const mark = (newState) => () => record({ state: newState });
@@ -141,7 +144,7 @@ export default function StepDetails({ route }) {
           onPress={mark('inProgress')}
         />
       ) : null}
-      {state === 'inProgress' ? (
+      {state === 'inProgress' && !hasTicks ? (
         <PillButton
           testID="step-stop"
           variant="ghost"
