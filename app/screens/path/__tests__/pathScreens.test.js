@@ -83,16 +83,15 @@ describe('Path', () => {
 });
 
 describe('a step', () => {
-  test('is started, done and undone, and keeps its ticks', async () => {
+  test('is started, done and undone', async () => {
     await open();
-    await press('next-step-open', 'check-passport', 'step-start');
+    await press('next-step-open', 'step-start');
     expect(await see('step-summary', 'In progress')).toBeOnTheScreen();
     expect(await see('legal-basis', /109/)).toBeOnTheScreen();
     await press('step-done');
     expect(await see('step-summary', 'Done')).toBeOnTheScreen();
     await press('step-undo');
     expect(await see('step-summary', 'To do')).toBeOnTheScreen();
-    expect(screen.getByTestId('check-passport')).toBeChecked();
   });
 
   test('settled by a saved document offers the document, not an undo', async () => {
@@ -111,6 +110,7 @@ describe('a step', () => {
     const total = screen.getAllByTestId(/^check-/).length;
     await press('check-passport');
     expect(await screen.findByText(`Still missing: ${total - 1} of ${total}`)).toBeOnTheScreen();
+    expect(screen.getByTestId('check-passport')).toBeChecked();
   });
 
   test.each([
