@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-function routeOf({ source, subject, documentType }) {
+function routeOf({ source, subject, documentType, daysLeft }) {
   if (source === 'step') return ['PathStep', { kind: subject }];
+  // After a lapse the worker needs the step's advice before paying.
+  if (source === 'patentPayment' && daysLeft < 0) return ['PathStep', { kind: 'patent' }];
   if (source === 'patentPayment') return ['DocumentEdit', { type: 'patent', focus: 'monthsPaid' }];
   return documentType ? ['DocumentEdit', { type: documentType }] : ['Path', undefined];
 }

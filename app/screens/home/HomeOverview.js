@@ -62,8 +62,8 @@ export default function HomeOverview() {
       {entryDate || stepIsOverdue ? <NextStepPanel step={step} /> : null}
       {stepIsOverdue ? otherOverdue : null}
       {entryDate ? null : <EntryDatePrompt />}
-      <ReminderBanner />
       <ReadinessPanel readiness={readiness(facts)} hasOverdue={overdue.length > 0} />
+      <ReminderBanner />
       {entryDate || nearest.length > 0 ? (
         <Section testID="home-deadlines" title={t('home.deadlines.title')}>
           {nearest.length > 0 ? (

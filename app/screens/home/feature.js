@@ -1,3 +1,3 @@
 import HomeOverview from './HomeOverview';
 
-export default { routes: [{ name: 'Home', path: '', titleKey: 'home.title', screen: HomeOverview }] };
+export default { routes: [{ name: 'Home', path: '', titleKey: 'common.tabs.Home', screen: HomeOverview }] };

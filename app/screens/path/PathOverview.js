@@ -17,7 +17,7 @@ export default function PathOverview() {
   return (
     <Page
       testID="path"
-      title={t('path.title')}
+      title={t('common.tabs.Path')}
       subtitle={t(`common.statuses.${facts.profile.status}`)}
       header={
         <Stack gap="$xs" paddingTop="$sm">

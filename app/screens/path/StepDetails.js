@@ -75,20 +75,17 @@ function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } 
   );
 }
 
-/** A mark can't undo what a saved document proves, nor revive a lapsed patent. */
-function MainAction({ step: { state, doneBy, lapsed, documentType }, mark }) {
+/** No mark revives a lapsed patent: only its paid months do. */
+function MainAction({ step: { kind, state, lapsed }, mark }) {
   const { t } = useTranslation();
   const go = useGo();
-  const isLapsedPatent = lapsed && documentType === 'patent';
-  if (isLapsedPatent || doneBy === 'document') {
-    const focus = isLapsedPatent ? 'monthsPaid' : undefined;
+  if (lapsed && kind === 'patent') {
     return (
       <PillButton
         testID="step-edit-document"
-        variant={lapsed ? 'primary' : 'outline'}
         icon="edit"
         label={t('path.actions.updateDocument')}
-        onPress={() => go('DocumentEdit', { type: documentType, focus })}
+        onPress={() => go('DocumentEdit', { type: 'patent', focus: 'monthsPaid' })}
       />
     );
   }
@@ -131,7 +128,7 @@ export default function StepDetails({ route }) {
           {state === 'done' && doneBy ? <Text tone="muted">{t(`path.doneBy.${doneBy}`)}</Text> : null}
         </Stack>
       }
-      footer={<MainAction step={step} mark={mark} />}
+      footer={doneBy === 'document' ? null : <MainAction step={step} mark={mark} />}
     >
       {step.lapsed ? <LapseNotice step={step} facts={facts} /> : null}
       <AboutStep step={step} />
@@ -153,7 +150,9 @@ export default function StepDetails({ route }) {
           onPress={mark('todo')}
         />
       ) : null}
-      <StepChecklist checklist={step.checklist} onChange={(checked) => record({ checked })} />
+      {state === 'done' || step.lapsed ? null : (
+        <StepChecklist checklist={step.checklist} onChange={(checked) => record({ checked })} />
+      )}
       {STEP_SIGNS[kind].office === 'clinic' ? (
         <ClinicList reference={facts.reference} region={facts.profile.region} />
       ) : null}
