@@ -11,6 +11,8 @@ const SPACING = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const APOSTROPHES = /[\u02bb\u02bc\u2018\u2019`]/g;
 const PHONE_NUMBER = /^[\d+().\u2010-\u2015-]+$/;
 const RUSSIAN_DOMESTIC_MOBILE = /^8(9\d{9})$/;
+const CYRILLIC_TWINS = 'АВЕКМНОРСТХУЗ';
+const LATIN_TWINS = 'ABEKMHOPCTXY3';
 
 const hasControlCharacter = (text) => Array.from(text).some((character) => character < ' ');
 
@@ -28,7 +30,7 @@ export function normalizeLogin(login) {
 export const normalizeRecoveryCode = (code) =>
   asciiDigits(code)
     .toUpperCase()
-    .replace(/[АВЕКМНОРСТХУ]/g, (letter) => 'ABEKMHOPCTXY'['АВЕКМНОРСТХУ'.indexOf(letter)])
+    .replace(/[А-Я]/g, (letter) => LATIN_TWINS[CYRILLIC_TWINS.indexOf(letter)] ?? '')
     .replace(/[^0-9A-Z]/g, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');

@@ -15,6 +15,8 @@ export function findProblem(schema, value) {
     schema.validateSync(value, { strict: true, disableStackTrace: true });
     return null;
   } catch (error) {
+    // Yup prints a refused value into its message, which overflows the stack on one nested deeply enough.
+    if (error instanceof RangeError) return { field: '', code: 'tooLarge' };
     if (!ValidationError.isError(error)) throw error;
     return { field: error.path ?? '', code: codeOf(error) };
   }

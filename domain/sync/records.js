@@ -37,5 +37,8 @@ export function bodyProblem(kind, body) {
 }
 
 /** The same for a whole record as it travels: `{kind, id, body, stamp, baseStamp, deleted}`. */
-export const recordProblem = (record) =>
-  findProblem(envelopeSchema, record) ?? (record.deleted ? null : bodyProblem(record.kind, record.body));
+export function recordProblem(record) {
+  const problem = findProblem(envelopeSchema, record);
+  if (problem) return { ...problem, field: problem.field || 'record' };
+  return record.deleted ? null : bodyProblem(record.kind, record.body);
+}
