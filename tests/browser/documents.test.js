@@ -8,6 +8,22 @@ const profile = { status: 'visa', citizenship: 'IND', region: '77', entryDate: '
 
 const shows = (page, testId, text) => page.getByTestId(testId).filter({ hasText: text }).waitFor();
 
+/** Runs `action`, then waits until the web store's SQLite worker has answered all it was sent. */
+async function untilStored(page, action) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    let sent = 0;
+    Worker.prototype.postMessage = function (...message) {
+      window.storeIsIdle = false;
+      const turn = ++sent;
+      this.addEventListener('message', () => (window.storeIsIdle = turn === sent), { once: true });
+      postMessage.apply(this, message);
+    };
+  });
+  await action();
+  await page.waitForFunction(() => window.storeIsIdle);
+}
+
 async function openVisaWorker(t) {
   const site = await openSite(t);
   const worker = await site.newWorker({ profile, records: [sampleRecord('passport'), sampleRecord('visa')] });
@@ -81,7 +97,7 @@ test("a renewal's draft survives a reload, and the browser's Back asks before dr
   const number = page.getByTestId('field-number');
   await page.getByTestId('document-visa').click();
   await page.getByTestId('document-renew').click();
-  await number.pressSequentially('7654321');
+  await untilStored(page, () => number.pressSequentially('7654321'));
 
   await page.evaluate(() => history.back());
   await page.getByTestId('confirm-no').click();

@@ -1,9 +1,24 @@
 import { createObservable } from '../../utils/observable.js';
+import { createSerialQueue } from '../../utils/serialQueue.js';
 
 /** Small values of one account that never leave this phone, such as a draft or a dismissed banner. */
 export function createLocalValues(repository, initial) {
   const values = createObservable(initial);
+  const enqueue = createSerialQueue();
+  const waiting = new Map();
   let isOpen = true;
+
+  // Typing outruns the disk, so changes that pile up behind a write share one write of the latest.
+  function store(key) {
+    if (!waiting.has(key)) {
+      const write = async () => {
+        waiting.delete(key);
+        if (isOpen) await repository.saveLocalValue(key, values.get()[key]);
+      };
+      waiting.set(key, enqueue(write));
+    }
+    return waiting.get(key);
+  }
 
   return {
     subscribe: values.subscribe,
@@ -11,9 +26,8 @@ export function createLocalValues(repository, initial) {
     /** Shown at once, then stored. Null or undefined forgets the key. */
     async set(key, value) {
       if (!isOpen) return;
-      const kept = value ?? undefined;
-      values.set({ ...values.get(), [key]: kept });
-      await repository.saveLocalValue(key, kept);
+      values.set({ ...values.get(), [key]: value ?? undefined });
+      await store(key);
     },
     close() {
       isOpen = false;
