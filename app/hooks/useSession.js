@@ -16,6 +16,7 @@ export function useSession() {
     signInDemo,
     signOut,
     deleteAccount,
+    replaceRecoveryCode: session.replaceRecoveryCode,
     dismissRecoveryCode,
   };
 }

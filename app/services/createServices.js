@@ -6,7 +6,7 @@ import { createBackendClient } from './api/backendClient';
 import { createJsonStorage } from './platform/jsonStorage';
 import { onForeground } from './platform/onForeground';
 import { onOnline } from './platform/onOnline';
-import { randomHex } from './platform/randomHex';
+import { randomHex } from '../utils/randomHex';
 import { secrets } from './platform/secrets';
 import { createReference } from './reference';
 import { createServerConfig } from './serverConfig';
@@ -29,7 +29,7 @@ export async function createServices({ apiUrl, adapter }) {
   const storage = createJsonStorage(AsyncStorage);
   const backend = createBackendClient({ apiUrl, adapter });
   const [database, deviceId, settings, reference, serverConfig] = await Promise.all([
-    openConnection(DATABASE_NAME).then(createDatabase),
+    openConnection(DATABASE_NAME, secrets).then(createDatabase),
     loadDeviceId(storage),
     createSettings(storage),
     createReference({ storage, backend }),

@@ -58,4 +58,4 @@ export const signUpSchema = object({ login: newLogin, password: newPassword });
 export const signInSchema = object({ login, password });
 export const recoverSchema = object({ login, recoveryCode: requiredText(64), password: newPassword });
 export const refreshSchema = object({ refreshToken: requiredText(512) });
-export const deleteAccountSchema = object({ password });
+export const passwordProofSchema = object({ password });

@@ -1,3 +1,4 @@
+import { secrets } from '../../services/platform/secrets';
 import { createDatabase } from '../database';
 import { OWNED_TABLES } from '../migrations';
 import { openConnection } from '../openConnection';
@@ -10,13 +11,13 @@ async function tableNames(connection) {
 }
 
 test('the wipe routine knows every table', async () => {
-  const connection = await openConnection('tables.db');
+  const connection = await openConnection('tables.db', secrets);
   await createDatabase(connection);
   expect(await tableNames(connection)).toEqual([...OWNED_TABLES].sort());
 });
 
 test('a failed migration leaves nothing behind, and the next launch goes on from the last good one', async () => {
-  const connection = await openConnection('migrations.db');
+  const connection = await openConnection('migrations.db', secrets);
   await expect(createDatabase(connection, [FIRST, 'CREATE TABLE half (a); NOT SQL'])).rejects.toBeDefined();
   expect(await tableNames(connection)).toEqual(['notes']);
   await createDatabase(connection, [FIRST, 'CREATE TABLE whole (a)']);
@@ -25,7 +26,7 @@ test('a failed migration leaves nothing behind, and the next launch goes on from
 });
 
 test('transactions that overlap take turns, and a failed one undoes only its own rows', async () => {
-  const connection = await openConnection('queue.db');
+  const connection = await openConnection('queue.db', secrets);
   const database = await createDatabase(connection, [FIRST]);
   const write = (text) =>
     database.transaction(async (sql) => {
@@ -37,4 +38,13 @@ test('transactions that overlap take turns, and a failed one undoes only its own
     { text: 'one' },
     { text: 'two' },
   ]);
+});
+
+test('the store reopens with its key, and a silent keychain never starts an empty one', async () => {
+  await createDatabase(await openConnection('keyed.db', secrets), [FIRST]);
+  expect(await secrets.getItem('storeKey')).toMatch(/^[0-9a-f]{64}$/);
+
+  const failing = { ...secrets, getItem: () => Promise.reject(new Error('keychain is busy')) };
+  await expect(openConnection('keyed.db', failing)).rejects.toThrow('keychain is busy');
+  expect(await tableNames(await openConnection('keyed.db', secrets))).toEqual(['notes']);
 });

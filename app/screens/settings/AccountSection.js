@@ -6,15 +6,17 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { DeletionDialog } from './DeletionDialog';
+import { PasswordDialog } from './PasswordDialog';
 
 export function AccountSection() {
   const { t } = useTranslation();
-  const { user, signOut } = useSession();
+  const { user, signOut, deleteAccount, replaceRecoveryCode } = useSession();
   const { state, pendingCount } = useSyncStatus();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
-  const [deleting, setDeleting] = useState(false);
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+  const erase = (proof) => deleteAccount(proof).then(() => attempt(close, t('settings.deletion.done')));
 
   async function confirmSignOut() {
     const unsynced = pendingCount > 0 || state === 'refused';
@@ -37,6 +39,13 @@ export function AccountSection() {
       </ListRow>
       <PillButton
         variant="outline"
+        icon="key"
+        label={t('settings.recovery.title')}
+        onPress={() => setDialog('recovery')}
+        testID="settings-recovery"
+      />
+      <PillButton
+        variant="outline"
         icon="logOut"
         label={t('settings.signOut.action')}
         busy={busy}
@@ -47,10 +56,30 @@ export function AccountSection() {
         variant="ghost"
         icon="trash"
         label={t('settings.deletion.title')}
-        onPress={() => setDeleting(true)}
+        onPress={() => setDialog('deletion')}
         testID="settings-delete"
       />
-      {deleting && <DeletionDialog onClose={() => setDeleting(false)} />}
+      {dialog === 'recovery' && (
+        <PasswordDialog
+          testID="new-code"
+          title={t('settings.recovery.title')}
+          notice={{ text: t('settings.recovery.explanation') }}
+          actionLabel={t('common.next')}
+          onSubmit={replaceRecoveryCode}
+          onClose={close}
+        />
+      )}
+      {dialog === 'deletion' && (
+        <PasswordDialog
+          danger
+          testID="deletion"
+          title={t('settings.deletion.title')}
+          notice={{ title: t('settings.deletion.warning'), text: t('settings.deletion.explanation') }}
+          actionLabel={t('settings.deletion.action')}
+          onSubmit={erase}
+          onClose={close}
+        />
+      )}
     </Card>
   );
 }

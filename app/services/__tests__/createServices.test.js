@@ -124,6 +124,22 @@ describe('accounts', () => {
     expect(backend.pushedBy('botir')).toEqual(['passport-1']);
   });
 
+  test('offline guesses at a password must wait, also after a relaunch', async () => {
+    await signIn('botir');
+    await services.session.signOut();
+    backend.isOnline = false;
+    for (let guess = 0; guess < 5; guess += 1) {
+      await expect(signIn('botir', 'a guess')).rejects.toMatchObject({ code: 'wrongCredentials' });
+    }
+    await launch();
+    await expect(signIn('botir')).rejects.toMatchObject({ code: 'tooManyAttempts' });
+
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31_000);
+    await signIn('botir');
+    later.mockRestore();
+    expect(services.session.get().user.login).toBe('botir');
+  });
+
   test("deleting an account wipes its data and its password check, and nobody else's", async () => {
     await signIn('farid');
     await savePassport();

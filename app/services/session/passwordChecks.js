@@ -3,10 +3,16 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { normalizeLogin } from '../../../domain/accounts/index.js';
 import { codedError } from '../../utils/codedError';
-import { randomHex } from '../platform/randomHex';
+import { randomHex } from '../../utils/randomHex';
 
 // Modest, since Hermes interprets every round. The keychain is what keeps a check from being copied.
 const ROUNDS = 5000;
+const FREE_GUESSES = 5;
+const FIRST_WAIT_MS = 30_000;
+const LONGEST_WAIT_MS = 3_600_000;
+
+const waitAfter = (failures) =>
+  failures < FREE_GUESSES ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (failures - FREE_GUESSES), LONGEST_WAIT_MS);
 
 // Keychain keys allow only ASCII letters, digits and a little punctuation.
 const keyFor = (login) => `passwordCheck.${bytesToHex(sha256(normalizeLogin(login)))}`;
@@ -22,11 +28,18 @@ export function createPasswordChecks(secrets) {
       await secrets.write(keyFor(user.login), { ...recipe, user, hash: await derive(password, recipe) });
     },
 
-    /** The user, or null if this login has never signed in here. A wrong password throws. */
+    /** The user, or null if this login has never signed in here. A wrong password throws, and guesses slow down. */
     async verify({ login, password }) {
       const check = await secrets.read(keyFor(login));
       if (!check) return null;
-      if ((await derive(password, check)) !== check.hash) throw codedError('wrongCredentials');
+      const { failures = 0, failedAt = 0, ...unspent } = check;
+      // The distance, not the difference, so that a clock set back can't lock the owner out for good.
+      if (Math.abs(Date.now() - failedAt) < waitAfter(failures)) throw codedError('tooManyAttempts');
+      if ((await derive(password, check)) !== check.hash) {
+        await secrets.write(keyFor(login), { ...unspent, failures: failures + 1, failedAt: Date.now() });
+        throw codedError('wrongCredentials');
+      }
+      await secrets.write(keyFor(login), unspent);
       return check.user;
     },
 

@@ -115,6 +115,12 @@ export async function createSession({ backend, secrets, openAccount }) {
     });
   }
 
+  async function replaceRecoveryCode({ password }) {
+    const { client } = get().account;
+    const { recoveryCode } = await client.post('/auth/recovery-code', { password });
+    await whileOpen(client, () => set({ ...get(), recoveryCode }));
+  }
+
   const stored = await secrets.read(KEY);
   if (stored?.user) await open(stored);
   else set({ ...SIGNED_OUT, ...stored });
@@ -126,6 +132,7 @@ export async function createSession({ backend, secrets, openAccount }) {
     signIn,
     signOut,
     deleteAccount,
+    replaceRecoveryCode,
     signUp: async ({ login, password }) =>
       adopt(await backend.post('/auth/sign-up', { login, password }), { password, isNew: true }),
     recover: async ({ login, recoveryCode, password }) =>

@@ -9,7 +9,7 @@ function afterPush(row, sent, isRejected) {
 
 function acceptsPulled(row, pulled) {
   if (!row || row.state === 'synced' || row.stamp === pulled.stamp) return true;
-  // A dirty row is pushed even when it will lose, so that the server keeps the lost version.
+  // A dirty row is pushed even when it will lose: the server alone picks the winner.
   return row.state === 'rejected' && pulled.stamp > row.stamp;
 }
 

@@ -157,3 +157,15 @@ test('deletion needs the password, acts at once and leaves no trace in the files
   assert.equal((await api.sync(neighbour)).changes.length, 1);
   assert.deepEqual((await api.sync(await api.signUp())).changes, []);
 });
+
+test('a new recovery code takes the password, and retires the old code', async (t) => {
+  const api = await openBackend(t);
+  const grant = await api.signUp();
+  assertRefused(await api.post('/auth/recovery-code', WRONG, grant), 403, 'wrongCredentials', 'password');
+  const { recoveryCode } = await api.succeed('/auth/recovery-code', WORKER, grant);
+
+  const withOld = { ...WORKER, recoveryCode: grant.recoveryCode };
+  assertRefused(await api.post('/auth/recover', withOld), 401, 'wrongCredentials');
+  const { user } = await api.succeed('/auth/recover', { ...WORKER, recoveryCode });
+  assert.equal(user.id, grant.user.id);
+});

@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 import {
-  deleteAccountSchema,
+  passwordProofSchema,
   recoverSchema,
   refreshSchema,
   signInSchema,
@@ -25,7 +25,10 @@ export function authRoutes({ accounts, sessions }) {
       await sessions.end(c.var.sessionId);
       return c.json({});
     })
-    .post('/delete-account', signedIn(sessions), jsonBody(deleteAccountSchema), async (c) => {
+    .post('/recovery-code', signedIn(sessions), jsonBody(passwordProofSchema), async (c) =>
+      c.json(await accounts.replaceRecoveryCode(c.var.user, c.var.body, c.var.address)),
+    )
+    .post('/delete-account', signedIn(sessions), jsonBody(passwordProofSchema), async (c) => {
       await accounts.remove(c.var.user, c.var.body, c.var.address);
       return c.json({});
     });

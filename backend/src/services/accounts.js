@@ -83,15 +83,28 @@ export function createAccounts({ db, sessions, throttle, now }) {
     });
   }
 
-  /** Sessions and records go with the user's row. */
-  async function remove(user, { password }, address) {
+  async function provePassword(user, password, address) {
     const loginKey = normalizeLogin(user.login);
     const proven = await findProven({ loginKey, hashColumn: 'passwordHash', secret: password, address });
     // Not 401, which tells the app that its token was refused.
     if (proven?.id !== user.id) throw new ApiError(403, 'wrongCredentials', { field: 'password' });
+    return proven;
+  }
+
+  /** For a worker who lost the code, or never saw it because the sign-up's reply was lost. */
+  async function replaceRecoveryCode(user, { password }, address) {
+    const proven = await provePassword(user, password, address);
+    const { recoveryCode, hashes } = await newCredentials(password);
+    await updateProven(db, proven, { recoveryHash: hashes.recoveryHash });
+    return { recoveryCode };
+  }
+
+  /** Sessions and records go with the user's row. */
+  async function remove(user, { password }, address) {
+    await provePassword(user, password, address);
     await db.deleteFrom('users').where('id', '=', user.id).execute();
     await eraseDeletedRows(db);
   }
 
-  return { signUp, signIn, recover, remove };
+  return { signUp, signIn, recover, replaceRecoveryCode, remove };
 }

@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { object, string } from 'yup';
 import { Dialog, Notice, PillButton, Stack, TextField } from '../../components/kit';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useSession } from '../../hooks/useSession';
 
-const schema = object({ password: string().required('settings.deletion.passwordRequired') });
+const schema = object({ password: string().required('settings.account.passwordRequired') });
 
 const errorKeyOf = ({ code }) =>
-  code === 'wrongCredentials' ? 'settings.deletion.wrongPassword' : `common.errors.${code}`;
+  code === 'wrongCredentials' ? 'settings.account.wrongPassword' : `common.errors.${code}`;
 
-export function DeletionDialog({ onClose }) {
+/** Asks for the password before a step that whoever holds the phone must not take. */
+export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, onClose, testID }) {
   const { t } = useTranslation();
-  const { deleteAccount } = useSession();
-  const [attempt] = useAttempt();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(schema),
     defaultValues: { password: '' },
@@ -24,36 +21,29 @@ export function DeletionDialog({ onClose }) {
 
   // A failure goes beside the field, because the sheet covers flash messages.
   const submit = handleSubmit((values) =>
-    deleteAccount(values).then(
-      () => attempt(onClose, t('settings.deletion.done')),
-      (error) => setError('password', { message: errorKeyOf(error) }),
-    ),
+    onSubmit(values).then(onClose, (error) => setError('password', { message: errorKeyOf(error) })),
   );
 
   return (
-    <Dialog title={t('settings.deletion.title')} onClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack gap="$md">
-          <Notice
-            tone="danger"
-            title={t('settings.deletion.warning')}
-            text={t('settings.deletion.explanation')}
-          />
+          <Notice tone={danger ? 'danger' : 'muted'} {...notice} />
           <TextField
             secret
             autoComplete="current-password"
-            label={t('settings.deletion.password')}
+            label={t('settings.account.password')}
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error && t([fieldState.error.message, 'common.errors.unknown'])}
-            testID="deletion-password"
+            testID={`${testID}-password`}
           />
           <PillButton
-            variant="danger"
-            label={t('settings.deletion.action')}
+            variant={danger ? 'danger' : 'primary'}
+            label={actionLabel}
             busy={formState.isSubmitting}
             onPress={submit}
-            testID="deletion-submit"
+            testID={`${testID}-submit`}
           />
         </Stack>
       </ScrollView>
