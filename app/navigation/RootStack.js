@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColors } from '../theme/useColors';
 import { companions, linking, pushedRoutes } from './features';
+import { forgetAddress } from './forgetAddress';
 import { ScreenHeader } from './ScreenHeader';
 import { TabBarScreens } from './TabBarScreens';
 
@@ -14,6 +15,7 @@ export function RootStack() {
   const { t } = useTranslation();
   const { page, card, line, text, brand } = useColors();
   const [isReady, setReady] = useState(false);
+  useEffect(() => forgetAddress, []);
   const colors = { ...DefaultTheme.colors, background: page, card, border: line, text, primary: brand };
   return (
     <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={() => setReady(true)}>

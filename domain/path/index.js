@@ -80,7 +80,9 @@ export function buildPath(facts) {
 /** The most urgent open step or dated duty. Of two due on one day, the earlier on the path leads. */
 export function nextStep(facts) {
   const { steps, duties } = buildPath(facts);
-  const urgency = (item) => item.daysLeft ?? UNDATED_STEP_DAYS;
+  // Work on a lapsed patent is illegal today, which outranks anything that is merely older.
+  const urgency = ({ kind, lapsed, daysLeft }) =>
+    kind === 'patent' && lapsed ? -Infinity : (daysLeft ?? UNDATED_STEP_DAYS);
   return [...steps, ...duties.filter(({ fileBy }) => fileBy)]
     .filter(({ state }) => state !== 'done')
     .reduce((best, item) => (best && urgency(best) <= urgency(item) ? best : item), null);

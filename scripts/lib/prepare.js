@@ -14,6 +14,7 @@ const WEB_SOURCES = [
   'babel.config.cjs',
   'metro.config.cjs',
   'package-lock.json',
+  'scripts/make-offline.js',
 ];
 
 export function filesUnder(path) {
@@ -50,6 +51,7 @@ export function buildWeb() {
   whenStale({ stampFile: 'dist/.built', sources, settings }, () => {
     console.log('Building the web app...');
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist']);
+    run('node', ['scripts/make-offline.js']);
   });
   return join(ROOT, 'dist');
 }

@@ -65,7 +65,12 @@ export async function openSite(test, { demo } = {}) {
   }
 
   async function openPage({ language = 'en', timezoneId = 'Europe/Moscow', now, ...options } = {}) {
-    const context = await browser.newContext({ viewport: PHONE, timezoneId, ...options });
+    const context = await browser.newContext({
+      viewport: PHONE,
+      timezoneId,
+      serviceWorkers: 'block',
+      ...options,
+    });
     context.setDefaultTimeout(45_000);
     if (language) await context.addInitScript(chooseLanguageOnce, language);
     if (now) await context.clock.install({ time: new Date(now) });

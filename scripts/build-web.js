@@ -1,0 +1,4 @@
+import { buildWeb, installDependencies } from './lib/prepare.js';
+
+installDependencies();
+buildWeb();

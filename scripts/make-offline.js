@@ -1,0 +1,16 @@
+// Adds a service worker to the built web app, so that it reloads with no network.
+import { generateSW } from 'workbox-build';
+
+await generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*.{html,js,wasm,ttf,mp3,ico}'],
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  // Metro keeps a package's assets under assets/node_modules, which Workbox skips by default.
+  globIgnores: [],
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//],
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  swDest: 'dist/service-worker.js',
+});
