@@ -160,6 +160,7 @@ test('a lapse of payment makes the patent step overdue until a payment is paid',
   const { state, lapsed, fileBy } = item(facts, 'patent');
   assert.deepEqual([state, lapsed, fileBy], ['overdue', true, '2027-02-27']);
   assert.equal(item(facts, 'medical').state, 'done');
+  assert.equal(nextStep(facts).kind, 'patent', 'it leads, though registration has been overdue for longer');
   assert.equal(item(on('2027-02-27', facts), 'patent').state, 'done');
   assert.equal(item({ ...facts, payments: [payment(1, 'pending')] }, 'patent').state, 'overdue');
   assert.equal(item({ ...facts, payments: [payment(1)] }, 'patent').state, 'done');
