@@ -19,12 +19,15 @@ export function DisclaimerStage({ onAccept, onChangeLanguage }) {
     <Page
       title={t('onboarding.disclaimer.title')}
       footer={
-        <PillButton
-          testID="disclaimer-accept"
-          label={t('onboarding.disclaimer.accept')}
-          busy={busy}
-          onPress={() => attempt(onAccept)}
-        />
+        <>
+          <PillButton
+            testID="disclaimer-accept"
+            label={t('onboarding.disclaimer.accept')}
+            busy={busy}
+            onPress={() => attempt(onAccept)}
+          />
+          <ChangeLanguageButton onPress={onChangeLanguage} />
+        </>
       }
     >
       <Card>
@@ -40,7 +43,6 @@ export function DisclaimerStage({ onAccept, onChangeLanguage }) {
           ))}
         </Stack>
       </Card>
-      <ChangeLanguageButton onPress={onChangeLanguage} />
     </Page>
   );
 }
