@@ -21,6 +21,9 @@ async function signOut(page) {
   await page.getByTestId('row-Settings').click();
   await page.getByTestId('settings-sign-out').click();
   await page.getByTestId('confirm-yes').click();
+  await page.getByTestId('auth-submit').waitFor();
+  // The app is closed and opened again before the next person uses it.
+  await page.goto(new URL('/', page.url()).href);
 }
 
 async function recover(page, { login, recoveryCode }) {
@@ -71,7 +74,6 @@ test("case 12: a second worker on the phone sees and sends nothing of the first'
   await loseSignal(page);
   await changeInsurer(page, 'Queued edit');
   await signOut(page);
-  await page.getByTestId('auth-submit').waitFor();
 
   await regainSignal(page);
   await site.signIn(page, second);

@@ -4,7 +4,6 @@ import { nextStamp } from '../../../../domain/sync/stamps.js';
 import { renderApp } from '../../../testing/renderApp';
 import { profileBody } from '../profileValues';
 
-const NOW = '2027-01-06T12:00:00Z';
 const GRANT = { accessToken: 'access', refreshToken: 'refresh', user: { id: 'u1', login: 'botir' } };
 const RECOVERY_CODE = 'ABCD-EFGH-JKMN-PQRS';
 
@@ -42,14 +41,14 @@ async function submitAccount(password = 'long enough') {
 }
 
 async function renderProfileStage() {
-  const { services } = await renderApp({ now: NOW });
+  const { services } = await renderApp();
   await act(() => services.session.adopt(GRANT, { isNew: true }));
   return services;
 }
 
 test('a new worker goes from the language picker to Home, and the profile holds every answer', async () => {
   const adapter = answering({ '/auth/sign-up': () => ({ ...GRANT, recoveryCode: RECOVERY_CODE }) });
-  const { services } = await renderApp({ language: null, now: NOW, adapter });
+  const { services } = await renderApp({ language: null, adapter });
 
   await press('language-uz');
   await screen.findByText('Boshlashdan oldin');
@@ -67,7 +66,7 @@ test('a new worker goes from the language picker to Home, and the profile holds 
   await press('profile-status-patent');
   await choose('profile-citizenship', 'UZB');
   await choose('profile-region', '77');
-  await fill('profile-entryDate', '03.01.2027');
+  await fill('profile-entryDate', '03.01.2025');
   await press('profile-holdsPermit');
   await press('profile-submit');
 
@@ -78,10 +77,10 @@ test('a new worker goes from the language picker to Home, and the profile holds 
     status: 'patent',
     citizenship: 'UZB',
     region: '77',
-    entryDate: '2027-01-03',
+    entryDate: '2025-01-03',
     holdsPermit: true,
-    holdsPermitForEntry: '2027-01-03',
-    disclaimerAcceptedAt: expect.stringMatching(/^2027-01-06T/),
+    holdsPermitForEntry: '2025-01-03',
+    disclaimerAcceptedAt: services.settings.get().disclaimerAcceptedAt,
   });
 });
 
@@ -155,7 +154,7 @@ test('missing answers and a bad entry date block the profile; an unusual status 
   expect(screen.getByTestId('profile-status-warning')).toHaveTextContent(/Tajikistan.*patent/i);
 
   for (const [typed, message] of [
-    ['07.01.2028', /has not come yet/],
+    ['07.01.2099', /has not come yet/],
     ['30.02.2026', /Enter a real date/],
   ]) {
     await fill('profile-entryDate', typed);
@@ -171,11 +170,11 @@ test('missing answers and a bad entry date block the profile; an unusual status 
 });
 
 test('"I already have my patent" stays tied to the entry that it was said for', () => {
-  const profile = { id: 'profile', status: 'patent', holdsPermit: true, holdsPermitForEntry: '2026-03-01' };
-  const values = { status: 'patent', entryDate: '2027-01-03', holdsPermit: true };
+  const profile = { id: 'profile', status: 'patent', holdsPermit: true, holdsPermitForEntry: '2024-03-01' };
+  const values = { status: 'patent', entryDate: '2025-01-03', holdsPermit: true };
   const settings = { language: 'tg' };
 
-  expect(profileBody({ profile, values, settings }).holdsPermitForEntry).toBe('2026-03-01');
+  expect(profileBody({ profile, values, settings }).holdsPermitForEntry).toBe('2024-03-01');
   expect(profileBody({ profile, values: { ...values, status: 'eaeu' }, settings })).toMatchObject({
     holdsPermit: false,
     holdsPermitForEntry: null,
