@@ -1,3 +1,4 @@
+import { createImageRepository } from './imageRepository.js';
 import { OWNED_TABLES } from './migrations.js';
 
 const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, state }) => ({
@@ -11,19 +12,21 @@ const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, state })
 
 /**
  * All that one account keeps on this phone. A row is `{kind, id, body, stamp, baseStamp, state}`,
- * with a null body once deleted. No other module holds SQL for these tables.
+ * with a null body once deleted.
  */
 export function createAccountRepository(database, owner) {
   // The one place where the owner is enforced: it is bound as the first parameter of every statement.
   const asOwner = (work) =>
     database.transaction((sql) =>
       work({
-        all: (statement) => sql.getAllAsync(statement, [owner]),
+        all: (statement, ...values) => sql.getAllAsync(statement, [owner, ...values]),
         run: (statement, ...values) => sql.runAsync(statement, [owner, ...values]),
       }),
     );
 
   return {
+    images: createImageRepository(asOwner),
+
     load: () =>
       asOwner(async ({ all }) => {
         const rows = await all('SELECT * FROM records WHERE owner = ?');

@@ -20,7 +20,16 @@ export const MIGRATIONS = [
      owner TEXT NOT NULL PRIMARY KEY,
      value TEXT NOT NULL
    );`,
+  // The full image comes last, so that reading the other columns never walks through it.
+  `CREATE TABLE images (
+     owner TEXT NOT NULL,
+     id TEXT NOT NULL,
+     sent_epoch TEXT,
+     thumbnail BLOB NOT NULL,
+     bytes BLOB NOT NULL,
+     PRIMARY KEY (owner, id)
+   );`,
 ];
 
 /** Every table that holds an account's data. The wipe routine empties these. */
-export const OWNED_TABLES = ['records', 'local_values', 'sync_progress'];
+export const OWNED_TABLES = ['records', 'local_values', 'sync_progress', 'images'];

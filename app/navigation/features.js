@@ -3,11 +3,12 @@ import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
 import home from '../screens/home/feature';
 import more from '../screens/more/feature';
+import pages from '../screens/pages/feature';
 import path from '../screens/path/feature';
 import reminders from '../screens/reminders/feature';
 import settings from '../screens/settings/feature';
 
-const features = [home, path, documents, exam, more, settings, reminders];
+const features = [home, path, documents, pages, exam, more, settings, reminders];
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, route.path]));
 

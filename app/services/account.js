@@ -1,4 +1,5 @@
 import { createAccountRepository } from '../database/accountRepository.js';
+import { openImages } from './images/images.js';
 import { createLocalValues } from './records/localValues.js';
 import { createRecords } from './records/records.js';
 import { createReplica } from './records/replica.js';
@@ -13,6 +14,7 @@ export async function openAccount({
   deviceId,
   isNew,
   onReferenceVersion,
+  renderPicture,
   now = Date.now,
 }) {
   const repository = createAccountRepository(database, user.id);
@@ -25,10 +27,12 @@ export async function openAccount({
   const sync = createSyncScheduler({ replica, engine });
   const records = createRecords({ replica, deviceId, now, onEdit: sync.syncSoon });
   const localValues = createLocalValues(repository, loaded.localValues);
+  const images = await openImages({ repository: repository.images, replica, client, renderPicture });
 
   /** Saves that have begun are finished; nothing is written afterwards. */
   async function close() {
     sync.stop();
+    images.stop();
     localValues.close();
     await replica.close();
   }
@@ -38,5 +42,5 @@ export async function openAccount({
     await repository.wipe();
   }
 
-  return { client, records, localValues, sync, close, wipe };
+  return { client, records, localValues, images, sync, close, wipe };
 }

@@ -3,6 +3,7 @@ import { createDatabase } from '../database/database';
 import { openConnection } from '../database/openConnection';
 import { openAccount } from './account';
 import { createBackendClient } from './api/backendClient';
+import { renderPicture } from './images/renderPicture';
 import { createJsonStorage } from './platform/jsonStorage';
 import { onForeground } from './platform/onForeground';
 import { onOnline } from './platform/onOnline';
@@ -39,7 +40,7 @@ export async function createServices({ apiUrl, adapter }) {
     backend,
     secrets: createJsonStorage(secrets),
     openAccount: (entry) =>
-      openAccount({ ...entry, database, deviceId, onReferenceVersion: reference.refreshTo }),
+      openAccount({ ...entry, database, deviceId, renderPicture, onReferenceVersion: reference.refreshTo }),
   });
   const today = createToday();
 
@@ -47,6 +48,7 @@ export async function createServices({ apiUrl, adapter }) {
     today.refresh();
     serverConfig.refresh();
     session.get().account?.sync.syncNow();
+    session.get().account?.images.syncNow();
   }
 
   const unsubscribers = [onForeground(catchUp), onOnline(catchUp)];
@@ -56,6 +58,7 @@ export async function createServices({ apiUrl, adapter }) {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     today.stop();
     session.get().account?.sync.stop();
+    session.get().account?.images.stop();
   }
 
   return { settings, reference, serverConfig, session, today, stop };

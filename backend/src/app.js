@@ -6,6 +6,7 @@ import { errorReply } from './middleware/errorReply.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { signedIn } from './middleware/signedIn.js';
 import { authRoutes } from './routes/auth.js';
+import { imageRoutes } from './routes/images.js';
 import { referenceRoutes } from './routes/reference.js';
 import { syncRoutes } from './routes/sync.js';
 import { webRoutes } from './routes/web.js';
@@ -25,6 +26,7 @@ function apiRoutes(services, { demo, proxyCount }) {
     .get('/me', signedIn(services.sessions), (c) => c.json(c.var.user))
     .route('/auth', authRoutes(services))
     .route('/sync', syncRoutes(services))
+    .route('/images', imageRoutes(services))
     .route('/reference', referenceRoutes(services));
   if (demo) api.route('/demo', demoRoutes(services));
   return api.all('*', notFound);

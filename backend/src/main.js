@@ -9,6 +9,7 @@ import { openDatabase } from './db/database.js';
 import { OperatorError, runProgram } from './errors.js';
 import { createServices } from './services/index.js';
 
+const SWEEP_EVERY_MS = 6 * 60 * 60 * 1000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 async function listen(app, { host, port }) {
@@ -37,6 +38,11 @@ await runProgram(async () => {
   if (await services.reference.hidesNewerBundle()) {
     log.warn('This release has newer reference tables than the imported ones. See docs/operating.md.');
   }
+
+  const sweep = () =>
+    services.images.sweep().catch((error) => log.error({ err: error }, 'Image sweep failed'));
+  await sweep();
+  setInterval(sweep, SWEEP_EVERY_MS).unref();
 
   const server = await listen(createApp({ services, config, log }), config);
   stopOnSignal(server, db);

@@ -1,7 +1,14 @@
 import { recordSchemas as accountSchemas } from '../accounts/records.js';
 import { recordSchemas as documentSchemas } from '../documents/records.js';
 import { recordSchemas as examSchemas } from '../exam/records.js';
+import { recordSchemas as pageSchemas } from '../pages/records.js';
 import { recordSchemas as pathSchemas } from '../path/records.js';
 
 /** The body schema of every kind that a device may write. Other kinds are written by the server alone. */
-export const recordSchemas = { ...accountSchemas, ...documentSchemas, ...examSchemas, ...pathSchemas };
+export const recordSchemas = {
+  ...accountSchemas,
+  ...documentSchemas,
+  ...examSchemas,
+  ...pageSchemas,
+  ...pathSchemas,
+};

@@ -37,6 +37,13 @@ import alert from 'lucide-react-native/icons/triangle-alert';
 import undo from 'lucide-react-native/icons/undo-2';
 import user from 'lucide-react-native/icons/user';
 import close from 'lucide-react-native/icons/x';
+import camera from 'lucide-react-native/icons/camera';
+import image from 'lucide-react-native/icons/image';
+import crop from 'lucide-react-native/icons/crop';
+import rotate from 'lucide-react-native/icons/rotate-cw';
+import chevronLeft from 'lucide-react-native/icons/chevron-left';
+import moveBack from 'lucide-react-native/icons/arrow-left-to-line';
+import moveOn from 'lucide-react-native/icons/arrow-right-to-line';
 import { useColors } from '../../theme/useColors';
 
 const GLYPHS = {
@@ -79,6 +86,13 @@ const GLYPHS = {
   undo,
   user,
   visa,
+  camera,
+  image,
+  crop,
+  rotate,
+  chevronLeft,
+  moveBack,
+  moveOn,
 };
 const KEEP_SIZE = { flexShrink: 0 };
 

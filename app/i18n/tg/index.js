@@ -3,9 +3,10 @@ import documents from './documents.json';
 import exam from './exam.json';
 import home from './home.json';
 import onboarding from './onboarding.json';
+import pages from './pages.json';
 import path from './path.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
 
-export default { common, documents, exam, home, onboarding, path, reminders, settings };
+export default { common, documents, exam, home, onboarding, pages, path, reminders, settings };
 export { default as countries } from 'i18n-iso-countries/langs/tg.json';

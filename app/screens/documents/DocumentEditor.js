@@ -11,9 +11,11 @@ import {
 import { Badge, Card, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
+import { usePages } from '../../hooks/usePages';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { FieldSheet } from '../../templates/FieldSheet';
 import { Page } from '../../templates/Page';
+import { PagesCard } from '../pages/PagesCard';
 import { EarlierDocuments } from './EarlierDocuments';
 import { ExpiryLine } from './ExpiryLine';
 import { useDocumentForm } from './useDocumentForm';
@@ -25,6 +27,7 @@ import { fieldList, russianName, statusBadge } from './wording';
 export function DocumentEditor({ type, id, current, facts, focus, draft, onDraft, onSwitch }) {
   const { t } = useTranslation();
   const writer = useRecordWriter();
+  const pages = usePages(id);
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
   const [triedEmpty, setTriedEmpty] = useState(false);
@@ -51,7 +54,8 @@ export function DocumentEditor({ type, id, current, facts, focus, draft, onDraft
   }
 
   const save = form.handleSubmit(async (values) => {
-    if (!changes()) return document ? close() : setTriedEmpty(true);
+    if (!changes() && document) return close();
+    if (!changes() && pages.length === 0) return setTriedEmpty(true);
     const body = {
       ...document,
       ...documentFromValues(type, { ...stored, ...values }),
@@ -68,7 +72,11 @@ export function DocumentEditor({ type, id, current, facts, focus, draft, onDraft
       confirmLabel: t('common.delete'),
       danger: true,
     });
-    if (agreed && (await attempt(() => writer.remove('document', id), t('documents.edit.deleted')))) close();
+    const removals = [
+      { kind: 'document', id, body: null },
+      ...pages.map((page) => ({ kind: 'page', id: page.id, body: null })),
+    ];
+    if (agreed && (await attempt(() => writer.saveAll(removals), t('documents.edit.deleted')))) close();
   }
 
   const refusal =
@@ -114,6 +122,7 @@ export function DocumentEditor({ type, id, current, facts, focus, draft, onDraft
       {wasRestored && isDirty ? (
         <Notice testID="document-draft" tone="warning" text={t('documents.edit.draftRestored')} />
       ) : null}
+      <PagesCard documentId={id} />
       <FieldSheet
         {...{ form, sections, focus, onEdit }}
         describeError={(code) => t(`documents.errors.${code}`)}

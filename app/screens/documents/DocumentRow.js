@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { documentValues, needsPassportInstead } from '../../../domain/documents/index.js';
 import { ListRow, Text } from '../../components/kit';
+import { PageStrip } from '../pages/PageStrip';
 import { ExpiryLine } from './ExpiryLine';
 import { fieldList, russianName, statusBadge } from './wording';
 
@@ -39,6 +40,7 @@ export function DocumentRow({ summary, profile, onPress, testID }) {
           {reason}
         </Text>
       ) : null}
+      <PageStrip documentId={summary.document?.id ?? `${type}-1`} />
     </ListRow>
   );
 }

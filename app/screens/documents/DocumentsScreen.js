@@ -4,6 +4,7 @@ import { Card, Stack, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { Page } from '../../templates/Page';
+import { TransferNotice } from '../pages/TransferNotice';
 import { DocumentRow } from './DocumentRow';
 import { ReadinessCard } from './ReadinessCard';
 
@@ -17,6 +18,7 @@ export default function DocumentsScreen() {
 
   return (
     <Page testID="documents-screen" title={t('documents.title')}>
+      <TransferNotice />
       <ReadinessCard facts={facts} onOpen={open} />
       {Object.entries(groups).map(([group, types]) => (
         <Stack key={group} testID={`documents-${group}`} gap="$sm">

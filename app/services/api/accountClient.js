@@ -39,6 +39,8 @@ export function createAccountClient({ backend, tokens: firstTokens, renew, onRef
 
   return {
     get: (url) => authorized((accessToken) => backend.get(url, accessToken)),
+    getBytes: (url) => authorized((accessToken) => backend.getBytes(url, accessToken)),
+    putBytes: (url, bytes) => authorized((accessToken) => backend.putBytes(url, bytes, accessToken)),
     post: (url, data) => authorized((accessToken) => backend.post(url, data, accessToken)),
   };
 }

@@ -1,12 +1,24 @@
 import axios from 'axios';
+import { strFromU8 } from 'fflate';
 import { codedError } from '../../utils/codedError.js';
 
 const TIMEOUT_MS = 15_000;
+const IMAGE_TIMEOUT_MS = 120_000;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+/** A request for bytes gets its error body as bytes too. */
+function bodyOf({ data, config }) {
+  if (config?.responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(strFromU8(new Uint8Array(data)));
+  } catch {
+    return null;
+  }
+}
 
 function errorFromFailure({ response, code }) {
   if (!response) return codedError(TIMEOUT_CODES.includes(code) ? 'timeout' : 'offline');
-  const reported = response.data?.error;
+  const reported = bodyOf(response)?.error;
   // An answer without our error body comes from something in between, such as a proxy or a Wi-Fi portal.
   if (typeof reported?.code !== 'string') return codedError('offline', { status: response.status });
   const { field, retryAfterSeconds } = reported;
@@ -20,8 +32,9 @@ export const isUnreachable = (error) => ['offline', 'timeout'].includes(error.co
 export function createBackendClient({ apiUrl, adapter }) {
   const http = axios.create({ baseURL: `${apiUrl}/api`, timeout: TIMEOUT_MS, adapter });
 
-  async function request({ accessToken, ...config }) {
+  async function request({ accessToken, contentType, ...config }) {
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    if (contentType) headers['Content-Type'] = contentType;
     const { data } = await http.request({ ...config, headers }).catch((failure) => {
       throw errorFromFailure(failure);
     });
@@ -32,6 +45,26 @@ export function createBackendClient({ apiUrl, adapter }) {
 
   return {
     get: (url, accessToken) => request({ method: 'get', url, accessToken }),
+    getBytes: async (url, accessToken) =>
+      new Uint8Array(
+        await request({
+          method: 'get',
+          url,
+          accessToken,
+          responseType: 'arraybuffer',
+          timeout: IMAGE_TIMEOUT_MS,
+        }),
+      ),
+    // Given a view, axios sends the whole buffer behind it, so the bytes get a buffer of their own.
+    putBytes: (url, bytes, accessToken) =>
+      request({
+        method: 'put',
+        url,
+        data: new Uint8Array(bytes).buffer,
+        accessToken,
+        contentType: 'image/jpeg',
+        timeout: IMAGE_TIMEOUT_MS,
+      }),
     post: (url, data, accessToken) => request({ method: 'post', url, data, accessToken }),
   };
 }

@@ -58,6 +58,7 @@ export async function createSession({ backend, secrets, openAccount }) {
     const account = await openAccount({ user, client: createClient(user, tokens, offlinePassword), isNew });
     set({ ...SIGNED_OUT, user, account, lastLogin: user.login, recoveryCode });
     account.sync.start();
+    account.images.start();
   }
 
   async function close(remembered) {

@@ -41,3 +41,9 @@ export async function openDatabase(file) {
 
 /** Deleted rows are zeroed in the database, but linger in the write-ahead log until it is emptied. */
 export const eraseDeletedRows = (db) => sql`pragma wal_checkpoint(truncate)`.execute(db);
+
+/** The folder of the database's file, or null when it is in memory. */
+export async function folderOf(db) {
+  const [{ file }] = (await sql`pragma database_list`.execute(db)).rows;
+  return file ? dirname(file) : null;
+}

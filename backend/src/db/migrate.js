@@ -1,8 +1,10 @@
 import { Migrator } from 'kysely';
 import * as accountsAndRecords from './migrations/001-accounts-and-records.js';
+import * as images from './migrations/002-images.js';
 
 export const MIGRATIONS = {
   '001-accounts-and-records': accountsAndRecords,
+  '002-images': images,
 };
 
 /** Applies all pending migrations or none. A database from a newer release is refused. */

@@ -25,6 +25,11 @@ export function ownedRecords(db, userId) {
     after: (sequence, limit) =>
       owned().selectAll().where('sequence', '>', sequence).orderBy('sequence').limit(limit).execute(),
 
+    async bodies() {
+      const rows = await owned().select('body').where('body', 'is not', null).execute();
+      return rows.map(({ body }) => JSON.parse(body));
+    },
+
     async totalBytes() {
       const { total } = await owned()
         .select(({ fn }) => fn.sum('bytes').as('total'))

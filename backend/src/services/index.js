@@ -1,4 +1,5 @@
 import { createAccounts } from './accounts.js';
+import { createImages } from './images.js';
 import { createReference } from './reference.js';
 import { createSessions } from './sessions.js';
 import { createSync } from './sync.js';
@@ -12,6 +13,7 @@ export async function createServices({ db, config, now = Date.now }) {
     now,
     sessions,
     accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
+    images: await createImages({ db, config, now }),
     sync: createSync({ db }),
     reference: createReference({ db, now }),
   };

@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useImages } from '../hooks/useImages';
+import { useImageState } from '../hooks/useImageState';
+import { Icon, Stack } from './kit';
+
+/** An image from this phone's store, sized by its style props. It appears once it has been downloaded. */
+export function StoredImage({ imageId, thumbnail, label, ...frame }) {
+  const images = useImages();
+  const isMissing = useImageState(imageId) === 'missing';
+  const [loaded, setLoaded] = useState(null);
+
+  useEffect(() => {
+    if (!images || isMissing) return;
+    let isCurrent = true;
+    const show = (uri) => isCurrent && setLoaded({ imageId, uri });
+    (thumbnail ? images.thumbnailUri(imageId) : images.dataUri(imageId)).then(show, () => show(null));
+    return () => {
+      isCurrent = false;
+    };
+  }, [images, imageId, thumbnail, isMissing]);
+
+  const uri = loaded?.imageId === imageId && loaded.uri;
+  return (
+    <Stack
+      backgroundColor="$mutedTint"
+      overflow="hidden"
+      alignItems="center"
+      justifyContent="center"
+      pointerEvents="none"
+      {...frame}
+    >
+      {uri ? (
+        // No cache, so that no copy of a document is left outside the store.
+        <Image
+          source={{ uri }}
+          accessibilityLabel={label ?? ''}
+          cachePolicy="none"
+          contentFit={thumbnail ? 'cover' : 'contain'}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={isMissing ? 'cloud' : 'image'} tone="muted" />
+      )}
+    </Stack>
+  );
+}

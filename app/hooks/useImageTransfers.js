@@ -1,0 +1,15 @@
+import { useImages } from './useImages';
+import { useObserved } from './useObserved';
+
+export function useImageTransfers() {
+  const images = useImages();
+  const status = useObserved(images, () => images?.get());
+  const states = [...(status?.states ?? [])];
+  const count = (wanted) => states.filter(([, state]) => state === wanted).length;
+  return {
+    total: states.length,
+    missing: count('missing'),
+    unsent: count('savedOnPhone'),
+    isOverQuota: states.some(([id]) => status.refusals.get(id) === 'quotaExceeded'),
+  };
+}

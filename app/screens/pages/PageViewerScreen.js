@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WHOLE_PICTURE } from '../../../domain/pages/geometry.js';
+import { movePage } from '../../../domain/pages/index.js';
+import { EmptyState, IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
+import { SyncBadge } from '../../components/SyncBadge';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useImages } from '../../hooks/useImages';
+import { useImageState } from '../../hooks/useImageState';
+import { usePages } from '../../hooks/usePages';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { Page } from '../../templates/Page';
+import { CropFrame } from './CropFrame';
+import { PageTools } from './PageTools';
+import { ZoomablePage } from './ZoomablePage';
+
+function Viewer({ page, navigation }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const images = useImages();
+  const writer = useRecordWriter();
+  const confirm = useConfirm();
+  const [attempt, busy] = useAttempt();
+  const pages = usePages(page.documentId);
+  const state = useImageState(page.imageId) ?? 'missing';
+  const [box, setBox] = useState(null);
+  const [frame, setFrame] = useState(null);
+
+  const index = pages.findIndex(({ id }) => id === page.id);
+  const position = t('pages.position', { number: index + 1, total: pages.length });
+  const [previous, next] = [pages[index - 1], pages[index + 1]];
+  const open = (other) => other && navigation.setParams({ pageId: other.id });
+
+  const redraw = (edit) =>
+    attempt(async () => {
+      const image = await images.add(await images.dataUri(page.imageId), edit);
+      await writer.save('page', page.id, { ...page, ...image });
+    });
+
+  async function crop() {
+    if (frame === WHOLE_PICTURE || (await redraw({ frame }))) setFrame(null);
+  }
+
+  const move = (step) =>
+    attempt(() =>
+      writer.saveAll(movePage(pages, page.id, step).map((body) => ({ kind: 'page', id: body.id, body }))),
+    );
+
+  async function remove() {
+    const question = {
+      title: t('pages.deleteTitle'),
+      message: t('pages.deleteText'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    if (next || previous) open(next ?? previous);
+    else navigation.goBack();
+    await attempt(() => writer.remove('page', page.id));
+  }
+
+  const isMissing = state === 'missing';
+  const tools = [
+    { name: 'rotate', icon: 'rotate', disabled: isMissing, onPress: () => redraw({ rotate: 90 }) },
+    { name: 'crop', icon: 'crop', disabled: isMissing, onPress: () => setFrame(WHOLE_PICTURE) },
+    { name: 'earlier', icon: 'moveBack', disabled: !previous, onPress: () => move(-1) },
+    { name: 'later', icon: 'moveOn', disabled: !next, onPress: () => move(1) },
+    { name: 'delete', icon: 'trash', onPress: remove },
+  ];
+
+  return (
+    <Stack flex={1}>
+      <Stack
+        flex={1}
+        overflow="hidden"
+        alignItems="center"
+        justifyContent="center"
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setBox(nativeEvent.layout)}
+      >
+        {box && frame ? <CropFrame {...{ page, box, frame }} onChange={setFrame} /> : null}
+        {box && !frame ? (
+          <ZoomablePage
+            key={page.imageId}
+            {...{ page, box }}
+            label={position}
+            onSwipe={(step) => open(pages[index + step])}
+          />
+        ) : null}
+      </Stack>
+      <Stack backgroundColor="$card" padding="$sm" paddingBottom={insets.bottom + 8} gap="$xs">
+        {frame ? (
+          <>
+            <Text variant="caption" tone="muted" textAlign="center">
+              {t('pages.cropHint')}
+            </Text>
+            <PillButton testID="crop-save" label={t('common.save')} busy={busy} onPress={crop} />
+            <PillButton variant="ghost" label={t('common.cancel')} onPress={() => setFrame(null)} />
+          </>
+        ) : (
+          <>
+            <Row>
+              <IconButton
+                testID="viewer-previous"
+                icon="chevronLeft"
+                label={t('pages.previous')}
+                disabled={!previous}
+                onPress={() => open(previous)}
+              />
+              <Stack flex={1} alignItems="center">
+                <Text testID="viewer-position" variant="label">
+                  {position}
+                </Text>
+                {isMissing ? (
+                  <Text variant="caption" tone="muted">
+                    {t('pages.notHereYet')}
+                  </Text>
+                ) : (
+                  <SyncBadge state={state} />
+                )}
+              </Stack>
+              <IconButton
+                testID="viewer-next"
+                icon="chevronRight"
+                label={t('pages.next')}
+                disabled={!next}
+                onPress={() => open(next)}
+              />
+            </Row>
+            <PageTools tools={tools} busy={busy} />
+          </>
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+export default function PageViewerScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const page = useRecord('page', route.params?.pageId);
+  if (page) return <Viewer {...{ page, navigation }} />;
+  return (
+    <Page>
+      <EmptyState icon="image" text={t('pages.gone')}>
+        <PillButton label={t('common.back')} onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </Page>
+  );
+}

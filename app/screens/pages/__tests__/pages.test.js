@@ -1,0 +1,83 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as picker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { renderApp } from '../../../testing/renderApp';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const profile = { status: 'visa', citizenship: 'IND', region: '77', entryDate: '2026-11-20' };
+
+/** A stand-in manipulator whose "JPEG" is the text of its size, such as `2000x1500`. */
+function manipulate(uri) {
+  const source = uri.startsWith('data:') ? atob(uri.split(',')[1]) : uri;
+  let [width, height] = source.match(/\d+/g)?.map(Number) ?? [];
+  const saveAsync = async () => ({ uri: 'file:///saved', width, height, base64: btoa(`${width}x${height}`) });
+  return {
+    resize: (size) => ({ width, height } = size),
+    rotate: () => ([width, height] = [height, width]),
+    renderAsync: async () =>
+      width ? { width, height, saveAsync, release() {} } : Promise.reject(new Error('Undecodable')),
+    release() {},
+  };
+}
+
+async function openPassport() {
+  ImageManipulator.manipulate.mockImplementation(manipulate);
+  const { services } = await renderApp({ profile });
+  const press = async (testId) => userEvent.press(await screen.findByTestId(testId));
+  await press('tab-Documents');
+  await press('document-passport');
+  return { press, account: services.session.get().account };
+}
+
+test('a large photo is shrunk, stored, rotated and wiped, and bad files beside it are named', async () => {
+  const { press, account } = await openPassport();
+  picker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [
+      { uri: 'file:///broken', fileName: 'broken.heic' },
+      { uri: 'file:///9x9', fileName: 'vast.png', fileSize: 60 * 1024 * 1024 },
+      { uri: 'file:///8000x6000' },
+    ],
+  });
+  const storedPage = () => account.records.list('page')[0];
+  const storedText = async () => String.fromCharCode(...(await account.images.bytes(storedPage().imageId)));
+
+  await press('pages-gallery');
+  await screen.findByTestId('page-1-savedOnPhone');
+  expect(screen.getAllByTestId('pages-failure')).toHaveLength(2);
+  expect(screen.getByText(/over 50 MB/)).toBeTruthy();
+  expect(await storedText()).toBe('2000x1500');
+  expect(await account.images.thumbnailUri(storedPage().imageId)).toContain(btoa('240x180'));
+
+  await press('page-1');
+  await press('viewer-rotate');
+  await waitFor(() => expect(storedPage()).toMatchObject({ width: 1500, height: 2000 }));
+  expect(await storedText()).toBe('1500x2000');
+
+  await account.wipe();
+  expect(await account.images.bytes(storedPage().imageId)).toBeNull();
+});
+
+test('a denied camera leads to the gallery, and both denied to typing and the settings', async () => {
+  const { press } = await openPassport();
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  picker.launchImageLibraryAsync.mockRejectedValue(new Error('Restricted'));
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+
+  await press('pages-camera');
+  await screen.findByText(/Choose a photo from the gallery/);
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+  await press('pages-gallery');
+  await screen.findByText(/Type the details below/);
+  await press('pages-settings');
+  expect(openSettings).toHaveBeenCalled();
+});

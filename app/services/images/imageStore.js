@@ -1,0 +1,42 @@
+import { codedError } from '../../utils/codedError.js';
+import { createObservable } from '../../utils/observable.js';
+
+/** The repository with a live index: a Map of each image on this phone to its `sentEpoch`. */
+export async function openImageStore(repository) {
+  const index = createObservable(await repository.loadIndex());
+  let isClosed = false;
+
+  async function write(statement, change) {
+    // A download that ends after a wipe must not put an image back.
+    if (isClosed) throw codedError('unauthorized');
+    await statement();
+    const next = new Map(index.get());
+    change(next);
+    index.set(next);
+  }
+
+  return {
+    get: index.get,
+    subscribe: index.subscribe,
+    bytes: repository.bytes,
+    thumbnail: repository.thumbnail,
+    save: (image) =>
+      write(
+        () => repository.save(image),
+        (next) => next.set(image.id, image.sentEpoch),
+      ),
+    markSent: (id, epoch) =>
+      write(
+        () => repository.markSent(id, epoch),
+        (next) => next.set(id, epoch),
+      ),
+    remove: (id) =>
+      write(
+        () => repository.remove(id),
+        (next) => next.delete(id),
+      ),
+    close() {
+      isClosed = true;
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import { fromByteArray } from 'base64-js';
+import { v4 as uuid } from 'uuid';
+import { imageIdsOf } from '../../../domain/pages/index.js';
+import { codedError } from '../../utils/codedError.js';
+import { createObservable } from '../../utils/observable.js';
+import { isUnreachable } from '../api/backendClient.js';
+import { createSyncScheduler } from '../sync/syncScheduler.js';
+import { openImageStore } from './imageStore.js';
+
+const PAGE = { maxSide: 2000, quality: 0.85 };
+const THUMBNAIL = { maxSide: 240, quality: 0.7 };
+
+const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+
+/**
+ * One account's images and their transfers. Images never change: an edit makes a new one. So the queue
+ * needs no table of its own. What is stored and unsent goes up, and what records name but the phone
+ * lacks comes down.
+ */
+export async function openImages({ repository, replica, client, renderPicture }) {
+  const store = await openImageStore(repository);
+  // Stored a moment ago, with the record that names them still on its way.
+  const awaitingRecord = new Set();
+  // The backend's reason, by image. Forgotten at each launch, when they are offered again.
+  const refusals = new Map();
+  let isStopped = false;
+
+  // A server restored from a backup has a new epoch, and is sent every image again.
+  const currentEpoch = () => String(replica.get().progress.epoch ?? '');
+
+  function stateOf(id) {
+    if (!store.get().has(id)) return 'missing';
+    if (store.get().get(id) === currentEpoch()) return 'synced';
+    return refusals.has(id) ? 'refused' : 'savedOnPhone';
+  }
+
+  function describe() {
+    const ids = [...replica.get().rows.values()].flatMap(({ body }) => imageIdsOf(body));
+    ids.forEach((id) => awaitingRecord.delete(id));
+    return { states: new Map(ids.map((id) => [id, stateOf(id)])), refusals };
+  }
+
+  const status = createObservable(describe());
+  const publish = () => status.set(describe());
+  const idsIn = (state) => [...status.get().states].filter(([, its]) => its === state).map(([id]) => id);
+
+  async function keep(id, bytes, sentEpoch) {
+    const thumbnail = await renderPicture(asDataUri(bytes), THUMBNAIL);
+    await store.save({ id, bytes, thumbnail: thumbnail.bytes, sentEpoch }).catch((cause) => {
+      throw cause.code === 'unauthorized' ? cause : codedError('storageFull', { cause });
+    });
+  }
+
+  async function upload(id) {
+    const epoch = currentEpoch();
+    const bytes = await store.bytes(id);
+    try {
+      await client.putBytes(`/images/${id}`, bytes);
+    } catch (error) {
+      if (isUnreachable(error) || ![400, 409, 413, 415].includes(error.status)) throw error;
+      refusals.set(id, error.code);
+      return publish();
+    }
+    await store.markSent(id, epoch);
+  }
+
+  async function download(id) {
+    const epoch = currentEpoch();
+    await keep(id, await client.getBytes(`/images/${id}`), epoch);
+  }
+
+  async function dropIfUnused(id) {
+    if (!status.get().states.has(id) && !awaitingRecord.has(id)) await store.remove(id);
+  }
+
+  async function run() {
+    const jobs = [
+      ...[...store.get().keys()].map((id) => () => dropIfUnused(id)),
+      ...idsIn('savedOnPhone').map((id) => () => upload(id)),
+      ...idsIn('missing').map((id) => () => download(id)),
+    ];
+    let failure;
+    for (const job of jobs) {
+      if (isStopped) return;
+      try {
+        await job();
+      } catch (error) {
+        if (['offline', 'timeout', 'unauthorized'].includes(error.code)) throw error;
+        // One image, perhaps still on its way from another phone, must not hold up the rest.
+        failure = error;
+      }
+    }
+    if (failure) throw failure;
+  }
+
+  function stop() {
+    isStopped = true;
+    store.close();
+  }
+
+  // A scheduler of their own, so that a slow photo never delays a record.
+  const transfers = createSyncScheduler({ replica, engine: { run, stop } });
+  store.subscribe(publish);
+  replica.subscribe(() => {
+    publish();
+    transfers.syncSoon();
+  });
+
+  /** Stores the picture at `uri`, after an optional `{rotate}` or `{frame}`. A record must then name it. */
+  async function add(uri, edit) {
+    const { bytes, width, height } = await renderPicture(uri, { ...PAGE, ...edit }).catch((cause) => {
+      throw codedError('unreadableImage', { cause });
+    });
+    const imageId = uuid();
+    awaitingRecord.add(imageId);
+    await keep(imageId, bytes, null);
+    return { imageId, width, height };
+  }
+
+  return {
+    get: status.get,
+    subscribe: status.subscribe,
+    start: transfers.start,
+    stop: transfers.stop,
+    syncNow: transfers.syncNow,
+    add,
+    bytes: store.bytes,
+    dataUri: async (id) => asDataUri(await store.bytes(id)),
+    thumbnailUri: async (id) => asDataUri(await store.thumbnail(id)),
+  };
+}

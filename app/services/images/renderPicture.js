@@ -1,0 +1,26 @@
+import { toByteArray } from 'base64-js';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { limitedSize, pixelsInFrame, WHOLE_PICTURE } from '../../../domain/pages/geometry.js';
+import { discardFile } from './discardFile';
+
+/** Decodes a picture upright and encodes its pixels alone as a JPEG, which leaves the location behind. */
+export async function renderPicture(uri, { maxSide, quality, rotate, frame = WHOLE_PICTURE }) {
+  const context = ImageManipulator.manipulate(uri);
+  // A 48-megapixel bitmap is too large to leave to the garbage collector.
+  const held = [context];
+  try {
+    const upright = await context.renderAsync();
+    held.push(upright);
+    const area = pixelsInFrame(frame, upright);
+    if (frame !== WHOLE_PICTURE) context.crop(area);
+    context.resize(limitedSize(area, maxSide));
+    if (rotate) context.rotate(rotate);
+    const image = await context.renderAsync();
+    held.push(image);
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true });
+    discardFile(saved.uri);
+    return { bytes: toByteArray(saved.base64), width: saved.width, height: saved.height };
+  } finally {
+    held.forEach((shared) => shared.release());
+  }
+}

@@ -1,0 +1,27 @@
+export const IMAGE_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+/** A record refers to images by top-level `imageId`, `...ImageId` or `imageIds` keys. */
+export function imageIdsOf(body) {
+  return Object.entries(body ?? {})
+    .filter(([key]) => /^imageIds?$|ImageId$/.test(key))
+    .flatMap(([, value]) => value)
+    .filter((id) => typeof id === 'string' && IMAGE_ID.test(id));
+}
+
+/** Two offline phones can hand out the same `order`, so the id settles ties. */
+export function pagesOf(pages, documentId) {
+  return pages
+    .filter((page) => page.documentId === documentId)
+    .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+}
+
+export const nextOrder = (pages) => Math.max(0, ...pages.map(({ order }) => order)) + 1;
+
+/** The pages to save so that `pageId` moves `step` places among one document's sorted pages. */
+export function movePage(pages, pageId, step) {
+  const from = pages.findIndex(({ id }) => id === pageId);
+  if (from < 0 || !pages[from + step]) return [];
+  const moved = pages.filter(({ id }) => id !== pageId);
+  moved.splice(from + step, 0, pages[from]);
+  return moved.flatMap((page, index) => (page.order === index + 1 ? [] : { ...page, order: index + 1 }));
+}
