@@ -22,8 +22,6 @@ async function signOut(page) {
   await page.getByTestId('settings-sign-out').click();
   await page.getByTestId('confirm-yes').click();
   await page.getByTestId('auth-submit').waitFor();
-  // The app is closed and opened again before the next person uses it.
-  await page.goto(new URL('/', page.url()).href);
 }
 
 async function recover(page, { login, recoveryCode }) {
