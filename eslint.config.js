@@ -54,10 +54,10 @@ export default [
     },
   },
   {
-    files: ['backend/**', 'scripts/**', 'tests/**', '**/*.cjs', ...TESTS],
+    files: ['backend/**', 'bench/**', 'scripts/**', 'tests/**', '**/*.cjs', ...TESTS],
     languageOptions: { globals: globals.node },
   },
-  { files: ['**/*.web.js', 'tests/browser/**'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.web.js', 'tests/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
     files: APP,
     plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
