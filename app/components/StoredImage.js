@@ -24,6 +24,7 @@ export function StoredImage({ imageId, thumbnail, label, ...frame }) {
   const uri = loaded?.imageId === imageId && loaded.uri;
   return (
     <Stack
+      position="relative"
       backgroundColor="$mutedTint"
       overflow="hidden"
       alignItems="center"

@@ -287,6 +287,7 @@ test('the page screens fit a small phone in Russian, Tajik and Hindi', async (t)
     if (language === 'ru') await add(page, await photos(600, 1100));
     await reaches(page, 1, 'synced');
     await reaches(page, 2, 'synced');
+    await page.getByTestId('page-2').locator('img').waitFor();
     await site.shot(page, `pages-editor-${language}`);
     await page.getByTestId('page-1').click();
     await shownBytes(page, 600);
@@ -294,10 +295,12 @@ test('the page screens fit a small phone in Russian, Tajik and Hindi', async (t)
     const { x, y, width, height } = await page.getByTestId('viewer-delete').boundingBox();
     assert.ok(x + width <= 360 && y + height <= 640);
     await page.getByTestId('viewer-crop').click();
+    await page.locator('img').filter({ visible: true }).waitFor();
     await site.shot(page, `pages-crop-${language}`);
     await goBack(page);
     await goBack(page);
-    await page.getByTestId('thumbnails-passport-1').scrollIntoViewIfNeeded();
+    const thumbnail = await page.getByTestId('thumbnails-passport-1').locator('img').first().boundingBox();
+    assert.equal(thumbnail.width, 40);
     await site.shot(page, `pages-list-${language}`);
   }
 });

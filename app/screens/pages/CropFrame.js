@@ -45,7 +45,7 @@ export function CropFrame({ page, box, frame, onChange }) {
   };
   // The padding keeps the handles inside their parent, beyond which Android delivers no touches.
   return (
-    <Stack padding={HANDLE / 2}>
+    <Stack position="relative" padding={HANDLE / 2}>
       <StoredImage imageId={page.imageId} {...size} />
       <Stack position="absolute" left={HANDLE / 2} top={HANDLE / 2} borderColor="$scrim" {...size} {...shade}>
         <Stack flex={1} borderWidth={2} borderColor="$accent" />
