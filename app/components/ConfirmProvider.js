@@ -18,8 +18,18 @@ export function ConfirmProvider({ children }) {
       {question ? (
         <Dialog title={question.title} onClose={() => answer(false)}>
           {question.message ? <Text>{question.message}</Text> : null}
-          <PillButton testID="confirm-yes" label={question.confirmLabel} variant={question.danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
-          <PillButton testID="confirm-no" label={t('common.cancel')} variant="ghost" onPress={() => answer(false)} />
+          <PillButton
+            testID="confirm-yes"
+            label={question.confirmLabel}
+            variant={question.danger ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <PillButton
+            testID="confirm-no"
+            label={t('common.cancel')}
+            variant="ghost"
+            onPress={() => answer(false)}
+          />
         </Dialog>
       ) : null}
     </ConfirmContext>

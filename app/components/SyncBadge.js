@@ -7,7 +7,9 @@ export function SyncBadge({ state }) {
   return (
     <Row testID="sync-badge" gap="$xs">
       <Icon name={state === 'synced' ? 'cloud' : 'phone'} tone={tone} size={16} />
-      <Text variant="caption" tone={tone}>{t(`common.sync.${state}`)}</Text>
+      <Text variant="caption" tone={tone}>
+        {t(`common.sync.${state}`)}
+      </Text>
     </Row>
   );
 }

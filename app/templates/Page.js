@@ -10,7 +10,12 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
   // Keyboard avoidance must know how far headers and banners have pushed the page down.
   const [top, setTop] = useState(0);
   return (
-    <View ref={frame} testID={testID} style={styles.fill} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}>
+    <View
+      ref={frame}
+      testID={testID}
+      style={styles.fill}
+      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
+    >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled">
           {title || header ? (
@@ -20,10 +25,22 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
               {header}
             </Stack>
           ) : null}
-          <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">{children}</Stack>
+          <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">
+            {children}
+          </Stack>
         </ScrollView>
         {footer ? (
-          <Stack backgroundColor="$card" borderTopWidth={1} borderColor="$line" paddingHorizontal="$md" paddingTop={12} paddingBottom={insets.bottom + 12} gap="$sm">{footer}</Stack>
+          <Stack
+            backgroundColor="$card"
+            borderTopWidth={1}
+            borderColor="$line"
+            paddingHorizontal="$md"
+            paddingTop={12}
+            paddingBottom={insets.bottom + 12}
+            gap="$sm"
+          >
+            {footer}
+          </Stack>
         ) : null}
       </KeyboardAvoidingView>
     </View>

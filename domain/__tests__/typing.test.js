@@ -3,7 +3,17 @@ import { test } from 'node:test';
 import { readDay } from '../typing.js';
 
 test('a date reads the same however it is typed', () => {
-  const spellings = ['6.1.2027', '06/01/2027', '06-01-2027', ' 6 1 2027 ', '06012027', '2027-01-06', '०६.०१.२०२७', '06.01.2027 г.', '6,01,2027'];
+  const spellings = [
+    '6.1.2027',
+    '06/01/2027',
+    '06-01-2027',
+    ' 6 1 2027 ',
+    '06012027',
+    '2027-01-06',
+    '०६.०१.२०२७',
+    '06.01.2027 г.',
+    '6,01,2027',
+  ];
   for (const text of spellings) assert.equal(readDay(text), '2027-01-06', text);
 });
 
