@@ -4,7 +4,7 @@ import { run } from './lib/run.js';
 installDependencies();
 run('eslint', ['.', '--max-warnings', '0']);
 run('prettier', ['--check', '.']);
-const nodeTests = ['domain', 'backend', 'tests/sync']
+const nodeTests = ['domain', 'backend', 'tests/exam', 'tests/sync']
   .flatMap(filesUnder)
   .filter((file) => file.endsWith('.test.js'));
 run('node', ['--test', '--test-reporter=spec', ...nodeTests]);

@@ -13,6 +13,7 @@ import eye from 'lucide-react-native/icons/eye';
 import eyeOff from 'lucide-react-native/icons/eye-off';
 import contract from 'lucide-react-native/icons/file-pen-line';
 import fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import flag from 'lucide-react-native/icons/flag';
 import documents from 'lucide-react-native/icons/folder';
 import exam from 'lucide-react-native/icons/graduation-cap';
 import home from 'lucide-react-native/icons/house';
@@ -20,6 +21,7 @@ import card from 'lucide-react-native/icons/id-card';
 import info from 'lucide-react-native/icons/info';
 import key from 'lucide-react-native/icons/key-round';
 import language from 'lucide-react-native/icons/languages';
+import grid from 'lucide-react-native/icons/layout-grid';
 import logOut from 'lucide-react-native/icons/log-out';
 import mapPin from 'lucide-react-native/icons/map-pin';
 import more from 'lucide-react-native/icons/menu';
@@ -36,6 +38,7 @@ import trash from 'lucide-react-native/icons/trash';
 import alert from 'lucide-react-native/icons/triangle-alert';
 import undo from 'lucide-react-native/icons/undo-2';
 import user from 'lucide-react-native/icons/user';
+import sound from 'lucide-react-native/icons/volume-2';
 import close from 'lucide-react-native/icons/x';
 import camera from 'lucide-react-native/icons/camera';
 import image from 'lucide-react-native/icons/image';
@@ -67,6 +70,8 @@ const GLYPHS = {
   eye,
   eyeOff,
   fingerprint,
+  flag,
+  grid,
   home,
   info,
   key,
@@ -82,6 +87,7 @@ const GLYPHS = {
   search,
   settings,
   shield,
+  sound,
   trash,
   undo,
   user,

@@ -44,6 +44,9 @@ function AboutStep({ step: { kind, documentType } }) {
           subtitle={russianBeside(i18n, OFFICE_NAMES_RU[office])}
         />
       ) : null}
+      {kind === 'exam' || kind === 'examCertificate' ? (
+        <ListRow testID="step-prepare" icon="exam" title={t('exam.prepare')} onPress={() => go('Exam')} />
+      ) : null}
       {documentType ? (
         <ListRow
           testID="step-document"

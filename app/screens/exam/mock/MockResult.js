@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { currentEdition } from '../../../../domain/exam/mock.js';
+import { Card, Dialog, Icon, PillButton, Row, Stack, Text } from '../../../components/kit';
+import { ITEMS } from '../../../data/exam';
+import { useGo } from '../../../hooks/useGo';
+import { Page } from '../../../templates/Page';
+import { Feedback, Transcript, verdictKey } from '../task/Feedback';
+import { Task } from '../task/Task';
+import { TaskGrid } from './TaskGrid';
+
+const lookOf = (isGood) => (isGood ? { tone: 'brand', icon: 'check' } : { tone: 'danger', icon: 'close' });
+
+function PartScore({ part }) {
+  const { t } = useTranslation();
+  const { tone, icon } = lookOf(part.score >= part.passMark);
+  return (
+    <Row testID={`part-${part.name}`} gap={12}>
+      <Icon name={icon} tone={tone} />
+      <Stack flex={1}>
+        <Text variant="label">{t(`exam.parts.${part.name}`)}</Text>
+        <Text variant="caption" tone="muted">
+          {t('exam.passMark', part)}
+        </Text>
+      </Stack>
+      <Text variant="label" tone={tone} flexShrink={0}>{`${part.score}/${part.tasks}`}</Text>
+    </Row>
+  );
+}
+
+function TaskReview({ task: { item: saved, given, right } }) {
+  const { translations, explanation } = currentEdition(saved, ITEMS) ?? {};
+  const item = { ...saved, translations, explanation };
+  return (
+    <ScrollView>
+      <Stack gap="$md">
+        <Feedback {...{ item, given, right }} />
+        <Task item={item} given={given ?? undefined} isMarked />
+        <Transcript clip={item.clip} />
+      </Stack>
+    </ScrollView>
+  );
+}
+
+export function MockResult({ attempt }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const [reviewed, setReviewed] = useState(null);
+  const { passed, parts, tasks } = attempt;
+  const { tone } = lookOf(passed);
+  const missed = parts
+    .filter(({ score, passMark }) => score < passMark)
+    .map(({ name }) => t(`exam.parts.${name}`));
+  const mistakes = tasks
+    .filter(({ item, right }) => !right && currentEdition(item, ITEMS))
+    .map(({ item }) => item.id);
+  return (
+    <Page
+      footer={
+        mistakes.length > 0 ? (
+          <PillButton
+            testID="practise-mistakes"
+            label={t('exam.practiseMistakes')}
+            onPress={() => go('ExamPractice', { ids: mistakes.join() })}
+          />
+        ) : null
+      }
+    >
+      <Card testID="mock-result" tone={tone}>
+        <Text variant="heading" tone={tone}>
+          {t(passed ? 'exam.passed' : 'exam.failed')}
+        </Text>
+        <Text variant="label">{t('exam.score', attempt)}</Text>
+        <Text>{passed ? t('exam.onlyAMock') : t('exam.missed', { parts: missed.join(', ') })}</Text>
+      </Card>
+      <Card>
+        {parts.map((part) => (
+          <PartScore key={part.name} part={part} />
+        ))}
+      </Card>
+      <Text variant="subheading">{t('exam.review')}</Text>
+      <TaskGrid
+        cells={tasks.map((task) => ({ ...lookOf(task.right), description: t(verdictKey(task)) }))}
+        onPick={setReviewed}
+      />
+      {reviewed === null ? null : (
+        <Dialog
+          tall
+          title={t('exam.taskOf', { number: reviewed + 1, total: tasks.length })}
+          onClose={() => setReviewed(null)}
+        >
+          <TaskReview key={reviewed} task={tasks[reviewed]} />
+          {reviewed + 1 < tasks.length ? (
+            <PillButton
+              variant="outline"
+              label={t('common.next')}
+              onPress={() => setReviewed(reviewed + 1)}
+            />
+          ) : null}
+        </Dialog>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useRef } from 'react';
+import { useRunningMock, useSecondsLeft } from './useRunningMock';
+
+/** Hands in a mock whose time is up, whichever screen is open. */
+export function MockTimeout() {
+  const { mock, finish } = useRunningMock();
+  const isOver = useSecondsLeft(mock) === 0;
+  const handedIn = useRef(false);
+  useEffect(() => {
+    if (!isOver || handedIn.current) return;
+    handedIn.current = true;
+    finish();
+  }, [isOver, finish]);
+  return null;
+}

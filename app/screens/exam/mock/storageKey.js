@@ -1,0 +1,2 @@
+/** The local value that holds a mock in progress. */
+export const RUNNING_MOCK = 'exam.runningMock';

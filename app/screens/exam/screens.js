@@ -1,0 +1,6 @@
+export { HistoryScreen } from './HistoryScreen';
+export { LessonsScreen } from './LessonsScreen';
+export { MockScreen } from './mock/MockScreen';
+export { MockTimeout } from './mock/MockTimeout';
+export { ExamScreen } from './overview/ExamScreen';
+export { PracticeScreen } from './practice/PracticeScreen';
