@@ -43,7 +43,7 @@ export default {
       name: 'ExamHistory',
       path: 'exam/results',
       titleKey: 'exam.results',
-      screen: onDemand('HistoryScreen'),
+      screen: onDemand('PastAttempts'),
     },
     {
       name: 'ExamLessons',

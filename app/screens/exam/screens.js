@@ -1,4 +1,4 @@
-export { HistoryScreen } from './HistoryScreen';
+export { PastAttempts } from './PastAttempts';
 export { LessonsScreen } from './LessonsScreen';
 export { MockScreen } from './mock/MockScreen';
 export { MockTimeout } from './mock/MockTimeout';

@@ -39,7 +39,7 @@ function AttemptRow({ attempt }) {
   );
 }
 
-export function HistoryScreen() {
+export function PastAttempts() {
   const { t } = useTranslation();
   const [shown, setShown] = useState(PAGE_SIZE);
   const attempts = [...useRecords('examAttempt')].sort(
