@@ -12,14 +12,12 @@ const LOADERS = {
 };
 
 // React escapes what it renders, so i18next must not escape it a second time.
-i18next
-  .use(initReactI18next)
-  .init({
-    resources: {},
-    fallbackLng: false,
-    showSupportNotice: false,
-    interpolation: { escapeValue: false },
-  });
+i18next.use(initReactI18next).init({
+  resources: {},
+  fallbackLng: false,
+  showSupportNotice: false,
+  interpolation: { escapeValue: false },
+});
 
 export async function switchLanguage(language) {
   const { default: texts, countries } = await LOADERS[language]();
