@@ -26,7 +26,7 @@ export function readConfig(env, { demo = false } = {}) {
     host: env.HOST || '127.0.0.1',
     port: wholeNumber(env, 'PORT', { fallback: 3000, max: 65535 }),
     databaseFile: demo ? null : resolve(env.DATA_DIR || 'data', 'server.sqlite'),
-    imageKey: env.IMAGE_KEY || null,
+    dataKey: env.DATA_KEY || null,
     imageQuotaBytes: wholeNumber(env, 'IMAGE_QUOTA_MB', { fallback: 500, max: 100_000 }) * 1024 * 1024,
     webDir: env.WEB_DIR ? resolve(env.WEB_DIR) : null,
     proxyCount: wholeNumber(env, 'PROXY_COUNT', { fallback: 0, max: 9 }),

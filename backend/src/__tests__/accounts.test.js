@@ -148,12 +148,17 @@ test('deletion needs the password, acts at once and leaves no trace in the files
   await api.sync(neighbour, { changes: [policy('insurance-1', 'Neighbour insurer')] });
 
   assertRefused(await api.post('/auth/delete-account', WRONG, grant), 403, 'wrongCredentials', 'password');
-  assert.ok(onDisk('Private insurer'));
+  const { body: sealed } = await api.db
+    .selectFrom('records')
+    .select('body')
+    .where('userId', '=', grant.user.id)
+    .executeTakeFirst();
+  assert.ok(onDisk(sealed));
   await api.succeed('/auth/delete-account', WORKER, grant);
 
   assertRefused(await api.get('/me', otherPhone), 401, 'unauthorized');
   assertRefused(await api.post('/auth/refresh', otherPhone), 401, 'unauthorized');
-  assert.deepEqual([onDisk('Private insurer'), onDisk(WORKER.login)], [false, false]);
+  assert.deepEqual([onDisk(sealed), onDisk(WORKER.login)], [false, false]);
   assert.equal((await api.sync(neighbour)).changes.length, 1);
   assert.deepEqual((await api.sync(await api.signUp())).changes, []);
 });

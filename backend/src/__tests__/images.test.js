@@ -84,21 +84,24 @@ test('each account has its own quota and sees only its own images', async (t) =>
   assert.deepEqual(await bytesOf(await download(ID)), large);
 });
 
-test('images are sealed on disk, and the server starts only with their key', async (t) => {
+test('images and records are sealed on disk, and the server starts only with their key', async (t) => {
   const DATA_DIR = temporaryFolder(t);
-  const { upload, grant } = await openWithWorker(t, { env: { DATA_DIR } });
+  const { upload, sync, grant } = await openWithWorker(t, { env: { DATA_DIR } });
   await upload(ID, photo);
+  await sync(grant, { changes: [policy('insurance-1', 'Sample Insurer')] });
   for (const file of readdirSync(DATA_DIR)) {
     assert.ok(!readFileSync(join(DATA_DIR, file)).includes(photo.subarray(1000, 1032)), file);
+    assert.ok(!readFileSync(join(DATA_DIR, file)).includes('Sample Insurer'), file);
   }
 
-  const IMAGE_KEY = readFileSync(join(DATA_DIR, 'image.key'), 'utf8');
-  rmSync(join(DATA_DIR, 'image.key'));
+  const DATA_KEY = readFileSync(join(DATA_DIR, 'data.key'), 'utf8');
+  rmSync(join(DATA_DIR, 'data.key'));
   const reopen = (env) => openBackend(t, { env: { DATA_DIR, ...env } });
-  await assert.rejects(reopen(), /need their key/);
-  await assert.rejects(reopen({ IMAGE_KEY: 'short' }), /64 hexadecimal/);
-  await assert.rejects(reopen({ IMAGE_KEY: '0'.repeat(64) }), /does not open/);
-  const { services } = await reopen({ IMAGE_KEY });
+  await assert.rejects(reopen(), /needs its key/);
+  await assert.rejects(reopen({ DATA_KEY: 'short' }), /64 hexadecimal/);
+  await assert.rejects(reopen({ DATA_KEY: '0'.repeat(64) }), /does not open/);
+  const { services, sync: pull } = await reopen({ DATA_KEY });
+  assert.equal((await pull(grant)).changes[0].body.fields.insurer, 'Sample Insurer');
   assert.deepEqual((await services.images.get(grant.user.id, ID)).bytes, photo);
 });
 

@@ -142,7 +142,7 @@ test('a bad request names its field and stores nothing', async (t) => {
 
 test('a full account takes no more, but can still delete to make room', async (t) => {
   const { db, grant } = await signedUp(t);
-  const sync = createSync({ db, maxBytes: 4000 });
+  const sync = createSync({ db, key: Buffer.alloc(32), maxBytes: 4000 });
   const rejectedOf = async (...changes) => (await sync.exchange(grant.user.id, { changes })).rejected;
   const [first, second] = policies(2, 'a').map((record) => padded(record, 1000));
 

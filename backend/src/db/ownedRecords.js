@@ -1,10 +1,16 @@
 import { unauthorized } from '../errors.js';
+import { seal, unseal } from './sealing.js';
 
 /** One account's records. Every query on the records table is here, and every one names the owner. */
-export function ownedRecords(db, userId) {
+export function ownedRecords(db, userId, key) {
   const owned = () => db.selectFrom('records').where('userId', '=', userId);
   const updateOwner = () => db.updateTable('users').where('id', '=', userId);
   const POSITION = ['syncEpoch', 'lastSequence'];
+
+  const placeOf = ({ kind, id }) => `record ${userId} ${kind} ${id}`;
+  const sealedBody = (row) => row.body && seal(key, Buffer.from(row.body), placeOf(row)).toString('base64');
+  const opened = (row) =>
+    row?.body ? { ...row, body: unseal(key, Buffer.from(row.body, 'base64'), placeOf(row)).toString() } : row;
 
   return {
     position: () =>
@@ -20,14 +26,20 @@ export function ownedRecords(db, userId) {
     savePosition: (position) => updateOwner().set(position).execute(),
 
     find: ({ kind, id }) =>
-      owned().selectAll().where('kind', '=', kind).where('id', '=', id).executeTakeFirst(),
+      owned().selectAll().where('kind', '=', kind).where('id', '=', id).executeTakeFirst().then(opened),
 
     after: (sequence, limit) =>
-      owned().selectAll().where('sequence', '>', sequence).orderBy('sequence').limit(limit).execute(),
+      owned()
+        .selectAll()
+        .where('sequence', '>', sequence)
+        .orderBy('sequence')
+        .limit(limit)
+        .execute()
+        .then((rows) => rows.map(opened)),
 
     async bodies() {
-      const rows = await owned().select('body').where('body', 'is not', null).execute();
-      return rows.map(({ body }) => JSON.parse(body));
+      const rows = await owned().selectAll().where('body', 'is not', null).execute();
+      return rows.map((row) => JSON.parse(opened(row).body));
     },
 
     async totalBytes() {
@@ -37,13 +49,15 @@ export function ownedRecords(db, userId) {
       return Number(total);
     },
 
-    put: ({ kind, id, body, bytes, stamp, sequence }) =>
-      db
+    put({ kind, id, body: json, bytes, stamp, sequence }) {
+      const body = sealedBody({ kind, id, body: json });
+      return db
         .insertInto('records')
         .values({ userId, kind, id, body, bytes, stamp, sequence })
         .onConflict((conflict) =>
           conflict.columns(['userId', 'kind', 'id']).doUpdateSet({ body, bytes, stamp, sequence }),
         )
-        .execute(),
+        .execute();
+    },
   };
 }

@@ -1,11 +1,9 @@
-import { join } from 'node:path';
 import { imageIdsOf } from '../../../domain/pages/index.js';
-import { folderOf } from '../db/database.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { ownedRecords } from '../db/ownedRecords.js';
-import { ApiError, OperatorError } from '../errors.js';
+import { seal, unseal } from '../db/sealing.js';
+import { ApiError } from '../errors.js';
 import { provenContentType } from './imageCheck.js';
-import { loadKey, seal, unseal } from './sealing.js';
 
 // A phone that was offline can still bring back a record that names an image which others dropped.
 const KEEP_UNUSED_MS = 30 * 24 * 60 * 60 * 1000;
@@ -15,30 +13,12 @@ const SMALLEST_CHARGE = 32 * 1024;
 const placeOf = (userId, id) => `image ${userId} ${id}`;
 const chargeFor = (bytes) => Math.max(bytes, SMALLEST_CHARGE);
 
-/** Refuses to start under a key that does not open what is stored. */
-async function provenKey(db, config) {
-  const sample = await db.selectFrom('images').selectAll().limit(1).executeTakeFirst();
-  const folder = await folderOf(db);
-  const keyFile = folder && join(folder, 'image.key');
-  const key = loadKey({ imageKey: config.imageKey, keyFile, isInUse: Boolean(sample) });
-  try {
-    if (sample) unseal(key, sample.sealed, placeOf(sample.userId, sample.id));
-  } catch {
-    throw new OperatorError(
-      'The image key does not open the stored images. Use the key that they were saved under.',
-    );
-  }
-  return key;
-}
-
-export async function createImages({ db, config, now }) {
-  const key = await provenKey(db, config);
-
+export function createImages({ db, key, config, now }) {
   /** An id holds one image for good: the same bytes again are accepted, and others are not. */
   async function put(userId, id, bytes) {
     const contentType = await provenContentType(bytes);
     await db.transaction().execute(async (transaction) => {
-      await ownedRecords(transaction, userId).lockPosition();
+      await ownedRecords(transaction, userId, key).lockPosition();
       const images = ownedImages(transaction, userId);
       const stored = await images.find(id);
       if (stored) {
@@ -64,7 +44,7 @@ export async function createImages({ db, config, now }) {
 
   async function sweepAccount(transaction, userId) {
     const images = ownedImages(transaction, userId);
-    const bodies = await ownedRecords(transaction, userId).bodies();
+    const bodies = await ownedRecords(transaction, userId, key).bodies();
     const named = new Set(bodies.flatMap(imageIdsOf));
     for (const { id, unusedSince } of await images.list()) {
       if (named.has(id)) {

@@ -1,3 +1,4 @@
+import { loadDataKey } from '../db/dataKey.js';
 import { createAccounts } from './accounts.js';
 import { createImages } from './images.js';
 import { createReference } from './reference.js';
@@ -7,14 +8,15 @@ import { createThrottle } from './throttle.js';
 import { createTokens } from './tokens.js';
 
 export async function createServices({ db, config, now = Date.now }) {
+  const key = await loadDataKey(db, config.dataKey);
   const tokens = await createTokens({ db, secret: config.tokenSecret, now });
   const sessions = createSessions({ db, tokens, now });
   return {
     now,
     sessions,
     accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
-    images: await createImages({ db, config, now }),
-    sync: createSync({ db }),
+    images: createImages({ db, key, config, now }),
+    sync: createSync({ db, key }),
     reference: createReference({ db, now }),
   };
 }

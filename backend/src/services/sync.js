@@ -90,13 +90,13 @@ function sortOut(changes) {
   return { valid, invalid };
 }
 
-export function createSync({ db, maxBytes = MAX_ACCOUNT_BYTES }) {
+export function createSync({ db, key, maxBytes = MAX_ACCOUNT_BYTES }) {
   /** Stores a device's changes and gives it the next page of everyone else's, in one transaction. */
   function exchange(userId, request) {
     const { valid, invalid } = sortOut(request.changes);
 
     return db.transaction().execute(async (transaction) => {
-      const records = ownedRecords(transaction, userId);
+      const records = ownedRecords(transaction, userId, key);
       // Most requests only pull, and those cost no write to disk.
       const position = await (valid.length > 0 ? records.lockPosition() : records.position());
       const { lastSequence } = position;

@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { OperatorError } from '../errors.js';
+import { folderOf } from './database.js';
+import { seal, unseal } from './sealing.js';
+
+const KEY_BYTES = 32;
+const CHECK_NAME = 'dataKeyCheck';
+
+function parseKey(text, source) {
+  if (!/^[0-9a-f]{64}$/i.test(text.trim()))
+    throw new OperatorError(`${source} must hold 64 hexadecimal digits.`);
+  return Buffer.from(text.trim(), 'hex');
+}
+
+/** The key in `folder`, which is made only while the database has never had one. */
+function keyIn(folder, { isInUse }) {
+  if (!folder) return randomBytes(KEY_BYTES);
+  const file = join(folder, 'data.key');
+  if (!existsSync(file)) {
+    if (isInUse) throw new OperatorError(`The stored data needs its key. Set DATA_KEY or restore ${file}.`);
+    writeFileSync(`${file}.new`, randomBytes(KEY_BYTES).toString('hex'), { mode: 0o600, flush: true });
+    renameSync(`${file}.new`, file);
+  }
+  return parseKey(readFileSync(file, 'utf8'), file);
+}
+
+/** The key that seals records and images. Any key but the database's first is refused. */
+export async function loadDataKey(db, operatorKey) {
+  const check = await db
+    .selectFrom('secrets')
+    .select('value')
+    .where('name', '=', CHECK_NAME)
+    .executeTakeFirst();
+  const key = operatorKey
+    ? parseKey(operatorKey, 'DATA_KEY')
+    : keyIn(await folderOf(db), { isInUse: Boolean(check) });
+  if (!check) {
+    const value = seal(key, Buffer.from(CHECK_NAME), CHECK_NAME).toString('base64');
+    await db.insertInto('secrets').values({ name: CHECK_NAME, value }).execute();
+    return key;
+  }
+  try {
+    unseal(key, Buffer.from(check.value, 'base64'), CHECK_NAME);
+    return key;
+  } catch {
+    throw new OperatorError('This key does not open the stored data. Use the key that it was saved under.');
+  }
+}
