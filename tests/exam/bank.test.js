@@ -29,11 +29,11 @@ const assertAll = (list, holds) =>
 const inSixLanguages = (texts) =>
   Object.entries(SCRIPTS).every(([language, script]) => script.test(texts[language] ?? '0'));
 
-test('the bank has 360 items with unique ids, and 8 or more a slot', () => {
-  assert.ok(items.length >= 360, `${items.length} items`);
+test('the bank has 440 items with unique ids: 20 or more a slot, and 8 with pictures', () => {
+  assert.ok(items.length >= 440, `${items.length} items`);
   assert.equal(new Set(items.map(({ id }) => id)).size, items.length);
   assert.deepEqual(
-    SLOTS.filter((slot) => inSlot(slot).length < 8),
+    SLOTS.filter((slot) => inSlot(slot).length < (slot === PICTURE_SLOT ? 8 : 20)),
     [],
   );
 });
