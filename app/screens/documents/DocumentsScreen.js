@@ -5,6 +5,8 @@ import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { Page } from '../../templates/Page';
 import { TransferNotice } from '../pages/TransferNotice';
+import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
+import { CrossCheckNotices } from './CrossCheckNotices';
 import { DocumentRow } from './DocumentRow';
 import { ReadinessCard } from './ReadinessCard';
 
@@ -17,9 +19,14 @@ export default function DocumentsScreen() {
   const open = ({ type }) => go('DocumentEdit', { type });
 
   return (
-    <Page testID="documents-screen" title={t('documents.title')}>
+    <Page
+      testID="documents-screen"
+      title={t('documents.title')}
+      header={<ShowDocumentsButton testID="documents-show" />}
+    >
       <TransferNotice />
       <ReadinessCard facts={facts} onOpen={open} />
+      <CrossCheckNotices facts={facts} />
       {Object.entries(groups).map(([group, types]) => (
         <Stack key={group} testID={`documents-${group}`} gap="$sm">
           <Text variant="subheading">{t(`documents.list.${group}`)}</Text>

@@ -11,6 +11,7 @@ import { Page } from '../../templates/Page';
 import { EntryDatePrompt } from '../path/EntryDatePrompt';
 import { Section } from '../path/Section';
 import { ReminderBanner } from '../reminders/ReminderBanner';
+import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
 import { DeadlineList } from './DeadlineList';
 import { NextStepPanel } from './NextStepPanel';
 import { ReadinessPanel } from './ReadinessPanel';
@@ -56,7 +57,12 @@ export default function HomeOverview() {
       testID="home"
       title={t('home.greeting')}
       subtitle={`${format.day(facts.today)} · ${t(`common.statuses.${status}`)}`}
-      header={<LiveSyncBadge />}
+      header={
+        <>
+          <LiveSyncBadge />
+          <ShowDocumentsButton testID="home-show" />
+        </>
+      }
     >
       {stepIsOverdue ? null : otherOverdue}
       {entryDate || stepIsOverdue ? <NextStepPanel step={step} /> : null}
