@@ -6,7 +6,7 @@ import documentTexts from '../../i18n/ru/documents.json';
 // An official reads this screen, so its words don't follow the app's language.
 export const RUSSIAN = {
   title: 'Документы',
-  copies: 'Копии не заменяют оригиналы документов.',
+  copies: 'Копии не заменяют оригиналы.',
   expired: 'Срок действия истёк',
   paidThrough: 'Оплачен по',
   lastDay: (day) => `Последний день действия: ${russianDay(day)}`,
