@@ -2,6 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { documentExpiry, documentValues } from '../../../domain/documents/index.js';
 import { FoldingSection, ListRow } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
+import { usePages } from '../../hooks/usePages';
+import { PageTiles } from '../pages/PageTiles';
+
+function EarlierPages({ documentId }) {
+  return <PageTiles pages={usePages(documentId)} />;
+}
 
 export function EarlierDocuments({ documents, payments }) {
   const { t } = useTranslation();
@@ -22,7 +28,9 @@ export function EarlierDocuments({ documents, payments }) {
             key={document.id}
             title={name || t(`documents.types.${document.type}`)}
             subtitle={expiry && t('documents.expiry.ended', { day: format.day(expiry) })}
-          />
+          >
+            <EarlierPages documentId={document.id} />
+          </ListRow>
         );
       })}
     </FoldingSection>

@@ -142,3 +142,23 @@ test('a new one keeps the old as history, and deleting it brings the old back', 
   await editorCloses();
   expect(screen.getByTestId('document-visa')).toHaveTextContent(/Expired/);
 });
+
+test("a replaced document's pages can still be opened", async () => {
+  const policy = (id) => ({ kind: 'document', id, body: { type: 'insurance', fields: { number: id } } });
+  const page = {
+    documentId: 'insurance-1',
+    imageId: '00000000-0000-4000-8000-000000000002',
+    order: 1,
+    width: 30,
+    height: 40,
+  };
+  await renderApp({
+    profile: { status: 'patent', citizenship: 'UZB', region: '77' },
+    records: [policy('insurance-1'), policy('insurance-2'), { kind: 'page', id: 'old-page', body: page }],
+    now: '2027-01-06T09:00:00Z',
+  });
+  for (const testId of ['tab-Documents', 'document-insurance', 'document-earlier', 'page-1']) {
+    await userEvent.press(await screen.findByTestId(testId));
+  }
+  expect(await screen.findByTestId('viewer-position')).toHaveTextContent(/1 of 1/);
+});
