@@ -8,6 +8,7 @@ export function factsFromRecords(list, reference, today) {
     profile: list('user').find(({ id }) => id === PROFILE_ID) ?? {},
     documents: list('document'),
     steps: list('step'),
+    trips: list('trip') ?? [],
     payments: list('patentPayment'),
     reference,
     today,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 function routeOf({ source, subject, documentType, daysLeft }) {
   if (source === 'step') return ['PathStep', { kind: subject }];
+  if (subject === 'lastPermittedDay') return ['Stay', undefined];
   // After a lapse the worker needs the step's advice before paying.
   if (source === 'patentPayment' && daysLeft < 0) return ['PathStep', { kind: 'patent' }];
   if (source === 'patentPayment') return ['DocumentEdit', { type: 'patent', focus: 'monthsPaid' }];

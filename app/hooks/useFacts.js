@@ -9,11 +9,12 @@ export function useFacts() {
   const user = useRecords('user');
   const document = useRecords('document');
   const step = useRecords('step');
+  const trip = useRecords('trip');
   const patentPayment = useRecords('patentPayment');
   const reference = useReference();
   const today = useToday();
   return useMemo(() => {
-    const lists = { user, document, step, patentPayment };
+    const lists = { user, document, step, trip, patentPayment };
     return factsFromRecords((kind) => lists[kind], reference, today);
-  }, [user, document, step, patentPayment, reference, today]);
+  }, [user, document, step, trip, patentPayment, reference, today]);
 }

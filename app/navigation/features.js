@@ -7,9 +7,10 @@ import pages from '../screens/pages/feature';
 import path from '../screens/path/feature';
 import reminders from '../screens/reminders/feature';
 import settings from '../screens/settings/feature';
+import stay from '../screens/stay/feature';
 import show from '../screens/show/feature';
 
-const features = [home, path, documents, pages, show, exam, more, settings, reminders];
+const features = [home, path, documents, pages, show, exam, more, stay, settings, reminders];
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, route.path]));
 

@@ -2,20 +2,14 @@ import { addMonths, earliestDay, latestDay } from '../calendar/index.js';
 import { currentDocument } from '../documents/index.js';
 import { patentCover } from '../patent/index.js';
 import { ruleFor, termEnd } from '../reference/terms.js';
-import { assessStay } from '../stay/index.js';
+import { visaFreeStay } from '../stay/visaFree.js';
 import { dayDone, markInForce, savedMark } from './marks.js';
 import { paperOfStay } from './papers.js';
 
 /** The day on which the worker began to use the app. What fell due before it happened out of our sight. */
 export const firstDayInApp = ({ profile, today }) => profile.disclaimerAcceptedAt?.slice(0, 10) ?? today;
 
-/** The profile knows of one entry only. Earlier trips shorten the stay, and the migration card may show that. */
-export function visaFreeEnd({ profile: { entryDate }, documents, reference, today }) {
-  if (!entryDate) return null;
-  const { lastPermittedDay } = assessStay({ trips: [{ entryDate }], today, limits: reference.stayLimits });
-  const card = currentDocument(documents, 'migrationCard')?.fields;
-  return earliestDay(lastPermittedDay, card?.entryDate === entryDate && card.stayUntil);
-}
+export const visaFreeEnd = (facts) => (facts.profile.entryDate ? visaFreeStay(facts).lastPermittedDay : null);
 
 const issueOf = (type, facts) => paperOfStay(type, facts)?.document.issueDate;
 const lastDayOf = (type, facts) => paperOfStay(type, facts)?.lastDay;

@@ -7,6 +7,7 @@ import pages from './pages.json';
 import path from './path.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
+import stay from './stay.json';
 
-export default { common, documents, exam, home, onboarding, pages, path, reminders, settings };
+export default { common, documents, exam, home, onboarding, pages, path, reminders, settings, stay };
 export { default as countries } from 'i18n-iso-countries/langs/tg.json';

@@ -1,0 +1,45 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { newTripSchema } from '../../../domain/stay/records.js';
+import { Card, DateField, PillButton, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+
+const EMPTY = { entryDate: '', exitDate: '' };
+
+export function TripForm({ facts }) {
+  const { t } = useTranslation();
+  const writer = useRecordWriter();
+  const [attempt, busy] = useAttempt();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: yupResolver(newTripSchema(facts)),
+    defaultValues: EMPTY,
+  });
+  const add = handleSubmit(async (trip) => {
+    if (await attempt(() => writer.save('trip', uuid(), trip), t('stay.added'))) reset(EMPTY);
+  });
+  return (
+    <Card>
+      <Text tone="muted">{t('stay.addHint')}</Text>
+      {Object.keys(EMPTY).map((name) => (
+        <Controller
+          key={name}
+          name={name}
+          control={control}
+          render={({ field, fieldState: { error } }) => (
+            <DateField
+              testID={`trip-${name}`}
+              label={t(`stay.${name}`)}
+              value={field.value}
+              onChange={field.onChange}
+              error={error && t(`stay.errors.${error.message}`)}
+            />
+          )}
+        />
+      ))}
+      <PillButton testID="trip-add" icon="plus" label={t('stay.add')} busy={busy} onPress={add} />
+    </Card>
+  );
+}

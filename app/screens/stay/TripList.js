@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, PillButton } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
+import { useGo } from '../../hooks/useGo';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+
+export function TripList({ facts: { profile, trips } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const confirm = useConfirm();
+  const writer = useRecordWriter();
+  const [attempt] = useAttempt();
+  const datesOf = ({ entryDate, exitDate }) => `${format.day(entryDate)} – ${format.day(exitDate)}`;
+  const remove = async (trip) => {
+    const question = { title: t('stay.deleteTrip'), message: datesOf(trip), danger: true };
+    if (await confirm({ ...question, confirmLabel: t('common.delete') }))
+      await attempt(() => writer.remove('trip', trip.id));
+  };
+  const latestFirst = [...trips].sort((a, b) => b.entryDate.localeCompare(a.entryDate));
+  return (
+    <Card>
+      <ListRow
+        testID="trip-current"
+        title={profile.entryDate ? format.day(profile.entryDate) : t('path.noEntryDate.action')}
+        subtitle={t('stay.currentEntry')}
+        onPress={() => go('Settings', { section: 'profile' })}
+      />
+      {latestFirst.map((trip) => (
+        <ListRow key={trip.id} title={datesOf(trip)}>
+          <PillButton
+            testID={`trip-delete-${trip.entryDate}`}
+            variant="ghost"
+            icon="trash"
+            label={t('common.delete')}
+            onPress={() => remove(trip)}
+          />
+        </ListRow>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { listDeadlines } from '../../deadlines/index.js';
+import { defaultReference as reference } from '../../reference/index.js';
+import { newTripSchema } from '../records.js';
+import { staySummary } from '../summary.js';
+
+const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-04-01' };
+const facts = { profile, documents: [], steps: [], payments: [], reference, today: '2027-04-10' };
+const january = { entryDate: '2027-01-01', exitDate: '2027-01-30' };
+const lastDay = (known) => listDeadlines(known).find(({ subject }) => subject === 'lastPermittedDay').dueDate;
+
+test('an earlier trip moves the deadline, and counts once when it is entered twice', () => {
+  assert.equal(lastDay(facts), '2027-06-29');
+  assert.equal(lastDay({ ...facts, trips: [january] }), '2027-05-30');
+  assert.equal(lastDay({ ...facts, trips: [january, january] }), '2027-05-30');
+});
+
+test('a paid patent, a contract or a valid visa sets the stay after the visa-free days', () => {
+  const late = { ...facts, today: '2027-08-01' };
+  const stayWith = (status, type, paper) => {
+    const documents = [{ id: `${type}-1`, type, issueDate: '2027-04-20', fields: {}, ...paper }];
+    const stay = staySummary({ ...late, profile: { ...profile, status }, documents });
+    return [stay.setBy, stay.lastPermittedDay, stay.standing];
+  };
+  const expiryDate = '2027-12-01';
+  const paidFor = (monthsPaid) => stayWith('patent', 'patent', { fields: { monthsPaid } });
+  assert.equal(staySummary(late).standing, 'overstay');
+  assert.deepEqual(paidFor(4), ['patent', '2027-08-19', 'within']);
+  assert.deepEqual(paidFor(1), ['patent', '2027-05-19', 'paperEnded']);
+  assert.deepEqual(stayWith('visa', 'visa', { expiryDate }), ['visa', expiryDate, 'within']);
+  assert.deepEqual(stayWith('eaeu', 'contract', { expiryDate }), ['contract', expiryDate, 'within']);
+  const fields = { employerName: 'Stroy', trade: 'Welder', startDate: '2027-04-20' };
+  assert.deepEqual(stayWith('eaeu', 'contract', { fields }), ['contract', null, 'openEnded']);
+});
+
+test('a new trip ends after its entry and by the current entry', () => {
+  const save = (exitDate) => () => newTripSchema(facts).validateSync({ ...january, exitDate });
+  assert.throws(save('2026-12-31'), /exitBeforeEntry/);
+  assert.throws(save('2027-04-02'), /exitAfterCurrentEntry/);
+  assert.doesNotThrow(save('2027-04-01'));
+});

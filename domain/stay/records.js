@@ -1,0 +1,28 @@
+import { object, string } from 'yup';
+import { isDay } from '../calendar/index.js';
+
+const day = string()
+  .required('required')
+  .test('day', 'invalidDate', (value) => !value || isDay(value));
+
+/** An earlier, closed trip. The open one is the profile's entry date, so the two can't disagree. */
+const trip = object({
+  entryDate: day,
+  exitDate: day.test(
+    'order',
+    'exitBeforeEntry',
+    (exit, { parent }) => !isDay(exit) || !isDay(parent.entryDate) || exit >= parent.entryDate,
+  ),
+});
+
+export const recordSchemas = { trip };
+
+/** A trip that the worker types in must also be over, and over by the current entry. */
+export function newTripSchema({ profile, today }) {
+  const endsBy = (last) => (exit) => !last || !isDay(exit) || exit <= last;
+  return trip.shape({
+    exitDate: trip.fields.exitDate
+      .test('past', 'exitInFuture', endsBy(today))
+      .test('earlier', 'exitAfterCurrentEntry', endsBy(profile.entryDate)),
+  });
+}
