@@ -23,7 +23,7 @@ export default function StayScreen() {
         {counts.map(({ kind, days, window, daysUsed, daysLeft }) => (
           <Card key={kind} gap="$xs" testID={`stay-${kind}`}>
             <Text variant="label">{t(`stay.used.${kind}`, { used: daysUsed, window })}</Text>
-            {stay.isOnPaper ? null : <Text>{t(`stay.left.${kind}`, { left: daysLeft, days })}</Text>}
+            <Text>{t(`stay.left.${kind}`, { left: daysLeft, days })}</Text>
           </Card>
         ))}
       </Section>
