@@ -9,8 +9,9 @@ import { RUNNING_MOCK } from './storageKey';
 
 /** The mock in progress on this phone. Every change is stored at once, so a killed app resumes. */
 export function useRunningMock() {
-  const [mock, setMock] = useLocalValue(RUNNING_MOCK);
-  const saved = useRecord('examAttempt', mock?.id);
+  const [stored, setMock] = useLocalValue(RUNNING_MOCK);
+  // An app killed while finishing leaves behind a mock that is already an attempt.
+  const mock = useRecord('examAttempt', stored?.id) ? undefined : stored;
   const { progress } = useStudy();
   const { saveAll } = useRecordWriter();
   const [attempt] = useAttempt();
@@ -19,8 +20,7 @@ export function useRunningMock() {
     store: (next) => secondsLeft(next, Date.now()) > 0 && attempt(() => setMock(next)),
     finish: () =>
       attempt(async () => {
-        // The app may have been killed between these two writes.
-        if (!saved) await saveAll(finishedRecords(mock, progress, Date.now()));
+        if (mock) await saveAll(finishedRecords(mock, progress, Date.now()));
         await setMock(null);
       }),
   };
