@@ -124,7 +124,7 @@ describe('a step', () => {
 
   test('for a lapsed patent asks about payment elsewhere, and can not be ticked away', async () => {
     await open({ entryDate: '2026-10-20', records: [patent('2026-11-10', 2)] });
-    await press('deadline-patentPayment-patentPayment');
+    await press('next-step-open');
     expect(await see('step-summary', 'Last valid day: 9 January 2027')).toBeOnTheScreen();
     expect(await see('step-lapsed', 'Did you pay somewhere else?')).toBeOnTheScreen();
     expect(await see('step-lapsed', /Get help .* before you pay/)).toBeOnTheScreen();
