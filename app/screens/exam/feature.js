@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Stack } from '../../components/kit';
 import { useLocalValue } from '../../hooks/useLocalValue';
@@ -10,15 +10,26 @@ const LOADING = (
   </Stack>
 );
 
+let loadedScreens = null;
+
 // One import() for all screens: code that several chunks share would be moved into the start-up bundle.
+// Not React.lazy, whose fallback stays for 300 ms on each screen even when the code is already here.
 function onDemand(name, fallback = LOADING) {
-  const Loaded = lazy(async () => ({ default: (await import('./screens'))[name] }));
   return function OnDemand(props) {
-    return (
-      <Suspense fallback={fallback}>
-        <Loaded {...props} />
-      </Suspense>
-    );
+    const [{ screens, error }, setOutcome] = useState({ screens: loadedScreens });
+    useEffect(() => {
+      if (screens) return;
+      import('./screens').then(
+        (loaded) => {
+          loadedScreens = loaded;
+          setOutcome({ screens: loaded });
+        },
+        (failure) => setOutcome({ error: failure }),
+      );
+    }, [screens]);
+    if (error) throw error;
+    const Screen = screens?.[name];
+    return Screen ? <Screen {...props} /> : fallback;
   };
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { startMock } from '../../../../domain/exam/mock.js';
@@ -10,6 +11,8 @@ export function MockCard({ study }) {
   const { t } = useTranslation();
   const go = useGo();
   const { mock, store } = useRunningMock();
+  // Under the mock itself, a second countdown would be drawn every second for no one.
+  const isInSight = useIsFocused();
 
   function open() {
     const id = mock?.id ?? uuid();
@@ -22,7 +25,7 @@ export function MockCard({ study }) {
         <Text variant="subheading" flex={1}>
           {t('exam.mock')}
         </Text>
-        {mock ? <Countdown mock={mock} /> : null}
+        {mock && isInSight ? <Countdown mock={mock} /> : null}
       </Row>
       <Text variant="caption" tone="muted">
         {t('exam.mockRules')}
