@@ -73,7 +73,8 @@ export function DocumentEditor({ type, id, current, facts, focus, draft, onDraft
       danger: true,
     });
     const removals = [
-      { kind: 'document', id, body: null },
+      // An emptied record keeps the id taken, so that the next document inherits no late page or payment.
+      { kind: 'document', id, body: { type, fields: {}, trashedAt: new Date().toISOString() } },
       ...pages.map((page) => ({ kind: 'page', id: page.id, body: null })),
     ];
     if (agreed && (await attempt(() => writer.saveAll(removals), t('documents.edit.deleted')))) close();

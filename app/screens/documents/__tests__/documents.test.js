@@ -141,6 +141,12 @@ test('a new one keeps the old as history, and deleting it brings the old back', 
   await press('confirm-yes');
   await editorCloses();
   expect(screen.getByTestId('document-visa')).toHaveTextContent(/Expired/);
+  expect(stored().find(({ id }) => id === 'visa-2')).toEqual({
+    id: 'visa-2',
+    type: 'visa',
+    fields: {},
+    trashedAt: expect.any(String),
+  });
 });
 
 test("a replaced document's pages can still be opened", async () => {
