@@ -1,7 +1,5 @@
 import { PROFILE_ID } from './accounts/records.js';
 
-export { PROFILE_ID };
-
 /** Everything that the rules read about one worker on one day. `list(kind)` gives that kind's records. */
 export function factsFromRecords(list, reference, today) {
   return {

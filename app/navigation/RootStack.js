@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { loadLaterScreens } from '../screens/later';
 import { useColors } from '../theme/useColors';
 import { companions, linking, pushedRoutes } from './features';
 import { forgetAddress } from './forgetAddress';
@@ -16,6 +17,10 @@ export function RootStack() {
   const { page, card, line, text, brand } = useColors();
   const [isReady, setReady] = useState(false);
   useEffect(() => forgetAddress, []);
+  useEffect(() => {
+    // Fetched ahead of the first tap. If this fails, the screen that needs it asks again and reports.
+    if (isReady) loadLaterScreens().catch(() => {});
+  }, [isReady]);
   const colors = { ...DefaultTheme.colors, background: page, card, border: line, text, primary: brand };
   return (
     <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={() => setReady(true)}>

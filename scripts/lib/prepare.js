@@ -7,6 +7,7 @@ const WEB_SOURCES = [
   'app',
   'assets',
   'domain',
+  'modules',
   'App.js',
   'index.js',
   'app.json',

@@ -1,5 +1,12 @@
-import ShowDocumentsScreen from './ShowDocumentsScreen';
+import { later } from '../later';
 
 export default {
-  routes: [{ name: 'ShowDocuments', path: 'show', titleKey: 'documents.title', screen: ShowDocumentsScreen }],
+  routes: [
+    {
+      name: 'ShowDocuments',
+      path: 'show',
+      titleKey: 'documents.title',
+      screen: later('ShowDocumentsScreen'),
+    },
+  ],
 };

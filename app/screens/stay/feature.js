@@ -1,3 +1,5 @@
-import StayScreen from './StayScreen';
+import { later } from '../later';
 
-export default { routes: [{ name: 'Stay', path: 'stay', titleKey: 'stay.title', screen: StayScreen }] };
+export default {
+  routes: [{ name: 'Stay', path: 'stay', titleKey: 'stay.title', screen: later('StayScreen') }],
+};

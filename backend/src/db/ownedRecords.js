@@ -1,6 +1,15 @@
 import { unauthorized } from '../errors.js';
 import { seal, unseal } from './sealing.js';
 
+// An upper bound for a record's kind, id and stamp as JSON.
+const ENVELOPE_BYTES = 384;
+
+/** A record as it travels, in the shape that `put` takes. */
+export function toRow({ kind, id, body, stamp, deleted }) {
+  const json = deleted ? null : JSON.stringify(body);
+  return { kind, id, stamp, body: json, bytes: ENVELOPE_BYTES + Buffer.byteLength(json ?? '') };
+}
+
 /** One account's records. Every query on the records table is here, and every one names the owner. */
 export function ownedRecords(db, userId, key) {
   const owned = () => db.selectFrom('records').where('userId', '=', userId);
@@ -34,6 +43,14 @@ export function ownedRecords(db, userId, key) {
         .where('sequence', '>', sequence)
         .orderBy('sequence')
         .limit(limit)
+        .execute()
+        .then((rows) => rows.map(opened)),
+
+    ofKind: (kind) =>
+      owned()
+        .selectAll()
+        .where('kind', '=', kind)
+        .where('body', 'is not', null)
         .execute()
         .then((rows) => rows.map(opened)),
 

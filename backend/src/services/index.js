@@ -2,6 +2,7 @@ import { loadDataKey } from '../db/dataKey.js';
 import { createAccounts } from './accounts.js';
 import { createImages } from './images.js';
 import { createReference } from './reference.js';
+import { createServerRecords } from './serverRecords.js';
 import { createSessions } from './sessions.js';
 import { createSync } from './sync.js';
 import { createThrottle } from './throttle.js';
@@ -11,8 +12,10 @@ export async function createServices({ db, config, now = Date.now }) {
   const key = await loadDataKey(db, config.dataKey);
   const tokens = await createTokens({ db, secret: config.tokenSecret, now });
   const sessions = createSessions({ db, tokens, now });
+  const serverRecords = createServerRecords({ db, key, now });
   return {
     now,
+    serverRecords,
     sessions,
     accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
     images: createImages({ db, key, config, now }),

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_SYNC_BYTES, MAX_SYNC_CHANGES } from '../../../domain/sync/limits.js';
 import { recordProblem } from '../../../domain/sync/records.js';
-import { ownedRecords } from '../db/ownedRecords.js';
+import { ownedRecords, toRow } from '../db/ownedRecords.js';
 
 /** Sign-up is open, so one account must not be able to fill the disk. */
 export const MAX_ACCOUNT_BYTES = 32 * 1024 * 1024;
-
-// An upper bound for a record's kind, id and stamp as JSON.
-const ENVELOPE_BYTES = 384;
 
 const textOrNull = (value) => (typeof value === 'string' ? value : null);
 const rejection = (record, problem) => ({
@@ -16,11 +13,6 @@ const rejection = (record, problem) => ({
   ...problem,
 });
 const versionKey = ({ kind, id, stamp }) => `${kind} ${id} ${stamp}`;
-
-function toRow({ kind, id, body, stamp, deleted }) {
-  const json = deleted ? null : JSON.stringify(body);
-  return { kind, id, stamp, body: json, bytes: ENVELOPE_BYTES + Buffer.byteLength(json ?? '') };
-}
 
 function toRecord({ kind, id, body, stamp }) {
   return { kind, id, body: JSON.parse(body), stamp, baseStamp: null, deleted: body === null };

@@ -21,11 +21,11 @@ function chooseLanguageOnce(language) {
 }
 
 /** A server and a browser for one test. Each page is a separate phone; an uncaught error in one fails the test. */
-export async function openSite(test, { demo } = {}) {
+export async function openSite(test, { demo, env, browserArgs } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'work-permit-'));
-  let server = await startServer({ dataDir, demo });
+  let server = await startServer({ dataDir, demo, env });
   const { url } = server;
-  const browser = await launchChromium();
+  const browser = await launchChromium(browserArgs);
   const pageErrors = [];
 
   test.after(async () => {
@@ -90,7 +90,7 @@ export async function openSite(test, { demo } = {}) {
 
   async function restart() {
     await server.stop();
-    server = await startServer({ dataDir, demo, port: new URL(url).port });
+    server = await startServer({ dataDir, demo, env, port: new URL(url).port });
   }
 
   const shot = (page, name) => page.screenshot({ path: join(ROOT, 'screenshots', `${name}.png`) });

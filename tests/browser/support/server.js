@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { ROOT } from '../../../scripts/lib/run.js';
 
 /** The real server, as its own process. */
-export async function startServer({ dataDir, demo, port = 0 }) {
+export async function startServer({ dataDir, demo, port = 0, env }) {
   const child = spawn(process.execPath, [join(ROOT, 'backend/src/main.js'), ...(demo ? ['--demo'] : [])], {
-    env: { WEB_DIR: join(ROOT, 'dist'), ...process.env, PORT: port, DATA_DIR: dataDir },
+    env: { WEB_DIR: join(ROOT, 'dist'), ...process.env, ...env, PORT: port, DATA_DIR: dataDir },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -1,0 +1,3 @@
+// The screens that start-up does not wait for.
+export { default as ShowDocumentsScreen } from './show/ShowDocumentsScreen';
+export { default as StayScreen } from './stay/StayScreen';

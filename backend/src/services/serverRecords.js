@@ -1,0 +1,37 @@
+import { nextStamp } from '../../../domain/sync/stamps.js';
+import { ownedRecords, toRow } from '../db/ownedRecords.js';
+
+const toEntity = (row) => (row?.body ? { ...JSON.parse(row.body), id: row.id } : null);
+
+const readerOf = (records) => ({
+  get: async (kind, id) => toEntity(await records.find({ kind, id })),
+  list: async (kind) => (await records.ofKind(kind)).map(toEntity),
+});
+
+/** The server's own access to an account's records, as `{id, ...body}`. What it saves reaches devices by sync. */
+export function createServerRecords({ db, key, now }) {
+  const read = (userId) => readerOf(ownedRecords(db, userId, key));
+
+  /**
+   * Runs `work({get, list, save, remove}, transaction)` while holding the account's lock, which also holds
+   * across servers. It must not wait for the network, or use the database outside `transaction`.
+   */
+  function change(userId, work) {
+    return db.transaction().execute(async (transaction) => {
+      const records = ownedRecords(transaction, userId, key);
+      let { lastSequence } = await records.lockPosition();
+
+      async function save(kind, id, body) {
+        const stored = await records.find({ kind, id });
+        const stamp = nextStamp({ now: now(), after: stored?.stamp ?? null, deviceId: 'server' });
+        const row = toRow({ kind, id, body, stamp, deleted: body === null });
+        await records.put({ ...row, sequence: ++lastSequence });
+        await records.savePosition({ lastSequence });
+      }
+
+      return work({ ...readerOf(records), save, remove: (kind, id) => save(kind, id, null) }, transaction);
+    });
+  }
+
+  return { read, change };
+}
