@@ -1,11 +1,12 @@
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES, documentSummary } from '../../../domain/documents/index.js';
+import { russianName } from '../../../domain/russian/index.js';
 import { EmptyState, PillButton, Row, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { Page } from '../../templates/Page';
-import { RUSSIAN, russianName } from './russian';
+import { RUSSIAN } from './russian';
 import { ShownDocument } from './ShownDocument';
 
 /** Only the worker can act on an empty vault, so this is in the worker's language. */

@@ -1,8 +1,9 @@
+import { russianName, russianRows } from '../../../domain/russian/index.js';
 import { Card, Notice, Stack, Text } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
-import { useFormat } from '../../hooks/useFormat';
+import { useFacts } from '../../hooks/useFacts';
 import { usePages } from '../../hooks/usePages';
-import { RUSSIAN, russianDay, russianName, russianRows } from './russian';
+import { RUSSIAN } from './russian';
 
 function Field({ label, value }) {
   return (
@@ -19,7 +20,7 @@ function Field({ label, value }) {
 
 export function ShownDocument({ summary: { type, document, status, expiryDate } }) {
   const pages = usePages(document.id);
-  const { region } = useFormat();
+  const facts = useFacts();
   return (
     <Stack testID={`shown-${type}`} gap="$md">
       <Text variant="title">{russianName(document)}</Text>
@@ -37,12 +38,9 @@ export function ShownDocument({ summary: { type, document, status, expiryDate } 
         />
       ))}
       <Card gap="$md">
-        {russianRows(document, region).map(({ name, label, value }) => (
+        {russianRows(document, facts).map(({ name, label, value }) => (
           <Field key={name} label={label} value={value} />
         ))}
-        {type === 'patent' && expiryDate ? (
-          <Field label={RUSSIAN.paidThrough} value={russianDay(expiryDate)} />
-        ) : null}
       </Card>
     </Stack>
   );
