@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
 import notifications from './notificationsMock';
+import { resetPrinting } from './printingMock';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -13,6 +14,10 @@ jest.mock(
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-notifications', () => ({ __esModule: true, ...require('./notificationsMock').default }));
+jest.mock('expo-print', () => require('./printingMock').print);
+jest.mock('expo-sharing', () => require('./printingMock').sharing);
+jest.mock('expo-file-system/legacy', () => require('./printingMock').legacyFiles);
+jest.mock('../utils/readBundled', () => ({ readBundled: async () => 'AAEAAA==' }));
 jest.mock('expo-sqlite', () => require('./sqliteOnNode'));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
@@ -32,4 +37,5 @@ beforeEach(async () => {
   jest.requireMock('expo-secure-store').clear();
   jest.requireMock('expo-sqlite').forgetDatabases();
   notifications.phone.reset();
+  resetPrinting();
 });

@@ -1,24 +1,7 @@
-import {
-  cacheDirectory,
-  copyAsync,
-  deleteAsync,
-  downloadAsync,
-  readAsStringAsync,
-} from 'expo-file-system/legacy';
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { v4 as uuid } from 'uuid';
-
-/** A bundled file is a Metro address, an Android resource or an iOS path. A web view can open a data URI on all. */
-async function readBundled(file) {
-  const { uri } = Image.resolveAssetSource(file);
-  const copy = `${cacheDirectory}sound-${uuid()}.mp3`;
-  await (uri.startsWith('http') ? downloadAsync(uri, copy) : copyAsync({ from: uri, to: copy }));
-  const base64 = await readAsStringAsync(copy, { encoding: 'base64' });
-  await deleteAsync(copy);
-  return base64;
-}
+import { readBundled } from '../../utils/readBundled';
 
 const playerPage = (base64, rate) => `<audio src="data:audio/mpeg;base64,${base64}"></audio><script>
 const audio = document.querySelector('audio');

@@ -3,6 +3,7 @@ import { copyAsync } from 'expo-file-system/legacy';
 import { Image } from 'react-native';
 import { Sound } from '../Sound';
 
+jest.unmock('../../../utils/readBundled');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-file-system/legacy', () => ({
   cacheDirectory: 'file:///cache/',

@@ -1,0 +1,53 @@
+import { cacheDirectory, deleteAsync, moveAsync } from 'expo-file-system/legacy';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import bold from '../../../assets/fonts/NotoSans-Bold.ttf';
+import regular from '../../../assets/fonts/NotoSans-Regular.ttf';
+import { readBundled } from '../../utils/readBundled';
+import { paperOf, printoutHtml } from './printout';
+
+// Where expo-print writes on both systems.
+const FOLDER = `${cacheDirectory}Print/`;
+
+const points = (millimetres) => Math.round((millimetres * 72) / 25.4);
+const fontUri = async (file) => `data:font/ttf;base64,${await readBundled(file)}`;
+
+/** The recipient sees the file's name. 60 letters stay under a file system's 255 bytes in any script. */
+function fileName(title) {
+  const letters = [...title.replace(/[\s/\\:*?"<>|%#.]+/g, ' ').trim()];
+  return `${encodeURIComponent(letters.slice(0, 60).join('') || 'document')}.pdf`;
+}
+
+/** iOS takes margins from expo-print's options, Android from the page's own style. */
+function marginsFor(paper) {
+  if (Platform.OS !== 'ios') return { styled: paper };
+  const margin = points(paper.marginMm);
+  return {
+    styled: { ...paper, marginMm: 0 },
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+  };
+}
+
+/** Makes a PDF and opens the share sheet, which also offers printing and saving. */
+export async function print(printout) {
+  const paper = paperOf(printout.size);
+  const { styled, margins } = marginsFor(paper);
+  const fonts = { regular: await fontUri(regular), bold: await fontUri(bold) };
+  const { uri } = await printToFileAsync({
+    html: printoutHtml(printout, { paper: styled, fonts }),
+    width: points(paper.widthMm),
+    height: points(paper.heightMm),
+    margins,
+    // Android would otherwise scale the text by the phone's font setting.
+    textZoom: 100,
+  });
+  const named = FOLDER + fileName(printout.title);
+  await moveAsync({ from: uri, to: named });
+  await shareAsync(named, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: printout.title });
+}
+
+/** Not part of `print`: on Android the chosen app may read the file after the share sheet has closed. */
+export function discardPrintouts() {
+  return deleteAsync(FOLDER, { idempotent: true });
+}
