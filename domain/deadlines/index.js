@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../calendar/index.js';
-import { DOCUMENT_TYPES, documentSummary } from '../documents/index.js';
+import { DOCUMENT_TYPES, documentSummary, otherPapers } from '../documents/index.js';
 import { PAY_EARLY_DAYS, patentCover } from '../patent/index.js';
 import { dueUnder, visaFreeEnd } from '../path/dueDates.js';
 import { buildPath } from '../path/index.js';
@@ -44,6 +44,11 @@ function documentDeadlines(type, facts) {
   return extendBy ? [{ ...expiry, source: 'stay', subject, dueDate: extendBy }, expiry] : [expiry];
 }
 
+const otherPaperDeadlines = ({ documents }) =>
+  otherPapers(documents)
+    .filter(({ expiryDate }) => expiryDate)
+    .map((paper) => expiryDeadline(paper, paper.expiryDate));
+
 /** Only while the visa-free days are what the worker stays on. */
 function stayDeadlines(steps, facts) {
   const step = steps.find(({ kind }) => kind === STAY_SET_BY[facts.profile.status]);
@@ -62,6 +67,7 @@ export function listDeadlines(facts) {
     ...DOCUMENT_TYPES.flatMap((type) =>
       type === 'patent' ? patentDeadlines(facts) : documentDeadlines(type, facts),
     ),
+    ...otherPaperDeadlines(facts),
     ...stayDeadlines(steps, facts),
   ]
     .map((deadline, order) => ({ deadline, order }))

@@ -1,13 +1,30 @@
-export { currentDocument, documentEditions, nextDocumentId } from './editions.js';
-export { DOCUMENT_SPECS, DOCUMENT_TYPES } from './specs.js';
+export {
+  currentDocument,
+  documentEditions,
+  editionsOf,
+  isOtherPaper,
+  isReplaced,
+  nextDocumentId,
+  nextEditionId,
+  otherPapers,
+} from './editions.js';
+export { DOCUMENT_SPECS, DOCUMENT_TYPES, OTHER_TYPES, PAPER_TYPES } from './specs.js';
 export {
   documentExpiry,
   documentStatus,
   documentSummary,
   needsPassportInstead,
+  paperSummary,
   readiness,
   requiredTypes,
 } from './status.js';
-export { documentFromValues, documentValues, isNeeded, missingFields, startingValues } from './values.js';
+export {
+  documentFromValues,
+  documentValues,
+  isAbsent,
+  isNeeded,
+  missingFields,
+  startingValues,
+} from './values.js';
 export { readValue, readValues } from './reading.js';
 export { editorSchema, fieldWarning } from './validation.js';

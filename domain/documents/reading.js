@@ -7,7 +7,7 @@ const LATIN_TWINS = 'ABEKMHOPCTYX';
 
 const swapLetters = (from, to) => (text) =>
   [...text].map((letter) => to[from.indexOf(letter)] ?? letter).join('');
-const toLatin = swapLetters(CYRILLIC_TWINS, LATIN_TWINS);
+export const toLatin = swapLetters(CYRILLIC_TWINS, LATIN_TWINS);
 const toCyrillic = swapLetters(LATIN_TWINS, CYRILLIC_TWINS);
 
 // Marks that come along with text pasted from a messenger. Joiners stay: Devanagari needs them.
@@ -18,7 +18,7 @@ const APOSTROPHES = /['`´‘’ʻʼʹ′]/g;
 
 const tidy = (text) => asciiDigits(text.normalize('NFC')).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 const freeCode = (text) => tidy(text.toUpperCase().replace(NUMBER_SIGN, ' '));
-const code = (text) => freeCode(text).replace(SEPARATORS, '');
+export const code = (text) => freeCode(text).replace(SEPARATORS, '');
 
 /**
  * Repairs a word in which a few look-alikes from the other alphabet have slipped in. A word wholly
@@ -39,6 +39,11 @@ function latinName(text) {
   return mendWords(name, /[A-Z]/, toLatin, LATIN_NAME).replace(/([OG])ʼ/g, '$1ʻ');
 }
 
+const cyrillicName = (text) => mendWords(text.toUpperCase(), /[Ѐ-ӿ]/, toCyrillic, CYRILLIC_NAME);
+
+/** Papers print a name in either alphabet. A mixed one is mended towards the alphabet of most of its letters. */
+export const isCyrillic = (text) => text.split(/[Ѐ-ӿ]/).length > text.split(/[A-Z]/i).length;
+
 const READERS = {
   date: (text) => readDay(text) ?? text,
   months: (text) => (/^\d+$/.test(text) ? Number(text) : text),
@@ -48,7 +53,8 @@ const READERS = {
   freeCode,
   phone: (text) => code(text).replace(/[()]/g, ''),
   latinName,
-  cyrillicName: (text) => mendWords(text.toUpperCase(), /[Ѐ-ӿ]/, toCyrillic, CYRILLIC_NAME),
+  cyrillicName,
+  fullName: (text) => (isCyrillic(text) ? cyrillicName : latinName)(text),
 };
 
 /** The value to store for what was typed. What can't be read stays, for validation to name. */

@@ -1,7 +1,7 @@
 import { lazy, number, object, string } from 'yup';
 import { isDay } from '../calendar/index.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
-import { DOCUMENT_SPECS, DOCUMENT_TYPES, MAX_TEXT_LENGTH } from './specs.js';
+import { DOCUMENT_SPECS, MAX_TEXT_LENGTH, PAPER_TYPES } from './specs.js';
 
 const text = string().nullable().max(MAX_TEXT_LENGTH);
 const day = text.test('day', '${path} must be a day', (value) => (value ?? null) === null || isDay(value));
@@ -12,13 +12,13 @@ const months = number().nullable().integer().min(0).max(MAX_PATENT_MONTHS);
 const STORED_AS = { date: day, months };
 
 function fieldsSchema(type) {
-  const fields = DOCUMENT_TYPES.includes(type) ? DOCUMENT_SPECS[type].fields : [];
+  const fields = PAPER_TYPES.includes(type) ? DOCUMENT_SPECS[type].fields : [];
   return object(Object.fromEntries(fields.map(({ name, input }) => [name, STORED_AS[input] ?? text])));
 }
 
 export const recordSchemas = {
   document: object({
-    type: string().required().oneOf(DOCUMENT_TYPES),
+    type: string().required().oneOf(PAPER_TYPES),
     fields: lazy((_, { parent }) => fieldsSchema(parent?.type).required()),
     issueDate: day,
     expiryDate: day,

@@ -1,15 +1,5 @@
-/**
- * What stands on each paper. The editor, its validation, status and readiness all read this table.
- *
- * A field has a `name`, an `input` kind (see reading.js) and `labelRu`, its caption in Russian.
- * - `required`: the document is partial without it, unless the field named by `orElse` is filled.
- * - `notBefore`: date fields that this date cannot precede.
- * - `past`: the date records something that has already happened.
- * - `usual`: the usual format, as a pattern or as a pattern for each citizenship.
- * - `textKey`: the key of its translated label, where the name alone would be ambiguous.
- */
-const optional = (name, input, labelRu, more) => ({ name, input, labelRu, required: false, ...more });
-const required = (name, input, labelRu, more) => optional(name, input, labelRu, { ...more, required: true });
+import { issued, issuedTo, optional, orNoExpiry, paper, required, validUntil } from './fieldSpecs.js';
+import { OTHER_SPECS } from './otherSpecs.js';
 
 const TWO_LETTERS_SEVEN_DIGITS = /^[A-Z]{2}\d{7}$/;
 const PASSPORT_NUMBERS = {
@@ -26,8 +16,7 @@ const PASSPORT_NUMBERS = {
 const PERSONAL_NUMBERS = { KGZ: /^\d{14}$/, TJK: /^\d{13}$/ };
 
 const purpose = { options: ['work', 'private', 'study', 'tourism', 'business', 'other'] };
-const issued = (field, more) => field('issueDate', 'date', 'Дата выдачи', { past: true, ...more });
-const validUntil = (...notBefore) => required('expiryDate', 'date', 'Действует до', { notBefore });
+const PHONE_MASKS = ['+7 ### ###-##-##', '8 ### ###-##-##'];
 
 const permitSections = (term) => ({
   details: [
@@ -38,14 +27,10 @@ const permitSections = (term) => ({
     optional('trade', 'text', 'Профессия'),
   ],
   dates: [issued(required), term],
+  issuedTo,
 });
 
-function paper(nameRu, fieldsBySection) {
-  const sections = Object.entries(fieldsBySection).map(([name, fields]) => ({ name, fields }));
-  return { nameRu, sections, fields: sections.flatMap(({ fields }) => fields) };
-}
-
-export const DOCUMENT_SPECS = {
+const MAIN_SPECS = {
   passport: paper('Паспорт', {
     details: [
       optional('kind', 'choice', 'Вид документа', { options: ['passport', 'idCard'] }),
@@ -55,7 +40,7 @@ export const DOCUMENT_SPECS = {
         textKey: 'passportNumber',
       }),
       issued(optional, { notBefore: ['birthDate'] }),
-      validUntil('issueDate', 'birthDate'),
+      ...orNoExpiry(validUntil(required, 'issueDate', 'birthDate'), ({ kind }) => kind === 'idCard'),
       optional('authority', 'text', 'Кем выдан'),
     ],
     holder: [
@@ -82,13 +67,14 @@ export const DOCUMENT_SPECS = {
     dates: [
       issued(optional),
       required('validFrom', 'date', 'Действует с'),
-      validUntil('validFrom', 'issueDate'),
+      validUntil(required, 'validFrom', 'issueDate'),
     ],
     visit: [
       optional('entries', 'choice', 'Кратность', { options: ['single', 'double', 'multiple'] }),
       optional('purpose', 'choice', 'Цель поездки', purpose),
       optional('inviter', 'text', 'Приглашающая организация'),
     ],
+    issuedTo,
   }),
   migrationCard: paper('Миграционная карта', {
     details: [
@@ -100,29 +86,32 @@ export const DOCUMENT_SPECS = {
       optional('stayUntil', 'date', 'Срок пребывания до', { notBefore: ['entryDate'] }),
       required('purpose', 'choice', 'Цель визита', purpose),
     ],
+    issuedTo,
   }),
   registration: paper('Регистрация', {
     details: [
       required('address', 'text', 'Адрес места пребывания'),
       optional('host', 'text', 'Принимающая сторона'),
     ],
-    dates: [issued(optional), validUntil('issueDate')],
+    dates: [issued(optional), validUntil(required, 'issueDate')],
+    issuedTo,
   }),
-  workPermit: paper('Разрешение на работу', permitSections(validUntil('issueDate'))),
+  workPermit: paper('Разрешение на работу', permitSections(validUntil(required, 'issueDate'))),
   patent: paper('Патент', permitSections(required('monthsPaid', 'months', 'Оплачено месяцев'))),
   insurance: paper('Медицинский полис', {
     details: [
       required('insurer', 'text', 'Страховщик'),
       required('number', 'freeCode', 'Номер полиса', { textKey: 'policyNumber' }),
     ],
-    dates: [issued(optional), validUntil('issueDate')],
+    dates: [issued(optional), validUntil(required, 'issueDate')],
+    issuedTo,
   }),
   contract: paper('Трудовой договор', {
     employer: [
       required('employerName', 'text', 'Работодатель'),
-      optional('employerInn', 'digits', 'ИНН'),
+      optional('employerInn', 'digits', 'ИНН', { check: 'inn' }),
       optional('employerAddress', 'text', 'Адрес работодателя'),
-      optional('employerPhone', 'phone', 'Телефон', { usual: /^\+?\d{10,15}$/ }),
+      optional('employerPhone', 'phone', 'Телефон', { usual: /^\+?\d{10,15}$/, masks: PHONE_MASKS }),
     ],
     job: [
       required('trade', 'text', 'Профессия'),
@@ -131,13 +120,19 @@ export const DOCUMENT_SPECS = {
         textKey: 'contractKind',
       }),
       required('startDate', 'date', 'Дата начала работы'),
-      optional('expiryDate', 'date', 'Дата окончания', {
-        notBefore: ['startDate'],
-        textKey: 'endDate',
-      }),
+      ...orNoExpiry(
+        optional('expiryDate', 'date', 'Дата окончания', { notBefore: ['startDate'], textKey: 'endDate' }),
+      ),
     ],
+    issuedTo,
   }),
 };
 
-export const DOCUMENT_TYPES = Object.keys(DOCUMENT_SPECS);
+/** What stands on each paper. The editor, its validation, status and readiness all read this table. */
+export const DOCUMENT_SPECS = { ...MAIN_SPECS, ...OTHER_SPECS };
+
+/** The eight types that readiness is counted from. A worker has one of each in use. */
+export const DOCUMENT_TYPES = Object.keys(MAIN_SPECS);
+export const OTHER_TYPES = Object.keys(OTHER_SPECS);
+export const PAPER_TYPES = Object.keys(DOCUMENT_SPECS);
 export const MAX_TEXT_LENGTH = 300;

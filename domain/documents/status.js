@@ -35,9 +35,7 @@ export function documentStatus(document, { profile, payments, today }) {
   return hasGaps || isUnpaidPatent || needsPassportInstead(values, profile) ? 'partial' : 'complete';
 }
 
-/** All that a list needs to know about the current document of one type. */
-export function documentSummary(type, facts) {
-  const document = currentDocument(facts.documents, type);
+function summaryOf(type, document, facts) {
   return {
     type,
     document,
@@ -46,6 +44,13 @@ export function documentSummary(type, facts) {
     emptyFields: missingFields(type, documentValues(document)),
   };
 }
+
+/** All that a list needs to know about the current document of one type. */
+export const documentSummary = (type, facts) =>
+  summaryOf(type, currentDocument(facts.documents, type), facts);
+
+/** The same for a given document. */
+export const paperSummary = (document, facts) => summaryOf(document.type, document, facts);
 
 const BY_URGENCY = ['expired', 'partial', 'missing'];
 

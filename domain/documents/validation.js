@@ -1,12 +1,13 @@
 import { mixed, object } from 'yup';
 import { isDay } from '../calendar/index.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
-import { innProblem, pinflProblem } from './checksums.js';
+import { innProblem, personalInnProblem, pinflProblem, snilsProblem } from './checksums.js';
 import { CYRILLIC_NAME, LATIN_NAME, readValue } from './reading.js';
 import { DOCUMENT_SPECS, MAX_TEXT_LENGTH } from './specs.js';
 import { needsPassportInstead } from './status.js';
-import { isFilled } from './values.js';
+import { isAbsent, isFilled } from './values.js';
 
+const CHECKSUMS = { inn: innProblem, personalInn: personalInnProblem, snils: snilsProblem };
 const DATE_SHAPE = /^(\d{1,2}\D+\d{1,2}\D+\d{4}|\d{4}\D+\d{1,2}\D+\d{1,2}|\d{8})$/;
 
 function dateProblem(field, values, today) {
@@ -19,14 +20,14 @@ function dateProblem(field, values, today) {
 
 function problemOf(field, values, today) {
   const value = values[field.name];
-  if (!isFilled(value)) return null;
+  if (!isFilled(value) || isAbsent(field, values)) return null;
   if (String(value).length > MAX_TEXT_LENGTH) return 'tooLong';
   if (field.input === 'date') return dateProblem(field, values, today);
   if (field.input === 'months') {
     // A patent is only handed over once its first month is paid.
     return Number.isInteger(value) && value >= 1 && value <= MAX_PATENT_MONTHS ? null : 'months';
   }
-  if (field.name === 'employerInn') return innProblem(value);
+  if (field.check) return CHECKSUMS[field.check](value);
   if (field.name === 'personalNumber' && values.citizenship === 'UZB') return pinflProblem(value);
   return null;
 }

@@ -11,13 +11,18 @@ export function documentValues(document) {
   return filledOnly({ ...fields, issueDate, expiryDate });
 }
 
+export const isAbsent = (field, values) => Boolean(field.absentIf?.(values));
+
 /** The record body for flat values that have already been read (see `readValues`). */
 export function documentFromValues(type, values) {
-  const { issueDate = null, expiryDate = null, ...fields } = filledOnly(values);
+  const absent = DOCUMENT_SPECS[type].fields.filter((field) => isAbsent(field, values));
+  const cleared = Object.fromEntries(absent.map(({ name }) => [name, null]));
+  const { issueDate = null, expiryDate = null, ...fields } = filledOnly({ ...values, ...cleared });
   return { type, fields, issueDate, expiryDate };
 }
 
-export const isNeeded = (field, values) => field.required && !isFilled(values[field.orElse]);
+export const isNeeded = (field, values) =>
+  field.required && !isAbsent(field, values) && !isFilled(values[field.orElse]);
 
 /** The required field specs that `values` leaves empty. */
 export function missingFields(type, values) {
@@ -34,10 +39,10 @@ export function startingValues(type, { citizenship, region, entryDate }, replace
     .filter(({ name }) => name === 'holder' || name === 'cyrillicName')
     .flatMap(({ fields }) => fields.map(({ name }) => [name, earlier[name]]));
   const known = {
-    passport: { kind: 'passport', citizenship, ...Object.fromEntries(aboutHolder) },
+    passport: { kind: earlier.kind ?? 'passport', citizenship, ...Object.fromEntries(aboutHolder) },
     migrationCard: { entryDate },
     workPermit: { region },
     patent: { region },
   };
-  return filledOnly(known[type] ?? {});
+  return filledOnly(known[type] ?? { title: earlier.title });
 }

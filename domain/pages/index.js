@@ -8,10 +8,10 @@ export function imageIdsOf(body) {
     .filter((id) => typeof id === 'string' && IMAGE_ID.test(id));
 }
 
-/** Two offline phones can hand out the same `order`, so the id settles ties. */
+/** A document's pages, without those in the trash. Two offline phones can hand out the same `order`, so the id settles ties. */
 export function pagesOf(pages, documentId) {
   return pages
-    .filter((page) => page.documentId === documentId)
+    .filter((page) => page.documentId === documentId && !page.trashedAt)
     .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
 }
 

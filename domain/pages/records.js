@@ -10,5 +10,6 @@ export const recordSchemas = {
     order: number().required(),
     width: pixels,
     height: pixels,
+    trashedAt: string().nullable().max(40),
   }),
 };

@@ -10,6 +10,12 @@ export const statusBadge = (t, status) => ({
   tone: STATUS_TONES[status],
 });
 
+const isIdCard = ({ fields }) => fields?.kind === 'idCard';
+
+/** What the worker calls a paper (`{type, fields?}`): its own title, "ID card", or its type. */
+export const paperTitle = (t, paper) =>
+  paper.fields?.title || t(isIdCard(paper) ? 'documents.options.idCard' : `documents.types.${paper.type}`);
+
 /** The name that an official will use, unless the worker already reads that very word. */
 export function russianName(t, type) {
   const { nameRu } = DOCUMENT_SPECS[type];
