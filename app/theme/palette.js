@@ -41,3 +41,6 @@ export const palette = {
     scrim: 'rgba(0, 0, 0, 0.7)',
   },
 };
+
+// A camera's picture is framed in black in both themes.
+export const viewfinder = { ground: '#000000', mask: 'rgba(0, 0, 0, 0.6)', ink: '#FFFFFF' };

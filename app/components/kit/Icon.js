@@ -28,6 +28,9 @@ import more from 'lucide-react-native/icons/menu';
 import edit from 'lucide-react-native/icons/pencil';
 import plus from 'lucide-react-native/icons/plus';
 import path from 'lucide-react-native/icons/route';
+import scan from 'lucide-react-native/icons/scan-line';
+import torch from 'lucide-react-native/icons/flashlight';
+import torchOff from 'lucide-react-native/icons/flashlight-off';
 import search from 'lucide-react-native/icons/search';
 import settings from 'lucide-react-native/icons/settings';
 import shield from 'lucide-react-native/icons/shield-check';
@@ -84,6 +87,9 @@ const GLYPHS = {
   path,
   phone,
   plus,
+  scan,
+  torch,
+  torchOff,
   search,
   settings,
   shield,

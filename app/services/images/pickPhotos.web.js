@@ -4,13 +4,13 @@ function photoOf(file) {
 }
 
 /** The picker's web build drops a whole selection over one file of an unknown type. This keeps the rest. */
-export function pickPhotos(source) {
+export function pickPhotos(source, { single } = {}) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept: 'image/*',
     hidden: true,
   });
-  input.multiple = source === 'gallery';
+  input.multiple = source === 'gallery' && !single;
   if (source === 'camera') input.setAttribute('capture', 'environment');
   document.body.append(input);
   return new Promise((resolve) => {
