@@ -9,7 +9,7 @@ await generateSW({
   globIgnores: [],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/api\//],
+  navigateFallbackDenylist: [/^\/(api|s)\//],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   swDest: 'dist/service-worker.js',

@@ -2,7 +2,7 @@ import englishNames from 'i18n-iso-countries/langs/en.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTRY_CODES, countryName, OWN_RUSSIAN_NAMES } from '../../domain/countries.js';
-import { formatDay, formatMoney } from '../i18n/formats';
+import { formatDay, formatMinute, formatMoney } from '../i18n/formats';
 import { toLatin } from '../i18n/toLatin';
 import { useReference } from './useReference';
 
@@ -21,6 +21,7 @@ export function useFormat() {
     }));
     return {
       day: (day) => formatDay(day, t),
+      minute: (instant) => formatMinute(instant, t),
       money: formatMoney,
       daysLeft: (days) =>
         days === 0

@@ -7,10 +7,11 @@ import pages from '../screens/pages/feature';
 import path from '../screens/path/feature';
 import reminders from '../screens/reminders/feature';
 import settings from '../screens/settings/feature';
+import share from '../screens/share/feature';
 import stay from '../screens/stay/feature';
 import show from '../screens/show/feature';
 
-const features = [home, path, documents, pages, show, exam, more, stay, settings, reminders];
+const features = [home, path, documents, pages, show, exam, more, stay, share, settings, reminders];
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, route.path]));
 

@@ -1,3 +1,4 @@
 // The screens that start-up does not wait for.
 export { default as ShowDocumentsScreen } from './show/ShowDocumentsScreen';
 export { default as StayScreen } from './stay/StayScreen';
+export { ShareScreen } from './share/ShareScreen';

@@ -8,6 +8,8 @@ import { signedIn } from './middleware/signedIn.js';
 import { authRoutes } from './routes/auth.js';
 import { imageRoutes } from './routes/images.js';
 import { referenceRoutes } from './routes/reference.js';
+import { sharePageRoutes } from './routes/sharePages.js';
+import { shareRoutes } from './routes/shares.js';
 import { syncRoutes } from './routes/sync.js';
 import { webRoutes } from './routes/web.js';
 
@@ -18,7 +20,8 @@ async function uncachedByDefault(c, next) {
   if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
 }
 
-function apiRoutes(services, { demo, proxyCount }) {
+function apiRoutes(services, config) {
+  const { demo, proxyCount } = config;
   const api = new Hono()
     .use(uncachedByDefault, clientAddress(proxyCount))
     .get('/health', (c) => c.json({ status: 'ok' }))
@@ -27,14 +30,16 @@ function apiRoutes(services, { demo, proxyCount }) {
     .route('/auth', authRoutes(services))
     .route('/sync', syncRoutes(services))
     .route('/images', imageRoutes(services))
+    .route('/shares', shareRoutes(services, config))
     .route('/reference', referenceRoutes(services));
   if (demo) api.route('/demo', demoRoutes(services));
   return api.all('*', notFound);
 }
 
-/** The API under /api and, when `config.webDir` is set, the web app everywhere else. */
+/** The API under /api, share pages under /s and, when `config.webDir` is set, the web app everywhere else. */
 export function createApp({ services, config, log }) {
   const app = new Hono().use(securityHeaders(config), compress()).route('/api', apiRoutes(services, config));
+  app.route('/s', sharePageRoutes(services, config));
   if (config.webDir) app.route('/', webRoutes(config.webDir));
   return app.notFound(notFound).onError(errorReply(log));
 }

@@ -16,6 +16,13 @@ function sentryOrigin(dsn) {
   return new URL(dsn).origin;
 }
 
+function publicUrl(text) {
+  if (!text) return null;
+  const url = URL.canParse(text) && new URL(text);
+  if (url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`) return url.origin;
+  throw new OperatorError('PUBLIC_URL must be a web address with no path, such as https://permits.example.');
+}
+
 /** Every setting of the server. Demo mode comes from the command line alone, never from the environment. */
 export function readConfig(env, { demo = false } = {}) {
   if (env.TOKEN_SECRET && env.TOKEN_SECRET.length < MIN_SECRET_LENGTH) {
@@ -29,6 +36,7 @@ export function readConfig(env, { demo = false } = {}) {
     dataKey: env.DATA_KEY || null,
     imageQuotaBytes: wholeNumber(env, 'IMAGE_QUOTA_MB', { fallback: 500, max: 100_000 }) * 1024 * 1024,
     webDir: env.WEB_DIR ? resolve(env.WEB_DIR) : null,
+    publicUrl: publicUrl(env.PUBLIC_URL),
     proxyCount: wholeNumber(env, 'PROXY_COUNT', { fallback: 0, max: 9 }),
     tokenSecret: env.TOKEN_SECRET || null,
     sentryOrigin: sentryOrigin(env.EXPO_PUBLIC_SENTRY_DSN),

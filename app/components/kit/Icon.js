@@ -50,6 +50,7 @@ import rotate from 'lucide-react-native/icons/rotate-cw';
 import chevronLeft from 'lucide-react-native/icons/chevron-left';
 import moveBack from 'lucide-react-native/icons/arrow-left-to-line';
 import moveOn from 'lucide-react-native/icons/arrow-right-to-line';
+import qrCode from 'lucide-react-native/icons/qr-code';
 import { useColors } from '../../theme/useColors';
 
 const GLYPHS = {
@@ -90,6 +91,7 @@ const GLYPHS = {
   scan,
   torch,
   torchOff,
+  qrCode,
   search,
   settings,
   shield,

@@ -8,7 +8,21 @@ import path from './path.json';
 import reminders from './reminders.json';
 import scan from './scan.json';
 import settings from './settings.json';
+import share from './share.json';
 import stay from './stay.json';
 
-export default { common, documents, exam, home, onboarding, pages, path, reminders, scan, settings, stay };
+export default {
+  common,
+  documents,
+  exam,
+  home,
+  onboarding,
+  pages,
+  path,
+  reminders,
+  scan,
+  settings,
+  share,
+  stay,
+};
 export { default as countries } from 'i18n-iso-countries/langs/hi.json';

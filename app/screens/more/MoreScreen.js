@@ -14,6 +14,7 @@ export default function MoreScreen() {
   return (
     <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
       <Card>
+        <ListRow testID="row-Share" icon="qrCode" title={t('share.title')} onPress={() => go('Share')} />
         <ListRow testID="row-Stay" icon="calendar" title={t('stay.title')} onPress={() => go('Stay')} />
         <ListRow
           testID="row-Settings"

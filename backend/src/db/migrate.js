@@ -1,10 +1,12 @@
 import { Migrator } from 'kysely';
 import * as accountsAndRecords from './migrations/001-accounts-and-records.js';
 import * as images from './migrations/002-images.js';
+import * as shares from './migrations/003-shares.js';
 
 export const MIGRATIONS = {
   '001-accounts-and-records': accountsAndRecords,
   '002-images': images,
+  '003-shares': shares,
 };
 
 /** Applies all pending migrations or none. A database from a newer release is refused. */

@@ -4,6 +4,7 @@ import { createImages } from './images.js';
 import { createReference } from './reference.js';
 import { createServerRecords } from './serverRecords.js';
 import { createSessions } from './sessions.js';
+import { createShares } from './shares.js';
 import { createSync } from './sync.js';
 import { createThrottle } from './throttle.js';
 import { createTokens } from './tokens.js';
@@ -13,13 +14,16 @@ export async function createServices({ db, config, now = Date.now }) {
   const tokens = await createTokens({ db, secret: config.tokenSecret, now });
   const sessions = createSessions({ db, tokens, now });
   const serverRecords = createServerRecords({ db, key, now });
+  const images = createImages({ db, key, config, now });
+  const reference = createReference({ db, now });
   return {
     now,
     serverRecords,
     sessions,
     accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
-    images: createImages({ db, key, config, now }),
+    images,
     sync: createSync({ db, key }),
-    reference: createReference({ db, now }),
+    reference,
+    shares: createShares({ db, key, serverRecords, images, reference, now }),
   };
 }

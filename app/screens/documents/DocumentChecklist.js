@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { currentDocument, DOCUMENT_TYPES } from '../../../domain/documents/index.js';
+import { Card, CheckRow, EmptyState, PillButton } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+import { useRecords } from '../../hooks/useRecords';
+
+/** Picks among the documents in use and the other papers. `value` is a list of their ids. */
+export function DocumentChecklist({ value, onChange, testID }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const documents = useRecords('document');
+  const offered = [
+    ...DOCUMENT_TYPES.map((type) => currentDocument(documents, type)).filter(Boolean),
+    ...documents.filter(({ type, trashedAt }) => !trashedAt && !DOCUMENT_TYPES.includes(type)),
+  ];
+  if (offered.length === 0) {
+    return (
+      <EmptyState testID={`${testID}-empty`} icon="documents" text={t('documents.show.empty')}>
+        <PillButton variant="outline" label={t('documents.title')} onPress={() => go('Documents')} />
+      </EmptyState>
+    );
+  }
+  const toggle = (toggled) =>
+    onChange(offered.map(({ id }) => id).filter((id) => value.includes(id) !== (id === toggled)));
+  return (
+    <Card gap={0}>
+      {offered.map((document) => (
+        <CheckRow
+          key={document.id}
+          testID={`${testID}-${document.id}`}
+          label={t(`documents.types.${document.type}`)}
+          value={value.includes(document.id)}
+          onChange={() => toggle(document.id)}
+        />
+      ))}
+    </Card>
+  );
+}

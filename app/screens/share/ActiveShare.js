@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { isKept } from '../../../domain/shares/index.js';
+import { Card, PillButton, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+
+export function ActiveShare({ share, onShow, onRevoke }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const [attempt, busy] = useAttempt();
+  const titles = useRecords('document')
+    .filter((document) => isKept(document) && share.documentIds.includes(document.id))
+    .map((document) => t(`documents.types.${document.type}`));
+
+  async function revoke() {
+    const question = { title: t('share.revokeTitle'), message: t('share.revokeText'), danger: true };
+    if (await confirm({ ...question, confirmLabel: t('share.revoke') }))
+      await attempt(onRevoke, t('share.revoked'));
+  }
+
+  return (
+    <Card testID="share-active">
+      <Text variant="label">{titles.join(', ') || t('share.allDeleted')}</Text>
+      <Text tone="muted">{t('share.until', { time: format.minute(share.expiresAt) })}</Text>
+      <Text testID="share-views" tone="muted">
+        {t('share.views', { views: share.viewCount })}
+      </Text>
+      <PillButton
+        testID="share-show"
+        variant="outline"
+        icon="qrCode"
+        label={t('share.show')}
+        onPress={onShow}
+      />
+      <PillButton
+        testID="share-revoke"
+        variant="danger"
+        label={t('share.revoke')}
+        busy={busy}
+        onPress={revoke}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Dialog, PillButton, Stack, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFormat } from '../../hooks/useFormat';
+import { useShares } from '../../hooks/useShares';
+
+export function LinkDialog({ share: { url, expiresAt }, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { passLink, isLinkCopied } = useShares();
+  const [attempt] = useAttempt();
+  return (
+    <Dialog title={t('share.ready')} onClose={onClose}>
+      <ScrollView>
+        <Stack gap="$sm" alignItems="center">
+          <Stack testID="share-qr" role="img" aria-label={t('share.qrCode')}>
+            <QRCode value={url} size={240} quietZone={24} />
+          </Stack>
+          <Text testID="share-url" variant="caption" textAlign="center" userSelect="text" maxWidth="100%">
+            {url}
+          </Text>
+          <Text tone="muted" textAlign="center">
+            {t('share.until', { time: format.minute(expiresAt) })}
+          </Text>
+        </Stack>
+      </ScrollView>
+      <PillButton
+        testID="share-pass"
+        label={t(isLinkCopied ? 'share.copy' : 'share.send')}
+        onPress={() => attempt(() => passLink(url), isLinkCopied && t('share.copied'))}
+      />
+    </Dialog>
+  );
+}

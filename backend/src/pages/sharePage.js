@@ -1,0 +1,100 @@
+import { html, raw } from '../../../domain/html.js';
+import { moscowMinute } from '../moscowTime.js';
+
+const STYLE = `
+  body { margin: 0; background: #f5f5f5; color: #1a1a1a; font: 16px/1.45 'Noto Sans', system-ui, sans-serif; }
+  main { max-width: 760px; margin: auto; padding: 16px; overflow-wrap: anywhere; }
+  h1 { font-size: 24px; margin: 8px 0; }
+  h2 { font-size: 20px; margin: 0 0 8px; break-after: avoid; }
+  section, .notice { margin: 16px 0; padding: 16px; border-radius: 16px; background: #fff; }
+  .notice { background: #fff7e6; }
+  .expired { color: #c62828; font-weight: 600; }
+  dl { margin: 0; }
+  dl div { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 8px 0; border-top: 1px solid #ededed; break-inside: avoid; }
+  dt { flex: 0 1 220px; color: #555; }
+  dd { flex: 1 1 240px; margin: 0; font-weight: 600; }
+  img { display: block; max-width: 100%; height: auto; margin-top: 16px; break-inside: avoid; }
+  @media print {
+    body { background: none; font-size: 11pt; }
+    section, .notice { padding: 0; background: none; }
+    section + section { break-before: page; }
+    dl div { padding: 2px 0; }
+    img { width: auto; max-height: 150mm; }
+  }
+`;
+
+const frame = ({ title, head, content }) =>
+  html`<!doctype html>
+    <html lang="ru">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex, nofollow, noarchive, noimageindex" />
+        <meta name="referrer" content="no-referrer" />
+        <title>${title}</title>
+        ${head}
+        <style>
+          ${raw(STYLE)}
+        </style>
+      </head>
+      <body>
+        <main>
+          <h1>${title}</h1>
+          ${content}
+        </main>
+      </body>
+    </html>`;
+
+const TITLE = 'Копии документов';
+const DESCRIPTION = 'Откройте ссылку, чтобы посмотреть документы.';
+
+// Without these, a messenger builds its preview from the page's own text and first image.
+const neutralPreview = (origin) => html`
+  <meta name="description" content="${DESCRIPTION}" />
+  <meta property="og:title" content="${TITLE}" />
+  <meta property="og:description" content="${DESCRIPTION}" />
+  <meta property="og:image" content="${origin}/s/preview.png" />
+`;
+
+const field = ({ label, value }) =>
+  html`<div>
+    <dt>${label}</dt>
+    <dd>${value}</dd>
+  </div>`;
+
+const picture = (address, label, { width, height }) =>
+  html`<a href="${address}"><img src="${address}" alt="${label}" width="${width}" height="${height}" /></a>`;
+
+const paper = ({ name, isExpired, rows, pages }, token) => html`
+  <section>
+    <h2>${name}</h2>
+    ${isExpired && html`<p class="expired">Срок действия истёк</p>`}
+    <dl>${rows.map(field)}</dl>
+    ${pages.map((page, index) => picture(`/s/${token}/${page.imageId}`, `${name}, страница ${index + 1}`, page))}
+  </section>
+`;
+
+export const sharePage = ({ token, createdAt, expiresAt, copies }, origin) =>
+  frame({
+    title: TITLE,
+    head: neutralPreview(origin),
+    content: html`
+      <p>
+        Данные на ${moscowMinute(createdAt)}. <strong>Ссылка действует до ${moscowMinute(expiresAt)}</strong>,
+        время московское.
+      </p>
+      <p class="notice">
+        Эти копии и сведения добавил сам работник. Их никто не проверял, и они не заменяют оригиналы.
+      </p>
+      ${copies.map((copy) => paper(copy, token))}
+    `,
+  });
+
+export const unavailablePage = () =>
+  frame({
+    title: 'Больше недоступно',
+    content: html`
+      <p>Попросите у работника новую ссылку.</p>
+      <p lang="en">No longer available. Ask the worker for a new link.</p>
+    `,
+  });

@@ -1,0 +1,115 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { factsFromRecords } from '../../../domain/facts.js';
+import {
+  isActiveShare,
+  isKept,
+  MAX_ACTIVE_SHARES,
+  sharedCopy,
+  withoutDeleted,
+} from '../../../domain/shares/index.js';
+import { ownedImages } from '../db/ownedImages.js';
+import { shareLinks } from '../db/shareLinks.js';
+import { ApiError } from '../errors.js';
+import { moscowDay } from '../moscowTime.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TOKEN_LENGTH = 32;
+// No punctuation: messengers cut it off the end of a link.
+const TOKEN_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+
+const newToken = () =>
+  Array.from({ length: TOKEN_LENGTH }, () => TOKEN_CHARACTERS[randomInt(TOKEN_CHARACTERS.length)]).join('');
+
+export function createShares({ db, key, serverRecords, images, reference, now }) {
+  const instant = (time = now()) => new Date(time).toISOString();
+
+  async function copiesOf(userId, documentIds) {
+    const { list } = serverRecords.read(userId);
+    const lists = {};
+    for (const kind of ['document', 'page', 'patentPayment', 'manualPayment']) lists[kind] = await list(kind);
+    const facts = factsFromRecords((kind) => lists[kind] ?? [], await reference.tables(), moscowDay(now()));
+    const documents = documentIds.map((id) => facts.documents.find((document) => document.id === id));
+    if (!documents.every(isKept)) throw new ApiError(404, 'notFound', { field: 'documentIds' });
+
+    const copies = documents.map((document) => sharedCopy(document, lists.page, facts));
+    const stored = new Set((await ownedImages(db, userId).list()).map(({ id }) => id));
+    const isWhole = copies.every(({ pages }) => pages.every(({ imageId }) => stored.has(imageId)));
+    if (!isWhole) throw new ApiError(409, 'pagesNotUploaded');
+    return copies;
+  }
+
+  async function create(userId, request, linkTo) {
+    const documentIds = [...new Set(request.documentIds)];
+    const copies = await copiesOf(userId, documentIds);
+    const [id, token] = [randomUUID(), newToken()];
+    const expiresAt = instant(now() + request.days * DAY_MS);
+    const share = {
+      token,
+      url: linkTo(token),
+      documentIds,
+      createdAt: instant(),
+      expiresAt,
+      revokedAt: null,
+      viewCount: 0,
+    };
+
+    return serverRecords.change(userId, async ({ list, save }, transaction) => {
+      const active = (await list('share')).filter((other) => isActiveShare(other, now()));
+      if (active.length >= MAX_ACTIVE_SHARES) throw new ApiError(409, 'tooManyShares');
+      await shareLinks(transaction, key).insert({ userId, id, token, expiresAt, copies });
+      await save('share', id, share);
+      return { id, ...share };
+    });
+  }
+
+  const amend = (userId, shareId, changesTo) =>
+    serverRecords.change(userId, async ({ get, save }, transaction) => {
+      const stored = await get('share', shareId);
+      if (!stored) throw new ApiError(404, 'notFound');
+      const { id, ...share } = { ...stored, ...(await changesTo(stored, transaction)) };
+      await save('share', id, share);
+      return { id, ...share };
+    });
+
+  const revoke = (userId, id) =>
+    amend(userId, id, async ({ revokedAt }, transaction) => {
+      await shareLinks(transaction, key).remove(userId, id);
+      return { revokedAt: revokedAt ?? instant() };
+    });
+
+  /** Null for an unknown, expired or revoked link alike, and for one whose documents are all deleted. */
+  async function liveLink(token) {
+    const link = await shareLinks(db, key).findLive(token, instant());
+    if (!link) return null;
+    const { list } = serverRecords.read(link.userId);
+    const copies = withoutDeleted(link.copies, {
+      documents: await list('document'),
+      pages: await list('page'),
+    });
+    return copies.length > 0 ? { ...link, copies } : null;
+  }
+
+  async function view(token, { isCounted }) {
+    const link = await liveLink(token);
+    if (!link) return null;
+    const { createdAt, expiresAt } = isCounted
+      ? await amend(link.userId, link.id, ({ viewCount }) => ({ viewCount: viewCount + 1 }))
+      : await serverRecords.read(link.userId).get('share', link.id);
+    return { token, createdAt, expiresAt, copies: link.copies };
+  }
+
+  async function image(token, imageId) {
+    const link = await liveLink(token);
+    const isShared = link?.copies.some(({ pages }) => pages.some((page) => page.imageId === imageId));
+    return isShared ? images.get(link.userId, imageId) : null;
+  }
+
+  /** A backup knows nothing of the links that were revoked after it was made. */
+  async function revokeAll() {
+    for (const { userId, id } of await shareLinks(db, key).all()) await revoke(userId, id);
+  }
+
+  const sweep = () => shareLinks(db, key).removeExpired(instant());
+
+  return { create, revoke, revokeAll, view, image, sweep };
+}

@@ -1,0 +1,46 @@
+import { array, number, object, string } from 'yup';
+import { documentExpiry } from '../documents/index.js';
+import { pagesOf } from '../pages/index.js';
+import { russianName, russianRows } from '../russian/index.js';
+
+export const SHARE_DAYS = [1, 7, 30];
+export const MAX_ACTIVE_SHARES = 30;
+const MAX_SHARED_DOCUMENTS = 100;
+
+export const shareRequestSchema = object({
+  documentIds: array(string().required().max(160))
+    .required()
+    .min(1, 'required')
+    .max(MAX_SHARED_DOCUMENTS, 'tooLong'),
+  days: number().required().oneOf(SHARE_DAYS),
+}).required();
+
+/** `now` is in milliseconds. */
+export const isActiveShare = ({ revokedAt, expiresAt }, now) => !revokedAt && now < Date.parse(expiresAt);
+
+export const isKept = (record) => Boolean(record) && !record.trashedAt;
+
+/** A document as its recipient sees it, fixed when the share is made. */
+export function sharedCopy(document, pages, facts) {
+  const lastDay = documentExpiry(document, facts.payments);
+  return {
+    id: document.id,
+    name: russianName(document),
+    isExpired: Boolean(lastDay) && lastDay < facts.today,
+    rows: russianRows(document, facts),
+    pages: pagesOf(pages, document.id).map(({ id, imageId, width, height }) => ({
+      id,
+      imageId,
+      width,
+      height,
+    })),
+  };
+}
+
+/** The copies less the documents and pages that the worker has deleted since. */
+export function withoutDeleted(copies, { documents, pages }) {
+  const keptIn = (records) => (copy) => isKept(records.find(({ id }) => id === copy.id));
+  return copies
+    .filter(keptIn(documents))
+    .map((copy) => ({ ...copy, pages: copy.pages.filter(keptIn(pages)) }));
+}
