@@ -54,7 +54,15 @@ export default [
     },
   },
   {
-    files: ['backend/**', 'bench/**', 'scripts/**', 'tests/**', '**/*.cjs', ...TESTS],
+    files: [
+      'backend/**',
+      'bench/**',
+      'scripts/**',
+      'tests/**',
+      'modules/text-reader/test-pages/**',
+      '**/*.cjs',
+      ...TESTS,
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['**/*.web.js', 'tests/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
