@@ -49,7 +49,8 @@ const COMMANDS = {
     return `The bundled tables, version ${await reference.version()}, are in force.`;
   },
 
-  async 'mark-restored'({ sync }) {
+  async 'mark-restored'({ sync, shares }) {
+    await shares.revokeAll();
     await sync.startNewEpoch();
     return 'Every device will send its records again at its next sync.';
   },

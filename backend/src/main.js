@@ -7,9 +7,9 @@ import { createApp } from './app.js';
 import { readConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { OperatorError, runProgram } from './errors.js';
+import { createScheduler } from './jobs/scheduler.js';
 import { createServices } from './services/index.js';
 
-const SWEEP_EVERY_MS = 6 * 60 * 60 * 1000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 async function listen(app, { host, port }) {
@@ -21,9 +21,9 @@ async function listen(app, { host, port }) {
   return server;
 }
 
-function stopOnSignal(server, db) {
+function stopOnSignal(server, scheduler, db) {
   function stop() {
-    server.close(() => db.destroy());
+    server.close(() => scheduler.stop().then(() => db.destroy()));
     setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   }
   process.once('SIGINT', stop).once('SIGTERM', stop);
@@ -39,13 +39,10 @@ await runProgram(async () => {
     log.warn('This release has newer reference tables than the imported ones. See docs/operating.md.');
   }
 
-  const sweep = () =>
-    services.images.sweep().catch((error) => log.error({ err: error }, 'Image sweep failed'));
-  await sweep();
-  setInterval(sweep, SWEEP_EVERY_MS).unref();
-
   const server = await listen(createApp({ services, config, log }), config);
-  stopOnSignal(server, db);
+  const scheduler = createScheduler({ db, services, log });
+  scheduler.start();
+  stopOnSignal(server, scheduler, db);
 
   const { address, port } = server.address();
   const storage = config.demo ? 'Demo: nothing is saved.' : `Data: ${config.databaseFile}`;

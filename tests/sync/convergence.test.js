@@ -8,7 +8,7 @@ import { after, before, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import { createBackendClient } from '../../app/services/api/backendClient.js';
-import { stampTime } from '../../domain/sync/stamps.js';
+import { nextStamp, stampTime } from '../../domain/sync/stamps.js';
 import { createDevice, LINKS } from './device.js';
 
 const MAIN = fileURLToPath(new URL('../../backend/src/main.js', import.meta.url));
@@ -107,6 +107,26 @@ test('three devices with skewed clocks, dropped replies and repeated pushes conv
   );
 
   await fc.assert(converges, { seed: 20270106, numRuns: 30 });
+});
+
+test('an offline edit that loses reaches both phones, and refilling a restored server loses none', async () => {
+  const [first, second] = await devicesOf(await signUp(), [0, 1000]);
+  const lostOn = (device) => device.records.list('lostVersion').map(({ body }) => body.fields.insurer);
+  await first.records.save('document', 'a', policy('beaten'));
+  await second.records.save('document', 'a', policy('later'));
+  for (const device of [second, first, second]) await device.syncOver();
+  assert.deepEqual([lostOn(first), lostOn(second)], [['beaten'], ['beaten']]);
+
+  await first.records.save('document', 'b', policy('in the backup'));
+  for (const device of [first, second]) await device.syncOver();
+  // The server acknowledges a third phone's edit, which the second pulls and the restore then loses.
+  await second.syncOver(async (send) => {
+    const stamp = nextStamp({ now: Date.now() + 60_000, after: null, deviceId: 'third' });
+    const changes = [{ kind: 'document', id: 'b', body: policy('after it'), stamp }];
+    return { ...(await send()), changes, cursor: 99 };
+  });
+  for (const device of [second, first]) await device.syncOver();
+  assert.deepEqual([insurers(first), lostOn(first)], [['later', 'after it'], ['beaten']]);
 });
 
 test('a phone whose clock is a year fast stamps its edits with the server time', async () => {

@@ -25,7 +25,9 @@ export function reconcileRows({ rows, sent, reply, isServerRestored }) {
 
   if (isServerRestored) {
     for (const row of rows.values()) {
-      if (row.kind in recordSchemas) put({ ...row, state: 'dirty' });
+      // A settled version names itself as its base, so that the server sees no conflict in it.
+      const baseStamp = row.state === 'synced' ? row.stamp : row.baseStamp;
+      if (row.kind in recordSchemas) put({ ...row, baseStamp, state: 'dirty' });
     }
   }
 

@@ -66,13 +66,13 @@ export function ownedRecords(db, userId, key) {
       return Number(total);
     },
 
-    put({ kind, id, body: json, bytes, stamp, sequence }) {
+    put({ kind, id, body: json, bytes, stamp, sequence, lineage = null }) {
       const body = sealedBody({ kind, id, body: json });
       return db
         .insertInto('records')
-        .values({ userId, kind, id, body, bytes, stamp, sequence })
+        .values({ userId, kind, id, body, bytes, stamp, sequence, lineage })
         .onConflict((conflict) =>
-          conflict.columns(['userId', 'kind', 'id']).doUpdateSet({ body, bytes, stamp, sequence }),
+          conflict.columns(['userId', 'kind', 'id']).doUpdateSet({ body, bytes, stamp, sequence, lineage }),
         )
         .execute();
     },

@@ -1,6 +1,7 @@
 import { loadDataKey } from '../db/dataKey.js';
 import { createAccounts } from './accounts.js';
 import { createImages } from './images.js';
+import { createLostVersions } from './lostVersions.js';
 import { createReference } from './reference.js';
 import { createServerRecords } from './serverRecords.js';
 import { createSessions } from './sessions.js';
@@ -16,14 +17,16 @@ export async function createServices({ db, config, now = Date.now }) {
   const serverRecords = createServerRecords({ db, key, now });
   const images = createImages({ db, key, config, now });
   const reference = createReference({ db, now });
+  const lostVersions = createLostVersions({ db, serverRecords, now });
   return {
     now,
     serverRecords,
     sessions,
     accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
     images,
-    sync: createSync({ db, key }),
     reference,
     shares: createShares({ db, key, serverRecords, images, reference, now }),
+    lostVersions,
+    sync: createSync({ db, key, lostVersions }),
   };
 }

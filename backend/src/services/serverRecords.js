@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { ownedRecords, toRow } from '../db/ownedRecords.js';
 
@@ -12,26 +13,38 @@ const readerOf = (records) => ({
 export function createServerRecords({ db, key, now }) {
   const read = (userId) => readerOf(ownedRecords(db, userId, key));
 
+  async function changeWithin(transaction, userId, work) {
+    const records = ownedRecords(transaction, userId, key);
+    let { lastSequence } = await records.lockPosition();
+
+    async function save(kind, id, body) {
+      const stored = await records.find({ kind, id });
+      const stamp = nextStamp({ now: now(), after: stored?.stamp ?? null, deviceId: 'server' });
+      const row = toRow({ kind, id, body, stamp, deleted: body === null });
+      await records.put({ ...row, sequence: ++lastSequence });
+      await records.savePosition({ lastSequence });
+    }
+
+    return work({ ...readerOf(records), save, remove: (kind, id) => save(kind, id, null) }, transaction);
+  }
+
   /**
    * Runs `work({get, list, save, remove}, transaction)` while holding the account's lock, which also holds
    * across servers. It must not wait for the network, or use the database outside `transaction`.
    */
-  function change(userId, work) {
-    return db.transaction().execute(async (transaction) => {
-      const records = ownedRecords(transaction, userId, key);
-      let { lastSequence } = await records.lockPosition();
+  const change = (userId, work) =>
+    db.transaction().execute((transaction) => changeWithin(transaction, userId, work));
 
-      async function save(kind, id, body) {
-        const stored = await records.find({ kind, id });
-        const stamp = nextStamp({ now: now(), after: stored?.stamp ?? null, deviceId: 'server' });
-        const row = toRow({ kind, id, body, stamp, deleted: body === null });
-        await records.put({ ...row, sequence: ++lastSequence });
-        await records.savePosition({ lastSequence });
-      }
-
-      return work({ ...readerOf(records), save, remove: (kind, id) => save(kind, id, null) }, transaction);
-    });
+  /** For jobs: `change` for each `{userId}` in turn, passing over accounts that were deleted meanwhile. */
+  async function changeEach(owners, work) {
+    for (const { userId } of owners) {
+      await change(userId, (records, transaction) => work(records, transaction, userId)).catch((error) => {
+        if (error.code !== 'unauthorized') throw error;
+      });
+      // SQLite answers without yielding, so a long job would otherwise keep requests waiting.
+      await setImmediate();
+    }
   }
 
-  return { read, change };
+  return { read, change, changeWithin, changeEach };
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SYNC_BYTES, MAX_SYNC_CHANGES } from '../../../domain/sync/limits.js';
 import { recordProblem } from '../../../domain/sync/records.js';
 import { ownedRecords, toRow } from '../db/ownedRecords.js';
+import { arrivesBeaten, lineageAfter, overwritesUnseen } from './lineage.js';
+import { isWorthKeeping } from './lostVersions.js';
 
 /** Sign-up is open, so one account must not be able to fill the disk. */
 export const MAX_ACCOUNT_BYTES = 32 * 1024 * 1024;
@@ -27,18 +29,31 @@ function resume(request, { syncEpoch, lastSequence }) {
   return { cursor: 0, epoch: request.epoch ? randomUUID() : syncEpoch };
 }
 
-/** Keeps the later of each pushed record and the stored one. */
-async function push(records, changes, { cursor, lastSequence, maxBytes }) {
+/** Keeps the later of each pushed record and the stored one, and names the versions that lost unseen. */
+async function push(records, changes, { cursor, epoch, lastSequence, maxBytes }) {
   const overQuota = [];
+  const losers = [];
   let sequence = lastSequence;
   let freeBytes = changes.length > 0 ? maxBytes - (await records.totalBytes()) : 0;
 
+  function noteConflict(loser, winner) {
+    if (freeBytes <= 0 || !isWorthKeeping(loser, winner)) return;
+    freeBytes -= toRow(loser).bytes;
+    losers.push(loser);
+  }
+
   for (const change of changes) {
     const stored = await records.find(change);
-    if (stored && stored.stamp >= change.stamp) {
-      // The loser's device has pulled past the winner, so the winner is queued for it again.
-      const isWinnerBehindCursor = stored.stamp > change.stamp && stored.sequence <= cursor;
-      if (isWinnerBehindCursor) await records.put({ ...stored, sequence: ++sequence });
+    if (stored?.stamp === change.stamp) continue;
+    const lineage = lineageAfter(stored, change, epoch);
+    if (stored?.stamp > change.stamp) {
+      if (arrivesBeaten(stored, change)) noteConflict(change, toRecord(stored));
+      // If the loser's device has pulled past the winner, the winner is queued for it again.
+      await records.put({
+        ...stored,
+        lineage,
+        sequence: stored.sequence <= cursor ? ++sequence : stored.sequence,
+      });
       continue;
     }
     const row = toRow(change);
@@ -48,9 +63,10 @@ async function push(records, changes, { cursor, lastSequence, maxBytes }) {
       continue;
     }
     freeBytes -= growth;
-    await records.put({ ...row, sequence: ++sequence });
+    if (stored && overwritesUnseen(stored, change, epoch)) noteConflict(toRecord(stored), change);
+    await records.put({ ...row, lineage, sequence: ++sequence });
   }
-  return { sequence, overQuota };
+  return { sequence, overQuota, losers };
 }
 
 /** One page after `cursor`. Versions that the device has just pushed are not sent back to it. */
@@ -82,7 +98,7 @@ function sortOut(changes) {
   return { valid, invalid };
 }
 
-export function createSync({ db, key, maxBytes = MAX_ACCOUNT_BYTES }) {
+export function createSync({ db, key, lostVersions, maxBytes = MAX_ACCOUNT_BYTES }) {
   /** Stores a device's changes and gives it the next page of everyone else's, in one transaction. */
   function exchange(userId, request) {
     const { valid, invalid } = sortOut(request.changes);
@@ -93,9 +109,15 @@ export function createSync({ db, key, maxBytes = MAX_ACCOUNT_BYTES }) {
       const position = await (valid.length > 0 ? records.lockPosition() : records.position());
       const { lastSequence } = position;
       const { cursor, epoch } = resume(request, position);
-      const { sequence, overQuota } = await push(records, valid, { cursor, lastSequence, maxBytes });
+      const { sequence, overQuota, losers } = await push(records, valid, {
+        cursor,
+        epoch,
+        lastSequence,
+        maxBytes,
+      });
       if (sequence !== lastSequence) await records.savePosition({ lastSequence: sequence });
       if (epoch !== position.syncEpoch) await records.savePosition({ syncEpoch: epoch });
+      if (losers.length > 0) await lostVersions.keep(transaction, userId, losers);
       return { ...(await pull(records, cursor, valid)), epoch, rejected: [...invalid, ...overQuota] };
     });
   }
