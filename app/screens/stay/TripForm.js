@@ -1,11 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { newTripSchema } from '../../../domain/stay/records.js';
-import { Card, DateField, PillButton, Text } from '../../components/kit';
+import { Card, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { DayFields } from './DayFields';
 
 const EMPTY = { entryDate: '', exitDate: '' };
 
@@ -23,22 +24,7 @@ export function TripForm({ facts }) {
   return (
     <Card>
       <Text tone="muted">{t('stay.addHint')}</Text>
-      {Object.keys(EMPTY).map((name) => (
-        <Controller
-          key={name}
-          name={name}
-          control={control}
-          render={({ field, fieldState: { error } }) => (
-            <DateField
-              testID={`trip-${name}`}
-              label={t(`stay.${name}`)}
-              value={field.value}
-              onChange={field.onChange}
-              error={error && t(`stay.errors.${error.message}`)}
-            />
-          )}
-        />
-      ))}
+      <DayFields testID="trip" control={control} names={Object.keys(EMPTY)} />
       <PillButton testID="trip-add" icon="plus" label={t('stay.add')} busy={busy} onPress={add} />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -5,6 +6,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { LeavingDialog } from './LeavingDialog';
 
 export function TripList({ facts: { profile, trips } }) {
   const { t } = useTranslation();
@@ -13,6 +15,7 @@ export function TripList({ facts: { profile, trips } }) {
   const confirm = useConfirm();
   const writer = useRecordWriter();
   const [attempt] = useAttempt();
+  const [isLeaving, setLeaving] = useState(false);
   const datesOf = ({ entryDate, exitDate }) => `${format.day(entryDate)} – ${format.day(exitDate)}`;
   const remove = async (trip) => {
     const question = { title: t('stay.deleteTrip'), message: datesOf(trip), danger: true };
@@ -28,6 +31,15 @@ export function TripList({ facts: { profile, trips } }) {
         subtitle={t('stay.currentEntry')}
         onPress={() => go('Settings', { section: 'profile' })}
       />
+      {profile.entryDate ? (
+        <PillButton
+          testID="trip-leave"
+          variant="outline"
+          label={t('stay.leaving.open')}
+          onPress={() => setLeaving(true)}
+        />
+      ) : null}
+      {isLeaving ? <LeavingDialog onClose={() => setLeaving(false)} /> : null}
       {latestFirst.map((trip) => (
         <ListRow key={trip.id} title={datesOf(trip)}>
           <PillButton

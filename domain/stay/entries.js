@@ -1,0 +1,40 @@
+import { object, string } from 'yup';
+import { PROFILE_ID } from '../accounts/records.js';
+import { isDay } from '../calendar/index.js';
+
+const edit = (kind, { id, ...body }) => ({ kind, id, body });
+const profileEdit = (profile) => edit('user', { ...profile, id: PROFILE_ID });
+
+/** The day on which the open trip ended and, if the worker is back, the day of the next entry. */
+export function leavingSchema({ entryDate, today }) {
+  const day = string()
+    .test('day', 'invalidDate', (value) => !value || isDay(value))
+    .test('past', 'inFuture', (value) => !isDay(value) || value <= today);
+  return object({
+    exitDate: day
+      .required('required')
+      .test('order', 'exitBeforeEntry', (exit) => !isDay(exit) || exit >= entryDate),
+    nextEntryDate: day.test(
+      'order',
+      'entryBeforeExit',
+      (next, { parent }) => !isDay(next) || !isDay(parent.exitDate) || next >= parent.exitDate,
+    ),
+  });
+}
+
+/** The records to save when the trip that began on `entryDate` is over. Its days go on counting. */
+export const closeTrip = (profile, entryDate, { exitDate, nextEntryDate }) => [
+  edit('trip', { id: `trip-${entryDate}`, entryDate, exitDate }),
+  profileEdit({ ...profile, entryDate: nextEntryDate || null }),
+];
+
+/** The records to save when `mistaken` was a slip for the profile's entry date. What was done stays done. */
+export function correctEntry(profile, mistaken, steps) {
+  const { entryDate, holdsPermitForEntry } = profile;
+  return [
+    profileEdit(holdsPermitForEntry === mistaken ? { ...profile, holdsPermitForEntry: entryDate } : profile),
+    ...steps
+      .filter(({ forEntry }) => forEntry === mistaken)
+      .map((step) => edit('step', { ...step, forEntry: entryDate })),
+  ];
+}
