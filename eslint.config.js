@@ -60,6 +60,7 @@ export default [
       'scripts/**',
       'tests/**',
       'modules/text-reader/test-pages/**',
+      'modules/text-reader/trainer/**',
       '**/*.cjs',
       ...TESTS,
     ],

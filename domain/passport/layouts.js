@@ -56,6 +56,8 @@ const TD3 = withSpans(twoLineLayout('TD3', 44, 42), {
 const MRV_A = { ...twoLineLayout('MRV-A', 44, 44), isVisa: true };
 const MRV_B = { ...twoLineLayout('MRV-B', 36, 36), isVisa: true };
 
+export const LAYOUTS = [TD3, TD2, TD1, MRV_A, MRV_B];
+
 // Text recognition drops or adds a few characters; the widths are far enough apart to allow for it.
 const WIDTH_TOLERANCE = 3;
 

@@ -43,6 +43,15 @@ export function withhold(reading, reason, cells) {
 export const hasDoubt = (reading, ...reasons) =>
   reading.doubts.some(({ reason }) => reasons.includes(reason));
 
+/** Where the value is written, `to` exclusive; for a blank field, where it would be. Null if nowhere. */
+function spanOf(cells, valueCells) {
+  const written = valueCells.some(Boolean) ? valueCells.filter(Boolean) : cells;
+  if (written.length === 0) return null;
+  const { line } = written[0];
+  const columns = written.filter((cell) => cell.line === line).map(({ column }) => column);
+  return { line, from: Math.min(...columns), to: Math.max(...columns) + 1 };
+}
+
 export function toVerdict({ value, cells, valueCells, doubts, repair }) {
   const states = doubts.map(({ reason }) => STATE_BY_REASON[reason] ?? 'compare');
   const doubted = new Set(doubts.flatMap((entry) => entry.cells));
@@ -58,5 +67,6 @@ export function toVerdict({ value, cells, valueCells, doubts, repair }) {
         index: value && valueCells.includes(cell) ? valueCells.indexOf(cell) : null,
       })),
     repair,
+    span: spanOf(cells, valueCells),
   };
 }
