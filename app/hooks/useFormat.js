@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTRY_CODES, countryName, OWN_RUSSIAN_NAMES } from '../../domain/countries.js';
 import { formatDay, formatMinute, formatMoney } from '../i18n/formats';
-import { toLatin } from '../i18n/toLatin';
+import { toLatin } from '../../domain/toLatin.js';
 import { useReference } from './useReference';
 
 const READS_CYRILLIC = ['ru', 'tg', 'ky'];
