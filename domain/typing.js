@@ -3,6 +3,12 @@ import moment from 'moment';
 // The zero of each digit set on our users' keyboards: Devanagari, Arabic, Persian and full-width.
 const ZEROS = [0x966, 0x660, 0x6f0, 0xff10];
 const DAY_FORMATS = ['D.M.YYYY', 'DD.MM.YYYY', 'D.MM.YYYY', 'DD.M.YYYY', 'YYYY.MM.DD', 'DDMMYYYY'];
+// Contracts write the month out in Russian, and passports abbreviate it in English.
+const MONTH_STEMS =
+  'янв|jan фев|feb мар|mar апр|apr ма[йя]|may июн|jun июл|jul авг|aug сен|sep окт|oct ноя|nov дек|dec'
+    .split(' ')
+    .map((stems) => new RegExp(`^(${stems})`, 'i'));
+const monthNumber = (part) => MONTH_STEMS.findIndex((stem) => stem.test(part)) + 1 || part;
 
 export function asciiDigits(text) {
   return text.replace(/[०-९٠-٩۰-۹０-９]/g, (digit) => {
@@ -14,9 +20,10 @@ export function asciiDigits(text) {
 /** A typed date, day first as every paper here prints it, as YYYY-MM-DD; null if it is no real day. */
 export function readDay(text) {
   const parts = asciiDigits(text)
-    .replace(/г\.?\s*$/, '')
-    .split(/[\s.,/\-–]+/)
-    .filter(Boolean);
+    .replace(/г(ода|\.)?\s*$/, '')
+    .split(/[\s.,/\-–«»"]+/)
+    .filter(Boolean)
+    .map((part, place) => (place === 1 ? monthNumber(part) : part));
   const day = moment.utc(parts.join('.'), DAY_FORMATS, 'en', true);
   return day.isValid() && day.year() >= 1900 ? day.format('YYYY-MM-DD') : null;
 }

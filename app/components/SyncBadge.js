@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from './kit';
 
-export function SyncBadge({ state }) {
+const LOOKS = {
+  synced: { icon: 'cloud', tone: 'brand' },
+  missing: { icon: 'clock', tone: 'muted' },
+  refused: { icon: 'alert', tone: 'warning' },
+};
+
+export function SyncBadge({ state, detail, testID = 'sync-badge' }) {
   const { t } = useTranslation();
-  const tone = state === 'synced' ? 'brand' : 'muted';
+  const { icon, tone } = LOOKS[state] ?? { icon: 'phone', tone: 'muted' };
   return (
-    <Row testID="sync-badge" gap="$xs">
-      <Icon name={state === 'synced' ? 'cloud' : 'phone'} tone={tone} size={16} />
+    <Row testID={testID} gap="$xs">
+      <Icon name={icon} tone={tone} size={16} />
       <Text variant="caption" tone={tone}>
-        {t(`common.sync.${state}`)}
+        {[t(`common.sync.${state}`), detail].filter(Boolean).join(' · ')}
       </Text>
     </Row>
   );

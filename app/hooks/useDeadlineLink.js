@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOtherPaper } from '../../domain/documents/index.js';
 
-function routeOf({ source, subject, documentType, daysLeft }) {
+function routeOf({ source, subject, documentType, refId, daysLeft }) {
   if (source === 'step') return ['PathStep', { kind: subject }];
   if (subject === 'lastPermittedDay') return ['Stay', undefined];
   // After a lapse the worker needs the step's advice before paying.
   if (source === 'patentPayment' && daysLeft < 0) return ['PathStep', { kind: 'patent' }];
   if (source === 'patentPayment') return ['DocumentEdit', { type: 'patent', focus: 'monthsPaid' }];
+  if (isOtherPaper({ type: documentType })) return ['DocumentEdit', { type: documentType, id: refId }];
   return documentType ? ['DocumentEdit', { type: documentType }] : ['Path', undefined];
 }
 

@@ -2,3 +2,5 @@
 export { default as ShowDocumentsScreen } from './show/ShowDocumentsScreen';
 export { default as StayScreen } from './stay/StayScreen';
 export { ShareScreen } from './share/ShareScreen';
+export { default as DocumentEditScreen } from './documents/DocumentEditScreen';
+export { default as TrashScreen } from './documents/TrashScreen';

@@ -1,3 +1,4 @@
+import { purgeEdits } from '../../domain/documents/trash.js';
 import { createAccountRepository } from '../database/accountRepository.js';
 import { openImages } from './images/images.js';
 import { createLocalValues } from './records/localValues.js';
@@ -23,11 +24,21 @@ export async function openAccount({
   // An account made a moment ago has nothing to wait for.
   if (isNew) await replica.change(() => ({ progress: { firstSyncDone: true } }));
 
-  const engine = createSyncEngine({ replica, client, now, onReferenceVersion });
+  const engine = createSyncEngine({ replica, client, now, onReferenceVersion, onCaughtUp: purgeTrash });
   const sync = createSyncScheduler({ replica, engine });
   const records = createRecords({ replica, deviceId, now, onEdit: sync.syncSoon });
   const localValues = createLocalValues(repository, loaded.localValues);
   const images = await openImages({ repository: repository.images, replica, client, renderPicture });
+
+  // Only straight after a sync: a phone that is behind could erase what another has restored, and its own
+  // clock may be wrong.
+  async function purgeTrash() {
+    const edits = purgeEdits(
+      { documents: records.list('document'), pages: records.list('page') },
+      records.now(),
+    );
+    if (edits.length > 0) await records.saveAll(edits);
+  }
 
   /** Saves that have begun are finished; nothing is written afterwards. */
   async function close() {

@@ -1,86 +1,61 @@
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { ChoiceField, DateField, FoldingSection, SearchSelect, TextField } from '../components/kit';
+import { useFormState } from 'react-hook-form';
+import { FoldingSection } from '../components/kit';
+import { SheetField } from './SheetField';
+import { useLiveValues } from './useLiveValues';
 
-const CAPITALS = { autoCapitalize: 'characters' };
-const KEYBOARDS = {
-  digits: { inputMode: 'numeric' },
-  months: { inputMode: 'numeric' },
-  phone: { inputMode: 'tel' },
-  latinCode: CAPITALS,
-  cyrillicCode: CAPITALS,
-  freeCode: CAPITALS,
-  latinName: CAPITALS,
-  cyrillicName: CAPITALS,
-};
+const isTickBox = ({ options }) => options?.length === 1;
 
-function SheetField({ control, field, autoFocus, describeError, onEdit }) {
-  const { field: bound, fieldState } = useController({ control, name: field.name });
-  // Half a number always looks unusual, so a warning waits until the field is left.
-  const [isTyping, setTyping] = useState(false);
-  const change = (value) => {
-    bound.onChange(value);
-    onEdit();
+function progressOf(fields, stateOf, typed) {
+  const states = fields
+    .map((field) => ({ ...stateOf(field, typed), isTickBox: isTickBox(field) }))
+    // An unticked box is an answer, not a gap.
+    .filter(({ absent, isTickBox, tidied }) => !absent && !(isTickBox && tidied === ''));
+  const filled = states.filter(({ tidied }) => tidied !== '');
+  const hasGaps = states.some(({ needed, tidied }) => needed && tidied === '');
+  const restingTone = filled.length > 0 ? 'brand' : 'muted';
+  return {
+    badge: { label: `${filled.length}/${states.length}`, tone: hasGaps ? 'warning' : restingTone },
+    isNeeded: states.some(({ needed }) => needed),
   };
-  const shared = {
-    testID: `field-${field.name}`,
-    label: field.needed ? `${field.label}\u00a0*` : field.label,
-    hint: field.hint,
-    error: fieldState.error && describeError(fieldState.error.message),
-    warning: isTyping ? null : field.warning,
-    value: bound.value,
-  };
-  if (field.options) {
-    const Picker = field.input === 'choice' ? ChoiceField : SearchSelect;
-    return <Picker {...shared} options={field.options} onChange={change} />;
-  }
-
-  const type = (text) => {
-    setTyping(true);
-    change(text);
-  };
-  const leave = () => {
-    // Show the value as it will be stored.
-    if (isTyping && field.tidied !== bound.value) change(field.tidied);
-    setTyping(false);
-    bound.onBlur();
-  };
-  const Input = field.input === 'date' ? DateField : TextField;
-  return (
-    <Input {...shared} {...KEYBOARDS[field.input]} autoFocus={autoFocus} onChange={type} onBlur={leave} />
-  );
 }
 
-function progressBadge(fields) {
-  const filled = fields.filter(({ tidied }) => tidied !== '');
-  const hasGaps = fields.some((field) => field.needed && !filled.includes(field));
-  const restingTone = filled.length > 0 ? 'brand' : 'muted';
-  return { label: `${filled.length}/${fields.length}`, tone: hasGaps ? 'warning' : restingTone };
+// The fields come in as children, so a change of the badge does not render them again.
+function SheetSection({ form, section: { name, title, fields, startOpen }, focus, stateOf, children }) {
+  const names = fields.map((field) => field.name);
+  const { errors } = useFormState({ control: form.control, name: names, exact: true });
+  const { badge, isNeeded } = useLiveValues(form, (typed) => progressOf(fields, stateOf, typed));
+  return (
+    <FoldingSection
+      testID={`section-${name}`}
+      {...{ title, badge }}
+      startOpen={startOpen || isNeeded || names.includes(focus)}
+      forceOpen={names.some((each) => errors[each])}
+    >
+      {children}
+    </FoldingSection>
+  );
 }
 
 /**
  * Draws a react-hook-form `form` from a description, and knows no field by name. `sections` is
- * `[{name, title, fields}]`; a field is `{name, input, label, hint, options, needed, tidied, warning}`.
+ * `[{name, title, startOpen, fields}]`, and a field is `{name, input, label, hint, options, masks}`.
+ * What depends on the typed values, `{needed, absent, tidied, warning}`, comes by field name from
+ * `statesOf(typed)`, or else stands on the field itself. `focus` names the field to open at.
  */
-export function FieldSheet({ form, sections, focus, describeError, onEdit }) {
-  const { errors } = form.formState;
-  return sections.map(({ name, title, fields }) => (
-    <FoldingSection
-      key={name}
-      testID={`section-${name}`}
-      title={title}
-      badge={progressBadge(fields)}
-      startOpen={fields.some((field) => field.needed || field.name === focus)}
-      forceOpen={fields.some((field) => errors[field.name])}
-    >
-      {fields.map((field) => (
+export function FieldSheet({ form, sections, statesOf, focus, describeError, onEdit }) {
+  function stateOf(field, typed) {
+    const { needed, absent, tidied, warning } = statesOf ? statesOf(typed)[field.name] : field;
+    return { needed, absent, tidied, warning };
+  }
+  return sections.map((section) => (
+    <SheetSection key={section.name} {...{ form, section, focus, stateOf }}>
+      {section.fields.map((field) => (
         <SheetField
           key={field.name}
-          control={form.control}
-          autoFocus={field.name === focus}
-          {...{ field, describeError, onEdit }}
+          isFocused={field.name === focus}
+          {...{ form, field, stateOf, describeError, onEdit }}
         />
       ))}
-    </FoldingSection>
+    </SheetSection>
   ));
 }

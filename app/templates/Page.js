@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack, Text } from '../components/kit';
+import { RevealContext } from './Revealed';
 
 /** The frame of every screen: an optional white band, scrolling content, and a footer for the main action. */
 export function Page({ title, subtitle, header, footer, children, testID }) {
@@ -9,6 +10,15 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
   const frame = useRef(null);
   // Keyboard avoidance must know how far headers and banners have pushed the page down.
   const [top, setTop] = useState(0);
+  const scroller = useRef(null);
+  const content = useRef(null);
+  const reveal = useCallback(
+    (view) =>
+      view.measureLayout(content.current, (_, y) =>
+        scroller.current?.scrollTo({ y: y - 16, animated: false }),
+      ),
+    [],
+  );
   return (
     <View
       ref={frame}
@@ -17,7 +27,7 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
       onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scroller} innerViewRef={content} keyboardShouldPersistTaps="handled">
           {title || header ? (
             <Stack backgroundColor="$card" padding="$md" gap="$xs">
               {title ? <Text variant="title">{title}</Text> : null}
@@ -26,7 +36,7 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
             </Stack>
           ) : null}
           <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
           </Stack>
         </ScrollView>
         {footer ? (

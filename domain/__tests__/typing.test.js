@@ -13,6 +13,8 @@ test('a date reads the same however it is typed', () => {
     '०६.०१.२०२७',
     '06.01.2027 г.',
     '6,01,2027',
+    '«06» января 2027 года',
+    '06 JAN 2027',
   ];
   for (const text of spellings) assert.equal(readDay(text), '2027-01-06', text);
 });

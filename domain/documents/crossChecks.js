@@ -1,5 +1,6 @@
 import { addMonths } from '../calendar/index.js';
-import { currentDocument } from './editions.js';
+import { currentDocument, documentEditions, otherPapers } from './editions.js';
+import { holderFindings } from './holderChecks.js';
 import { documentExpiry, requiredTypes } from './status.js';
 import { documentValues } from './values.js';
 
@@ -51,14 +52,22 @@ const CHECKS = [
 
 /**
  * Where the papers that the worker needs disagree with each other or with the profile, gravest first.
- * Each finding names the paper (`type`), the `field` at fault and its `value`.
+ * Each finding names the paper (`type`, `id`), the `field` at fault and its `value`.
  */
 export function crossChecks({ profile, documents, payments, today }) {
   const needed = requiredTypes(profile);
   const current = (type) => (needed.includes(type) ? currentDocument(documents, type) : null);
   const context = { profile, today, patentEnd: documentExpiry(current('patent'), payments) };
-  return CHECKS.flatMap(({ kind, type, field, fails }) => {
-    const values = documentValues(current(type));
-    return fails(values, context) ? [{ kind, type, field, value: values[field] }] : [];
+  const findings = CHECKS.flatMap(({ kind, type, field, fails }) => {
+    const paper = current(type);
+    const values = documentValues(paper);
+    return fails(values, context) ? [{ kind, type, id: paper.id, field, value: values[field] }] : [];
   });
+
+  // The translation leads, because officials take the Russian spelling of a name from it.
+  const others = otherPapers(documents).filter(({ type }) => type !== 'translation');
+  const papers = [currentDocument(documents, 'translation'), ...needed.map(current), ...others].filter(
+    (paper) => paper && (documentExpiry(paper, payments) ?? today) >= today,
+  );
+  return [...holderFindings(documentEditions(documents, 'passport'), papers), ...findings];
 }

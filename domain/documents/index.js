@@ -27,4 +27,4 @@ export {
   startingValues,
 } from './values.js';
 export { readValue, readValues } from './reading.js';
-export { editorSchema, fieldWarning } from './validation.js';
+export { editorSchema, fieldProblem, fieldWarning } from './validation.js';

@@ -18,7 +18,8 @@ function dateProblem(field, values, today) {
   return later ? `before.${later}` : null;
 }
 
-function problemOf(field, values, today) {
+/** A code for why a field of the read `values` is malformed, or null. */
+export function fieldProblem(field, values, today) {
   const value = values[field.name];
   if (!isFilled(value) || isAbsent(field, values)) return null;
   if (String(value).length > MAX_TEXT_LENGTH) return 'tooLong';
@@ -42,7 +43,7 @@ export function editorSchema(type, today) {
       .nullable()
       .transform((typed) => readValue(field, typed))
       .test('wellFormed', (_, { parent, createError }) => {
-        const message = problemOf(field, parent, today);
+        const message = fieldProblem(field, parent, today);
         return message ? createError({ message }) : true;
       });
   return object(

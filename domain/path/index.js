@@ -45,8 +45,8 @@ function buildItem(kind, facts) {
 
   const rule = (kind === 'patent' && lapsedOn && ruleFor('patentPayment', facts)) || due.rule;
   const estimateReason = lapsedOn ? null : estimateReasonOf(kind, due, facts);
-  const checklist = checklistFor(kind, facts.profile, mark?.checked ?? []);
-  const isStarted = mark?.state === 'inProgress' || checklist.some(({ checked }) => checked);
+  const checklist = checklistFor(kind, facts, mark?.checked ?? []);
+  const isStarted = mark?.state === 'inProgress' || checklist.some(({ ticked }) => ticked);
   return {
     kind,
     state: stateOf({ doneBy, daysLeft, isStarted }),

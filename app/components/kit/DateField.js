@@ -1,18 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readDay } from '../../../domain/typing.js';
+import { asciiDigits, readDay } from '../../../domain/typing.js';
 import { DayPicker } from './DayPicker';
+import { masked } from './masks';
 import { TextField } from './TextField';
 
 const dayOrText = (text) => readDay(text) ?? text;
 const dayFirst = (value) => value.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3.$2.$1');
+
+// Digits run together, day and month first. A date typed with separators of its own is left alone.
+const NEEDS_DOTS = /^[0-3]\d\.?(0\d?|1[0-2]?|(0\d|1[0-2])\d{1,4})$/;
+const withDots = (text) => (NEEDS_DOTS.test(asciiDigits(text)) ? masked(text, ['##.##.####']) : text);
 
 /** Gives YYYY-MM-DD once the text reads as a day, and the raw text until then. */
 export function DateField({ value, onChange, onBlur, ...field }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
   const current = value ?? '';
-  const type = (text) => {
+  const shown = typed !== null && dayOrText(typed) === current ? typed : dayFirst(current);
+  const type = (entered) => {
+    const text = entered.startsWith(shown) ? withDots(entered) : entered;
     setTyped(text);
     onChange(dayOrText(text));
   };
@@ -24,7 +31,7 @@ export function DateField({ value, onChange, onBlur, ...field }) {
     <TextField
       placeholder={t('common.datePlaceholder')}
       inputMode="decimal"
-      value={typed !== null && dayOrText(typed) === current ? typed : dayFirst(current)}
+      value={shown}
       onChange={type}
       onBlur={leave}
       accessory={<DayPicker label={t('common.pickDate')} day={readDay(current)} onPick={onChange} />}

@@ -27,6 +27,7 @@ import mapPin from 'lucide-react-native/icons/map-pin';
 import more from 'lucide-react-native/icons/menu';
 import edit from 'lucide-react-native/icons/pencil';
 import plus from 'lucide-react-native/icons/plus';
+import receipt from 'lucide-react-native/icons/receipt-text';
 import path from 'lucide-react-native/icons/route';
 import scan from 'lucide-react-native/icons/scan-line';
 import torch from 'lucide-react-native/icons/flashlight';
@@ -88,6 +89,7 @@ const GLYPHS = {
   path,
   phone,
   plus,
+  receipt,
   scan,
   torch,
   torchOff,

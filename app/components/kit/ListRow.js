@@ -5,9 +5,10 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function ListRow({ title, subtitle, icon, badge, onPress, children, testID }) {
+export function ListRow({ title, subtitle, icon, leading, badge, onPress, children, testID }) {
   const content = (
     <Row testID={onPress ? undefined : testID} minHeight={CONTROL_HEIGHT} gap={12} paddingVertical="$xs">
+      {leading}
       {icon ? (
         <Stack backgroundColor="$brandTint" borderRadius="$true" padding="$sm">
           <Icon name={icon} tone="brand" />

@@ -1,28 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { formatWithMask } from 'react-native-mask-input';
-import { asciiDigits } from '../../../domain/typing.js';
 import { CONTROL_HEIGHT, fontFamilies, radius } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { FieldBox, FieldFrame, IconButton } from './FieldFrame';
 
-export function TextField({
-  label,
-  hint,
-  error,
-  warning,
-  value,
-  onChange,
-  secret,
-  mask,
-  accessory,
-  ...input
-}) {
+export function TextField({ label, hint, error, warning, value, onChange, secret, accessory, ...input }) {
   const { t } = useTranslation();
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
-  const change = (text) => onChange(mask ? formatWithMask({ text: asciiDigits(text), mask }).masked : text);
   return (
     <FieldFrame {...{ label, hint, error, warning }}>
       <FieldBox invalid={error}>
@@ -30,7 +16,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={String(value ?? '')}
-          onChangeText={change}
+          onChangeText={onChange}
           secureTextEntry={secret && !revealed}
           autoCapitalize={secret ? 'none' : undefined}
           autoCorrect={false}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { currentDocument, DOCUMENT_TYPES } from '../../../domain/documents/index.js';
+import { currentDocument, DOCUMENT_TYPES, otherPapers } from '../../../domain/documents/index.js';
 import { Card, CheckRow, EmptyState, PillButton } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { useRecords } from '../../hooks/useRecords';
+import { paperDetail, paperTitle } from './wording';
 
 /** Picks among the documents in use and the other papers. `value` is a list of their ids. */
 export function DocumentChecklist({ value, onChange, testID }) {
@@ -11,7 +12,7 @@ export function DocumentChecklist({ value, onChange, testID }) {
   const documents = useRecords('document');
   const offered = [
     ...DOCUMENT_TYPES.map((type) => currentDocument(documents, type)).filter(Boolean),
-    ...documents.filter(({ type, trashedAt }) => !trashedAt && !DOCUMENT_TYPES.includes(type)),
+    ...otherPapers(documents),
   ];
   if (offered.length === 0) {
     return (
@@ -28,7 +29,8 @@ export function DocumentChecklist({ value, onChange, testID }) {
         <CheckRow
           key={document.id}
           testID={`${testID}-${document.id}`}
-          label={t(`documents.types.${document.type}`)}
+          label={paperTitle(t, document)}
+          hint={paperDetail(document)}
           value={value.includes(document.id)}
           onChange={() => toggle(document.id)}
         />

@@ -1,46 +1,61 @@
 import { useTranslation } from 'react-i18next';
-import { documentValues, needsPassportInstead } from '../../../domain/documents/index.js';
+import {
+  documentValues,
+  isReplaced,
+  needsPassportInstead,
+  nextDocumentId,
+} from '../../../domain/documents/index.js';
 import { ListRow, Text } from '../../components/kit';
-import { PageStrip } from '../pages/PageStrip';
+import { SyncBadge } from '../../components/SyncBadge';
+import { useDelivery } from '../../hooks/useDelivery';
+import { useLostVersions } from '../../hooks/useLostVersions';
+import { usePages } from '../../hooks/usePages';
 import { ExpiryLine } from './ExpiryLine';
-import { fieldList, russianName, statusBadge } from './wording';
-
-const ICONS = {
-  passport: 'passport',
-  visa: 'visa',
-  migrationCard: 'card',
-  registration: 'building',
-  workPermit: 'briefcase',
-  patent: 'briefcase',
-  insurance: 'shield',
-  contract: 'contract',
-};
+import { PaperPicture } from './PaperPicture';
+import { fieldList, paperDetail, paperTitle, russianName, statusBadge } from './wording';
 
 function whyPartial(t, { document, emptyFields }, profile) {
   if (needsPassportInstead(documentValues(document), profile)) return t('documents.warnings.needsPassport');
   return emptyFields.length > 0 && t('documents.list.toFill', { fields: fieldList(t, emptyFields) });
 }
 
-export function DocumentRow({ summary, profile, onPress, testID }) {
+const Line = ({ tone = 'muted', children }) =>
+  children ? (
+    <Text variant="caption" tone={tone}>
+      {children}
+    </Text>
+  ) : null;
+
+export function DocumentRow({ summary, facts: { documents, profile }, onPress, testID }) {
   const { t } = useTranslation();
-  const { type, status, expiryDate } = summary;
-  const reason = status === 'partial' && whyPartial(t, summary, profile);
+  const { type, document, status } = summary;
+  const paper = document ?? { type };
+  // Pages can be photographed before anything is typed.
+  const id = document?.id ?? nextDocumentId(documents, type);
+  const pages = usePages(id);
+  const delivery = useDelivery(id, pages);
+  const { versions } = useLostVersions(document);
+  const isEarlier = Boolean(document) && isReplaced(documents, document);
+  const takesIdCard = !document && type === 'passport' && profile.status === 'eaeu';
   return (
     <ListRow
       testID={testID}
-      icon={ICONS[type]}
-      title={t(`documents.types.${type}`)}
-      subtitle={russianName(t, type)}
-      badge={statusBadge(t, status)}
+      leading={<PaperPicture paper={paper} page={pages[0]} />}
+      title={takesIdCard ? t('documents.list.passportOrId') : paperTitle(t, paper)}
+      subtitle={[russianName(t, paper), document && paperDetail(document)].filter(Boolean).join(' · ')}
+      badge={statusBadge(t, isEarlier ? 'replaced' : status)}
       onPress={onPress}
     >
-      <ExpiryLine type={type} expiryDate={expiryDate} />
-      {reason ? (
-        <Text variant="caption" tone="muted">
-          {reason}
-        </Text>
+      <ExpiryLine summary={summary} isQuiet={isEarlier} />
+      <Line>{status === 'partial' && !isEarlier && whyPartial(t, summary, profile)}</Line>
+      <Line tone="warning">{versions.some(({ isNew }) => isNew) && t('documents.lost.row')}</Line>
+      {delivery ? (
+        <SyncBadge
+          testID={`${testID}-${delivery}`}
+          state={delivery}
+          detail={pages.length > 0 && t('documents.list.pages', { number: pages.length })}
+        />
       ) : null}
-      <PageStrip documentId={summary.document?.id ?? `${type}-1`} />
     </ListRow>
   );
 }

@@ -1,48 +1,84 @@
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES, documentSummary, requiredTypes } from '../../../domain/documents/index.js';
-import { Card, Stack, Text } from '../../components/kit';
+import { IconButton, Stack, TextField } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
-import { useGo } from '../../hooks/useGo';
 import { Page } from '../../templates/Page';
 import { TransferNotice } from '../pages/TransferNotice';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
+import { AccountFullNotice } from './AccountFullNotice';
 import { CrossCheckNotices } from './CrossCheckNotices';
-import { DocumentRow } from './DocumentRow';
+import { ListFooter } from './ListFooter';
+import { OtherPapers } from './OtherPapers';
+import { PaperGroup } from './PaperGroup';
 import { ReadinessCard } from './ReadinessCard';
+import { SearchResults } from './SearchResults';
+
+function Overview({ facts }) {
+  const { t } = useTranslation();
+  const required = requiredTypes(facts.profile);
+  const group = (name, types) => (
+    <PaperGroup
+      testID={`documents-${name}`}
+      title={t(`documents.list.${name}`)}
+      summaries={types.map((type) => documentSummary(type, facts))}
+      facts={facts}
+    />
+  );
+  return (
+    <>
+      <AccountFullNotice testID="documents-accountFull" />
+      <TransferNotice />
+      <ReadinessCard facts={facts} />
+      <CrossCheckNotices facts={facts} />
+      {group('required', required)}
+      <OtherPapers facts={facts} />
+      {group(
+        'others',
+        DOCUMENT_TYPES.filter((type) => !required.includes(type)),
+      )}
+      <ListFooter />
+    </>
+  );
+}
+
+// Memoised and given a deferred query, so that a keystroke never waits for the rows.
+const Content = memo(function Content({ query }) {
+  const facts = useFacts();
+  return query ? <SearchResults {...{ query, facts }} /> : <Overview facts={facts} />;
+});
 
 export default function DocumentsScreen() {
   const { t } = useTranslation();
-  const facts = useFacts();
-  const go = useGo();
-  const required = requiredTypes(facts.profile);
-  const groups = { required, others: DOCUMENT_TYPES.filter((type) => !required.includes(type)) };
-  const open = ({ type }) => go('DocumentEdit', { type });
-
+  const [query, setQuery] = useState('');
+  const searched = useDeferredValue(query.trim());
+  const header = (
+    <Stack gap="$sm">
+      <ShowDocumentsButton testID="documents-show" />
+      <TextField
+        testID="documents-search"
+        aria-label={t('documents.list.search')}
+        placeholder={t('documents.list.search')}
+        inputMode="search"
+        autoCapitalize="none"
+        value={query}
+        onChange={setQuery}
+        accessory={
+          query ? (
+            <IconButton
+              testID="documents-search-clear"
+              icon="close"
+              label={t('documents.list.clearSearch')}
+              onPress={() => setQuery('')}
+            />
+          ) : null
+        }
+      />
+    </Stack>
+  );
   return (
-    <Page
-      testID="documents-screen"
-      title={t('documents.title')}
-      header={<ShowDocumentsButton testID="documents-show" />}
-    >
-      <TransferNotice />
-      <ReadinessCard facts={facts} onOpen={open} />
-      <CrossCheckNotices facts={facts} />
-      {Object.entries(groups).map(([group, types]) => (
-        <Stack key={group} testID={`documents-${group}`} gap="$sm">
-          <Text variant="subheading">{t(`documents.list.${group}`)}</Text>
-          <Card gap="$md">
-            {types.map((type) => (
-              <DocumentRow
-                key={type}
-                testID={`document-${type}`}
-                summary={documentSummary(type, facts)}
-                profile={facts.profile}
-                onPress={() => open({ type })}
-              />
-            ))}
-          </Card>
-        </Stack>
-      ))}
+    <Page testID="documents-screen" title={t('documents.title')} header={header}>
+      <Content query={searched} />
     </Page>
   );
 }

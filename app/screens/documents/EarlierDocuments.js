@@ -1,17 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { documentExpiry, documentValues } from '../../../domain/documents/index.js';
-import { FoldingSection, ListRow } from '../../components/kit';
-import { useFormat } from '../../hooks/useFormat';
-import { usePages } from '../../hooks/usePages';
-import { PageTiles } from '../pages/PageTiles';
+import { paperSummary } from '../../../domain/documents/index.js';
+import { FoldingSection } from '../../components/kit';
+import { DocumentRow } from './DocumentRow';
 
-function EarlierPages({ documentId }) {
-  return <PageTiles pages={usePages(documentId)} />;
-}
-
-export function EarlierDocuments({ documents, payments }) {
+export function EarlierDocuments({ documents, facts }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const navigation = useNavigation();
   if (documents.length === 0) return null;
   return (
     <FoldingSection
@@ -19,20 +14,16 @@ export function EarlierDocuments({ documents, payments }) {
       title={t('documents.edit.earlier')}
       badge={String(documents.length)}
     >
-      {documents.map((document) => {
-        const { series, number, address, employerName } = documentValues(document);
-        const name = [series, number, address, employerName].filter(Boolean).join(' ');
-        const expiry = documentExpiry(document, payments);
-        return (
-          <ListRow
-            key={document.id}
-            title={name || t(`documents.types.${document.type}`)}
-            subtitle={expiry && t('documents.expiry.ended', { day: format.day(expiry) })}
-          >
-            <EarlierPages documentId={document.id} />
-          </ListRow>
-        );
-      })}
+      {documents.map((document) => (
+        <DocumentRow
+          key={document.id}
+          testID={`earlier-${document.id}`}
+          summary={paperSummary(document, facts)}
+          facts={facts}
+          // Pushed, so that Back returns to this editor with its unsaved text.
+          onPress={() => navigation.push('DocumentEdit', { type: document.type, id: document.id })}
+        />
+      ))}
     </FoldingSection>
   );
 }

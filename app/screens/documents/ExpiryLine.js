@@ -6,26 +6,28 @@ import { useToday } from '../../hooks/useToday';
 
 const SOON_DAYS = 30;
 
-export function ExpiryLine({ type, expiryDate }) {
+/** When a paper ends. `isQuiet` is for a replaced one, whose end is no cause for alarm. */
+export function ExpiryLine({ summary: { type, document, expiryDate }, isQuiet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  if (!expiryDate) return null;
 
-  const day = format.day(expiryDate);
-  const daysLeft = daysBetween(today, expiryDate);
-  if (daysLeft < 0) {
-    return (
-      <Text variant="caption" tone="danger">
-        {t('documents.expiry.ended', { day })}
-      </Text>
-    );
+  function describe() {
+    if (!expiryDate) return { text: document?.fields.term && t('documents.options.unlimited') };
+    const day = format.day(expiryDate);
+    const daysLeft = daysBetween(today, expiryDate);
+    if (daysLeft < 0 || isQuiet)
+      return { text: t('documents.expiry.ended', { day }), tone: isQuiet ? 'muted' : 'danger' };
+    const term = t(`documents.expiry.${type === 'patent' ? 'paidThrough' : 'validUntil'}`, { day });
+    return daysLeft > SOON_DAYS
+      ? { text: term }
+      : { text: `${term} (${format.daysLeft(daysLeft)})`, tone: 'warning' };
   }
-  const term = t(`documents.expiry.${type === 'patent' ? 'paidThrough' : 'validUntil'}`, { day });
-  const isSoon = daysLeft <= SOON_DAYS;
-  return (
-    <Text variant="caption" tone={isSoon ? 'warning' : 'muted'}>
-      {isSoon ? `${term} (${format.daysLeft(daysLeft)})` : term}
+
+  const { text, tone = 'muted' } = describe();
+  return text ? (
+    <Text variant="caption" tone={tone}>
+      {text}
     </Text>
-  );
+  ) : null;
 }

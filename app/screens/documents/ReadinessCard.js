@@ -1,14 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { readiness } from '../../../domain/documents/index.js';
 import { Card, Icon, Ring, Row, Stack, Text } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+import { paperTitle } from './wording';
 
-export function ReadinessCard({ facts, onOpen }) {
+export function ReadinessCard({ facts }) {
   const { t } = useTranslation();
+  const go = useGo();
   const { percent, percentWithOneMore, complete, total, missing } = readiness(facts);
   const [next] = missing;
   const tone = next?.status === 'expired' ? 'danger' : 'brand';
+  const focus = next?.status === 'partial' ? next.emptyFields[0]?.name : undefined;
   return (
-    <Card testID="documents-readiness" onPress={next && (() => onOpen(next))}>
+    <Card
+      testID="documents-readiness"
+      onPress={next && (() => go('DocumentEdit', { type: next.type, focus }))}
+    >
       <Row gap="$md">
         <Ring testID="documents-ring" percent={percent} tone={tone} label={t('documents.list.readiness')} />
         <Stack flex={1} gap={2}>
@@ -21,7 +28,7 @@ export function ReadinessCard({ facts, onOpen }) {
           {next ? (
             <Row gap="$xs">
               <Text variant="label" tone={tone}>
-                {t(`documents.types.${next.type}`)}
+                {paperTitle(t, next.document ?? next)}
               </Text>
               <Icon name="chevronRight" tone={tone} size={18} />
             </Row>

@@ -1,4 +1,4 @@
-import DocumentEditScreen from './DocumentEditScreen';
+import { later } from '../later';
 import DocumentsScreen from './DocumentsScreen';
 
 export default {
@@ -8,7 +8,8 @@ export default {
       name: 'DocumentEdit',
       path: 'documents/:type',
       titleKey: 'documents.edit.title',
-      screen: DocumentEditScreen,
+      screen: later('DocumentEditScreen'),
     },
+    { name: 'Trash', path: 'trash', titleKey: 'documents.trash.title', screen: later('TrashScreen') },
   ],
 };

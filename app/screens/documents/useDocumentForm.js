@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { DOCUMENT_SPECS, editorSchema } from '../../../domain/documents/index.js';
 
@@ -19,13 +19,16 @@ export function useDocumentForm({ type, stored, draft, today }) {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
 
-  const [restoredDraft] = useState(draft);
   const { setValue } = form;
-  useEffect(() => {
-    Object.entries(restoredDraft ?? {}).forEach(([name, text]) =>
-      setValue(name, text, { shouldDirty: true }),
-    );
-  }, [restoredDraft, setValue]);
+  /** Puts values into the form as if they had been typed. */
+  const fill = useCallback(
+    (values) =>
+      Object.entries(values).forEach(([name, value]) =>
+        setValue(name, String(value ?? ''), { shouldDirty: true }),
+      ),
+    [setValue],
+  );
+  useEffect(() => fill(draft ?? {}), [draft, fill]);
 
   /** The fields that differ from what is stored, or null. */
   function changes() {
@@ -33,11 +36,5 @@ export function useDocumentForm({ type, stored, draft, today }) {
     return changed.length > 0 ? Object.fromEntries(changed) : null;
   }
 
-  return {
-    form,
-    typed: form.watch(),
-    changes,
-    isDirty: form.formState.isDirty,
-    wasRestored: Boolean(restoredDraft),
-  };
+  return { form, changes, fill, isDirty: form.formState.isDirty };
 }

@@ -1,6 +1,13 @@
 import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
+import { masked } from '../../components/kit/masks';
 
-const STATUS_TONES = { missing: 'muted', partial: 'warning', complete: 'brand', expired: 'danger' };
+const STATUS_TONES = {
+  missing: 'muted',
+  partial: 'warning',
+  complete: 'brand',
+  expired: 'danger',
+  replaced: 'muted',
+};
 
 export const textKeyOf = (field) => field.textKey ?? field.name;
 export const fieldLabel = (t, field) => t(`documents.fields.${textKeyOf(field)}`);
@@ -17,7 +24,13 @@ export const paperTitle = (t, paper) =>
   paper.fields?.title || t(isIdCard(paper) ? 'documents.options.idCard' : `documents.types.${paper.type}`);
 
 /** The name that an official will use, unless the worker already reads that very word. */
-export function russianName(t, type) {
-  const { nameRu } = DOCUMENT_SPECS[type];
-  return nameRu === t(`documents.types.${type}`) ? null : nameRu;
+export function russianName(t, paper) {
+  const nameRu = isIdCard(paper) ? 'ID-карта' : DOCUMENT_SPECS[paper.type].nameRu;
+  return paper.type === 'other' || nameRu === paperTitle(t, paper) ? null : nameRu;
+}
+
+/** What tells a document from another of its kind. */
+export function paperDetail({ type, fields: { series, number, employerName, amount } }) {
+  const { masks } = DOCUMENT_SPECS[type].fields.find(({ name }) => name === 'number') ?? {};
+  return [series, number && masked(number, masks)].filter(Boolean).join(' ') || employerName || amount;
 }

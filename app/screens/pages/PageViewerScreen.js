@@ -12,6 +12,7 @@ import { useImageState } from '../../hooks/useImageState';
 import { usePages } from '../../hooks/usePages';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useTrash } from '../../hooks/useTrash';
 import { Page } from '../../templates/Page';
 import { CropFrame } from './CropFrame';
 import { PageTools } from './PageTools';
@@ -22,6 +23,7 @@ function Viewer({ page, navigation }) {
   const insets = useSafeAreaInsets();
   const images = useImages();
   const writer = useRecordWriter();
+  const { trashPage } = useTrash();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
   const pages = usePages(page.documentId);
@@ -59,7 +61,7 @@ function Viewer({ page, navigation }) {
     if (!(await confirm(question))) return;
     if (next || previous) open(next ?? previous);
     else navigation.goBack();
-    await attempt(() => writer.remove('page', page.id));
+    await attempt(() => trashPage(page));
   }
 
   const isMissing = state === 'missing';
@@ -140,7 +142,7 @@ function Viewer({ page, navigation }) {
 export default function PageViewerScreen({ route, navigation }) {
   const { t } = useTranslation();
   const page = useRecord('page', route.params?.pageId);
-  if (page) return <Viewer {...{ page, navigation }} />;
+  if (page && !page.trashedAt) return <Viewer {...{ page, navigation }} />;
   return (
     <Page>
       <EmptyState icon="image" text={t('pages.gone')}>

@@ -6,8 +6,8 @@ import { PAPER_NAMES_RU, russianBeside } from './signage';
 export function StepChecklist({ checklist, onChange }) {
   const { t, i18n } = useTranslation();
   if (checklist.length === 0) return null;
-  const checkedIds = checklist.filter(({ checked }) => checked).map(({ id }) => id);
-  const missing = checklist.length - checkedIds.length;
+  const tickedIds = checklist.filter(({ ticked }) => ticked).map(({ id }) => id);
+  const missing = checklist.filter(({ checked }) => !checked).length;
   return (
     <Section title={t('path.sections.checklist')}>
       <Card gap="$xs">
@@ -20,15 +20,18 @@ export function StepChecklist({ checklist, onChange }) {
               : t('path.checklistReady')
           }
         />
-        {checklist.map(({ id, checked }) => (
+        {checklist.map(({ id, checked, inVault }) => (
           <CheckRow
             key={id}
             testID={`check-${id}`}
             label={t(`path.checklist.${id}`)}
-            hint={russianBeside(i18n, PAPER_NAMES_RU[id])}
+            hint={[russianBeside(i18n, PAPER_NAMES_RU[id]), inVault && t('path.checklistInVault')]
+              .filter(Boolean)
+              .join('\n')}
+            disabled={inVault}
             value={checked}
             onChange={(isOn) =>
-              onChange(isOn ? [...checkedIds, id] : checkedIds.filter((other) => other !== id))
+              onChange(isOn ? [...tickedIds, id] : tickedIds.filter((other) => other !== id))
             }
           />
         ))}

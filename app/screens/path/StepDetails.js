@@ -116,7 +116,7 @@ export default function StepDetails({ route }) {
 
   const { kind, state, doneBy } = step;
   // A ticked paper keeps a step in progress by itself.
-  const hasTicks = step.checklist.some(({ checked }) => checked);
+  const hasTicks = step.checklist.some(({ ticked }) => ticked);
   const record = (change) =>
     attempt(() => save('step', kind, stepRecord(facts, kind, change, new Date().toISOString())));
   const mark = (newState) => () => record({ state: newState });

@@ -1,6 +1,9 @@
 import { nextStamp } from '../../../domain/sync/stamps.js';
+import { requeueRejected } from '../sync/syncEngine.js';
 import { checkedEdit } from './checkedEdit.js';
 import { rowKey } from './replica.js';
+
+const ROW_STATES = { synced: 'synced', dirty: 'savedOnPhone', rejected: 'refused' };
 
 const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
@@ -49,7 +52,18 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     onEdit();
   }
 
+  async function resendRefused() {
+    await replica.change(requeueRejected);
+    onEdit();
+  }
+
   return {
+    /** The time by the server's clock, as far as this phone knows it. */
+    now: () => new Date(now() + replica.get().progress.clockOffset).toISOString(),
+    stateOf: (kind, id) => ROW_STATES[replica.get().rows.get(rowKey({ kind, id }))?.state],
+    hasRefusal: (code) =>
+      [...replica.get().rows.values()].some(({ state, refusal }) => state === 'rejected' && refusal === code),
+    resendRefused,
     subscribe: replica.subscribe,
     list,
     get,

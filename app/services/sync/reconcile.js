@@ -1,10 +1,13 @@
 import { recordSchemas } from '../../../domain/sync/kinds.js';
 import { rowKey } from '../records/replica.js';
 
-function afterPush(row, sent, isRejected) {
-  if (row.stamp === sent.stamp) return { ...row, state: isRejected ? 'rejected' : 'synced' };
+function afterPush(row, sent, rejection) {
+  if (row.stamp === sent.stamp) {
+    // The reason is kept in memory only: a rejected row is offered again at each launch.
+    return rejection ? { ...row, state: 'rejected', refusal: rejection.code } : { ...row, state: 'synced' };
+  }
   // Edited again while on its way: still dirty, but now built on a version that the server knows.
-  return isRejected ? row : { ...row, baseStamp: sent.stamp };
+  return rejection ? row : { ...row, baseStamp: sent.stamp };
 }
 
 function acceptsPulled(row, pulled) {
@@ -31,8 +34,8 @@ export function reconcileRows({ rows, sent, reply, isServerRestored }) {
     }
   }
 
-  const rejected = new Set(reply.rejected.map(rowKey));
-  for (const record of sent) put(afterPush(current(record), record, rejected.has(rowKey(record))));
+  const rejected = new Map(reply.rejected.map((rejection) => [rowKey(rejection), rejection]));
+  for (const record of sent) put(afterPush(current(record), record, rejected.get(rowKey(record))));
 
   for (const pulled of reply.changes) {
     const row = current(pulled);

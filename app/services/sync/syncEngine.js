@@ -6,6 +6,11 @@ const ENVELOPE_BYTES = 1024;
 
 const rowsIn = (state, rows) => [...rows.values()].filter((row) => row.state === state);
 
+/** The change that puts every rejected row back in the queue. */
+export const requeueRejected = ({ rows }) => ({
+  rows: rowsIn('rejected', rows).map((row) => ({ ...row, state: 'dirty' })),
+});
+
 function nextBatch(rows) {
   const batch = [];
   let bytes = ENVELOPE_BYTES;
@@ -25,7 +30,7 @@ function correctedOffset(offset, { sentAt, receivedAt, serverTime }) {
 }
 
 /** Pushes dirty rows and pulls pages until neither side has more. */
-export function createSyncEngine({ replica, client, now, onReferenceVersion }) {
+export function createSyncEngine({ replica, client, now, onReferenceVersion, onCaughtUp }) {
   let isStopped = false;
   let hasRetriedRejected = false;
 
@@ -59,9 +64,7 @@ export function createSyncEngine({ replica, client, now, onReferenceVersion }) {
 
   // Once a launch, since an updated backend may accept what it rejected before.
   async function retryRejected() {
-    await replica.change(({ rows }) => ({
-      rows: rowsIn('rejected', rows).map((row) => ({ ...row, state: 'dirty' })),
-    }));
+    await replica.change(requeueRejected);
     hasRetriedRejected = true;
   }
 
@@ -70,6 +73,7 @@ export function createSyncEngine({ replica, client, now, onReferenceVersion }) {
     while (!isStopped) {
       const reply = await exchange();
       if (reply.more || rowsIn('dirty', replica.get().rows).length > 0) continue;
+      await onCaughtUp();
       await onReferenceVersion(reply.referenceVersion);
       return;
     }

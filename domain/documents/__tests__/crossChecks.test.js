@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { crossChecks } from '../crossChecks.js';
-import { COMPLETE_VALUES, sampleBody } from './samples.js';
+import { COMPLETE_VALUES, paperWith, sampleBody } from './samples.js';
 
 const profile = { status: 'patent', citizenship: 'UZB', region: '77' };
 const papers = (changes = {}) =>
@@ -53,4 +53,65 @@ test('replaced papers and papers that the status does not need are ignored', () 
   const renewed = [...papers(wrong), { id: 'patent-2', ...sampleBody('patent') }];
   assert.deepEqual(found({}, { documents: renewed }), []);
   assert.deepEqual(found(wrong, { profile: { ...profile, status: 'eaeu' } }), []);
+});
+
+const CYRILLIC = { surnameCyrillic: 'НАМУНАЕВ', givenNamesCyrillic: 'БОТИР' };
+
+test('one name raises nothing in any order, as initials, or with a patronymic added', () => {
+  for (const holderName of [
+    'БОТИР НАМУНАЕВ',
+    'НАМУНАЕВ Б.',
+    'НАМУНАЁВ БОТИР АЛИ УГЛИ',
+    'NAMUNAEV BOTIR',
+    'NAMUNAEV/НАМУНАЕВ BOTIR',
+  ]) {
+    assert.deepEqual(found({ passport: CYRILLIC, patent: { holderName } }), [], holderName);
+  }
+});
+
+test('one wrong letter in a name is found, and both spellings are given', () => {
+  const documents = papers({ passport: CYRILLIC, patent: { holderName: 'НАМУНАЕВ БАТИР' } });
+  const [{ rival, ...finding }] = crossChecks({ profile, documents, payments: [], today: '2027-01-06' });
+  assert.equal(rival.id, 'passport-1');
+  assert.deepEqual(finding, {
+    kind: 'nameDiffers',
+    type: 'patent',
+    id: 'patent-1',
+    field: 'holderName',
+    value: 'НАМУНАЕВ БАТИР',
+    expected: 'НАМУНАЕВ БОТИР',
+  });
+  assert.deepEqual(found({ insurance: { holderName: 'NAMUNAYEV BOTIR' } }), ['nameDiffers']);
+});
+
+test('with no Russian name in the passport, the translation decides which paper is at fault', () => {
+  const documents = [
+    ...papers({ migrationCard: { holderName: 'НАМУНАЕВ БАТИР' }, patent: { holderName: 'НАМУНАЕВ БОТИР' } }),
+    paperWith('translation', 'a', { holderName: 'НАМУНАЕВ БОТИР' }),
+  ];
+  const findings = crossChecks({ profile, documents, payments: [], today: '2027-01-06' });
+  assert.deepEqual(
+    findings.map(({ id, rival }) => [id, rival.id]),
+    [['migrationCard-1', 'a']],
+  );
+});
+
+test('a passport number on another paper is the current one, an old one, or wrong', () => {
+  assert.deepEqual(found({ patent: { passportNumber: 'FA0012345' } }), []);
+  assert.deepEqual(found({ patent: { passportNumber: 'FA0012346' } }), ['passportNumberDiffers']);
+
+  const old = { passportNumber: 'FA0012345' };
+  const renewed = { id: 'passport-2', ...sampleBody('passport', { number: 'FB7654321' }) };
+  const documents = [...papers({ patent: old, migrationCard: old }), renewed];
+  assert.deepEqual(found({}, { documents }), ['oldPassport']);
+});
+
+test('an expired or trashed paper is compared with nothing', () => {
+  const wrong = { holderName: 'SOMEONE ELSE', passportNumber: 'X1' };
+  const documents = [
+    ...papers(),
+    paperWith('medicalCertificate', 'a', { ...wrong, expiryDate: '2027-01-05' }),
+    paperWith('fingerprintCard', 'b', wrong, { trashedAt: '2027-01-05T00:00:00Z' }),
+  ];
+  assert.deepEqual(found({}, { documents }), []);
 });

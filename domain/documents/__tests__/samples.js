@@ -22,6 +22,10 @@ export const COMPLETE_VALUES = {
   contract: { employerName: 'ООО «Пример»', trade: 'Повар', startDate: '2026-12-15' },
 };
 
+/** A paper with just these values, as the app's records hold it. */
+export const paperWith = (type, id, values, more) => ({ id, ...documentFromValues(type, values), ...more });
+export const recordOf = ({ id, ...body }) => ({ kind: 'document', id, body });
+
 export const sampleBody = (type, changes) =>
   documentFromValues(type, { ...COMPLETE_VALUES[type], ...changes });
 export const sampleRecord = (type, changes) => ({

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { OTHER_TYPES, otherPapers, paperSummary } from '../../../domain/documents/index.js';
+import { NEW_PAPER } from '../../../domain/documents/opening.js';
+import { Dialog, ListRow, PillButton, Text } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+import { PaperGroup } from './PaperGroup';
+import { paperIcon } from './PaperPicture';
+import { paperTitle, russianName } from './wording';
+
+function KindDialog({ onClose }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  function add(type) {
+    onClose();
+    go('DocumentEdit', { type, id: NEW_PAPER });
+  }
+  return (
+    <Dialog title={t('documents.list.add')} onClose={onClose}>
+      <ScrollView>
+        {OTHER_TYPES.map((type) => (
+          <ListRow
+            key={type}
+            testID={`add-${type}`}
+            icon={paperIcon({ type })}
+            title={paperTitle(t, { type })}
+            subtitle={russianName(t, { type })}
+            onPress={() => add(type)}
+          />
+        ))}
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+export function OtherPapers({ facts }) {
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+  const summaries = otherPapers(facts.documents).map((paper) => paperSummary(paper, facts));
+  return (
+    <PaperGroup testID="documents-papers" title={t('documents.list.papers')} {...{ summaries, facts }}>
+      {summaries.length === 0 ? <Text tone="muted">{t('documents.list.noPapers')}</Text> : null}
+      <PillButton
+        testID="documents-add"
+        variant="outline"
+        icon="plus"
+        label={t('documents.list.add')}
+        onPress={() => setChoosing(true)}
+      />
+      {isChoosing ? <KindDialog onClose={() => setChoosing(false)} /> : null}
+    </PaperGroup>
+  );
+}

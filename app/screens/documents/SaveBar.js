@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_SPECS, documentFromValues, isOtherPaper } from '../../../domain/documents/index.js';
+import { PillButton, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { usePages } from '../../hooks/usePages';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { fieldList } from './wording';
+
+const bodyOf = (type, values) => ({
+  ...documentFromValues(type, values),
+  updatedAt: new Date().toISOString(),
+});
+
+/** A new other paper has no row in the list until it is saved, so its first photo saves it. */
+function useSaveWithFirstPage(type, { id, document, replaced }, hasPages) {
+  const writer = useRecordWriter();
+  const [attempt] = useAttempt();
+  const isDue = hasPages && !document && !replaced && isOtherPaper({ type });
+  useEffect(() => {
+    if (isDue) attempt(() => writer.save('document', id, bodyOf(type, {})));
+  }, [isDue, attempt, writer, id, type]);
+}
+
+/** The editor's footer: saves the form, or says why it did not. */
+export function SaveBar({ type, edition, stored, form, changes, isDirty, onSaved }) {
+  const { t } = useTranslation();
+  const { id, document } = edition;
+  const writer = useRecordWriter();
+  const hasPages = usePages(id).length > 0;
+  const [attempt, busy] = useAttempt();
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const { errors, submitCount } = useFormState({ control: form.control });
+  useSaveWithFirstPage(type, edition, hasPages);
+
+  const save = form.handleSubmit(async (values) => {
+    if (!changes() && document) return onSaved();
+    if (!changes() && !hasPages) return setTriedEmpty(true);
+    const body = { ...document, ...bodyOf(type, { ...stored, ...values }) };
+    if (await attempt(() => writer.save('document', id, body), t('documents.edit.saved'))) onSaved();
+  });
+
+  const malformed = DOCUMENT_SPECS[type].fields.filter(({ name }) => errors[name]);
+  const refusal =
+    submitCount > 0 && malformed.length > 0
+      ? t('documents.edit.fixErrors', { fields: fieldList(t, malformed) })
+      : triedEmpty && !isDirty && !hasPages && t('documents.edit.nothingTyped');
+  return (
+    <>
+      {refusal ? (
+        <Text testID="document-refusal" role="alert" variant="caption" tone="danger">
+          {refusal}
+        </Text>
+      ) : null}
+      <PillButton testID="document-save" label={t('common.save')} busy={busy} onPress={() => save()} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useTrash } from '../../hooks/useTrash';
+import { EarlierDocuments } from './EarlierDocuments';
+
+/** The end of the editor, once its document is saved. */
+export function SavedActions({ edition: { document, earlier }, facts, onDeleted }) {
+  const { t } = useTranslation();
+  const { trashDocument } = useTrash();
+  const confirm = useConfirm();
+  const [attempt] = useAttempt();
+
+  async function remove() {
+    const consequences = earlier.length > 0 ? ['deleteText', 'deleteBringsBack'] : ['deleteText'];
+    const agreed = await confirm({
+      title: t('documents.edit.deleteTitle'),
+      message: consequences.map((key) => t(`documents.edit.${key}`)).join(' '),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (agreed && (await attempt(() => trashDocument(document), t('documents.edit.deleted')))) onDeleted();
+  }
+
+  return (
+    <>
+      <EarlierDocuments documents={earlier} facts={facts} />
+      <PillButton
+        testID="document-delete"
+        variant="danger"
+        icon="trash"
+        label={t('common.delete')}
+        onPress={remove}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import {
+  DOCUMENT_SPECS,
+  DOCUMENT_TYPES,
+  documentSummary,
+  otherPapers,
+  paperSummary,
+} from '../../../domain/documents/index.js';
+import { matchesSearch, searchableValues } from '../../../domain/documents/search.js';
+import { EmptyState } from '../../components/kit';
+import { toLatin } from '../../i18n/toLatin';
+import { PaperGroup } from './PaperGroup';
+import { paperTitle } from './wording';
+
+/** The rows of the list, and then every replaced document. */
+function allSummaries(facts) {
+  const inUse = [
+    ...DOCUMENT_TYPES.map((type) => documentSummary(type, facts)),
+    ...otherPapers(facts.documents).map((paper) => paperSummary(paper, facts)),
+  ];
+  const isEarlier = (paper) =>
+    paper.type in DOCUMENT_SPECS && !paper.trashedAt && !inUse.some(({ document }) => document === paper);
+  return [...inUse, ...facts.documents.filter(isEarlier).map((paper) => paperSummary(paper, facts))];
+}
+
+export function SearchResults({ query, facts }) {
+  const { t } = useTranslation();
+  function textsOf({ type, document }) {
+    const { nameRu } = DOCUMENT_SPECS[type];
+    const names = [t(`documents.types.${type}`), nameRu, toLatin(nameRu)];
+    return document ? [...names, paperTitle(t, document), ...searchableValues(document)] : names;
+  }
+  const found = allSummaries(facts).filter((summary) => matchesSearch(query, textsOf(summary)));
+  if (found.length === 0)
+    return <EmptyState testID="documents-notFound" icon="search" text={t('common.nothingFound')} />;
+  return (
+    <PaperGroup
+      testID="documents-found"
+      title={t('documents.list.found', { number: found.length })}
+      summaries={found}
+      facts={facts}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, ListRow, PillButton, Row, Stack, Text } from '../../components/kit';
+import { useFormat } from '../../hooks/useFormat';
+import { usePages } from '../../hooks/usePages';
+import { PaperPicture } from './PaperPicture';
+import { paperDetail, paperTitle } from './wording';
+
+const LAST_DAYS = 3;
+
+export function TrashCard({
+  item: { kind, record, document, daysLeft, returnsAsEarlier },
+  onRestore,
+  onErase,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pages = usePages(record.id);
+  const paper = document ? paperTitle(t, document) : t('documents.edit.title');
+  const title = kind === 'page' ? t('documents.trash.pageOf', { paper }) : paper;
+  const details = [
+    document && paperDetail(document),
+    pages.length > 0 && t('documents.list.pages', { number: pages.length }),
+  ];
+  const testID = `trash-${record.id}`;
+  return (
+    <Card testID={testID}>
+      <ListRow
+        leading={<PaperPicture paper={document} page={kind === 'page' ? record : pages[0]} />}
+        title={title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        badge={{
+          label: t('documents.trash.erasedWhen', { when: format.daysLeft(Math.max(0, daysLeft)) }),
+          tone: daysLeft <= LAST_DAYS ? 'warning' : 'muted',
+        }}
+      />
+      {returnsAsEarlier ? (
+        <Text variant="caption" tone="muted">
+          {t('documents.trash.returnsAsEarlier')}
+        </Text>
+      ) : null}
+      <Row gap="$sm">
+        <Stack flex={1}>
+          <PillButton
+            testID={`${testID}-restore`}
+            variant="outline"
+            icon="undo"
+            label={t('documents.trash.restore')}
+            aria-label={`${t('documents.trash.restore')}: ${title}`}
+            onPress={onRestore}
+          />
+        </Stack>
+        <IconButton
+          testID={`${testID}-erase`}
+          icon="trash"
+          label={`${t('documents.trash.erase')}: ${title}`}
+          onPress={onErase}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { currentDocument, editionsOf, isOtherPaper, isRenewal, nextEditionId } from './editions.js';
+import { isErased } from './trash.js';
+
+export const NEW_PAPER = 'new';
+
+/**
+ * The paper that an editor opens on, as `{id, isNew}`. One of the eight that was not asked for by id gets
+ * none, and follows whichever edition is in use. A new other paper takes up the id of an unsaved draft.
+ */
+export function openingId(documents, { type, askedId, draftId, freshId }) {
+  if (askedId && askedId !== NEW_PAPER) return { id: askedId };
+  if (!isOtherPaper({ type })) return {};
+  const current = !askedId && currentDocument(documents, type);
+  if (current) return { id: current.id };
+  const isUnsaved =
+    draftId && !isRenewal({ type, id: draftId }) && !documents.some(({ id }) => id === draftId);
+  return { id: isUnsaved ? draftId : freshId, isNew: true };
+}
+
+/**
+ * What the editor works on: the record `id`, its `document` once saved, the paper that it has `replaced`
+ * while a renewal is typed, and its `earlier` editions. `isEarlier` marks one that is history itself.
+ */
+export function editionToEdit(documents, { type, id, isNew, renewalId }) {
+  const paper = { type, id };
+  const editions = editionsOf(documents, paper);
+  const document = id ? editions.find((edition) => edition.id === id) : editions[0];
+  const nextId = nextEditionId(documents, paper);
+
+  if (!document) {
+    const trashed = id && documents.find((each) => each.id === id && each.type === type);
+    if (trashed || (id && !isNew)) return { isGone: true, isInTrash: Boolean(trashed) && !isErased(trashed) };
+    return { id: id ?? nextId, earlier: [] };
+  }
+  const isEarlier = document !== editions[0];
+  if (!isEarlier && renewalId === nextId) return { id: nextId, replaced: document, earlier: [] };
+  return { id: document.id, document, nextId, isEarlier, earlier: isEarlier ? [] : editions.slice(1) };
+}

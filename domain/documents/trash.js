@@ -1,0 +1,76 @@
+import { isReplaced } from './editions.js';
+import { documentValues } from './values.js';
+
+const KEPT_DAYS = 30;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/**
+ * An erased document stays as an empty marker. That keeps its id taken, so the next document inherits no
+ * late page or payment. One that is merely in the trash always has `updatedAt`, even with no values.
+ */
+export const isErased = (document) =>
+  Boolean(document.trashedAt) && !document.updatedAt && Object.keys(documentValues(document)).length === 0;
+
+/** The days for which something that was set aside at the instant `since` is still kept. */
+export const daysKept = (since, now) =>
+  Math.ceil(KEPT_DAYS - Math.max(0, Date.parse(now) - Date.parse(since)) / DAY_MS);
+
+const edit = (kind, { id, ...body }) => ({ kind, id, body });
+const pageRemoval = ({ id }) => ({ kind: 'page', id, body: null });
+const allPagesOf = (pages, document) => pages.filter(({ documentId }) => documentId === document.id);
+
+// The functions below give edits for `saveAll`. A trashed document's pages are left as they are.
+export const trashDocument = (document, now) => [
+  edit('document', { ...document, updatedAt: document.updatedAt ?? now, trashedAt: now }),
+];
+export const trashPage = (page, now) => [edit('page', { ...page, trashedAt: now })];
+export const restoreItem = ({ kind, record }) => [edit(kind, { ...record, trashedAt: undefined })];
+
+export function eraseItem({ kind, record }, pages) {
+  if (kind === 'page') return [pageRemoval(record)];
+  const { id, type, trashedAt } = record;
+  return [
+    edit('document', { id, type, fields: {}, trashedAt }),
+    ...allPagesOf(pages, record).map(pageRemoval),
+  ];
+}
+
+/**
+ * What can be restored, last deleted first: `{kind, record, document, daysLeft, returnsAsEarlier}`.
+ * A trashed page is listed only while its document is out of the trash, since it has nowhere else to go.
+ */
+export function trashItems({ documents, pages }, now) {
+  const documentItems = documents
+    .filter((document) => document.trashedAt && !isErased(document))
+    .map((record) => ({
+      kind: 'document',
+      record,
+      document: record,
+      returnsAsEarlier: isReplaced(documents, record),
+    }));
+  const pageItems = pages
+    .filter(({ trashedAt }) => trashedAt)
+    .map((record) => ({
+      kind: 'page',
+      record,
+      document: documents.find(({ id }) => id === record.documentId),
+    }))
+    .filter(({ document }) => !document?.trashedAt);
+  return [...documentItems, ...pageItems]
+    .map((item) => ({ ...item, daysLeft: daysKept(item.record.trashedAt, now) }))
+    .sort((a, b) => Date.parse(b.record.trashedAt) - Date.parse(a.record.trashedAt));
+}
+
+/** The edits that erase what has rested in the trash for its full term. */
+export function purgeEdits({ documents, pages }, now) {
+  const isDue = ({ trashedAt }) => trashedAt && daysKept(trashedAt, now) <= 0;
+  const dueDocuments = documents.filter(isDue);
+  // An offline phone may add a page to a document that is erased already.
+  const dueIds = new Set(dueDocuments.map(({ id }) => id));
+  return [
+    ...dueDocuments
+      .filter((record) => !isErased(record))
+      .flatMap((record) => eraseItem({ kind: 'document', record }, [])),
+    ...pages.filter((page) => isDue(page) || dueIds.has(page.documentId)).map(pageRemoval),
+  ];
+}
