@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { apiUrl } from './app/config/apiUrl';
 import { AppRoot } from './app/navigation/AppRoot';
+import { LockGate } from './app/navigation/LockGate';
 import { PhoneColumn } from './app/navigation/PhoneColumn';
 import { Startup } from './app/navigation/Startup';
 import { createServices } from './app/services/createServices';
@@ -18,7 +19,9 @@ export default function App({ openServices = openConfiguredServices }) {
         <StatusBar style="auto" />
         <PhoneColumn>
           <Startup openServices={openServices}>
-            <AppRoot />
+            <LockGate>
+              <AppRoot />
+            </LockGate>
           </Startup>
         </PhoneColumn>
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGE_CODES } from '../domain/accounts/records.js';
 import { installDependencies } from './lib/prepare.js';
 import { ROOT, run } from './lib/run.js';
 
@@ -24,6 +25,14 @@ assert.match(
   readFileSync(join(scratch, 'ios/WorkPermitAssistant/Info.plist'), 'utf8'),
   /NotoSans-Regular\.ttf/,
 );
+assert.match(
+  readFileSync(join(scratch, 'android/app/src/main/java/app/workpermitassistant/MainActivity.kt'), 'utf8'),
+  /setRecentsScreenshotEnabled\(false\)/,
+);
+for (const language of LANGUAGE_CODES) {
+  const texts = join(scratch, `ios/WorkPermitAssistant/Supporting/${language}.lproj/InfoPlist.strings`);
+  assert.match(readFileSync(texts, 'utf8'), /NSCameraUsageDescription/);
+}
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];

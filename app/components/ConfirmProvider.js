@@ -1,5 +1,6 @@
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../hooks/useAccount';
 import { Dialog, PillButton, Text } from './kit';
 
 export const ConfirmContext = createContext(null);
@@ -8,6 +9,9 @@ export function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   const [question, setQuestion] = useState(null);
   const confirm = useCallback((asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })), []);
+  // A question that was left open under the lock is not for whoever signs in next.
+  const account = useAccount();
+  useEffect(() => () => setQuestion(null), [account]);
   const answer = (agreed) => {
     setQuestion(null);
     question.resolve(agreed);

@@ -2,6 +2,9 @@ import { codedError } from '../utils/codedError.js';
 import { createSerialQueue } from '../utils/serialQueue.js';
 import { MIGRATIONS } from './migrations.js';
 
+// expo-sqlite passes on only SQLite's words. A browser over its quota gives the second.
+const DISK_FULL = /disk is full|disk I\/O error/;
+
 /**
  * Migrates an expo-sqlite connection and puts it behind one queue, because two overlapping
  * transactions on a connection both reject and can still commit a row.
@@ -19,7 +22,7 @@ export async function createDatabase(connection, migrations = MIGRATIONS) {
       } catch (error) {
         // After some failures (a full disk) SQLite has rolled back already; the first error is the news.
         await connection.execAsync('ROLLBACK').catch(() => {});
-        throw error;
+        throw DISK_FULL.test(error.message) ? codedError('storageFull', { cause: error }) : error;
       }
     });
 

@@ -17,6 +17,7 @@ export function useSession() {
     signOut,
     deleteAccount,
     replaceRecoveryCode: session.replaceRecoveryCode,
+    provePassword: session.provePassword,
     dismissRecoveryCode,
   };
 }

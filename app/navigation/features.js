@@ -2,6 +2,7 @@ import { TABS } from '../config/tabs';
 import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
 import home from '../screens/home/feature';
+import lock from '../screens/lock/feature';
 import more from '../screens/more/feature';
 import pages from '../screens/pages/feature';
 import path from '../screens/path/feature';
@@ -11,7 +12,7 @@ import share from '../screens/share/feature';
 import stay from '../screens/stay/feature';
 import show from '../screens/show/feature';
 
-const features = [home, path, documents, pages, show, exam, more, stay, share, settings, reminders];
+const features = [home, path, documents, pages, show, exam, more, stay, share, settings, lock, reminders];
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, route.path]));
 

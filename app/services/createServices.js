@@ -4,6 +4,7 @@ import { openConnection } from '../database/openConnection';
 import { openAccount } from './account';
 import { createBackendClient } from './api/backendClient';
 import { renderPicture } from './images/renderPicture';
+import { createLock } from './lock/createLock';
 import { createJsonStorage } from './platform/jsonStorage';
 import { onForeground } from './platform/onForeground';
 import { onOnline } from './platform/onOnline';
@@ -39,8 +40,11 @@ export async function createServices({ apiUrl, adapter }) {
   const session = await createSession({
     backend,
     secrets: createJsonStorage(secrets),
-    openAccount: (entry) =>
-      openAccount({ ...entry, database, deviceId, renderPicture, onReferenceVersion: reference.refreshTo }),
+    async openAccount({ isRestored, ...entry }) {
+      const onReferenceVersion = reference.refreshTo;
+      const account = await openAccount({ ...entry, database, deviceId, renderPicture, onReferenceVersion });
+      return { ...account, lock: createLock({ localValues: account.localValues, isRestored }) };
+    },
   });
   const today = createToday();
 

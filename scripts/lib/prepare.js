@@ -15,6 +15,7 @@ const WEB_SOURCES = [
   'babel.config.cjs',
   'metro.config.cjs',
   'package-lock.json',
+  'scripts/make-installable.js',
   'scripts/make-offline.js',
 ];
 
@@ -52,6 +53,7 @@ export function buildWeb() {
   whenStale({ stampFile: 'dist/.built', sources, settings }, () => {
     console.log('Building the web app...');
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist']);
+    run('node', ['scripts/make-installable.js']);
     run('node', ['scripts/make-offline.js']);
   });
   return join(ROOT, 'dist');

@@ -1,15 +1,19 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../../theme/metrics';
+import { PrivacyContext } from './Concealed';
 import { IconButton } from './FieldFrame';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
-/** A sheet over the screen, shown for as long as it is mounted. */
+/** A sheet over the screen, shown for as long as it is mounted and the app is not locked. */
 export function Dialog({ title, onClose, tall, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isLocked, isAway } = useContext(PrivacyContext);
+  if (isLocked) return null;
   return (
     <Modal
       transparent
@@ -21,6 +25,7 @@ export function Dialog({ title, onClose, tall, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Stack
           flex={1}
+          opacity={isAway ? 0 : 1}
           backgroundColor="$scrim"
           justifyContent="flex-end"
           alignItems="center"

@@ -9,6 +9,8 @@ import chevronDown from 'lucide-react-native/icons/chevron-down';
 import chevronRight from 'lucide-react-native/icons/chevron-right';
 import clock from 'lucide-react-native/icons/clock';
 import cloud from 'lucide-react-native/icons/cloud';
+import erase from 'lucide-react-native/icons/delete';
+import download from 'lucide-react-native/icons/download';
 import eye from 'lucide-react-native/icons/eye';
 import eyeOff from 'lucide-react-native/icons/eye-off';
 import contract from 'lucide-react-native/icons/file-pen-line';
@@ -22,6 +24,7 @@ import info from 'lucide-react-native/icons/info';
 import key from 'lucide-react-native/icons/key-round';
 import language from 'lucide-react-native/icons/languages';
 import grid from 'lucide-react-native/icons/layout-grid';
+import lock from 'lucide-react-native/icons/lock-keyhole';
 import logOut from 'lucide-react-native/icons/log-out';
 import mapPin from 'lucide-react-native/icons/map-pin';
 import more from 'lucide-react-native/icons/menu';
@@ -41,6 +44,7 @@ import medical from 'lucide-react-native/icons/stethoscope';
 import trash from 'lucide-react-native/icons/trash';
 import alert from 'lucide-react-native/icons/triangle-alert';
 import undo from 'lucide-react-native/icons/undo-2';
+import upload from 'lucide-react-native/icons/upload';
 import user from 'lucide-react-native/icons/user';
 import sound from 'lucide-react-native/icons/volume-2';
 import close from 'lucide-react-native/icons/x';
@@ -70,7 +74,9 @@ const GLYPHS = {
   cloud,
   contract,
   documents,
+  download,
   edit,
+  erase,
   exam,
   eye,
   eyeOff,
@@ -81,6 +87,7 @@ const GLYPHS = {
   info,
   key,
   language,
+  lock,
   logOut,
   mapPin,
   medical,
@@ -100,6 +107,7 @@ const GLYPHS = {
   sound,
   trash,
   undo,
+  upload,
   user,
   visa,
   camera,

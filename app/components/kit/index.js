@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Card } from './CardSurface';
 export { CheckRow } from './CheckRow';
 export { ChoiceField } from './ChoiceField';
+export { Concealed, PrivacyContext } from './Concealed';
 export { DateField } from './DateField';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';

@@ -2,6 +2,7 @@ import common from './common.json';
 import documents from './documents.json';
 import exam from './exam.json';
 import home from './home.json';
+import lock from './lock.json';
 import onboarding from './onboarding.json';
 import pages from './pages.json';
 import path from './path.json';
@@ -16,6 +17,7 @@ export default {
   documents,
   exam,
   home,
+  lock,
   onboarding,
   pages,
   path,

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/kit';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useImageTransfers } from '../../hooks/useImageTransfers';
 
 export function TransferNotice() {
   const { t } = useTranslation();
-  const { total, missing, unsent, isOverQuota } = useImageTransfers();
+  const { total, missing, unsent, isOutOfSpace, isOverQuota } = useImageTransfers();
+  const progress = { done: total - missing, total };
+  const progressText = t(isOutOfSpace ? 'pages.noRoom' : 'pages.restoring', progress);
   return (
     <>
       {missing > 0 ? (
-        <Notice testID="pages-restoring" text={t('pages.restoring', { done: total - missing, total })} />
+        <Notice testID="pages-restoring" tone={isOutOfSpace ? 'warning' : 'muted'} text={progressText}>
+          <ProgressBar {...progress} label={progressText} />
+        </Notice>
       ) : null}
       {unsent > 0 ? <Notice testID="pages-unsent" text={t('pages.unsent', { number: unsent })} /> : null}
       {isOverQuota ? <Notice testID="pages-quota" tone="warning" text={t('pages.overQuota')} /> : null}

@@ -6,6 +6,7 @@ import { LanguageSection } from './LanguageSection';
 import { ProfileSection } from './ProfileSection';
 import { ReminderSection } from './ReminderSection';
 import { ScheduledList } from './ScheduledList';
+import { VaultSection } from './VaultSection';
 
 export default function SettingsScreen({ route }) {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export default function SettingsScreen({ route }) {
       <ProfileSection startOpen={route.params?.section === 'profile'} />
       <ReminderSection />
       <ScheduledList />
+      <VaultSection />
       <AccountSection />
       <Text variant="caption" tone="muted">
         {t('common.privateService')}

@@ -10,6 +10,7 @@ import { openImageStore } from './imageStore.js';
 const PAGE = { maxSide: 2000, quality: 0.85 };
 const THUMBNAIL = { maxSide: 240, quality: 0.7 };
 
+const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { cause }));
 const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 
 /**
@@ -24,6 +25,7 @@ export async function openImages({ repository, replica, client, renderPicture })
   // The backend's reason, by image. Forgotten at each launch, when they are offered again.
   const refusals = new Map();
   let isStopped = false;
+  let isOutOfSpace = false;
 
   // A server restored from a backup has a new epoch, and is sent every image again.
   const currentEpoch = () => String(replica.get().progress.epoch ?? '');
@@ -37,7 +39,7 @@ export async function openImages({ repository, replica, client, renderPicture })
   function describe() {
     const ids = [...replica.get().rows.values()].flatMap(({ body }) => imageIdsOf(body));
     ids.forEach((id) => awaitingRecord.delete(id));
-    return { states: new Map(ids.map((id) => [id, stateOf(id)])), refusals };
+    return { states: new Map(ids.map((id) => [id, stateOf(id)])), refusals, isOutOfSpace };
   }
 
   const status = createObservable(describe());
@@ -45,7 +47,7 @@ export async function openImages({ repository, replica, client, renderPicture })
   const idsIn = (state) => [...status.get().states].filter(([, its]) => its === state).map(([id]) => id);
 
   async function keep(id, bytes, sentEpoch) {
-    const thumbnail = await renderPicture(asDataUri(bytes), THUMBNAIL);
+    const thumbnail = await renderPicture(asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
     await store.save({ id, bytes, thumbnail: thumbnail.bytes, sentEpoch }).catch((cause) => {
       throw cause.code === 'unauthorized' ? cause : codedError('storageFull', { cause });
     });
@@ -66,7 +68,13 @@ export async function openImages({ repository, replica, client, renderPicture })
 
   async function download(id) {
     const epoch = currentEpoch();
-    await keep(id, await client.getBytes(`/images/${id}`), epoch);
+    const bytes = await client.getBytes(`/images/${id}`);
+    isOutOfSpace = false;
+    await keep(id, bytes, epoch).catch((error) => {
+      isOutOfSpace = error.code === 'storageFull';
+      publish();
+      throw error;
+    });
   }
 
   async function dropIfUnused(id) {
@@ -85,7 +93,7 @@ export async function openImages({ repository, replica, client, renderPicture })
       try {
         await job();
       } catch (error) {
-        if (['offline', 'timeout', 'unauthorized'].includes(error.code)) throw error;
+        if (['offline', 'timeout', 'unauthorized', 'storageFull'].includes(error.code)) throw error;
         // One image, perhaps still on its way from another phone, must not hold up the rest.
         failure = error;
       }
@@ -106,15 +114,24 @@ export async function openImages({ repository, replica, client, renderPicture })
     transfers.syncSoon();
   });
 
+  /** Stores an image under a given id, byte for byte. A record must then name it. */
+  function addAsIs(id, bytes) {
+    awaitingRecord.add(id);
+    return keep(id, bytes, null);
+  }
+
   /** Stores the picture at `uri`, after an optional `{rotate}` or `{frame}`. A record must then name it. */
   async function add(uri, edit) {
-    const { bytes, width, height } = await renderPicture(uri, { ...PAGE, ...edit }).catch((cause) => {
-      throw codedError('unreadableImage', { cause });
-    });
+    const { bytes, width, height } = await renderPicture(uri, { ...PAGE, ...edit }).catch(asUnreadable);
     const imageId = uuid();
-    awaitingRecord.add(imageId);
-    await keep(imageId, bytes, null);
+    await addAsIs(imageId, bytes);
     return { imageId, width, height };
+  }
+
+  /** Gives back the space of any of these new images that no record came to name. */
+  function release(ids) {
+    ids.forEach((id) => awaitingRecord.delete(id));
+    transfers.syncSoon();
   }
 
   return {
@@ -124,6 +141,9 @@ export async function openImages({ repository, replica, client, renderPicture })
     stop: transfers.stop,
     syncNow: transfers.syncNow,
     add,
+    addAsIs,
+    release,
+    has: (id) => store.get().has(id),
     bytes: store.bytes,
     dataUri: async (id) => asDataUri(await store.bytes(id)),
     thumbnailUri: async (id) => asDataUri(await store.thumbnail(id)),

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import bold from '../../../assets/fonts/NotoSans-Bold.ttf';
 import regular from '../../../assets/fonts/NotoSans-Regular.ttf';
 import { readBundled } from '../../utils/readBundled';
+import { asErrand } from '../platform/errands';
 import { paperOf, printoutHtml } from './printout';
 
 // Where expo-print writes on both systems.
@@ -44,7 +45,9 @@ export async function print(printout) {
   });
   const named = FOLDER + fileName(printout.title);
   await moveAsync({ from: uri, to: named });
-  await shareAsync(named, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: printout.title });
+  await asErrand(() =>
+    shareAsync(named, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: printout.title }),
+  );
 }
 
 /** Not part of `print`: on Android the chosen app may read the file after the share sheet has closed. */

@@ -53,9 +53,10 @@ export async function createSession({ backend, secrets, openAccount }) {
     return client;
   }
 
-  async function open({ user, tokens, recoveryCode = null, isNew, offlinePassword }) {
+  async function open({ user, tokens, recoveryCode = null, isNew, isRestored, offlinePassword }) {
     if (get().account) await close({});
-    const account = await openAccount({ user, client: createClient(user, tokens, offlinePassword), isNew });
+    const client = createClient(user, tokens, offlinePassword);
+    const account = await openAccount({ user, client, isNew, isRestored });
     set({ ...SIGNED_OUT, user, account, lastLogin: user.login, recoveryCode });
     account.sync.start();
     account.images.start();
@@ -122,8 +123,14 @@ export async function createSession({ backend, secrets, openAccount }) {
     await whileOpen(client, () => set({ ...get(), recoveryCode }));
   }
 
+  /** Throws unless this is the open account's password. It needs no signal once that has been typed here. */
+  async function provePassword({ password }) {
+    const credentials = { login: get().user.login, password };
+    if (!(await passwordChecks.verify(credentials))) await backend.post('/auth/sign-in', credentials);
+  }
+
   const stored = await secrets.read(KEY);
-  if (stored?.user) await open(stored);
+  if (stored?.user) await open({ ...stored, isRestored: true });
   else set({ ...SIGNED_OUT, ...stored });
 
   return {
@@ -134,6 +141,7 @@ export async function createSession({ backend, secrets, openAccount }) {
     signOut,
     deleteAccount,
     replaceRecoveryCode,
+    provePassword,
     signUp: async ({ login, password }) =>
       adopt(await backend.post('/auth/sign-up', { login, password }), { password, isNew: true }),
     recover: async ({ login, recoveryCode, password }) =>

@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useState } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { Concealed, Icon, PrivacyContext, Stack } from '../components/kit';
+import { useLock } from '../hooks/useLock';
+import { LockScreen } from '../screens/lock/LockScreen';
+
+/** iOS shows its app switcher while the app is only `inactive`, so that hides the content too. */
+function useAway(lock) {
+  const [isAway, setAway] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') lock?.onBackground();
+      if (state === 'active') lock?.onForeground();
+      setAway(state !== 'active');
+    });
+    return () => subscription?.remove();
+  }, [lock]);
+  return isAway;
+}
+
+const Cover = (props) => <Stack style={StyleSheet.absoluteFill} backgroundColor="$page" {...props} />;
+
+/** Covers the app while it is locked or in the background. What is under way beneath goes on. */
+export function LockGate({ children }) {
+  const { lock, isLocked } = useLock();
+  const isAway = useAway(lock);
+  const privacy = useMemo(() => ({ isLocked, isAway }), [isLocked, isAway]);
+  // At launch there is no work to keep, so nothing is drawn before the PIN.
+  const [hasOpened, setOpened] = useState(!isLocked);
+  if (!isLocked && !hasOpened) setOpened(true);
+
+  return (
+    <Stack flex={1} position="relative">
+      <PrivacyContext value={privacy}>
+        <Concealed when={isLocked}>{hasOpened ? children : null}</Concealed>
+      </PrivacyContext>
+      {isLocked ? (
+        <Cover>
+          <LockScreen />
+        </Cover>
+      ) : null}
+      {isAway && !isLocked ? (
+        <Cover testID="privacy-cover" alignItems="center" justifyContent="center">
+          <Icon name="shield" tone="brand" size={64} />
+        </Cover>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
+import { Icon, PillButton, Row, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useLock } from '../../hooks/useLock';
+import { useSession } from '../../hooks/useSession';
+import { Page } from '../../templates/Page';
+import { holdBackButton } from './holdBackButton';
+import { PinCheck } from './PinCheck';
+
+export function LockScreen() {
+  const { t } = useTranslation();
+  const { lock } = useLock();
+  const { user, signOut } = useSession();
+  const [attempt, busy] = useAttempt();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideMessage();
+    return holdBackButton();
+  }, []);
+
+  async function removePin() {
+    // The password is proof enough, even if a full disk keeps the old PIN in place.
+    await attempt(() => lock.setPin(null), t('lock.wasReset'));
+    lock.unlock();
+  }
+
+  return (
+    <Page testID="lock-screen">
+      <Row justifyContent="center" gap="$sm">
+        <Icon name="lock" tone="brand" />
+        <Text tone="muted">{user.login}</Text>
+      </Row>
+      <PinCheck title={t('lock.enter')} onPin={lock.unlock} onPassword={removePin} />
+      <PillButton
+        testID="lock-sign-out"
+        variant="ghost"
+        icon="logOut"
+        label={t('lock.otherAccount')}
+        busy={busy}
+        onPress={() => attempt(signOut)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState, BackHandler } from 'react-native';
+import { asErrand } from '../../../services/platform/errands';
+import { pressEach } from '../../../testing/insuredWorker';
+import { renderApp } from '../../../testing/renderApp';
+
+const profile = { status: 'visa', citizenship: 'IND', region: '77', entryDate: '2026-11-20' };
+const listeners = new Set();
+const become = (state) => act(async () => [...listeners].forEach((listener) => listener(state)));
+const typePin = (pin) => pressEach(...[...pin].map((digit) => `pin-${digit}`));
+const isLocked = () => Boolean(screen.queryByTestId('lock-screen'));
+
+async function unlock() {
+  await typePin('2580');
+  await waitFor(() => expect(isLocked()).toBe(false));
+}
+
+async function openWithPin() {
+  listeners.clear();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const { services } = await renderApp({ profile, now: '2027-01-06T09:00:00Z' });
+  await act(() => services.session.get().account.lock.setPin('2580'));
+}
+
+test('the app switcher sees a cover, and the background locks screens and dialogs but keeps typed text', async () => {
+  await openWithPin();
+  await pressEach('tab-More', 'row-Settings', 'settings-recovery');
+  await userEvent.type(await screen.findByTestId('new-code-password'), 'half');
+
+  await become('inactive');
+  expect(screen.getByTestId('privacy-cover')).toBeTruthy();
+  await become('active');
+  expect(isLocked()).toBe(false);
+
+  const onBack = jest.spyOn(BackHandler, 'addEventListener');
+  await become('background');
+  await become('active');
+  // These queries see what a screen reader sees.
+  expect(screen.queryByTestId('settings-pin')).toBeNull();
+  expect(screen.queryByTestId('new-code-password', { includeHiddenElements: true })).toBeNull();
+  expect(onBack.mock.lastCall[1]()).toBe(true);
+
+  await typePin('1111');
+  await screen.findByText('Wrong PIN. Try again.');
+  await unlock();
+  expect(screen.getByTestId('new-code-password').props.value).toBe('half');
+});
+
+test.each([
+  ['a minute', 60_000, false],
+  ['ten minutes', 600_000, true],
+  ['a clock set back', -60_000, true],
+])('a trip to the camera that ends after %s', async (_, elapsed, locks) => {
+  await openWithPin();
+  await asErrand(async () => {
+    await become('background');
+    jest.setSystemTime(Date.now() + elapsed);
+  });
+  await become('active');
+  expect(isLocked()).toBe(locks);
+});
+
+test('changing or removing the PIN takes the current one, and a new one is typed twice', async () => {
+  await openWithPin();
+  await pressEach('tab-More', 'row-Settings', 'settings-pin');
+  await screen.findByText('Enter your current PIN');
+  expect(screen.queryByTestId('pin-off')).toBeNull();
+  await typePin('2580');
+  await screen.findByText('Choose a new PIN');
+  await typePin('1234');
+  await screen.findByText('Enter it again');
+  await typePin('1235');
+  await screen.findByText(/The two PINs differ/);
+  await pressEach('pin-off');
+  await screen.findByText(/Anyone holding the phone/);
+  await become('background');
+  expect(isLocked()).toBe(false);
+});

@@ -1,0 +1,2 @@
+// A phone has only the keys on the screen.
+export function useDigitKeys() {}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, Text } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+import { useLock } from '../../hooks/useLock';
+
+export function VaultSection() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { hasPin } = useLock();
+  return (
+    <Card>
+      <Text variant="subheading">{t('lock.section')}</Text>
+      <ListRow
+        testID="settings-pin"
+        icon="lock"
+        title={t('lock.title')}
+        subtitle={t(hasPin ? 'lock.isOn' : 'lock.isOff')}
+        onPress={() => go('Pin')}
+      />
+    </Card>
+  );
+}
