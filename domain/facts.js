@@ -1,4 +1,5 @@
 import { PROFILE_ID } from './accounts/records.js';
+import { allPayments } from './payments/index.js';
 
 /** Everything that the rules read about one worker on one day. `list(kind)` gives that kind's records. */
 export function factsFromRecords(list, reference, today) {
@@ -7,7 +8,7 @@ export function factsFromRecords(list, reference, today) {
     documents: list('document'),
     steps: list('step'),
     trips: list('trip') ?? [],
-    payments: list('patentPayment'),
+    payments: allPayments(list('patentPayment'), list('manualPayment')),
     reference,
     today,
   };

@@ -11,10 +11,11 @@ export function useFacts() {
   const step = useRecords('step');
   const trip = useRecords('trip');
   const patentPayment = useRecords('patentPayment');
+  const manualPayment = useRecords('manualPayment');
   const reference = useReference();
   const today = useToday();
   return useMemo(() => {
-    const lists = { user, document, step, trip, patentPayment };
+    const lists = { user, document, step, trip, patentPayment, manualPayment };
     return factsFromRecords((kind) => lists[kind], reference, today);
-  }, [user, document, step, trip, patentPayment, reference, today]);
+  }, [user, document, step, trip, patentPayment, manualPayment, reference, today]);
 }

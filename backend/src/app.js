@@ -5,6 +5,7 @@ import { clientAddress } from './middleware/clientAddress.js';
 import { errorReply } from './middleware/errorReply.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { signedIn } from './middleware/signedIn.js';
+import { offeredProviders } from './providers/index.js';
 import { authRoutes } from './routes/auth.js';
 import { imageRoutes } from './routes/images.js';
 import { referenceRoutes } from './routes/reference.js';
@@ -25,7 +26,7 @@ function apiRoutes(services, config) {
   const api = new Hono()
     .use(uncachedByDefault, clientAddress(proxyCount))
     .get('/health', (c) => c.json({ status: 'ok' }))
-    .get('/config', (c) => c.json({ demo }))
+    .get('/config', (c) => c.json({ demo, providers: offeredProviders(services.providers) }))
     .get('/me', signedIn(services.sessions), (c) => c.json(c.var.user))
     .route('/auth', authRoutes(services))
     .route('/sync', syncRoutes(services))

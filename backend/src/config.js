@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { OperatorError } from './errors.js';
+import { readGateway } from './providers/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -28,6 +29,8 @@ export function readConfig(env, { demo = false } = {}) {
   if (env.TOKEN_SECRET && env.TOKEN_SECRET.length < MIN_SECRET_LENGTH) {
     throw new OperatorError(`TOKEN_SECRET must have at least ${MIN_SECRET_LENGTH} characters.`);
   }
+  // The app waits 15 s for the server, so a gateway must be given up on before that.
+  const gatewayTimeoutMs = wholeNumber(env, 'GATEWAY_TIMEOUT_MS', { fallback: 10_000, max: 14_000 });
   return {
     demo,
     host: env.HOST || '127.0.0.1',
@@ -39,6 +42,8 @@ export function readConfig(env, { demo = false } = {}) {
     publicUrl: publicUrl(env.PUBLIC_URL),
     proxyCount: wholeNumber(env, 'PROXY_COUNT', { fallback: 0, max: 9 }),
     tokenSecret: env.TOKEN_SECRET || null,
+    paymentGateway: readGateway(env, 'PAYMENT_GATEWAY', gatewayTimeoutMs),
+    registersGateway: readGateway(env, 'REGISTERS_GATEWAY', gatewayTimeoutMs),
     sentryOrigin: sentryOrigin(env.EXPO_PUBLIC_SENTRY_DSN),
   };
 }

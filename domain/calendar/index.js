@@ -56,3 +56,8 @@ export function addWorkingDays(day, count, calendar) {
 /** False when a count of working days between two neighbouring days can only be an estimate. */
 export const calendarCovers = (calendar, ...days) =>
   days.every((day) => publishedYear(calendar, yearOf(day)) !== undefined);
+
+const MOSCOW_OFFSET_MS = 3 * 60 * 60 * 1000;
+
+/** The day in Moscow, which keeps no summer time, at a moment in milliseconds or ISO text. */
+export const moscowDay = (time) => dayOf(new Date(new Date(time).getTime() + MOSCOW_OFFSET_MS));

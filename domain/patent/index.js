@@ -8,16 +8,42 @@ export const PAY_EARLY_DAYS = 4;
 /** All months are added to the issue day at once, so short months don't wear the day down. */
 export const paidThrough = (issueDate, months) => addDays(addMonths(issueDate, months), -1);
 
+export const patentNumberOf = ({ fields }) => [fields?.series, fields?.number].filter(Boolean).join(' ');
+
 /**
- * How long a patent is paid for: the months typed on the document, plus its paid payments.
- * Null while the issue date or the months are unknown.
+ * A worker may type next year's patent over this one, and its payments must not follow. They do
+ * outlive a corrected number, or a corrected issue day.
  */
+export function isPaymentFor(patentDocument, payment) {
+  const { id, issueDate } = patentDocument;
+  const { patentDocumentId, patentIssueDate = issueDate, patentNumber, paidOn } = payment;
+  if (patentDocumentId !== id) return false;
+  return (
+    patentIssueDate === issueDate || (patentNumber === patentNumberOf(patentDocument) && paidOn >= issueDate)
+  );
+}
+
+/** The payments that add months to this patent. Pending is not paid. */
+export const countedPayments = (patentDocument, payments) =>
+  payments.filter(
+    (payment) =>
+      payment.state === 'paid' && !payment.amongTypedMonths && isPaymentFor(patentDocument, payment),
+  );
+
+/** The months typed on the document, paid in the app and recorded as paid elsewhere, and their `total`. */
+export function paidMonths(patentDocument, payments = []) {
+  const typed = Math.max(0, Math.trunc(Number(patentDocument.fields?.monthsPaid)) || 0);
+  const parts = { typed, inApp: 0, elsewhere: 0 };
+  for (const { months, enteredByWorker } of countedPayments(patentDocument, payments)) {
+    parts[enteredByWorker ? 'elsewhere' : 'inApp'] += months;
+  }
+  return { ...parts, total: typed + parts.inApp + parts.elsewhere };
+}
+
+/** How long a patent is paid for. Null while the issue date or the months are unknown. */
 export function patentCover(patentDocument, payments = []) {
   if (!isDay(patentDocument?.issueDate)) return null;
-  const typedMonths = Math.max(0, Math.trunc(Number(patentDocument.fields?.monthsPaid)) || 0);
-  const months = payments
-    .filter((payment) => payment.state === 'paid' && payment.patentDocumentId === patentDocument.id)
-    .reduce((sum, payment) => sum + payment.months, typedMonths);
+  const months = paidMonths(patentDocument, payments).total;
   if (months === 0) return null;
 
   const monthsPaid = Math.min(months, MAX_PATENT_MONTHS);

@@ -3,6 +3,7 @@ import { recordSchemas as documentSchemas } from '../documents/records.js';
 import { recordSchemas as examSchemas } from '../exam/records.js';
 import { recordSchemas as pageSchemas } from '../pages/records.js';
 import { recordSchemas as pathSchemas } from '../path/records.js';
+import { recordSchemas as paymentSchemas } from '../payments/records.js';
 import { recordSchemas as staySchemas } from '../stay/records.js';
 
 /** The body schema of every kind that a device may write. Other kinds are written by the server alone. */
@@ -12,5 +13,6 @@ export const recordSchemas = {
   ...examSchemas,
   ...pageSchemas,
   ...pathSchemas,
+  ...paymentSchemas,
   ...staySchemas,
 };

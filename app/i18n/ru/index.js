@@ -1,4 +1,5 @@
 import common from './common.json';
+import demo from './demo.json';
 import documents from './documents.json';
 import exam from './exam.json';
 import home from './home.json';
@@ -14,6 +15,7 @@ import stay from './stay.json';
 
 export default {
   common,
+  demo,
   documents,
   exam,
   home,

@@ -65,6 +65,7 @@ export function createBackendClient({ apiUrl, adapter }) {
         contentType: 'image/jpeg',
         timeout: IMAGE_TIMEOUT_MS,
       }),
+    put: (url, data, accessToken) => request({ method: 'put', url, data, accessToken }),
     post: (url, data, accessToken) => request({ method: 'post', url, data, accessToken }),
   };
 }

@@ -1,4 +1,5 @@
 import { loadDataKey } from '../db/dataKey.js';
+import { createProviders } from '../providers/index.js';
 import { createAccounts } from './accounts.js';
 import { createImages } from './images.js';
 import { createLostVersions } from './lostVersions.js';
@@ -18,8 +19,10 @@ export async function createServices({ db, config, now = Date.now }) {
   const images = createImages({ db, key, config, now });
   const reference = createReference({ db, now });
   const lostVersions = createLostVersions({ db, serverRecords, now });
+  const providers = createProviders({ config, now });
   return {
     now,
+    providers,
     serverRecords,
     sessions,
     accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { moscowDay } from '../../../domain/calendar/index.js';
 import { factsFromRecords } from '../../../domain/facts.js';
 import {
   isActiveShare,
@@ -10,7 +11,6 @@ import {
 import { ownedImages } from '../db/ownedImages.js';
 import { shareLinks } from '../db/shareLinks.js';
 import { ApiError } from '../errors.js';
-import { moscowDay } from '../moscowTime.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const TOKEN_LENGTH = 32;

@@ -1,0 +1,37 @@
+import { moscowDay } from '../calendar/index.js';
+
+/** A payment is polled for this long, and blocks another meanwhile. */
+export const PENDING_MS = 24 * 60 * 60 * 1000;
+
+const fromServer = (payment) => ({ ...payment, paidOn: payment.paidAt && moscowDay(payment.paidAt) });
+const fromWorker = (payment) => ({
+  ...payment,
+  state: 'paid',
+  paidAt: payment.paidOn,
+  enteredByWorker: true,
+});
+
+/** Both kinds of record as one list: `facts.payments`. A paid one has its day in `paidOn`. */
+export const allPayments = (patentPayments = [], manualPayments = []) => [
+  ...patentPayments.map(fromServer),
+  ...manualPayments.map(fromWorker),
+];
+
+const timeOf = ({ paidAt, createdAt }) => paidAt ?? createdAt;
+
+export const newestFirst = (payments) => [...payments].sort((a, b) => (timeOf(a) < timeOf(b) ? 1 : -1));
+
+/** The newest paid payments that have a receipt image. */
+export function latestReceipts({ payments }, count) {
+  return newestFirst(payments.filter(({ state, receiptImageId }) => state === 'paid' && receiptImageId))
+    .slice(0, count)
+    .map(({ id, receiptImageId, paidAt, paidOn, months, amountMinor = null, enteredByWorker = false }) => ({
+      id,
+      receiptImageId,
+      paidAt,
+      paidOn,
+      months,
+      amountMinor,
+      enteredByWorker,
+    }));
+}
