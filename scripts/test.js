@@ -8,4 +8,5 @@ const nodeTests = ['domain', 'backend', 'modules', 'tests']
   .flatMap(filesUnder)
   .filter((file) => file.endsWith('.test.js') && !file.startsWith('tests/browser/'));
 run('node', ['--test', '--test-reporter=spec', ...nodeTests]);
+run('node', ['scripts/test-postgres.js']);
 run('jest', []);

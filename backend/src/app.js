@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { demoRoutes } from './demo/routes.js';
-import { clientAddress } from './middleware/clientAddress.js';
+import { caller } from './middleware/caller.js';
 import { errorReply } from './middleware/errorReply.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { signedIn } from './middleware/signedIn.js';
@@ -11,7 +11,7 @@ import { imageRoutes } from './routes/images.js';
 import { referenceRoutes } from './routes/reference.js';
 import { sharePageRoutes } from './routes/sharePages.js';
 import { shareRoutes } from './routes/shares.js';
-import { syncRoutes } from './routes/sync.js';
+import { answerIdleSync, syncRoutes } from './routes/sync.js';
 import { webRoutes } from './routes/web.js';
 
 const notFound = (c) => c.json({ error: { code: 'notFound' } }, 404);
@@ -22,9 +22,9 @@ async function uncachedByDefault(c, next) {
 }
 
 function apiRoutes(services, config) {
-  const { demo, proxyCount } = config;
+  const { demo } = config;
   const api = new Hono()
-    .use(uncachedByDefault, clientAddress(proxyCount))
+    .use(uncachedByDefault)
     .get('/health', (c) => c.json({ status: 'ok' }))
     .get('/config', (c) => c.json({ demo, providers: offeredProviders(services.providers) }))
     .get('/me', signedIn(services.sessions), (c) => c.json(c.var.user))
@@ -39,7 +39,13 @@ function apiRoutes(services, config) {
 
 /** The API under /api, share pages under /s and, when `config.webDir` is set, the web app everywhere else. */
 export function createApp({ services, config, log }) {
-  const app = new Hono().use(securityHeaders(config), compress()).route('/api', apiRoutes(services, config));
+  const app = new Hono()
+    .use('/api/*', caller(services, config))
+    // Ahead of the page headers and compression, which would cost more than this reply does.
+    .post('/api/sync', answerIdleSync(services.idleSync))
+    .use(securityHeaders(config), compress())
+    .use('/s/*', caller(services, config))
+    .route('/api', apiRoutes(services, config));
   app.route('/s', sharePageRoutes(services, config));
   if (config.webDir) app.route('/', webRoutes(config.webDir));
   return app.notFound(notFound).onError(errorReply(log));

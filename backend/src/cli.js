@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { backUp, copyEmbedded, markRestored, restore } from './admin/backup.js';
 import { readConfig } from './config.js';
-import { openDatabase } from './db/database.js';
+import { isPostgresUrl, withDatabase } from './db/database.js';
 import { OperatorError, runProgram } from './errors.js';
 import { createServices } from './services/index.js';
 
@@ -10,8 +12,11 @@ const USAGE = `Usage: npm run admin -- COMMAND
   reference export FILE   write the reference tables in force to a new file
   reference import FILE   check FILE and put it in force
   reference reset         go back to the tables that came with this release
-  mark-restored           after restoring a backup, make every device send its records again
-DATA_DIR must be the same as the server's.`;
+  backup FILE             write all data to a new file, while the server runs; the key is not in it
+  restore FILE            load a backup, with the server stopped; --replace overwrites present data
+  copy-embedded           copy the SQLite store in DATA_DIR to DATABASE_URL, with the server stopped
+  mark-restored           after restoring by other means, make every device send its records again
+The settings must be the same as the server's.`;
 
 // npm runs scripts from the project's root, and notes here where the operator was.
 const operatorPath = (file) => resolve(process.env.INIT_CWD ?? '.', file);
@@ -49,32 +54,51 @@ const COMMANDS = {
     return `The bundled tables, version ${await reference.version()}, are in force.`;
   },
 
-  async 'mark-restored'({ sync, shares }) {
-    await shares.revokeAll();
-    await sync.startNewEpoch();
+  async 'backup FILE'(services, file) {
+    return `Wrote ${file}. ${await backUp(services, file)}
+It cannot be restored without the key, DATA_KEY or DATA_DIR/data.key. Keep a copy of that somewhere else.`;
+  },
+
+  async 'mark-restored'(services) {
+    await markRestored(services);
     return 'Every device will send its records again at its next sync.';
   },
 };
 
-await runProgram(async () => {
-  const words = process.argv.slice(2);
-  if (['help', '--help', '-h'].includes(words[0])) return console.log(USAGE);
-  const name = words.map((word, index) => (index === 2 ? 'FILE' : word)).join(' ');
-  if (!Object.hasOwn(COMMANDS, name)) throw new OperatorError(USAGE);
+// These may find no database yet, or one under another key.
+const LOADING_COMMANDS = {
+  async 'restore FILE'(config, file, { replace }) {
+    return `Restored. ${await restore(config, file, { mayReplace: replace })} Devices will send their later edits again.`;
+  },
 
-  const config = readConfig(process.env);
+  async 'copy-embedded'(config) {
+    return `Copied. ${await copyEmbedded(config)} Start the servers with these settings, then delete ${config.databaseFile}.`;
+  },
+};
+
+function withServices(config, work) {
   // A mistyped DATA_DIR would otherwise take the change into a database that no server reads.
-  if (!existsSync(config.databaseFile)) {
+  if (!isPostgresUrl(config.database) && !existsSync(config.database)) {
     throw new OperatorError(
-      `There is no database at ${config.databaseFile}. Start the server once, or set DATA_DIR.`,
+      `There is no database at ${config.database}. Start the server once, or set DATA_DIR.`,
     );
   }
-  const db = await openDatabase(config.databaseFile);
-  try {
-    console.log(
-      await COMMANDS[name](await createServices({ db, config }), words[2] && operatorPath(words[2])),
-    );
-  } finally {
-    await db.destroy();
-  }
+  return withDatabase(config.database, async (db) => work({ db, ...(await createServices({ db, config })) }));
+}
+
+await runProgram(async () => {
+  const options = { help: { type: 'boolean', short: 'h' }, replace: { type: 'boolean' } };
+  const { values, positionals: words } = parseArgs({ options, allowPositionals: true });
+  if (values.help || words[0] === 'help') return console.log(USAGE);
+  const name = [words.join(' '), [...words.slice(0, -1), 'FILE'].join(' ')].find((candidate) =>
+    Object.hasOwn({ ...COMMANDS, ...LOADING_COMMANDS }, candidate),
+  );
+  if (!name) throw new OperatorError(USAGE);
+
+  const [config, file] = [readConfig(process.env), operatorPath(words.at(-1))];
+  console.log(
+    name in LOADING_COMMANDS
+      ? await LOADING_COMMANDS[name](config, file, values)
+      : await withServices(config, (services) => COMMANDS[name](services, file)),
+  );
 });

@@ -1,14 +1,18 @@
-import { resolve } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { BlockList, isIPv6 } from 'node:net';
+import { join, resolve } from 'node:path';
+import { createSecureContext } from 'node:tls';
+import { isPostgresUrl } from './db/database.js';
 import { OperatorError } from './errors.js';
 import { readGateway } from './providers/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
 
-function wholeNumber(env, name, { fallback, max }) {
+function wholeNumber(env, name, { fallback, min = 0, max }) {
   const text = env[name];
   if (!text) return fallback;
-  if (/^\d+$/.test(text) && Number(text) <= max) return Number(text);
-  throw new OperatorError(`${name} must be a whole number from 0 to ${max}, not "${text}".`);
+  if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
+  throw new OperatorError(`${name} must be a whole number from ${min} to ${max}, not "${text}".`);
 }
 
 function sentryOrigin(dsn) {
@@ -24,6 +28,68 @@ function publicUrl(text) {
   throw new OperatorError('PUBLIC_URL must be a web address with no path, such as https://permits.example.');
 }
 
+/** The values of settings that only work together, or null when none is set. */
+function allOrNone(env, names) {
+  const missing = names.filter((name) => !env[name]);
+  if (missing.length === names.length) return null;
+  if (missing.length > 0)
+    throw new OperatorError(`Set ${missing.join(' and ')} too, or none of ${names.join(', ')}.`);
+  return names.map((name) => env[name]);
+}
+
+function tls(env) {
+  const files = allOrNone(env, ['TLS_CERT_FILE', 'TLS_KEY_FILE']);
+  if (!files) return null;
+  try {
+    const [cert, key] = files.map((file) => readFileSync(file));
+    createSecureContext({ cert, key });
+    return { cert, key };
+  } catch (error) {
+    throw new OperatorError(
+      `TLS_CERT_FILE and TLS_KEY_FILE must hold a PEM certificate and its key: ${error.message}`,
+    );
+  }
+}
+
+function bucket(env) {
+  const settings = allOrNone(env, ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']);
+  if (!settings) return null;
+  const [url, accessKeyId, secretAccessKey] = settings;
+  if (!/^https?:\/\/[^@?#]+$/.test(url) || !URL.canParse(url)) {
+    throw new OperatorError('S3_URL must be a bucket’s address, such as https://s3.example/permits.');
+  }
+  return { url: url.replace(/\/+$/, ''), accessKeyId, secretAccessKey, region: env.S3_REGION || 'us-east-1' };
+}
+
+function storage(env) {
+  const dataDir = resolve(env.DATA_DIR || 'data');
+  const databaseFile = join(dataDir, 'server.sqlite');
+  if (env.DATABASE_URL && !isPostgresUrl(env.DATABASE_URL)) {
+    throw new OperatorError('DATABASE_URL must start with postgres://. Leave it out to use SQLite.');
+  }
+  if (env.DATABASE_URL && !env.DATA_KEY) {
+    throw new OperatorError(
+      `DATABASE_URL needs DATA_KEY, the same on every server: the content of ${join(dataDir, 'data.key')} if you are moving from there, or else the output of "openssl rand -hex 32".`,
+    );
+  }
+  return { dataDir, databaseFile, database: env.DATABASE_URL || databaseFile, bucket: bucket(env) };
+}
+
+const DEMO_STORAGE = { dataDir: null, databaseFile: null, database: null, bucket: null };
+
+const LOOPBACK = new BlockList();
+LOOPBACK.addSubnet('127.0.0.0', 8);
+LOOPBACK.addAddress('::1', 'ipv6');
+
+/** Passwords and passports must not cross a network in the clear. */
+export function assertSafeToListen({ host, tls, proxyCount }) {
+  const isLoopback = host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+  if (isLoopback || tls || proxyCount > 0) return;
+  throw new OperatorError(
+    `HOST=${host} would serve plain HTTP to the network. Set TLS_CERT_FILE and TLS_KEY_FILE, or PROXY_COUNT=1 if your own TLS proxy stands in front.`,
+  );
+}
+
 /** Every setting of the server. Demo mode comes from the command line alone, never from the environment. */
 export function readConfig(env, { demo = false } = {}) {
   if (env.TOKEN_SECRET && env.TOKEN_SECRET.length < MIN_SECRET_LENGTH) {
@@ -35,7 +101,9 @@ export function readConfig(env, { demo = false } = {}) {
     demo,
     host: env.HOST || '127.0.0.1',
     port: wholeNumber(env, 'PORT', { fallback: 3000, max: 65535 }),
-    databaseFile: demo ? null : resolve(env.DATA_DIR || 'data', 'server.sqlite'),
+    tls: tls(env),
+    ...(demo ? DEMO_STORAGE : storage(env)),
+    requestsPerMinute: wholeNumber(env, 'REQUESTS_PER_MINUTE', { fallback: 3000, min: 1, max: 100_000_000 }),
     dataKey: env.DATA_KEY || null,
     imageQuotaBytes: wholeNumber(env, 'IMAGE_QUOTA_MB', { fallback: 500, max: 100_000 }) * 1024 * 1024,
     webDir: env.WEB_DIR ? resolve(env.WEB_DIR) : null,

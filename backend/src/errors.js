@@ -9,6 +9,13 @@ export class ApiError extends Error {
 }
 
 export const unauthorized = () => new ApiError(401, 'unauthorized');
+export const tooManyAttempts = (waitMs) =>
+  new ApiError(429, 'tooManyAttempts', { retryAfterSeconds: Math.ceil(waitMs / 1000) });
+
+/** For background work on an account that may be deleted at any moment. */
+export function unlessAccountIsGone(error) {
+  if (error.code !== 'unauthorized') throw error;
+}
 
 /** A mistake that the operator can mend from the message alone. */
 export class OperatorError extends Error {}

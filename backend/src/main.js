@@ -1,52 +1,52 @@
-import { once } from 'node:events';
-import { isIPv6 } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { createAdaptorServer } from '@hono/node-server';
-import pino from 'pino';
 import { createApp } from './app.js';
-import { readConfig } from './config.js';
-import { openDatabase } from './db/database.js';
-import { OperatorError, runProgram } from './errors.js';
+import { assertSafeToListen, readConfig } from './config.js';
+import { isPostgresUrl, withDatabase } from './db/database.js';
+import { runProgram } from './errors.js';
 import { createScheduler } from './jobs/scheduler.js';
+import { listen } from './listen.js';
+import { createLog } from './log.js';
 import { createServices } from './services/index.js';
 
-const SHUTDOWN_GRACE_MS = 5000;
+const SHUTDOWN_GRACE_MS = 8000;
 
-async function listen(app, { host, port }) {
-  const server = createAdaptorServer({ fetch: app.fetch }).listen(port, host);
-  await once(server, 'listening').catch((error) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new OperatorError(`Port ${port} is in use. Set PORT to a free one.`);
+// The listeners stay: under npm, Ctrl+C arrives twice, and the second must not cut the shutdown short.
+const stopSignal = () => new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+
+function describeStorage({ demo, database, bucket }) {
+  if (demo) return 'Demo: nothing is saved.';
+  return `Data: ${isPostgresUrl(database) ? 'PostgreSQL' : database}${bucket ? `, images in ${bucket.url}` : ''}`;
+}
+
+async function serve(db, config) {
+  const log = createLog();
+  process.on('uncaughtException', (error) => {
+    log.fatal({ err: error }, 'The server crashed');
+    process.exit(1);
   });
-  return server;
-}
 
-function stopOnSignal(server, scheduler, db) {
-  function stop() {
-    server.close(() => scheduler.stop().then(() => db.destroy()));
-    setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-  }
-  process.once('SIGINT', stop).once('SIGTERM', stop);
-}
-
-await runProgram(async () => {
-  const { values } = parseArgs({ options: { demo: { type: 'boolean' } } });
-  const config = readConfig(process.env, values);
-  const log = pino(pino.destination(process.stderr.fd));
-  const db = await openDatabase(config.databaseFile);
   const services = await createServices({ db, config });
+  await services.imageStore.assertUsable();
   if (await services.reference.hidesNewerBundle()) {
     log.warn('This release has newer reference tables than the imported ones. See docs/operating.md.');
   }
 
   const server = await listen(createApp({ services, config, log }), config);
   const scheduler = createScheduler({ db, services, log });
+  const stopped = stopSignal();
   scheduler.start();
-  stopOnSignal(server, scheduler, db);
+  console.log(`Work Permit Assistant is at ${server.url}\n${describeStorage(config)}`);
 
-  const { address, port } = server.address();
-  const storage = config.demo ? 'Demo: nothing is saved.' : `Data: ${config.databaseFile}`;
-  console.log(
-    `Work Permit Assistant is at http://${isIPv6(address) ? `[${address}]` : address}:${port}\n${storage}`,
-  );
+  await stopped;
+  await Promise.race([Promise.all([server.close(), scheduler.stop()]), setTimeout(SHUTDOWN_GRACE_MS)]);
+}
+
+await runProgram(async () => {
+  const { values } = parseArgs({ options: { demo: { type: 'boolean' } } });
+  const config = readConfig(process.env, values);
+  assertSafeToListen(config);
+  await withDatabase(config.database, (db) => serve(db, config));
+  // What outlasted the grace was never acknowledged, and devices will send it again.
+  process.exit(0);
 });

@@ -22,7 +22,7 @@ export const syncRequestSchema = object({
 }).required();
 
 const isContainer = (value) => typeof value === 'object' && value !== null;
-const nestsDeeperThan = (value, depth) =>
+export const nestsDeeperThan = (value, depth) =>
   isContainer(value) &&
   (depth === 0 || Object.values(value).some((child) => nestsDeeperThan(child, depth - 1)));
 

@@ -16,6 +16,7 @@ const WEB_SOURCES = [
   'metro.config.cjs',
   'package-lock.json',
   'scripts/make-installable.js',
+  'scripts/compress-web.js',
   'scripts/make-offline.js',
 ];
 
@@ -55,6 +56,7 @@ export function buildWeb() {
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist']);
     run('node', ['scripts/make-installable.js']);
     run('node', ['scripts/make-offline.js']);
+    run('node', ['scripts/compress-web.js']);
   });
   return join(ROOT, 'dist');
 }

@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import { createBackendClient } from '../../app/services/api/backendClient.js';
 import { nextStamp, stampTime } from '../../domain/sync/stamps.js';
+import { startServer } from '../browser/support/server.js';
 import { createDevice, LINKS } from './device.js';
 
-const MAIN = fileURLToPath(new URL('../../backend/src/main.js', import.meta.url));
 const YEAR_MS = 365 * 86_400_000;
 
 let dataDir, server, backend;
@@ -19,20 +16,12 @@ let workerCount = 0;
 
 before(async () => {
   dataDir = await mkdtemp(join(tmpdir(), 'sync-'));
-  const env = { ...process.env, PORT: '0', DATA_DIR: dataDir };
-  server = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  const apiUrl = await new Promise((resolve, reject) => {
-    server.once('exit', () => reject(new Error('The backend did not start')));
-    server.stdout.on('data', (text) => {
-      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(text);
-      if (address) resolve(address[0]);
-    });
-  });
-  backend = createBackendClient({ apiUrl });
+  server = await startServer({ dataDir, env: { WEB_DIR: '' } });
+  backend = createBackendClient({ apiUrl: server.url });
 });
 
 after(async () => {
-  if (server.kill()) await once(server, 'exit');
+  await server.stop();
   await rm(dataDir, { recursive: true });
 });
 

@@ -62,6 +62,7 @@ test('a bad request names its field and creates nothing', async (t) => {
     [[], 400, 'invalidField', 'body'],
     ['{"login":', 400, 'invalidJson', 'body'],
     [undefined, 400, 'invalidJson', 'body'],
+    [{ ...WORKER, extra: JSON.parse(`${'['.repeat(16)}${']'.repeat(16)}`) }, 400, 'invalidField', 'body'],
     [{ ...WORKER, login: 'x'.repeat(9000) }, 413, 'tooLarge', 'body'],
   ];
   for (const [body, ...refusal] of cases) assertRefused(await api.post('/auth/sign-up', body), ...refusal);

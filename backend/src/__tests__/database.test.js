@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { openDatabase } from '../db/database.js';
 import { migrate, MIGRATIONS } from '../db/migrate.js';
-import { temporaryFolder } from './support.js';
+import { temporaryDatabase, temporaryFolder } from './storage.js';
 
 test('the database is private to its user and flushes every commit', async (t) => {
   const file = join(temporaryFolder(t), 'new', 'server.sqlite');
@@ -17,12 +17,12 @@ test('the database is private to its user and flushes every commit', async (t) =
 });
 
 test('a migration that fails halfway leaves nothing, and a newer database is refused', async (t) => {
-  const db = (await openDatabase(null)).withoutPlugins();
+  const db = (await openDatabase(await temporaryDatabase(t))).withoutPlugins();
   t.after(() => db.destroy());
   const addTable = ({ schema }) => schema.createTable('extra').addColumn('id', 'text').execute();
   const failing = (transaction) => addTable(transaction).then(() => Promise.reject(new Error('Halfway')));
 
   await assert.rejects(migrate(db, { ...MIGRATIONS, '999-extra': { up: failing } }), /Halfway/);
   await migrate(db, { ...MIGRATIONS, '999-extra': { up: addTable } });
-  await assert.rejects(migrate(db), /999-extra/);
+  await assert.rejects(migrate(db), /newer release.*999-extra/);
 });

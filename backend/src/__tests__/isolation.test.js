@@ -59,6 +59,24 @@ async function rowsOwnedBy(db, userId) {
   return rows;
 }
 
+async function everyRow(db) {
+  const tables = await db.withoutPlugins().introspection.getTables();
+  const rows = await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute()));
+  return Object.fromEntries(tables.map(({ name }, index) => [name, rows[index]]));
+}
+
+test('a deleted account leaves no row in any table', async (t) => {
+  const api = await openBackend(t, { demo: true });
+  const { grant } = await furnish(api);
+  await api.post('/auth/sign-in', { ...WORKER, password: 'a mistyped password' });
+  await api.succeed('/auth/delete-account', WORKER, grant);
+
+  // What stays is the installation's own, and the attempts that were counted by address.
+  const { secrets, grant_counts, attempts, ...others } = await everyRow(api.db);
+  assert.deepEqual(attempts.map(({ kind }) => kind).sort(), ['address', 'signUp']);
+  assert.deepEqual(Object.values(others).flat(), []);
+});
+
 test('a second account gets nothing of the first from any route, and changes nothing of it', async (t) => {
   const api = await openBackend(t, { demo: true });
   assert.deepEqual([...routesOf(api.app)].sort(), Object.keys(TRIES).sort());

@@ -1,20 +1,11 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { defaultReference } from '../../../domain/reference/index.js';
 import { createReference } from '../services/reference.js';
-import { openBackend, temporaryFolder } from './support.js';
-
-const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
-
-const admin = (folder, ...words) =>
-  spawnSync(process.execPath, [CLI, ...words], {
-    env: { DATA_DIR: folder, INIT_CWD: folder },
-    encoding: 'utf8',
-  });
+import { temporaryStorage } from './storage.js';
+import { admin, openBackend, temporaryFolder } from './support.js';
 
 function withRate(tables, kopecks) {
   const edited = structuredClone(tables);
@@ -23,34 +14,35 @@ function withRate(tables, kopecks) {
 }
 
 async function runningServer(t) {
-  const folder = temporaryFolder(t);
-  const api = await openBackend(t, { env: { DATA_DIR: folder } });
+  const env = await temporaryStorage(t);
+  const folder = env.DATA_DIR;
+  const api = await openBackend(t, { env });
   function importFile(content) {
     writeFileSync(join(folder, 'edited.json'), content);
-    return admin(folder, 'reference', 'import', 'edited.json');
+    return admin(env, 'reference', 'import', 'edited.json');
   }
-  return { ...api, folder, importFile, served: async () => (await api.get('/reference')).body };
+  return { ...api, env, folder, importFile, served: async () => (await api.get('/reference')).body };
 }
 
 test('an exported file, edited and saved with a byte order mark, is served without a restart', async (t) => {
-  const { folder, importFile, served, sync, signUp } = await runningServer(t);
+  const { env, folder, importFile, served, sync, signUp } = await runningServer(t);
   assert.deepEqual(await served(), defaultReference);
-  assert.equal(admin(folder, 'reference', 'export', 'tables.json').status, 0);
+  assert.equal((await admin(env, 'reference', 'export', 'tables.json')).code, 0);
   const edited = withRate(JSON.parse(readFileSync(join(folder, 'tables.json'))), 1_234_500);
 
-  assert.equal(importFile(`\ufeff${JSON.stringify(edited)}`).status, 0);
+  assert.equal((await importFile(`\ufeff${JSON.stringify(edited)}`)).code, 0);
   assert.deepEqual(await served(), { ...edited, version: 1001 });
   assert.equal((await sync(await signUp())).referenceVersion, 1001);
 
   const asUtf16 = Buffer.from(`\ufeff${JSON.stringify(edited)}`, 'utf16le');
-  assert.match(importFile(asUtf16).stdout, /same as version 1001/);
+  assert.match((await importFile(asUtf16)).stdout, /same as version 1001/);
 });
 
 test('a bad file is refused with the place of the fault, and changes nothing', async (t) => {
   const { importFile, served } = await runningServer(t);
-  const inRoubles = importFile(JSON.stringify(withRate(defaultReference, 9000)));
-  const cutShort = importFile('{"version": 1,');
-  assert.deepEqual([inRoubles.status, cutShort.status], [1, 1]);
+  const inRoubles = await importFile(JSON.stringify(withRate(defaultReference, 9000)));
+  const cutShort = await importFile('{"version": 1,');
+  assert.deepEqual([inRoubles.code, cutShort.code], [1, 1]);
   assert.match(inRoubles.stderr, /regions\[0\]\.monthlyKopecks/);
   assert.match(cutShort.stderr, /is not JSON/);
   assert.deepEqual(await served(), defaultReference);
@@ -58,12 +50,12 @@ test('a bad file is refused with the place of the fault, and changes nothing', a
 
 test('the command neither makes a database of its own nor overwrites a file', async (t) => {
   const empty = temporaryFolder(t);
-  assert.match(admin(empty, 'reference', 'reset').stderr, /There is no database/);
+  assert.match((await admin({ DATA_DIR: empty }, 'reference', 'reset')).stderr, /There is no database/);
   assert.deepEqual(readdirSync(empty), []);
 
-  const { folder } = await runningServer(t);
+  const { env, folder } = await runningServer(t);
   writeFileSync(join(folder, 'mine.json'), 'edits');
-  assert.equal(admin(folder, 'reference', 'export', 'mine.json').status, 1);
+  assert.equal((await admin(env, 'reference', 'export', 'mine.json')).code, 1);
   assert.equal(readFileSync(join(folder, 'mine.json'), 'utf8'), 'edits');
 });
 
@@ -82,9 +74,9 @@ test('the operator’s tables outlast a release until they are reset, and no ver
 });
 
 test('mark-restored gives devices a new epoch', async (t) => {
-  const { folder, sync, signUp } = await runningServer(t);
+  const { env, sync, signUp } = await runningServer(t);
   const grant = await signUp();
   const { epoch } = await sync(grant);
-  assert.equal(admin(folder, 'mark-restored').status, 0);
+  assert.equal((await admin(env, 'mark-restored')).code, 0);
   assert.notEqual((await sync(grant, { epoch })).epoch, epoch);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ACCESS_LIFETIME_MS, REFRESH_LIFETIME_MS } from '../services/sessions.js';
+import { temporaryStorage } from './storage.js';
 import { assertRefused, openBackend, WORKER } from './support.js';
 
 async function signedUp(t) {
@@ -17,10 +18,31 @@ async function signedUp(t) {
 test('only this server’s access token opens /api/me', async (t) => {
   const { get, grant, assertSpent } = await signedUp(t);
   const elsewhere = await signedUp(t);
-  for (const token of [null, { accessToken: 'text' }, { accessToken: grant.refreshToken }, elsewhere.grant]) {
+  const [header, , signature] = grant.accessToken.split('.');
+  const altered = [header, elsewhere.grant.accessToken.split('.')[1], signature].join('.');
+  const unsigned = grant.accessToken.replace(signature, '');
+  for (const token of [
+    null,
+    { accessToken: altered },
+    { accessToken: unsigned },
+    { accessToken: 'text' },
+    { accessToken: grant.refreshToken },
+    elsewhere.grant,
+  ]) {
     assertRefused(await get('/me', token), 401, 'unauthorized');
   }
   await assertSpent({ refreshToken: grant.accessToken });
+});
+
+test('a secret that an earlier release stored plain still opens its tokens, and is sealed', async (t) => {
+  const [env, secret] = [await temporaryStorage(t), 'the secret that signed the earlier tokens'];
+  const earlier = await openBackend(t, { env: { ...env, TOKEN_SECRET: secret } });
+  const grant = await earlier.signUp();
+  await earlier.db.insertInto('secrets').values({ name: 'tokens', value: secret }).execute();
+
+  const { db, get } = await openBackend(t, { env });
+  assert.equal((await get('/me', grant)).status, 200);
+  assert.ok(!JSON.stringify(await db.selectFrom('secrets').selectAll().execute()).includes(secret));
 });
 
 test('an expired access token is renewed, and a session left unused ends', async (t) => {

@@ -1,24 +1,23 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { createApp } from '../app.js';
 import { readConfig } from '../config.js';
 import { openDatabase } from '../db/database.js';
+import { createLog } from '../log.js';
 import { createServices } from '../services/index.js';
+import { temporaryDatabase, temporaryStorage } from './storage.js';
+
+export { temporaryFolder } from './storage.js';
 
 export const WORKER = { login: 'Jasur Misolov', password: 'a long password' };
 
+const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 const START = Date.UTC(2027, 0, 6, 9);
-
-export function temporaryFolder(test) {
-  const folder = mkdtempSync(join(tmpdir(), 'backend-'));
-  test.after(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 /** An insurance policy as a device would push it, edited at millisecond `time`. */
 export const policy = (id, insurer, time = 1) => ({
@@ -39,10 +38,12 @@ export const photoOf = (side = 64) =>
 /** Calls on the API through `send`, which is shaped like fetch. */
 export function apiClient(send) {
   async function call(method, path, { body, grant, headers }) {
+    const payload = typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body);
+    const length = payload && { 'Content-Length': Buffer.byteLength(payload) };
     const response = await send(`/api${path}`, {
       method,
-      body: typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
-      headers: { ...headers, ...(grant && { Authorization: `Bearer ${grant.accessToken}` }) },
+      body: payload,
+      headers: { ...length, ...headers, ...(grant && { Authorization: `Bearer ${grant.accessToken}` }) },
     });
     return { status: response.status, headers: response.headers, body: await response.json() };
   }
@@ -65,24 +66,42 @@ export function apiClient(send) {
   };
 }
 
-/** The whole app in this process, with a clock that the test moves. In memory unless `env` has DATA_DIR. */
-export async function openBackend(test, { env = {}, demo, time = START, clock = { time } } = {}) {
-  const config = readConfig(env, { demo });
-  const db = await openDatabase(env.DATA_DIR ? config.databaseFile : null);
+/**
+ * The whole app in this process, with a clock that the test moves. Its storage is its own, in memory or
+ * on PostgreSQL, unless `env` names one.
+ */
+export async function openBackend(
+  test,
+  { env = {}, demo, time = START, clock = { time }, db: sharedDb } = {},
+) {
+  const { database, dataDir } = env.DATA_DIR ? readConfig(env) : { database: await temporaryDatabase(test) };
+  const config = { ...readConfig(env, { demo }), dataDir };
+  const db = sharedDb ?? (await openDatabase(database));
   test.after(() => db.destroy());
   const logged = [];
   const services = await createServices({ db, config, now: () => clock.time });
-  const log = { error: (entry) => logged.push(entry) };
+  const log = createLog({ write: (line) => logged.push(JSON.parse(line)) });
   const app = createApp({ services, config, log });
   return { ...apiClient(app.request), app, db, services, clock, log, logged };
 }
 
-/** Two servers that share their storage and their clock, and nothing else. */
+/**
+ * Two servers that share their storage and their clock, and nothing else. On SQLite they also share the
+ * connection: in one process, a wait for the other's lock would block the thread that holds it.
+ */
 export async function openTwoServers(test, options) {
-  const env = { DATA_DIR: temporaryFolder(test), ...options?.env };
+  const env = { ...(await temporaryStorage(test)), ...options?.env };
   const first = await openBackend(test, { ...options, env });
-  return [first, await openBackend(test, { ...options, env, clock: first.clock })];
+  const db = env.DATABASE_URL ? undefined : first.db;
+  return [first, await openBackend(test, { ...options, env, db, clock: first.clock })];
 }
+
+/** Runs an operator's command with these settings alone, and gives its output whether or not it fails. */
+export const admin = (env, ...words) =>
+  promisify(execFile)(process.execPath, [CLI, ...words], { env: { ...env, INIT_CWD: env.DATA_DIR } }).then(
+    (output) => ({ ...output, code: 0 }),
+    (failure) => failure,
+  );
 
 export function assertRefused(reply, status, code, field) {
   assert.deepEqual([reply.status, reply.body.error?.code, reply.body.error?.field], [status, code, field]);

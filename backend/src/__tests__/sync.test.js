@@ -163,6 +163,25 @@ test('a cursor ahead of the server reveals a restored backup, and starts a new e
   assert.deepEqual([otherPhone.epoch, otherPhone.changes.length], [ahead.epoch, 2]);
 });
 
+test('a sync with nothing new is the same reply by the short way, and yields to any news', async (t) => {
+  const { exchange, services, grant, post, succeed } = await signedUp(t);
+  const settled = await exchange({ changes: policies(2, 'a') });
+  const position = { cursor: settled.cursor, epoch: settled.epoch };
+  const whole = t.mock.method(services.sync, 'exchange').mock;
+  assert.deepEqual([await exchange(position), whole.callCount()], [settled, 0]);
+  assertRefused(await post('/sync', { ...position, changes: '' }, grant), 400, 'invalidField', 'changes');
+
+  await exchange({ changes: policies(1, 'b') });
+  const news = await exchange(position);
+  assert.equal(news.changes.length, 1);
+  await succeed('/auth/sign-out', {}, grant);
+  assertRefused(
+    await post('/sync', { ...position, cursor: news.cursor, changes: [] }, grant),
+    401,
+    'unauthorized',
+  );
+});
+
 test('a failure in mid-push stores none of it, and tells the client nothing of the cause', async (t) => {
   const { db, post, grant, exchange, logged } = await signedUp(t);
   await db.schema.createIndex('one_record_only').on('records').column('userId').unique().execute();

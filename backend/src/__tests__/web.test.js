@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { gunzipSync } from 'node:zlib';
+import { brotliCompressSync, gunzipSync } from 'node:zlib';
 import { openBackend, temporaryFolder } from './support.js';
 
 const PAGE = '<!doctype html><title>App</title>';
@@ -15,6 +15,7 @@ async function openWeb(t, env) {
   mkdirSync(join(root, '_expo'), { recursive: true });
   writeFileSync(join(root, 'index.html'), PAGE);
   writeFileSync(join(root, BUNDLE), SCRIPT);
+  writeFileSync(join(root, `${BUNDLE}.br`), brotliCompressSync(SCRIPT));
   writeFileSync(join(folder, 'outside.txt'), 'outside');
   const { app } = await openBackend(t, { env: { WEB_DIR: root, ...env } });
   return (path, headers) => app.request(path, { headers });
@@ -34,6 +35,15 @@ test('a fingerprinted file is compressed and cached for good', async (t) => {
   const response = await (await openWeb(t))(BUNDLE, { 'Accept-Encoding': 'gzip' });
   assert.match(response.headers.get('Cache-Control'), /immutable/);
   assert.equal(gunzipSync(await response.arrayBuffer()).toString(), SCRIPT);
+});
+
+test('a copy that the build compressed is sent as it is', async (t) => {
+  const response = await (await openWeb(t))(BUNDLE, { 'Accept-Encoding': 'gzip, deflate, br' });
+  assert.deepEqual(
+    ['Content-Encoding', 'Vary'].map((name) => response.headers.get(name)),
+    ['br', 'Accept-Encoding'],
+  );
+  assert.deepEqual(Buffer.from(await response.arrayBuffer()), brotliCompressSync(SCRIPT));
 });
 
 test('missing files, unknown API routes and files outside the folder are an uncached 404', async (t) => {

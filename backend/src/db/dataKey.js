@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { OperatorError } from '../errors.js';
-import { folderOf } from './database.js';
 import { seal, unseal } from './sealing.js';
+import { readSecret, settleSecret } from './secrets.js';
 
 const KEY_BYTES = 32;
 const CHECK_NAME = 'dataKeyCheck';
@@ -27,24 +27,18 @@ function keyIn(folder, { isInUse }) {
 }
 
 /** The key that seals records and images. Any key but the database's first is refused. */
-export async function loadDataKey(db, operatorKey) {
-  const check = await db
-    .selectFrom('secrets')
-    .select('value')
-    .where('name', '=', CHECK_NAME)
-    .executeTakeFirst();
-  const key = operatorKey
-    ? parseKey(operatorKey, 'DATA_KEY')
-    : keyIn(await folderOf(db), { isInUse: Boolean(check) });
-  if (!check) {
-    const value = seal(key, Buffer.from(CHECK_NAME), CHECK_NAME).toString('base64');
-    await db.insertInto('secrets').values({ name: CHECK_NAME, value }).execute();
-    return key;
-  }
-  try {
-    unseal(key, Buffer.from(check.value, 'base64'), CHECK_NAME);
-    return key;
-  } catch {
-    throw new OperatorError('This key does not open the stored data. Use the key that it was saved under.');
-  }
+export function loadDataKey(db, { dataKey, dataDir }) {
+  // The transaction keeps two processes from each making a key file.
+  return db.transaction().execute(async (transaction) => {
+    const isInUse = Boolean(await readSecret(transaction, CHECK_NAME));
+    const key = dataKey ? parseKey(dataKey, 'DATA_KEY') : keyIn(dataDir, { isInUse });
+    const ownCheck = seal(key, Buffer.from(CHECK_NAME), CHECK_NAME).toString('base64');
+    const check = await settleSecret(transaction, CHECK_NAME, ownCheck);
+    try {
+      unseal(key, Buffer.from(check, 'base64'), CHECK_NAME);
+      return key;
+    } catch {
+      throw new OperatorError('This key does not open the stored data. Use the key that it was saved under.');
+    }
+  });
 }

@@ -1,49 +1,35 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
-import { dirname } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, sql, SqliteAdapter } from 'kysely';
 import { migrate } from './migrate.js';
+import { postgresDialect } from './postgres.js';
+import { sqliteDialect } from './sqlite.js';
 
-// SQLite can roll back schema changes, but Kysely's adapter says otherwise and would migrate unprotected.
-class TransactionalAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
+export const isPostgresUrl = (location) => /^postgres(ql)?:\/\//.test(location);
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** The migrated database at `location`: a PostgreSQL address, an SQLite file, or null for one in memory. */
+export async function openDatabase(location) {
+  const dialect = isPostgresUrl(location) ? await postgresDialect(location) : sqliteDialect(location);
+  const db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+  try {
+    await migrate(db.withoutPlugins());
+  } catch (error) {
+    await db.destroy();
+    throw error;
   }
-}
-
-class TransactionalDialect extends SqliteDialect {
-  createAdapter() {
-    return new TransactionalAdapter();
-  }
-}
-
-// SQLite gives its log files the permissions of the database file.
-function createPrivately(file) {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  closeSync(openSync(file, 'a', 0o600));
-}
-
-/** The migrated database in `file`, or in memory when `file` is null. */
-export async function openDatabase(file) {
-  if (file) createPrivately(file);
-  const database = new Sqlite(file ?? ':memory:');
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  database.pragma('secure_delete = ON');
-  const db = new Kysely({
-    dialect: new TransactionalDialect({ database }),
-    plugins: [new CamelCasePlugin()],
-  });
-  await migrate(db.withoutPlugins());
   return db;
 }
 
-/** Deleted rows are zeroed in the database, but linger in the write-ahead log until it is emptied. */
-export const eraseDeletedRows = (db) => sql`pragma wal_checkpoint(truncate)`.execute(db);
+/** Opens the database for the length of `work`. */
+export async function withDatabase(location, work) {
+  const db = await openDatabase(location);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
 
-/** The folder of the database's file, or null when it is in memory. */
-export async function folderOf(db) {
-  const [{ file }] = (await sql`pragma database_list`.execute(db)).rows;
-  return file ? dirname(file) : null;
+/** SQLite zeroes deleted rows, but they linger in its write-ahead log until that is emptied. */
+export async function eraseDeletedRows(db) {
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -1,4 +1,5 @@
 import { Migrator } from 'kysely';
+import { OperatorError } from '../errors.js';
 import * as accountsAndRecords from './migrations/001-accounts-and-records.js';
 import * as images from './migrations/002-images.js';
 import * as shares from './migrations/003-shares.js';
@@ -15,5 +16,8 @@ export const MIGRATIONS = {
 export async function migrate(db, migrations = MIGRATIONS) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration/.test(error?.message)) {
+    throw new OperatorError(`The database was written by a newer release (${error.message}).`);
+  }
   if (error) throw error;
 }

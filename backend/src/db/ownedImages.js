@@ -2,17 +2,20 @@
 export function ownedImages(db, userId) {
   const owned = (query) => query.where('userId', '=', userId);
   const select = () => owned(db.selectFrom('images'));
+  // What is removed is named, so that its objects can be deleted too.
+  const removal = () => owned(db.deleteFrom('images')).returning('objectKey');
 
   return {
-    find: (id) => select().select(['contentType', 'sealed']).where('id', '=', id).executeTakeFirst(),
+    find: (id) =>
+      select().select(['contentType', 'sealed', 'objectKey']).where('id', '=', id).executeTakeFirst(),
     list: () => select().select(['id', 'bytes', 'unusedSince']).execute(),
     insert: (image) =>
       db
         .insertInto('images')
         .values({ ...image, userId })
         .execute(),
-    setUnusedSince: (id, unusedSince) =>
-      owned(db.updateTable('images')).set({ unusedSince }).where('id', '=', id).execute(),
-    remove: (id) => owned(db.deleteFrom('images')).where('id', '=', id).execute(),
+    update: (id, changes) => owned(db.updateTable('images')).set(changes).where('id', '=', id).execute(),
+    remove: (id) => removal().where('id', '=', id).execute(),
+    removeAll: () => removal().execute(),
   };
 }

@@ -1,3 +1,4 @@
+import { RECORD_ID_PATTERN } from '../../../domain/sync/records.js';
 import { unauthorized } from '../errors.js';
 import { seal, unseal } from './sealing.js';
 
@@ -34,8 +35,11 @@ export function ownedRecords(db, userId, key) {
 
     savePosition: (position) => updateOwner().set(position).execute(),
 
-    find: ({ kind, id }) =>
-      owned().selectAll().where('kind', '=', kind).where('id', '=', id).executeTakeFirst().then(opened),
+    // An id from an address can hold a NUL, which PostgreSQL would refuse even to look for.
+    find: async ({ kind, id }) =>
+      RECORD_ID_PATTERN.test(id)
+        ? opened(await owned().selectAll().where('kind', '=', kind).where('id', '=', id).executeTakeFirst())
+        : undefined,
 
     after: (sequence, limit) =>
       owned()

@@ -8,6 +8,7 @@ export const errorReply = (log) => (error, c) => {
   }
   const { status, code, details } = error;
   if (status === 401) c.header('WWW-Authenticate', 'Bearer');
+  c.header('Cache-Control', 'no-store');
   if (details.retryAfterSeconds) c.header('Retry-After', String(details.retryAfterSeconds));
   return c.json({ error: { code, ...details } }, status);
 };

@@ -5,6 +5,8 @@ import { ApiError } from '../errors.js';
 import { signedIn } from '../middleware/signedIn.js';
 import { MAX_IMAGE_BYTES } from '../services/imageCheck.js';
 
+const refuseAsCutShort = () => Promise.reject(new ApiError(400, 'cutShort', { field: 'body' }));
+
 export function imageRoutes({ sessions, images }) {
   const limit = bodyLimit({
     maxSize: MAX_IMAGE_BYTES,
@@ -15,7 +17,11 @@ export function imageRoutes({ sessions, images }) {
     .put('/:id', signedIn(sessions), limit, async (c) => {
       const imageId = c.req.param('id');
       if (!IMAGE_ID.test(imageId)) throw new ApiError(400, 'invalidField', { field: 'id' });
-      await images.put(c.var.user.id, imageId, Buffer.from(await c.req.arrayBuffer()));
+      await images.put(
+        c.var.user.id,
+        imageId,
+        Buffer.from(await c.req.arrayBuffer().catch(refuseAsCutShort)),
+      );
       return c.json({ imageId });
     })
     .get('/:id', signedIn(sessions), async (c) => {

@@ -22,7 +22,7 @@ export function webRoutes(root) {
     c.header('Cache-Control', isImmutable && c.res.ok ? 'public, max-age=31536000, immutable' : 'no-cache');
   }
 
-  return new Hono().get('*', cacheHeaders, serveStatic({ root }), (c, next) =>
+  return new Hono().get('*', cacheHeaders, serveStatic({ root, precompressed: true }), (c, next) =>
     isScreenAddress(c) ? page(c, next) : next(),
   );
 }

@@ -5,6 +5,7 @@ import { ApiError } from '../errors.js';
 import { hashSecret, matchesHash, newRecoveryCode } from './credentials.js';
 
 const wrongCredentials = () => new ApiError(401, 'wrongCredentials');
+const guessesAt = (loginKey, hashColumn) => `${hashColumn} ${loginKey}`;
 
 async function newCredentials(password) {
   const recoveryCode = newRecoveryCode();
@@ -14,14 +15,14 @@ async function newCredentials(password) {
   return { recoveryCode, hashes: { passwordHash, recoveryHash } };
 }
 
-export function createAccounts({ db, sessions, throttle, now }) {
+export function createAccounts({ db, sessions, images, throttle, now }) {
   /** The attempt is spent before the slow check, so that parallel guesses can't slip under the limit. */
   async function findProven({ loginKey, hashColumn, secret, address }) {
-    const login = `${hashColumn} ${loginKey}`;
-    const giveBack = throttle.spend({ loginAtAddress: `${login} ${address}`, login, address });
+    const login = guessesAt(loginKey, hashColumn);
+    const giveBack = await throttle.spend({ loginAtAddress: [login, address], login, address });
     const user = await db.selectFrom('users').selectAll().where('loginKey', '=', loginKey).executeTakeFirst();
     if (!(await matchesHash(secret, user?.[hashColumn]))) return null;
-    giveBack();
+    await giveBack();
     return user;
   }
 
@@ -36,7 +37,7 @@ export function createAccounts({ db, sessions, throttle, now }) {
       .executeTakeFirstOrThrow(wrongCredentials);
 
   async function signUp({ login, password }, address) {
-    throttle.spend({ signUp: address });
+    await throttle.spend({ signUp: address });
     const { recoveryCode, hashes } = await newCredentials(password);
     const createdAt = new Date(now()).toISOString();
     const user = await db
@@ -59,10 +60,9 @@ export function createAccounts({ db, sessions, throttle, now }) {
     const loginKey = normalizeLogin(login);
     const user = await findProven({ loginKey, hashColumn: 'passwordHash', secret: password, address });
     if (!user) throw wrongCredentials();
-    return db.transaction().execute(async (transaction) => {
-      await updateProven(transaction, user, { passwordHash: user.passwordHash });
-      return sessions.start(user, transaction);
-    });
+    return sessions.start(user, (transaction) =>
+      updateProven(transaction, user, { passwordHash: user.passwordHash }),
+    );
   }
 
   /** Sets a new password and a new code, and signs every other device out. */
@@ -76,11 +76,11 @@ export function createAccounts({ db, sessions, throttle, now }) {
     });
     if (!user) throw wrongCredentials();
     const { recoveryCode, hashes } = await newCredentials(password);
-    return db.transaction().execute(async (transaction) => {
+    const grant = await sessions.start(user, async (transaction) => {
       await updateProven(transaction, user, hashes);
       await sessions.endAll(user.id, transaction);
-      return { ...(await sessions.start(user, transaction)), recoveryCode };
     });
+    return { ...grant, recoveryCode };
   }
 
   async function provePassword(user, password, address) {
@@ -99,10 +99,17 @@ export function createAccounts({ db, sessions, throttle, now }) {
     return { recoveryCode };
   }
 
-  /** Sessions and records go with the user's row. */
+  /** Every table that names the account loses its rows with the user's. */
   async function remove(user, { password }, address) {
-    await provePassword(user, password, address);
-    await db.deleteFrom('users').where('id', '=', user.id).execute();
+    const { loginKey } = await provePassword(user, password, address);
+    await images.removeAll(user.id, (transaction) =>
+      transaction.deleteFrom('users').where('id', '=', user.id).execute(),
+    );
+    await throttle.forget([
+      user.id,
+      guessesAt(loginKey, 'passwordHash'),
+      guessesAt(loginKey, 'recoveryHash'),
+    ]);
     await eraseDeletedRows(db);
   }
 

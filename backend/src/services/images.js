@@ -1,8 +1,8 @@
-import { imageIdsOf } from '../../../domain/pages/index.js';
+import { IMAGE_ID, imageIdsOf } from '../../../domain/pages/index.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { ownedRecords } from '../db/ownedRecords.js';
 import { seal, unseal } from '../db/sealing.js';
-import { ApiError } from '../errors.js';
+import { ApiError, unlessAccountIsGone } from '../errors.js';
 import { provenContentType } from './imageCheck.js';
 
 // A phone that was offline can still bring back a record that names an image which others dropped.
@@ -13,53 +13,102 @@ const SMALLEST_CHARGE = 32 * 1024;
 const placeOf = (userId, id) => `image ${userId} ${id}`;
 const chargeFor = (bytes) => Math.max(bytes, SMALLEST_CHARGE);
 
-export function createImages({ db, key, config, now }) {
+export function createImages({ db, key, imageStore, serverRecords, config, now }) {
+  const whileLocked = (userId, work) =>
+    serverRecords.change(userId, (_, transaction) => work(ownedImages(transaction, userId), transaction));
+
+  async function open(userId, id, row) {
+    const sealed = row && (await imageStore.read(row));
+    return sealed && unseal(key, sealed, placeOf(userId, id));
+  }
+
+  /** False if another request has stored this id since `before` was read. */
+  const insert = (userId, before, image) =>
+    whileLocked(userId, async (images, transaction) => {
+      if ((await images.find(image.id))?.objectKey !== before?.objectKey) return false;
+      // A row whose object is missing, as after restoring the database alone, is mended by a new upload.
+      if (before) await imageStore.release(transaction, await images.remove(image.id));
+      const used = (await images.list()).reduce((sum, { bytes }) => sum + chargeFor(bytes), 0);
+      if (used + chargeFor(image.bytes) > config.imageQuotaBytes) throw new ApiError(413, 'quotaExceeded');
+      await imageStore.adopt(transaction, image);
+      await images.insert(image);
+      return true;
+    });
+
   /** An id holds one image for good: the same bytes again are accepted, and others are not. */
   async function put(userId, id, bytes) {
     const contentType = await provenContentType(bytes);
-    await db.transaction().execute(async (transaction) => {
-      await ownedRecords(transaction, userId, key).lockPosition();
-      const images = ownedImages(transaction, userId);
-      const stored = await images.find(id);
-      if (stored) {
-        if (unseal(key, stored.sealed, placeOf(userId, id)).equals(bytes)) return;
-        throw new ApiError(409, 'imageExists');
-      }
-      const used = (await images.list()).reduce((sum, image) => sum + chargeFor(image.bytes), 0);
-      if (used + chargeFor(bytes.length) > config.imageQuotaBytes) throw new ApiError(413, 'quotaExceeded');
-      await images.insert({
-        id,
-        contentType,
-        bytes: bytes.length,
-        sealed: seal(key, bytes, placeOf(userId, id)),
-      });
-    });
+    const before = await ownedImages(db, userId).find(id);
+    const stored = await open(userId, id, before);
+    if (stored?.equals(bytes)) return;
+    if (stored) throw new ApiError(409, 'imageExists');
+
+    const isInserted = await imageStore.offer(seal(key, bytes, placeOf(userId, id)), (location) =>
+      insert(userId, before, { id, contentType, bytes: bytes.length, ...location }),
+    );
+    if (!isInserted) await put(userId, id, bytes);
   }
 
   async function get(userId, id) {
-    const stored = await ownedImages(db, userId).find(id);
-    if (!stored) throw new ApiError(404, 'notFound');
-    return { contentType: stored.contentType, bytes: unseal(key, stored.sealed, placeOf(userId, id)) };
+    const row = IMAGE_ID.test(id) && (await ownedImages(db, userId).find(id));
+    const bytes = await open(userId, id, row);
+    if (!bytes) throw new ApiError(404, 'notFound');
+    return { contentType: row.contentType, bytes };
   }
 
-  async function sweepAccount(transaction, userId) {
+  /** Deletes an account's images in one transaction with `alongside(transaction)`. */
+  async function removeAll(userId, alongside) {
+    const removed = await whileLocked(userId, async (images, transaction) => {
+      const rows = await images.removeAll();
+      await imageStore.release(transaction, rows);
+      await alongside(transaction);
+      return rows;
+    });
+    await imageStore.deleteSoon(removed);
+  }
+
+  async function sweepAccount(_, transaction, userId) {
     const images = ownedImages(transaction, userId);
     const bodies = await ownedRecords(transaction, userId, key).bodies();
     const named = new Set(bodies.flatMap(imageIdsOf));
     for (const { id, unusedSince } of await images.list()) {
       if (named.has(id)) {
-        if (unusedSince) await images.setUnusedSince(id, null);
-      } else if (!unusedSince) await images.setUnusedSince(id, new Date(now()).toISOString());
-      else if (now() - Date.parse(unusedSince) >= KEEP_UNUSED_MS) await images.remove(id);
+        if (unusedSince) await images.update(id, { unusedSince: null });
+      } else if (!unusedSince) await images.update(id, { unusedSince: new Date(now()).toISOString() });
+      else if (now() - Date.parse(unusedSince) >= KEEP_UNUSED_MS)
+        await imageStore.release(transaction, await images.remove(id));
     }
   }
 
   /** Deletes the images that no record has named for 30 days. */
   async function sweep() {
-    for (const { userId } of await db.selectFrom('images').select('userId').distinct().execute()) {
-      await db.transaction().execute((transaction) => sweepAccount(transaction, userId));
-    }
+    const owners = await db.selectFrom('images').select('userId').distinct().execute();
+    await serverRecords.changeEach(owners, sweepAccount);
   }
 
-  return { put, get, sweep };
+  async function moveOne({ userId, id }) {
+    const row = await ownedImages(db, userId).find(id);
+    if (row?.objectKey !== null) return;
+    await imageStore.offer(row.sealed, (location) =>
+      whileLocked(userId, async (images, transaction) => {
+        if (!(await images.find(id))?.sealed.equals(row.sealed)) return false;
+        await imageStore.adopt(transaction, location);
+        await images.update(id, location);
+        return true;
+      }).catch(unlessAccountIsGone),
+    );
+  }
+
+  /** Moves the images that were stored before there was a bucket. */
+  async function moveToBucket() {
+    if (!config.bucket) return;
+    const held = await db
+      .selectFrom('images')
+      .select(['userId', 'id'])
+      .where('objectKey', 'is', null)
+      .execute();
+    for (const image of held) await moveOne(image);
+  }
+
+  return { put, get, removeAll, sweep, moveToBucket };
 }

@@ -1,9 +1,13 @@
 import { loadDataKey } from '../db/dataKey.js';
 import { createProviders } from '../providers/index.js';
 import { createAccounts } from './accounts.js';
+import { createBucket } from './bucket.js';
+import { createIdleSync } from './idleSync.js';
+import { createImageStore } from './imageStore.js';
 import { createImages } from './images.js';
 import { createLostVersions } from './lostVersions.js';
 import { createReference } from './reference.js';
+import { createRequestRate } from './requestRate.js';
 import { createServerRecords } from './serverRecords.js';
 import { createSessions } from './sessions.js';
 import { createShares } from './shares.js';
@@ -12,11 +16,13 @@ import { createThrottle } from './throttle.js';
 import { createTokens } from './tokens.js';
 
 export async function createServices({ db, config, now = Date.now }) {
-  const key = await loadDataKey(db, config.dataKey);
-  const tokens = await createTokens({ db, secret: config.tokenSecret, now });
+  const key = await loadDataKey(db, config);
+  const tokens = await createTokens({ db, key, secret: config.tokenSecret, now });
   const sessions = createSessions({ db, tokens, now });
   const serverRecords = createServerRecords({ db, key, now });
-  const images = createImages({ db, key, config, now });
+  const throttle = createThrottle({ db, key, config, now });
+  const imageStore = createImageStore({ db, bucket: config.bucket && createBucket(config.bucket), now });
+  const images = createImages({ db, key, imageStore, serverRecords, config, now });
   const reference = createReference({ db, now });
   const lostVersions = createLostVersions({ db, serverRecords, now });
   const providers = createProviders({ config, now });
@@ -24,8 +30,13 @@ export async function createServices({ db, config, now = Date.now }) {
     now,
     providers,
     serverRecords,
+    tokens,
     sessions,
-    accounts: createAccounts({ db, sessions, throttle: createThrottle({ now }), now }),
+    throttle,
+    requestRate: createRequestRate({ throttle, config, now }),
+    idleSync: createIdleSync({ db, reference, now }),
+    imageStore,
+    accounts: createAccounts({ db, sessions, images, throttle, now }),
     images,
     reference,
     shares: createShares({ db, key, serverRecords, images, reference, now }),

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'kysely';
 import { ValidationError } from 'yup';
 import { defaultReference } from '../../../domain/reference/index.js';
 import { referenceSchema } from '../../../domain/reference/schema.js';
@@ -21,9 +22,12 @@ export function createReference({ db, now, bundled = defaultReference }) {
   // Read on every use, since the operator's command runs in another process.
   const latest = () => db.selectFrom('referenceEditions').orderBy('version', 'desc').limit(1);
 
+  /** An SQL expression, so that another query can carry it. */
+  const versionInForce = sql`coalesce(${latest().select(sql`case when tables is not null then version end`.as('edited'))}, ${sql.lit(bundled.version)})`;
+
   async function edition() {
     const row = await latest()
-      .select((query) => ['version', 'bundledVersion', query('tables', 'is not', null).as('isEdited')])
+      .select((query) => ['bundledVersion', query('tables', 'is not', null).as('isEdited')])
       .executeTakeFirst();
     return row?.isEdited ? row : null;
   }
@@ -60,7 +64,8 @@ export function createReference({ db, now, bundled = defaultReference }) {
     tables,
     publish,
     reset: () => addEdition(null),
-    version: async () => (await edition())?.version ?? bundled.version,
+    versionInForce,
+    version: async () => (await db.selectNoFrom(versionInForce.as('version')).executeTakeFirst()).version,
     hidesNewerBundle: async () => (await edition())?.bundledVersion < bundled.version,
   };
 }

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { ownedRecords, toRow } from '../db/ownedRecords.js';
+import { unlessAccountIsGone } from '../errors.js';
 
 const toEntity = (row) => (row?.body ? { ...JSON.parse(row.body), id: row.id } : null);
 
@@ -38,9 +39,9 @@ export function createServerRecords({ db, key, now }) {
   /** For jobs: `change` for each `{userId}` in turn, passing over accounts that were deleted meanwhile. */
   async function changeEach(owners, work) {
     for (const { userId } of owners) {
-      await change(userId, (records, transaction) => work(records, transaction, userId)).catch((error) => {
-        if (error.code !== 'unauthorized') throw error;
-      });
+      await change(userId, (records, transaction) => work(records, transaction, userId)).catch(
+        unlessAccountIsGone,
+      );
       // SQLite answers without yielding, so a long job would otherwise keep requests waiting.
       await setImmediate();
     }

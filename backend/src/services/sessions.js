@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { unauthorized } from '../errors.js';
+import { ApiError, unauthorized } from '../errors.js';
+import { createGrantCount } from './grantCount.js';
 
 export const ACCESS_LIFETIME_MS = 15 * 60_000;
 // Seasonal workers go home for the winter.
@@ -11,15 +12,17 @@ export const REFRESH_LIFETIME_MS = 180 * 86_400_000;
  * reply that carries it may never arrive.
  */
 export function createSessions({ db, tokens, now }) {
+  const grantCount = createGrantCount(db);
   const instant = (offsetMs = 0) => new Date(now() + offsetMs).toISOString();
   const update = (sessionId) => db.updateTable('sessions').where('id', '=', sessionId);
   const end = (sessionId) => db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 
   async function grant({ id, login }, sessionId, generation) {
     const claims = { userId: id, sessionId, generation };
+    const serial = await grantCount.next();
     return {
       accessToken: await tokens.sign('access', claims, ACCESS_LIFETIME_MS),
-      refreshToken: await tokens.sign('refresh', claims, REFRESH_LIFETIME_MS),
+      refreshToken: await tokens.sign('refresh', { ...claims, serial }, REFRESH_LIFETIME_MS),
       user: { id, login },
     };
   }
@@ -38,30 +41,37 @@ export function createSessions({ db, tokens, now }) {
   const markUsed = (sessionId, generation) =>
     update(sessionId).set({ usedGeneration: generation }).where('usedGeneration', '<', generation).execute();
 
-  /** Pass the transaction that checked the user, so that the session and the check stand or fall together. */
-  async function start(user, transaction = db) {
+  /** `check(transaction)` runs in the session's own transaction, so that the two stand or fall together. */
+  async function start(user, check) {
     const id = randomUUID();
-    await transaction
-      .insertInto('sessions')
-      .values({ id, userId: user.id, usedGeneration: 0, expiresAt: instant(REFRESH_LIFETIME_MS) })
-      .execute();
-    await transaction
-      .deleteFrom('sessions')
-      .where('userId', '=', user.id)
-      .where('expiresAt', '<', instant())
-      .execute();
+    await db.transaction().execute(async (transaction) => {
+      await check?.(transaction);
+      await transaction
+        .insertInto('sessions')
+        .values({ id, userId: user.id, usedGeneration: 0, expiresAt: instant(REFRESH_LIFETIME_MS) })
+        .execute();
+    });
     return grant(user, id, 0);
   }
 
-  async function authenticate(accessToken) {
-    const { sessionId, generation } = await tokens.read('access', accessToken);
+  async function authenticate({ sessionId, generation }) {
     const { user, usedGeneration } = await find(sessionId);
     if (generation > usedGeneration) await markUsed(sessionId, generation);
-    return { user, sessionId };
+    return user;
+  }
+
+  /** An account that is missing although this database issued its token was deleted, not lost in a restore. */
+  async function wasDeleted({ userId, serial }) {
+    const isPresent = await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
+    return !isPresent && grantCount.hasIssued(serial);
   }
 
   async function refresh(refreshToken) {
-    const { sessionId, generation } = await tokens.read('refresh', refreshToken);
+    const claims = tokens.read('refresh', refreshToken);
+    if (!claims) throw unauthorized();
+    if (await wasDeleted(claims)) throw new ApiError(401, 'unauthorized', { accountDeleted: true });
+    if (claims.hasExpired) throw unauthorized();
+    const { sessionId, generation } = claims;
     const { user, usedGeneration } = await find(sessionId);
     // One generation behind can be a request that arrived late. Further behind, someone has a copy.
     if (generation < usedGeneration - 1) await end(sessionId);
@@ -76,5 +86,7 @@ export function createSessions({ db, tokens, now }) {
   const endAll = (userId, transaction) =>
     transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
 
-  return { start, authenticate, refresh, end, endAll };
+  const sweep = () => db.deleteFrom('sessions').where('expiresAt', '<', instant()).execute();
+
+  return { start, authenticate, refresh, end, endAll, sweep };
 }

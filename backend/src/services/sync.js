@@ -105,7 +105,7 @@ export function createSync({ db, key, lostVersions, maxBytes = MAX_ACCOUNT_BYTES
 
     return db.transaction().execute(async (transaction) => {
       const records = ownedRecords(transaction, userId, key);
-      // Most requests only pull, and those cost no write to disk.
+      // A request that only pulls costs no write to disk.
       const position = await (valid.length > 0 ? records.lockPosition() : records.position());
       const { lastSequence } = position;
       const { cursor, epoch } = resume(request, position);

@@ -1,4 +1,6 @@
-import { ApiError } from '../errors.js';
+import { createHmac } from 'node:crypto';
+import { sql } from 'kysely';
+import { tooManyAttempts } from '../errors.js';
 
 const MINUTE_MS = 60_000;
 
@@ -11,39 +13,65 @@ export const LIMITS = {
   signUp: { attempts: 200, windowMs: 60 * MINUTE_MS },
 };
 
-/** Counts attempts in fixed windows, in memory. */
-export function createThrottle({ now }) {
-  const windows = new Map();
-  let nextSweep = 0;
+/** Counts attempts in fixed windows, in the database. Logins and addresses are stored only as keyed hashes. */
+export function createThrottle({ db, key, config, now }) {
+  const limits = { ...LIMITS, requests: { attempts: config.requestsPerMinute, windowMs: MINUTE_MS } };
+  const instant = (offsetMs = 0) => new Date(now() + offsetMs).toISOString();
+  const disguised = (text) => createHmac('sha256', key).update(`attempts ${text}`).digest('base64url');
 
-  function sweep() {
-    if (now() < nextSweep) return;
-    nextSweep = now() + MINUTE_MS;
-    for (const [key, { endsAt }] of windows) if (endsAt <= now()) windows.delete(key);
+  function counterOf([kind, subjectAndPlace]) {
+    const [subject, place] = [subjectAndPlace].flat();
+    return { kind, subject: disguised(subject), place: disguised(place) };
   }
 
-  function currentWindow([limit, subject]) {
-    const key = `${limit} ${subject}`;
-    const known = windows.get(key);
-    if (known?.endsAt > now()) return known;
-    return { key, left: LIMITS[limit].attempts, endsAt: now() + LIMITS[limit].windowMs };
+  function add(transaction, counter, count) {
+    const endsAt = instant(limits[counter.kind].windowMs);
+    const ifEnded = (fresh, running) =>
+      sql`case when attempts.ends_at <= ${instant()} then ${fresh} else ${running} end`;
+    return transaction
+      .insertInto('attempts')
+      .values({ ...counter, spent: count, endsAt })
+      .onConflict((conflict) =>
+        conflict.columns(['subject', 'kind', 'place']).doUpdateSet({
+          spent: ifEnded(count, sql`attempts.spent + ${count}`),
+          endsAt: ifEnded(endsAt, sql`attempts.ends_at`),
+        }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
   }
 
-  /** Spends one attempt of each `{limit: subject}`, or of none. Returns a function that gives them back. */
-  function spend(subjects) {
-    sweep();
-    const current = Object.entries(subjects).map(currentWindow);
-    const ends = current.filter(({ left }) => left === 0).map(({ endsAt }) => endsAt);
-    if (ends.length > 0) {
-      const retryAfterSeconds = Math.ceil((Math.max(...ends) - now()) / 1000);
-      throw new ApiError(429, 'tooManyAttempts', { retryAfterSeconds });
-    }
-    for (const window of current) {
-      window.left -= 1;
-      windows.set(window.key, window);
-    }
-    return () => current.forEach((window) => (window.left += 1));
+  const giveBack = (windows) =>
+    db.transaction().execute(async (transaction) => {
+      for (const { spent, ...window } of windows) {
+        await transaction
+          .updateTable('attempts')
+          .set({ spent: sql`spent - 1` })
+          .where(({ and }) => and(window))
+          .execute();
+      }
+    });
+
+  /**
+   * Spends `count` attempts of each `{limit: subject}` or `{limit: [subject, place]}`, or of none.
+   * Returns a function that gives one of each back.
+   */
+  async function spend(subjects, count = 1) {
+    const windows = [];
+    await db.transaction().execute(async (transaction) => {
+      for (const entry of Object.entries(subjects))
+        windows.push(await add(transaction, counterOf(entry), count));
+      const exceeded = windows.filter(({ kind, spent }) => spent > limits[kind].attempts);
+      if (exceeded.length === 0) return;
+      const endsAt = Math.max(...exceeded.map((window) => Date.parse(window.endsAt)));
+      throw tooManyAttempts(endsAt - now());
+    });
+    return () => giveBack(windows);
   }
 
-  return { spend };
+  return {
+    spend,
+    forget: (subjects) => db.deleteFrom('attempts').where('subject', 'in', subjects.map(disguised)).execute(),
+    sweep: () => db.deleteFrom('attempts').where('endsAt', '<=', instant()).execute(),
+  };
 }

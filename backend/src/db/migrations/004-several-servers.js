@@ -30,6 +30,12 @@ export async function up({ schema }) {
 
   await schema.alterTable('images').addColumn('object_key', 'text').execute();
   await schema
+    .createIndex('images_in_bucket')
+    .on('images')
+    .column('object_key')
+    .where('object_key', 'is not', null)
+    .execute();
+  await schema
     .createTable('loose_objects')
     .addColumn('object_key', 'text', primaryKey)
     .addColumn('kept_until', 'text')

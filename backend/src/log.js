@@ -1,0 +1,23 @@
+import pino from 'pino';
+
+/** An error without its message and details, which can quote a request, a row or an address with a token. */
+function withoutValues(error) {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { name, code, status, syscall, table, constraint, message, stack = '', cause } = error;
+  const afterMessage = stack.slice(stack.indexOf(message) + message.length);
+  const frames = afterMessage.match(/(?<=^ +at ).*:\d+:\d+\)?$/gm);
+  return {
+    type: name,
+    code,
+    status,
+    syscall,
+    table,
+    constraint,
+    frames,
+    cause: cause && withoutValues(cause),
+  };
+}
+
+/** JSON lines. Log an error as `err`, and always with a sentence of your own. */
+export const createLog = (destination = pino.destination(process.stderr.fd)) =>
+  pino({ serializers: { err: withoutValues } }, destination);
