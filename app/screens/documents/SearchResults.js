@@ -7,8 +7,8 @@ import {
   paperSummary,
 } from '../../../domain/documents/index.js';
 import { matchesSearch, searchableValues } from '../../../domain/documents/search.js';
+import { toLatin } from '../../../domain/toLatin.js';
 import { EmptyState } from '../../components/kit';
-import { toLatin } from '../../i18n/toLatin';
 import { PaperGroup } from './PaperGroup';
 import { paperTitle } from './wording';
 
