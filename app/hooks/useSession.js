@@ -3,11 +3,12 @@ import { useServices } from './useServices';
 
 export function useSession() {
   const { session } = useServices();
-  const { user, tokenRefused, lastLogin, recoveryCode } = useObserved(session);
+  const { user, tokenRefused, deletedElsewhere, lastLogin, recoveryCode } = useObserved(session);
   const { signUp, signIn, recover, signInDemo, signOut, deleteAccount, dismissRecoveryCode } = session;
   return {
     user,
     tokenRefused,
+    deletedElsewhere,
     lastLogin,
     recoveryCode,
     signUp,

@@ -71,7 +71,7 @@ function SampleWorkerButton() {
 
 export function AccountStage({ onChangeLanguage }) {
   const { t } = useTranslation();
-  const { tokenRefused } = useSession();
+  const { tokenRefused, deletedElsewhere } = useSession();
   const { demo } = useServerConfig();
   const { mode, changeMode, control, submit, busy, failure } = useAccountForm();
   const canRetry = RETRYABLE_FAILURES.includes(failure);
@@ -80,6 +80,9 @@ export function AccountStage({ onChangeLanguage }) {
     <Page title={t(`onboarding.account.${mode}.title`)} subtitle={t(`onboarding.account.${mode}.text`)}>
       {tokenRefused && (
         <Notice testID="auth-refused" tone="warning" text={t('onboarding.account.tokenRefused')} />
+      )}
+      {deletedElsewhere && (
+        <Notice testID="auth-deleted" tone="warning" text={t('onboarding.account.deletedElsewhere')} />
       )}
       {demo && <SampleWorkerButton />}
       <Card>

@@ -162,6 +162,25 @@ describe('accounts', () => {
     expect(documentIds()).toEqual([]);
   });
 
+  test('an account that was deleted on another phone is wiped at the next contact', async () => {
+    await signIn('botir');
+    await savePassport();
+    backend.accessTokens.clear();
+    backend.deletedLogins.push('botir');
+    await Promise.all([signedOut(), sync()]);
+
+    expect(services.session.get()).toMatchObject({
+      deletedElsewhere: true,
+      tokenRefused: false,
+      lastLogin: null,
+    });
+    backend.isOnline = false;
+    await expect(signIn('botir')).rejects.toMatchObject({ code: 'offline' });
+    backend.isOnline = true;
+    await signIn('botir');
+    expect(documentIds()).toEqual([]);
+  });
+
   test('the recovery code is shown until dismissed and is never stored', async () => {
     await services.session.signUp({ login: 'botir', password: PASSWORD });
     expect(services.session.get().recoveryCode).toBe('AAAA-BBBB');

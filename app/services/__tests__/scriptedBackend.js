@@ -13,6 +13,7 @@ export function createScriptedBackend() {
     reference: defaultReference,
     accessTokens: new Map(),
     refreshTokens: new Map(),
+    deletedLogins: [],
     requests: [],
     beforeAnswer: async () => {},
     pushedBy: (login) =>
@@ -22,8 +23,8 @@ export function createScriptedBackend() {
     adapter,
   };
 
-  const refusal = (status, code) =>
-    Object.assign(new Error(code), { response: { status, data: { error: { code } } } });
+  const refusal = (status, code, details) =>
+    Object.assign(new Error(code), { response: { status, data: { error: { code, ...details } } } });
 
   function grant(login) {
     const tokens = { accessToken: `access-${++tokenCount}`, refreshToken: `refresh-${tokenCount}` };
@@ -42,6 +43,7 @@ export function createScriptedBackend() {
     }
     if (url === '/auth/refresh') {
       const owner = backend.refreshTokens.get(data.refreshToken);
+      if (backend.deletedLogins.includes(owner)) throw refusal(401, 'unauthorized', { accountDeleted: true });
       if (!backend.refreshTokens.delete(data.refreshToken)) throw refusal(401, 'unauthorized');
       return grant(owner);
     }

@@ -33,7 +33,7 @@ export function createAccountClient({ backend, tokens: firstTokens, renew, onRef
 
   const authorized = (send) =>
     sendRenewing(send).catch((error) => {
-      if (isRefusal(error)) onRefused();
+      if (isRefusal(error)) onRefused(error);
       throw error;
     });
 

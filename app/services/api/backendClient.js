@@ -21,8 +21,8 @@ function errorFromFailure({ response, code }) {
   const reported = bodyOf(response)?.error;
   // An answer without our error body comes from something in between, such as a proxy or a Wi-Fi portal.
   if (typeof reported?.code !== 'string') return codedError('offline', { status: response.status });
-  const { field, retryAfterSeconds } = reported;
-  return codedError(reported.code, { field, retryAfterSeconds, status: response.status });
+  const { field, retryAfterSeconds, accountDeleted } = reported;
+  return codedError(reported.code, { field, retryAfterSeconds, accountDeleted, status: response.status });
 }
 
 /** True when the backend gave no verdict, so the same request may succeed later. */

@@ -7,7 +7,14 @@ import { createPasswordChecks } from './passwordChecks';
 
 const KEY = 'session';
 const LAST_SYNC_WAIT_MS = 2000;
-const SIGNED_OUT = { user: null, account: null, tokenRefused: false, lastLogin: null, recoveryCode: null };
+const SIGNED_OUT = {
+  user: null,
+  account: null,
+  tokenRefused: false,
+  deletedElsewhere: false,
+  lastLogin: null,
+  recoveryCode: null,
+};
 
 const tokensOf = ({ accessToken, refreshToken }) => ({ accessToken, refreshToken });
 
@@ -48,7 +55,12 @@ export async function createSession({ backend, secrets, openAccount }) {
         await whileOpen(client, () => secrets.write(KEY, { user, tokens: renewed }));
         return renewed;
       },
-      onRefused: () => whileOpen(client, () => close({ tokenRefused: true, lastLogin: user.login })),
+      onRefused: ({ accountDeleted }) =>
+        whileOpen(client, () =>
+          accountDeleted
+            ? erase(get(), { deletedElsewhere: true })
+            : close({ tokenRefused: true, lastLogin: user.login }),
+        ),
     });
     return client;
   }
@@ -66,6 +78,15 @@ export async function createSession({ backend, secrets, openAccount }) {
     await get().account.close();
     set({ ...SIGNED_OUT, ...remembered });
     await secrets.write(KEY, remembered);
+  }
+
+  async function erase({ account, user }, told) {
+    await account.wipe();
+    await passwordChecks.forget(user);
+    // A sync that ran during the deletion may have been refused, and closed the account first.
+    if (get().account && get().account !== account) return;
+    set({ ...SIGNED_OUT, ...told });
+    await secrets.remove(KEY);
   }
 
   const enter = (entry) =>
@@ -106,15 +127,7 @@ export async function createSession({ backend, secrets, openAccount }) {
   async function deleteAccount({ password }) {
     const { account, user } = get();
     await account.client.post('/auth/delete-account', { password });
-    await enqueue(async () => {
-      await account.wipe();
-      await passwordChecks.forget(user);
-      // A sync that ran meanwhile may have been refused, and closed the account first.
-      if (get().account === account || !get().account) {
-        set(SIGNED_OUT);
-        await secrets.remove(KEY);
-      }
-    });
+    await enqueue(() => erase({ account, user }));
   }
 
   async function replaceRecoveryCode({ password }) {
