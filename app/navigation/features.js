@@ -1,18 +1,37 @@
 import { TABS } from '../config/tabs';
+import cv from '../screens/cv/feature';
 import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
+import forms from '../screens/forms/feature';
 import home from '../screens/home/feature';
 import lock from '../screens/lock/feature';
 import more from '../screens/more/feature';
 import pages from '../screens/pages/feature';
 import path from '../screens/path/feature';
+import photo from '../screens/photo/feature';
 import reminders from '../screens/reminders/feature';
 import settings from '../screens/settings/feature';
 import share from '../screens/share/feature';
 import stay from '../screens/stay/feature';
 import show from '../screens/show/feature';
 
-const features = [home, path, documents, pages, show, exam, more, stay, share, settings, lock, reminders];
+const features = [
+  home,
+  path,
+  documents,
+  pages,
+  show,
+  exam,
+  more,
+  stay,
+  share,
+  forms,
+  photo,
+  cv,
+  settings,
+  lock,
+  reminders,
+];
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, route.path]));
 

@@ -14,6 +14,12 @@ import download from 'lucide-react-native/icons/download';
 import eye from 'lucide-react-native/icons/eye';
 import eyeOff from 'lucide-react-native/icons/eye-off';
 import contract from 'lucide-react-native/icons/file-pen-line';
+import form from 'lucide-react-native/icons/file-text';
+import cv from 'lucide-react-native/icons/file-user';
+import printer from 'lucide-react-native/icons/printer';
+import portrait from 'lucide-react-native/icons/square-user';
+import zoomIn from 'lucide-react-native/icons/zoom-in';
+import zoomOut from 'lucide-react-native/icons/zoom-out';
 import fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import flag from 'lucide-react-native/icons/flag';
 import documents from 'lucide-react-native/icons/folder';
@@ -82,6 +88,12 @@ const GLYPHS = {
   eyeOff,
   fingerprint,
   flag,
+  form,
+  cv,
+  printer,
+  portrait,
+  zoomIn,
+  zoomOut,
   grid,
   home,
   info,

@@ -1,12 +1,15 @@
 import common from './common.json';
+import cv from './cv.json';
 import demo from './demo.json';
 import documents from './documents.json';
 import exam from './exam.json';
+import forms from './forms.json';
 import home from './home.json';
 import lock from './lock.json';
 import onboarding from './onboarding.json';
 import pages from './pages.json';
 import path from './path.json';
+import photo from './photo.json';
 import reminders from './reminders.json';
 import scan from './scan.json';
 import settings from './settings.json';
@@ -15,14 +18,17 @@ import stay from './stay.json';
 
 export default {
   common,
+  cv,
   demo,
   documents,
   exam,
+  forms,
   home,
   lock,
   onboarding,
   pages,
   path,
+  photo,
   reminders,
   scan,
   settings,

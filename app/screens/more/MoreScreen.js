@@ -15,6 +15,9 @@ export default function MoreScreen() {
     <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
       <Card>
         <ListRow testID="row-Share" icon="qrCode" title={t('share.title')} onPress={() => go('Share')} />
+        <ListRow testID="row-Forms" icon="form" title={t('forms.title')} onPress={() => go('Forms')} />
+        <ListRow testID="row-Photo" icon="portrait" title={t('photo.title')} onPress={() => go('Photo')} />
+        <ListRow testID="row-Cv" icon="cv" title={t('cv.title')} onPress={() => go('Cv')} />
         <ListRow testID="row-Stay" icon="calendar" title={t('stay.title')} onPress={() => go('Stay')} />
         <ListRow
           testID="row-Settings"

@@ -10,6 +10,7 @@ import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Page } from '../../templates/Page';
 import { ClinicList } from './ClinicList';
 import { LapseNotice } from './LapseNotice';
+import { PaperworkLinks } from './PaperworkLinks';
 import { Section } from './Section';
 import { OFFICE_NAMES_RU, russianBeside, STEP_SIGNS } from './signage';
 import { StepBadges } from './StepBadges';
@@ -30,7 +31,7 @@ function NotOnPath() {
   );
 }
 
-function AboutStep({ step: { kind, documentType } }) {
+function AboutStep({ step: { kind, documentType, checklist } }) {
   const { t, i18n } = useTranslation();
   const go = useGo();
   const { office } = STEP_SIGNS[kind];
@@ -47,6 +48,7 @@ function AboutStep({ step: { kind, documentType } }) {
       {kind === 'exam' || kind === 'examCertificate' ? (
         <ListRow testID="step-prepare" icon="exam" title={t('exam.prepare')} onPress={() => go('Exam')} />
       ) : null}
+      <PaperworkLinks {...{ kind, checklist }} />
       {documentType ? (
         <ListRow
           testID="step-document"

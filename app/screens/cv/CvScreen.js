@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { CV_QUESTIONS, jobsOf } from '../../../domain/cv/index.js';
+import { QUESTIONS } from '../../../domain/forms/index.js';
+import { Notice } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
+import { usePaperwork } from '../../hooks/usePaperwork';
+import { Page } from '../../templates/Page';
+import { DraftFooter } from '../forms/DraftFooter';
+import { QuestionSheet } from '../forms/QuestionSheet';
+import { useKeeping } from '../forms/useKeeping';
+import { JobList } from './JobList';
+
+const ASKED = CV_QUESTIONS.map((name) => QUESTIONS[name]);
+
+export default function CvScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const facts = usePaperwork();
+  const { keep, hasFailed } = useKeeping(facts);
+  return (
+    <Page
+      testID="cv-editor"
+      footer={
+        <DraftFooter
+          testID="cv-next"
+          icon="eye"
+          label={t('forms.preview')}
+          {...{ keep, hasFailed }}
+          onDone={() => go('CvPreview')}
+        />
+      }
+    >
+      <Notice text={t('cv.intro')} />
+      <QuestionSheet questions={ASKED} facts={facts} onChange={keep} />
+      <JobList startingJobs={jobsOf(facts)} onChange={(experience) => keep({ experience })} />
+    </Page>
+  );
+}

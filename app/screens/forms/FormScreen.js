@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { draftEdit, fillForm, formPrintout } from '../../../domain/forms/index.js';
+import { Card, ListRow, Notice, Text } from '../../components/kit';
+import { StoredImage } from '../../components/StoredImage';
+import { useGo } from '../../hooks/useGo';
+import { usePaperwork } from '../../hooks/usePaperwork';
+import { usePortrait } from '../../hooks/usePortrait';
+import { usePrinter } from '../../hooks/usePrinter';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { Page } from '../../templates/Page';
+import { ExportFooter } from './ExportFooter';
+import { FormSection } from './FormSection';
+import { GapList } from './GapList';
+import { withTemplate } from './withTemplate';
+
+function PhotoCard({ portrait: { photo, isHere } }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  return (
+    <Card>
+      <ListRow
+        testID="form-photo"
+        icon="portrait"
+        title={t('photo.title')}
+        subtitle={t(isHere ? 'forms.photo.printed' : 'forms.photo.none')}
+        onPress={() => go('Photo')}
+      >
+        {isHere ? <StoredImage imageId={photo.imageId} thumbnail width={60} height={80} /> : null}
+      </ListRow>
+    </Card>
+  );
+}
+
+export default withTemplate(function FormScreen({ template }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const facts = usePaperwork();
+  const portrait = usePortrait();
+  const print = usePrinter();
+  const writer = useRecordWriter();
+  const form = fillForm(template, facts);
+
+  const open = ({ paper, field }) =>
+    paper
+      ? go('DocumentEdit', { type: paper, focus: field.name })
+      : go('FormAnswers', { template, focus: field.name });
+
+  async function exportPdf() {
+    const photoUri = form.hasPhoto && portrait.isHere ? await portrait.dataUri() : null;
+    await print(formPrintout(form, photoUri));
+    await writer.saveAll([draftEdit(template, { generatedAt: new Date().toISOString() }, facts)]);
+  }
+
+  return (
+    <Page
+      testID="form-preview"
+      header={
+        <>
+          <Text variant="heading">{t(`forms.names.${template}`)}</Text>
+          <Text tone="muted">{t(`forms.filedBy.${template}`)}</Text>
+        </>
+      }
+      footer={<ExportFooter blocker={form.gaps.length > 0 && t('forms.blocked')} onExport={exportPdf} />}
+    >
+      <GapList gaps={form.gaps} onOpen={open} />
+      {form.expiredPapers.map((paper) => (
+        <Notice
+          key={paper}
+          testID={`expired-${paper}`}
+          tone="warning"
+          title={t(`documents.types.${paper}`)}
+          text={t('forms.expired')}
+        />
+      ))}
+      {form.hasPhoto ? <PhotoCard portrait={portrait} /> : null}
+      {form.sections.map((section) => (
+        <FormSection key={section.titleRu} section={section} onOpen={open} />
+      ))}
+      <Notice text={t('forms.notOfficial')} />
+    </Page>
+  );
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { fillForm, FORM_NAMES } from '../../../domain/forms/index.js';
+import { Card, ListRow, Notice, Text } from '../../components/kit';
+import { useFormat } from '../../hooks/useFormat';
+import { useGo } from '../../hooks/useGo';
+import { usePaperwork } from '../../hooks/usePaperwork';
+import { Page } from '../../templates/Page';
+import { russianBeside } from '../path/signage';
+
+function FormCard({ template, facts }) {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const { nameRu, gaps } = fillForm(template, facts);
+  const missing = gaps.flatMap(({ rows }) => rows).length;
+  const generatedAt = facts.drafts.find(({ id }) => id === template)?.generatedAt;
+  return (
+    <Card>
+      <ListRow
+        testID={`form-${template}`}
+        icon="form"
+        title={t(`forms.names.${template}`)}
+        subtitle={russianBeside(i18n, nameRu)}
+        badge={
+          missing
+            ? { tone: 'warning', label: t('forms.toFill', { missing }) }
+            : { tone: 'brand', label: t('forms.ready') }
+        }
+        onPress={() => go('Form', { template })}
+      >
+        <Text variant="caption">{t(`forms.filedBy.${template}`)}</Text>
+        {generatedAt ? (
+          <Text variant="caption" tone="muted">
+            {t('forms.lastMade', { time: format.minute(generatedAt) })}
+          </Text>
+        ) : null}
+      </ListRow>
+    </Card>
+  );
+}
+
+export default function FormsScreen() {
+  const { t } = useTranslation();
+  const facts = usePaperwork();
+  return (
+    <Page testID="forms">
+      {FORM_NAMES.map((template) => (
+        <FormCard key={template} {...{ template, facts }} />
+      ))}
+      <Notice text={t('forms.notOfficial')} />
+    </Page>
+  );
+}

@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PROFILE, recordsOf, TODAY } from '../../../../domain/forms/__tests__/worker.js';
+import { pressEach } from '../../../testing/insuredWorker';
+import { sharedPdfs } from '../../../testing/printingMock';
+import { renderApp } from '../../../testing/renderApp';
+
+async function openWithNoAnswers() {
+  const { services } = await renderApp({
+    now: `${TODAY}T12:00`,
+    profile: PROFILE,
+    records: recordsOf({ drafts: { shared: null } }),
+  });
+  return services.session.get().account.records;
+}
+
+test('a phone typed once unblocks the form and the CV, and both reach the share sheet', async () => {
+  const records = await openWithNoAnswers();
+  await pressEach('tab-More', 'row-Forms', 'form-arrival', 'export-pdf');
+  expect(sharedPdfs).toEqual([]);
+
+  await pressEach('gap-answers');
+  fireEvent.changeText(await screen.findByTestId('field-phone'), '+7 (900) 000-00-01');
+  await pressEach('answers-done', 'export-pdf');
+  await waitFor(() => expect(records.get('formDraft', 'arrival')?.generatedAt).toBeTruthy());
+  expect(sharedPdfs[0].html).toContain('+79000000001');
+  // Values that only stood in from the papers are not copied into the drafts.
+  expect(records.get('formDraft', 'shared').values).toEqual({ phone: '+79000000001' });
+  expect(records.get('formDraft', 'arrival').values).toEqual({});
+
+  await pressEach('header-back', 'header-back', 'row-Cv', 'cv-next', 'export-pdf');
+  await waitFor(() => expect(sharedPdfs).toHaveLength(2));
+  expect(sharedPdfs[1].html).toMatch(/Резюме[^]*\+79000000001/);
+});
+
+test('a draft that could not be saved says so, and is saved whole at the next try', async () => {
+  const records = await openWithNoAnswers();
+  await pressEach('tab-More', 'row-Cv');
+  jest.spyOn(records, 'saveAll').mockRejectedValueOnce(new Error('disk full'));
+  fireEvent.changeText(await screen.findByTestId('field-languages'), 'русский');
+  await screen.findByTestId('draft-failed');
+  await pressEach('cv-next');
+  await screen.findByTestId('cv-paper');
+  expect(records.get('cv', 'cv').fields).toEqual({ languages: 'русский' });
+});

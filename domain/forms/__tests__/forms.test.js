@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { bodyProblem } from '../../sync/records.js';
+import { answerEdits, fillForm, FORM_NAMES, formPrintout } from '../index.js';
+import { DRAFTS, factsOf, PAPERS } from './worker.js';
+
+const rowsOf = (template, worker) => fillForm(template, factsOf(worker)).sections.flatMap(({ rows }) => rows);
+const textOf = (template, id, worker) => rowsOf(template, worker).find((row) => row.id === id)?.text;
+const gapsOf = (template, worker) =>
+  fillForm(template, factsOf(worker)).gaps.flatMap(({ rows }) => rows.map(({ id }) => id));
+const withPassport = (changes) => ({ papers: { passport: { ...PAPERS.passport, ...changes } } });
+
+test('whole papers and four answers complete all three forms', () => {
+  for (const template of FORM_NAMES) assert.deepEqual(gapsOf(template), []);
+  assert.equal(textOf('arrival', 'passport.birthDate'), '15.03.1990');
+  assert.equal(textOf('arrival', 'passport.citizenship'), 'Таджикистан');
+});
+
+test('the employer is the host, so missing employer data is listed, until another host is named', () => {
+  const papers = { contract: null };
+  const shared = { ...DRAFTS.shared, trade: 'Сварщик' };
+  assert.deepEqual(
+    gapsOf('arrival', { papers, drafts: { shared } }),
+    ['Name', 'Inn', 'Address', 'Phone'].map((part) => `contract.employer${part}`),
+  );
+  const arrival = { hostKind: 'someoneElse', hostName: 'Иванова А. А.' };
+  assert.deepEqual(gapsOf('arrival', { papers, drafts: { shared, arrival } }), ['hostAddress', 'hostPhone']);
+});
+
+test('case 1: a holder with one name is not blocked', () => {
+  for (const part of ['surname', 'givenNames']) {
+    const worker = withPassport({ [part]: null, [`${part}Cyrillic`]: null });
+    for (const template of FORM_NAMES) assert.deepEqual(gapsOf(template, worker), []);
+  }
+});
+
+test('each Latin part of the name needs its Cyrillic spelling, which is never made up', () => {
+  const worker = withPassport({ surnameCyrillic: null, patronymic: 'ALIEVICH' });
+  assert.deepEqual(gapsOf('patent', worker), ['passport.surnameCyrillic', 'passport.patronymicCyrillic']);
+  assert.equal(textOf('patent', 'passport.surnameCyrillic', worker), '');
+});
+
+test('a visa is asked of visa workers only, and no migration card of Belarusians', () => {
+  assert.deepEqual(gapsOf('arrival', { profile: { status: 'visa' } }), [
+    'visa.number',
+    'visa.issueDate',
+    'visa.expiryDate',
+  ]);
+  const belarusian = { profile: { status: 'eaeu', citizenship: 'BLR' }, papers: { migrationCard: null } };
+  assert.deepEqual(gapsOf('arrival', belarusian), ['stayUntil']);
+  assert.equal(textOf('arrival', 'entryDate', belarusian), '03.01.2027');
+});
+
+test('an ID card with no expiry says so', () => {
+  const worker = withPassport({ kind: 'idCard', term: 'unlimited' });
+  assert.deepEqual(gapsOf('arrival', worker), []);
+  assert.equal(textOf('arrival', 'passport.expiryDate', worker), 'Бессрочно');
+});
+
+test('an answer given in one place fills the others', () => {
+  const papers = { contract: null, registration: null };
+  const worker = { papers, drafts: { arrival: { stayAddress: 'Тверь' } }, cv: { trades: 'Повар, пекарь' } };
+  assert.equal(textOf('patent', 'registration.address', worker), 'Тверь');
+  for (const template of FORM_NAMES) assert.equal(textOf(template, 'trade', worker), 'Повар');
+});
+
+test('a malformed or outdated answer is kept, and blocks the form', () => {
+  const arrival = { hostKind: 'someoneElse', hostInn: '7700000426', stayUntil: '2027-01-05' };
+  const gaps = Object.fromEntries(rowsOf('arrival', { drafts: { arrival } }).map(({ id, gap }) => [id, gap]));
+  assert.deepEqual([gaps.hostInn, gaps.stayUntil], ['innChecksum', 'passed']);
+  assert.deepEqual(gapsOf('workPermit', { drafts: { workPermit: { hiringPermitDate: '31.02.2027' } } }), [
+    'hiringPermitDate',
+  ]);
+});
+
+test('an expired paper is pointed out, unless it is the earlier patent', () => {
+  const patent = { series: '77', number: '2500000001', issueDate: '2025-01-10', monthsPaid: 1 };
+  const { papers } = withPassport({ expiryDate: '2027-01-05' });
+  const form = fillForm('patent', factsOf({ papers: { ...papers, patent } }));
+  assert.deepEqual([form.expiredPapers, form.gaps], [['passport'], []]);
+});
+
+test('each answer is saved in its one home, beside those already there', () => {
+  const changes = { trade: 'Повар', stayAddress: 'Тверь', languages: 'русский', experience: [] };
+  const edits = answerEdits(changes, factsOf(), '2027-01-06T09:00:00.000Z');
+  assert.deepEqual(
+    edits.map(({ id, body }) => [id, body.values ?? body.fields]),
+    [
+      ['shared', { ...DRAFTS.shared, trade: 'Повар' }],
+      ['arrival', { stayAddress: 'Тверь' }],
+      ['cv', { languages: 'русский', experience: [] }],
+    ],
+  );
+  for (const { kind, body } of edits) assert.equal(bodyProblem(kind, body), null);
+  assert.equal(bodyProblem('formDraft', { template: 'patent', values: { office: {} } }).field, 'body.values');
+});
+
+test('each printout names its order and who files it, and says that it is no official blank', () => {
+  const wanted = {
+    arrival: /принимающая[^]*№ 856/,
+    patent: /сам[^]*№ 635/,
+    workPermit: /работодатель[^]*№ 533/,
+  };
+  for (const template of FORM_NAMES) {
+    const page = String(formPrintout(fillForm(template, factsOf())).body);
+    assert.match(page, wanted[template]);
+    assert.match(page, /Не является официальным бланком/);
+    assert.equal(page.includes('Фото 30 × 40 мм'), template === 'patent');
+  }
+});
