@@ -7,7 +7,9 @@ import { securityHeaders } from './middleware/securityHeaders.js';
 import { signedIn } from './middleware/signedIn.js';
 import { offeredProviders } from './providers/index.js';
 import { authRoutes } from './routes/auth.js';
+import { checkRoutes } from './routes/checks.js';
 import { imageRoutes } from './routes/images.js';
+import { paymentRoutes } from './routes/payments.js';
 import { referenceRoutes } from './routes/reference.js';
 import { sharePageRoutes } from './routes/sharePages.js';
 import { shareRoutes } from './routes/shares.js';
@@ -32,6 +34,8 @@ function apiRoutes(services, config) {
     .route('/sync', syncRoutes(services))
     .route('/images', imageRoutes(services))
     .route('/shares', shareRoutes(services, config))
+    .route('/payments', paymentRoutes(services))
+    .route('/checks', checkRoutes(services))
     .route('/reference', referenceRoutes(services));
   if (demo) api.route('/demo', demoRoutes(services));
   return api.all('*', notFound);

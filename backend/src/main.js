@@ -26,7 +26,7 @@ async function serve(db, config) {
     process.exit(1);
   });
 
-  const services = await createServices({ db, config });
+  const services = await createServices({ db, config, log });
   await services.imageStore.assertUsable();
   if (await services.reference.hidesNewerBundle()) {
     log.warn('This release has newer reference tables than the imported ones. See docs/operating.md.');

@@ -1,4 +1,5 @@
 import { moscowDay } from '../calendar/index.js';
+import { countedPayments, paidMonths, paidThrough } from '../patent/index.js';
 
 /** A payment is polled for this long, and blocks another meanwhile. */
 export const PENDING_MS = 24 * 60 * 60 * 1000;
@@ -34,4 +35,14 @@ export function latestReceipts({ payments }, count) {
       amountMinor,
       enteredByWorker,
     }));
+}
+
+/** The first counted payment that was made after the months before it had run out, or null. */
+export function latePayment(patent, payments) {
+  let months = paidMonths(patent).typed;
+  for (const payment of newestFirst(countedPayments(patent, payments)).reverse()) {
+    if (months > 0 && payment.paidOn > paidThrough(patent.issueDate, months)) return payment;
+    months += payment.months;
+  }
+  return null;
 }

@@ -5,6 +5,12 @@ import { openBackend, photoOf, policy, WORKER } from './support.js';
 
 const INTRUDER = { login: 'Second Worker', password: 'another long password' };
 const SECRET = 'Private insurer';
+const PATENT = {
+  type: 'patent',
+  issueDate: '2027-01-01',
+  fields: { number: '1', region: '77', monthsPaid: 1 },
+};
+const DEBTOR = { region: '77', surname: 'МИСОЛОВ', birthDate: '1994-04-12' };
 const IMAGE_ID = randomUUID();
 const [PHOTO, OTHER_PHOTO] = await Promise.all([photoOf(), photoOf()]);
 
@@ -14,7 +20,12 @@ async function furnish(api) {
   await api.sync(grant, { changes: [policy('insurance-1', SECRET), policy('insurance-2', SECRET)] });
   await api.upload(grant, IMAGE_ID, PHOTO);
   const share = await api.succeed('/shares', { documentIds: ['insurance-1', 'insurance-2'], days: 1 }, grant);
-  return { grant, share };
+  await api.sync(grant, { changes: [{ ...policy('patent-1', ''), body: PATENT }] });
+  const { choices, ...offer } = (await api.get('/payments/offer', grant)).body;
+  const terms = { ...offer, ...choices[0] };
+  const payment = await api.succeed('/payments', terms, grant);
+  await api.succeed('/checks', { kind: 'debts', query: { ...DEBTOR, surname: SECRET } }, grant);
+  return { grant, terms, payment, share };
 }
 
 /**
@@ -38,6 +49,15 @@ const TRIES = {
   'PUT /api/images/:id': { status: 200, params: { id: IMAGE_ID }, body: OTHER_PHOTO },
   'POST /api/shares': { status: 404, body: { documentIds: ['insurance-2'], days: 1 } },
   'POST /api/shares/:id/revoke': ({ share }) => ({ status: 404, params: { id: share.id } }),
+  'GET /api/payments/offer': { status: 409 },
+  'POST /api/payments': ({ terms }) => ({ status: 409, body: terms }),
+  'GET /api/payments/:id': ({ payment }) => ({ status: 404, params: { id: payment.id } }),
+  'POST /api/payments/:id/cancel': ({ payment }) => ({ status: 404, params: { id: payment.id } }),
+  'POST /api/checks': { status: 200, body: { kind: 'debts', query: DEBTOR } },
+  'GET /api/demo/pay/:id': { status: 404, params: { id: randomUUID() } },
+  'POST /api/demo/pay/:id': { status: 404, params: { id: randomUUID() } },
+  'GET /api/demo/answers': { status: 200 },
+  'PUT /api/demo/answers': { status: 400 },
   'POST /api/demo/session': { status: 200 },
 };
 

@@ -79,8 +79,8 @@ export async function openBackend(
   const db = sharedDb ?? (await openDatabase(database));
   test.after(() => db.destroy());
   const logged = [];
-  const services = await createServices({ db, config, now: () => clock.time });
   const log = createLog({ write: (line) => logged.push(JSON.parse(line)) });
+  const services = await createServices({ db, config, log, now: () => clock.time });
   const app = createApp({ services, config, log });
   return { ...apiClient(app.request), app, db, services, clock, log, logged };
 }

@@ -4,12 +4,14 @@ import * as accountsAndRecords from './migrations/001-accounts-and-records.js';
 import * as images from './migrations/002-images.js';
 import * as shares from './migrations/003-shares.js';
 import * as severalServers from './migrations/004-several-servers.js';
+import * as paymentWatches from './migrations/005-payment-watches.js';
 
 export const MIGRATIONS = {
   '001-accounts-and-records': accountsAndRecords,
   '002-images': images,
   '003-shares': shares,
   '004-several-servers': severalServers,
+  '005-payment-watches': paymentWatches,
 };
 
 /** Applies all pending migrations or none. A database from a newer release is refused. */

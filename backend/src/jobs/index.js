@@ -10,4 +10,5 @@ export const JOBS = [
   { name: 'expiredSessions', everyMs: 24 * HOUR_MS, run: ({ sessions }) => sessions.sweep() },
   { name: 'lostVersions', everyMs: HOUR_MS, run: ({ lostVersions }) => lostVersions.purge() },
   { name: 'expiredShares', everyMs: HOUR_MS, run: ({ shares }) => shares.sweep() },
+  { name: 'unsettledPayments', everyMs: MINUTE_MS / 2, run: ({ payments }) => payments.followUp() },
 ];

@@ -4,8 +4,10 @@ import { createAccounts } from './accounts.js';
 import { createBucket } from './bucket.js';
 import { createIdleSync } from './idleSync.js';
 import { createImageStore } from './imageStore.js';
+import { createChecks } from './checks.js';
 import { createImages } from './images.js';
 import { createLostVersions } from './lostVersions.js';
+import { createPayments } from './payments/index.js';
 import { createReference } from './reference.js';
 import { createRequestRate } from './requestRate.js';
 import { createServerRecords } from './serverRecords.js';
@@ -15,7 +17,7 @@ import { createSync } from './sync.js';
 import { createThrottle } from './throttle.js';
 import { createTokens } from './tokens.js';
 
-export async function createServices({ db, config, now = Date.now }) {
+export async function createServices({ db, config, log, now = Date.now }) {
   const key = await loadDataKey(db, config);
   const tokens = await createTokens({ db, key, secret: config.tokenSecret, now });
   const sessions = createSessions({ db, tokens, now });
@@ -29,6 +31,17 @@ export async function createServices({ db, config, now = Date.now }) {
   return {
     now,
     providers,
+    payments: createPayments({
+      db,
+      config,
+      provider: providers.payment,
+      serverRecords,
+      images,
+      reference,
+      log,
+      now,
+    }),
+    checks: createChecks({ provider: providers.registers, serverRecords, log, now }),
     serverRecords,
     tokens,
     sessions,
