@@ -11,6 +11,7 @@ import { onOnline } from './platform/onOnline';
 import { randomHex } from '../utils/randomHex';
 import { secrets } from './platform/secrets';
 import { createReference } from './reference';
+import { remindersOf } from './reminders/remindersOf';
 import { createServerConfig } from './serverConfig';
 import { createSession } from './session/session';
 import { createSettings } from './settings';
@@ -46,6 +47,8 @@ export async function createServices({ apiUrl, adapter }) {
       return { ...account, lock: createLock({ localValues: account.localValues, isRestored }) };
     },
   });
+  // Before any screen, since the first sync may find the account deleted, and its reminders must go too.
+  remindersOf(session);
   const today = createToday();
 
   function catchUp() {

@@ -3,12 +3,13 @@ import pino from 'pino';
 /** An error without its message and details, which can quote a request, a row or an address with a token. */
 function withoutValues(error) {
   if (!(error instanceof Error)) return { type: typeof error };
-  const { name, code, status, syscall, table, constraint, message, stack = '', cause } = error;
+  const { name, code, reason, status, syscall, table, constraint, message, stack = '', cause } = error;
   const afterMessage = stack.slice(stack.indexOf(message) + message.length);
   const frames = afterMessage.match(/(?<=^ +at ).*:\d+:\d+\)?$/gm);
   return {
     type: name,
     code,
+    reason,
     status,
     syscall,
     table,

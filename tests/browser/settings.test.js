@@ -93,6 +93,22 @@ test('without permission the banner reminds and nothing is scheduled', async (t)
   await page.getByText('Nothing is scheduled.').waitFor();
 });
 
+test('an account that is deleted on another phone is erased here, with its reminders', async (t) => {
+  const { site, worker, page } = await openSignedIn(t, { notifications: true });
+  const deletion = await fetch(`${site.url}/api/auth/delete-account`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${worker.accessToken}` },
+    body: JSON.stringify({ password: worker.password }),
+  });
+  assert.equal(deletion.status, 200);
+  await page.reload();
+  await page.getByTestId('auth-deleted').waitFor();
+
+  await page.clock.fastForward('02:00:00');
+  await page.waitForFunction((login) => !JSON.stringify(localStorage).includes(login), worker.login);
+  assert.equal(await page.evaluate(() => sessionStorage.shown), undefined);
+});
+
 test('deleting the account needs the password and ends it on the phone and the server', async (t) => {
   const { site, worker, page } = await openSignedIn(t);
   await clickEach(page, 'tab-More', 'row-Settings', 'settings-delete');

@@ -5,7 +5,7 @@ import { createReminders } from './createReminders';
 
 const bySession = new WeakMap();
 
-/** The one reminder service of a session, started when an account first needs it. */
+/** The one reminder service of a session. */
 export function remindersOf(session) {
   if (!bySession.has(session)) {
     const reminders = createReminders({ session, storage: createJsonStorage(AsyncStorage) });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import http from 'node:http';
@@ -9,7 +10,7 @@ import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { startServer } from '../../../tests/browser/support/server.js';
 import { temporaryStorage } from './storage.js';
-import { apiClient, policy, temporaryFolder } from './support.js';
+import { apiClient, photoOf, policy, temporaryFolder } from './support.js';
 
 async function launch(t, { env, ...options }) {
   const server = await startServer({ dataDir: env?.DATA_DIR, env: { WEB_DIR: '', ...env }, ...options });
@@ -86,6 +87,25 @@ test('a body over the limit is refused before it is sent', async (t) => {
   t.after(() => request.destroy());
   request.on('error', () => {}).flushHeaders();
   assert.equal((await once(request, 'response'))[0].statusCode, 413);
+});
+
+test('uploads that stall hold no other up, and store nothing when they break off', async (t) => {
+  const server = await launch(t, { demo: true });
+  const grant = await server.signUp();
+  const [id, photo] = [randomUUID(), await photoOf()];
+  const headers = {
+    Authorization: `Bearer ${grant.accessToken}`,
+    'Content-Length': photo.length + 1,
+    Expect: '100-continue',
+  };
+  const stalled = Array.from({ length: 30 }, () =>
+    http.request(`${server.url}/api/images/${id}`, { method: 'PUT', headers }).on('error', () => {}),
+  );
+  await Promise.all(stalled.map((request) => once(request, 'continue').then(() => request.write(photo))));
+
+  assert.equal((await server.upload(grant, randomUUID(), photo)).status, 200);
+  stalled.forEach((request) => request.destroy());
+  assert.equal((await server.get(`/images/${id}`, grant)).status, 404);
 });
 
 test('with a certificate the server speaks HTTPS', async (t) => {

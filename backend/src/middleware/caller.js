@@ -9,7 +9,7 @@ function addressOf(c, proxyCount) {
 function claimsOf(c, tokens) {
   const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
   const claims = token && tokens.read('access', token);
-  return claims && !claims.hasExpired ? claims : null;
+  return claims && !tokens.hasExpired(claims) ? claims : null;
 }
 
 /**

@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { IMAGE_ID } from '../../../domain/pages/index.js';
 import { ApiError } from '../errors.js';
+import { fewAtOnce } from '../middleware/fewAtOnce.js';
 import { signedIn } from '../middleware/signedIn.js';
 import { MAX_IMAGE_BYTES } from '../services/imageCheck.js';
 
@@ -13,8 +14,10 @@ export function imageRoutes({ sessions, images }) {
     onError: () => Promise.reject(new ApiError(413, 'tooLarge', { field: 'body' })),
   });
 
+  const uploadTurn = fewAtOnce({ count: 24, patienceMs: 500 });
+
   return new Hono()
-    .put('/:id', signedIn(sessions), limit, async (c) => {
+    .put('/:id', signedIn(sessions), uploadTurn, limit, async (c) => {
       const imageId = c.req.param('id');
       if (!IMAGE_ID.test(imageId)) throw new ApiError(400, 'invalidField', { field: 'id' });
       await images.put(

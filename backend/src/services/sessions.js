@@ -70,7 +70,7 @@ export function createSessions({ db, tokens, now }) {
     const claims = tokens.read('refresh', refreshToken);
     if (!claims) throw unauthorized();
     if (await wasDeleted(claims)) throw new ApiError(401, 'unauthorized', { accountDeleted: true });
-    if (claims.hasExpired) throw unauthorized();
+    if (tokens.hasExpired(claims)) throw unauthorized();
     const { sessionId, generation } = claims;
     const { user, usedGeneration } = await find(sessionId);
     // One generation behind can be a request that arrived late. Further behind, someone has a copy.
