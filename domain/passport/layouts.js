@@ -58,6 +58,11 @@ const MRV_B = { ...twoLineLayout('MRV-B', 36, 36), isVisa: true };
 
 export const LAYOUTS = [TD3, TD2, TD1, MRV_A, MRV_B];
 
+const UNDER_COMPOSITE = /^(number|birth|expiry|optional|secondOptional)/;
+
+/** The names of the parts that the composite check digit covers, in reading order. */
+export const compositeParts = ({ spans }) => Object.keys(spans).filter((name) => UNDER_COMPOSITE.test(name));
+
 // Text recognition drops or adds a few characters; the widths are far enough apart to allow for it.
 const WIDTH_TOLERANCE = 3;
 

@@ -7,7 +7,7 @@ import {
   lookalikesOf,
   toZoneCharacter,
 } from './characters.js';
-import { findLayout } from './layouts.js';
+import { compositeParts, findLayout } from './layouts.js';
 
 // A cell is one character of the zone: {char, line, column, confidence, replaced}.
 
@@ -21,17 +21,6 @@ const DIGIT_PARTS = [
   'compositeCheck',
 ];
 const LETTER_PARTS = ['code', 'issuer', 'citizenship', 'name'];
-const COMPOSITE_PARTS = [
-  'number',
-  'numberCheck',
-  'birth',
-  'birthCheck',
-  'expiry',
-  'expiryCheck',
-  'optional',
-  'secondOptional',
-  'optionalCheck',
-];
 const KINDS = { P: 'passport', V: 'visa', I: 'idCard', A: 'idCard', C: 'idCard' };
 // Of the 14 date and date-check cells; a wholly unknown birth date leaves 8.
 const FEWEST_DATE_DIGITS = 7;
@@ -107,7 +96,7 @@ export function readZone(lines, confidences) {
     parts,
     kind: KINDS[parts.code[0].char] ?? null,
     cells: Object.values(parts).flat(),
-    compositeCells: cellsOf(COMPOSITE_PARTS).sort((a, b) => a.line - b.line || a.column - b.column),
+    compositeCells: cellsOf(compositeParts(layout)),
     hasConfidences: Boolean(confidences),
     hasExactWidth: rows.every((row) => row.length === layout.width),
   };

@@ -5,7 +5,7 @@ import { isBlank, textOf, withoutPadding } from '../zone.js';
 
 // Beyond ISO 3166: British nationality classes, Kosovo, the EU, the UN, stateless people and refugees.
 const ICAO_CODES = 'GBD GBN GBO GBP GBS RKS EUE UNO UNA UNK XXA XXB XXC XXX'.split(' ');
-const LISTED_STATES = new Set([...COUNTRY_CODES, ...ICAO_CODES]);
+export const LISTED_STATES = new Set([...COUNTRY_CODES, ...ICAO_CODES]);
 const SEXES = { M: 'M', F: 'F', X: 'X', '<': 'X' };
 
 function toState(cells) {

@@ -24,6 +24,18 @@ export function halve({ width: fullWidth, height: fullHeight, data: full }) {
   return { width, height, data };
 }
 
+/** Each pixel becomes a 1-2-1 mean with its neighbours, both ways. */
+export function soften({ width, height, data }) {
+  const along = (values, step) => {
+    const mixed = values.slice();
+    for (let at = step; at < values.length - step; at += 1) {
+      mixed[at] = (values[at - step] + 2 * values[at] + values[at + step] + 2) >> 2;
+    }
+    return mixed;
+  };
+  return { width, height, data: along(along(data, 1), width) };
+}
+
 /** The brightness between pixels. Outside the image, its edge goes on. */
 export function brightnessAt({ width, height, data }, x, y) {
   const across = x < 0.5 ? 0 : x > width - 0.501 ? width - 1.001 : x - 0.5;

@@ -1,3 +1,5 @@
+import { soften } from '../image/grey.js';
+
 // Step 1: find the patches of ink that are about the size of a character.
 
 const BLOCK = 8;
@@ -101,4 +103,29 @@ export function findBlobs(grey, depth) {
     if (blob) blobs.push(blob);
   }
   return blobs;
+}
+
+const SPOT_DEPTH = 0.3;
+// Spots have no size of their own. This one lets them chain at 3 to 9 pixels apart.
+const SPOT_SIZE = 4.5;
+
+/** Where the parabola through three values is lowest, from the middle one. */
+const lowestBetween = (before, middle, after) => (before - after) / (2 * (before - 2 * middle + after));
+
+/** Like blobs, for print so small or soft that it runs together: each character is still a darkest spot. */
+export function findSpots(grey) {
+  const smooth = soften(grey);
+  const { width, data } = smooth;
+  const ink = markInk(smooth, SPOT_DEPTH);
+  const earlier = [1, width - 1, width, width + 1];
+  const spots = [];
+  for (let at = ink.indexOf(1); at >= 0; at = ink.indexOf(1, at + 1)) {
+    if (!earlier.every((step) => data[at] < data[at - step] && data[at] <= data[at + step])) continue;
+    spots.push({
+      x: (at % width) + 0.5 + lowestBetween(data[at - 1], data[at], data[at + 1]),
+      y: Math.floor(at / width) + 0.5 + lowestBetween(data[at - width], data[at], data[at + width]),
+      size: SPOT_SIZE,
+    });
+  }
+  return spots;
 }

@@ -1,4 +1,4 @@
-import { distance, minus, plus, scaled } from '../image/vectors.js';
+import { distance, minus, plus, scaled, towards } from '../image/vectors.js';
 
 // Step 2: link like-sized blobs that follow each other at a steady pitch, at any angle.
 // One such chain anywhere in the zone is enough to start from.
@@ -55,13 +55,15 @@ export function findChains(blobs, scale) {
   const chains = [];
   for (const blob of blobs) {
     if (chained.has(blob)) continue;
-    // The nearest first, or a chain could take every other character.
+    // The nearest first, and none with a blob in between, or a chain could take every other character.
     const neighbours = blobsNear(blob, blob.size * GREATEST_PITCH).sort(
       (a, b) => distance(blob, a) - distance(blob, b),
     );
     for (const next of neighbours) {
       if (chained.has(next) || !areAlike(blob, next) || distance(blob, next) < blob.size * LEAST_PITCH)
         continue;
+      const between = blobsNear(towards(blob, next, 0.5), distance(blob, next) * STEP_TOLERANCE);
+      if (between.length > 0) continue;
       const chain = extend(extend([blob, next], blobsNear).reverse(), blobsNear);
       if (chain.length < SHORTEST_CHAIN) continue;
       chain.forEach((member) => chained.add(member));

@@ -1,83 +1,99 @@
-import { checkDigit } from '../../../domain/passport/characters.js';
-import { FILLER, applyRule } from './grammar.js';
-import { ALPHABET, NONE } from './network.js';
-import { highest, range, sum } from './numbers.js';
+import { FILLER, checkDigit } from '../../../domain/passport/characters.js';
+import { LISTED_STATES } from '../../../domain/passport/fields/codes.js';
+import { compositeParts } from '../../../domain/passport/layouts.js';
+import { CHARACTERS, choose, oddsOf, overrule, textOf } from './choices.js';
+import { ALPHABET } from './network.js';
+import { highest, mean } from './numbers.js';
 
-// Step 6: turn the cells' chances into characters, with the help of the layout.
-// A choice is {char, confidence, odds}, where odds are the chances of each character at that place.
+// Step 6: turn the cells' chances into text. Where the image leaves a choice, what is known of zones
+// makes it, and the character is marked as doubtful.
 
-const CHARACTERS = range(0, NONE);
-const CHECKED_PARTS = {
-  number: 'numberCheck',
-  birth: 'birthCheck',
-  expiry: 'expiryCheck',
-  optional: 'optionalCheck',
-};
-// After three fillers a name is over, and anything else is this unlikely.
-const AFTER_NAME = 0.002;
-// Specimens and forgeries do have wrong check digits, so a repair must be likelier than this.
-const LEAST_REPAIR_ODDS = 0.02;
-const REPAIRED_CONFIDENCE = 0.5;
-const UNREADABLE = { char: '?', confidence: 0, odds: new Float64Array(NONE) };
+const CHECKED = ['number', 'birth', 'expiry'];
+const STATE_CODES = [...LISTED_STATES, 'D<<'];
+// Documents with wrong check digits and unlisted states exist, so a runner-up needs at least these odds.
+const LEAST_ODDS = { checkDigit: 0.02, state: 0.03, padding: 0.002 };
+// The mean confidence under which a read is more guess than text.
+const LEAST_CONFIDENCE = 0.7;
 
-function choose(weighed, chanceOfNone) {
-  const total = sum(weighed);
-  if (total < 0.002) return UNREADABLE;
-  const best = highest(CHARACTERS, (char) => weighed[char]);
-  return {
-    char: ALPHABET[best],
-    confidence: weighed[best] / (total + chanceOfNone),
-    odds: weighed.map((chance) => chance / total),
-  };
-}
-
-const textOf = (choices) => choices.map(({ char }) => char).join('');
-
-/** A smudge in the padding is a filler. Its confidence stays what the image alone gave it. */
-function clearPadding(choices, [line, start, end]) {
-  const found = textOf(choices[line].slice(start, end)).search(/[A-Z]<<</);
-  for (const column of found < 0 ? [] : range(start + found + 4, end)) {
-    const { char, odds } = choices[line][column];
-    if (char === '<' || odds[FILLER] < (odds[ALPHABET.indexOf(char)] ?? 0) * AFTER_NAME) continue;
-    choices[line][column] = { char: '<', confidence: odds[FILLER], odds };
+/** After three fillers a name is over, so a smudge there is a filler too. */
+function clearPadding(name) {
+  const lastLetter = textOf(name).search(/[A-Z]<<</);
+  for (const choice of lastLetter < 0 ? [] : name.slice(lastLetter + 1)) {
+    if (oddsOf(choice, FILLER) >= oddsOf(choice, choice.char) * LEAST_ODDS.padding) overrule(choice, FILLER);
   }
 }
 
-const passes = (text) => checkDigit(text.slice(0, -1)) === text.slice(-1).replace('<', '0');
-
-/** Takes the likeliest runner-up that satisfies the check digit, and marks it as doubtful. */
-function repair(field) {
-  const text = textOf(field);
-  if (passes(text) || text.endsWith('<')) return;
-  const swaps = field.flatMap((choice, at) =>
-    CHARACTERS.map((char) => ({ choice, char: ALPHABET[char], odds: choice.odds[char] })).filter(
-      ({ char, odds }) => odds >= LEAST_REPAIR_ODDS && passes(text.slice(0, at) + char + text.slice(at + 1)),
-    ),
-  );
-  const swap = highest(swaps, ({ odds }) => odds);
-  if (!swap) return;
-  Object.assign(swap.choice, { char: swap.char, confidence: Math.min(swap.odds, REPAIRED_CONFIDENCE) });
+function preferListedState(state) {
+  const oddsOfCode = (code) => state.reduce((odds, choice, at) => odds * oddsOf(choice, code[at]), 1);
+  const listed = highest(STATE_CODES, oddsOfCode);
+  if (oddsOfCode(listed) > oddsOfCode(textOf(state)) * LEAST_ODDS.state) {
+    state.forEach((choice, at) => overrule(choice, listed[at]));
+  }
 }
 
-/** `{lines, confidences, passedChecks}`. An illegible character is a question mark. */
-export function decode({ rules, spans }, cells) {
-  const choices = cells.map((row, line) =>
-    row.map(({ chances, isInside }, column) =>
-      isInside ? choose(applyRule(rules[line][column], chances), chances[NONE]) : UNREADABLE,
-    ),
+/** The text ends in its check digit, for which a blank field may have a filler. */
+const passes = (text) => checkDigit(text.slice(0, -1)) === text.slice(-1).replace(FILLER, '0');
+
+/** Takes the likeliest runner-up, among the `suspects`, that satisfies the field's check digit. */
+function satisfyCheckDigit(field, suspects = field) {
+  const text = textOf(field);
+  if (passes(text) || text.endsWith(FILLER)) return;
+  const swaps = suspects.flatMap((choice) => {
+    const at = field.indexOf(choice);
+    return CHARACTERS.map((index) => ({ choice, char: ALPHABET[index], odds: choice.odds[index] })).filter(
+      ({ char, odds }) =>
+        odds >= LEAST_ODDS.checkDigit && passes(text.slice(0, at) + char + text.slice(at + 1)),
+    );
+  });
+  const swap = highest(swaps, ({ odds }) => odds);
+  if (swap) overrule(swap.choice, swap.char);
+}
+
+const withCheck = (name, partOf) => [...partOf(name), ...partOf(`${name}Check`)];
+
+function satisfyCheckDigits(grammar, partOf) {
+  const fields = [...CHECKED, 'optional']
+    .filter((name) => partOf(`${name}Check`).length > 0)
+    .map((name) => withCheck(name, partOf));
+  fields.forEach((field) => satisfyCheckDigit(field));
+  if (grammar.isVisa || !fields.every((field) => passes(textOf(field)))) return;
+  const all = [...compositeParts(grammar), 'compositeCheck'].flatMap(partOf);
+  satisfyCheckDigit(
+    all,
+    all.filter((choice) => !fields.some((field) => field.includes(choice))),
   );
-  clearPadding(choices, spans.name);
+}
 
-  const partOf = (name) => choices[spans[name][0]].slice(...spans[name].slice(1));
-  const fields = Object.entries(CHECKED_PARTS)
-    .filter(([, check]) => spans[check])
-    .map(([name, check]) => [...partOf(name), ...partOf(check)]);
-  const passedChecks = fields.slice(0, 3).filter((field) => passes(textOf(field))).length;
-  fields.forEach(repair);
+/** Other evenly spaced text has neither the check digits nor, where they are wrong, the dates and padding. */
+function isZone(partOf) {
+  const checked = CHECKED.map((name) => withCheck(name, partOf));
+  const isClear = (choices) => mean(choices.map(({ confidence }) => confidence)) >= LEAST_CONFIDENCE;
+  if (!isClear(checked.flat()) || !isClear(partOf('name'))) return false;
 
+  const passed = checked.filter((field) => passes(textOf(field))).length;
+  const hasDates = ['birth', 'expiry'].every((name) => /^\d{6}$/.test(textOf(partOf(name))));
+  const name = textOf(partOf('name'));
+  if (!/[A-Z]{2}/.test(name)) return false;
+  return name.includes('<<') ? hasDates || passed >= 2 : name.includes(FILLER) && passed === CHECKED.length;
+}
+
+/** `{lines, confidences}`, or null if the cells hold no zone. An illegible character is a question mark. */
+export function decode(grammar, cells) {
+  const choices = cells.map((row, line) =>
+    row.map((cell, column) => choose(grammar.rules[line][column], cell)),
+  );
+  function partOf(name) {
+    const [line, start, end] = grammar.spans[name] ?? [0, 0, 0];
+    return choices[line].slice(start, end);
+  }
+  if (!isZone(partOf)) return null;
+
+  clearPadding(partOf('name'));
+  preferListedState(partOf('issuer'));
+  preferListedState(partOf('citizenship'));
+  satisfyCheckDigits(grammar, partOf);
   return {
     lines: choices.map(textOf),
     confidences: choices.map((row) => row.map(({ confidence }) => confidence)),
-    passedChecks,
   };
 }

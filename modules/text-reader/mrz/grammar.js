@@ -15,7 +15,7 @@ const TWINS = [
   ['1', 'I', 0.03],
 ];
 
-function ruleOf(usual, rare = '', rareWeight = 0.1) {
+function ruleOf(usual, rare = '', rareWeight = 0.2) {
   const weights = Float64Array.from(ALPHABET, (char) =>
     usual.includes(char) ? 1 : rare.includes(char) ? rareWeight : OUT_OF_PLACE,
   );
@@ -29,8 +29,7 @@ function ruleOf(usual, rare = '', rareWeight = 0.1) {
 const WORDS = ruleOf(`${LETTERS}<`);
 const NUMERALS = ruleOf(DIGITS, '<X');
 const CHECK = ruleOf(`${DIGITS}<`);
-// Numbers avoid the letters that look like digits.
-const MIXED = ruleOf(ALPHABET.replace(/[OIQ]/g, ''), 'OIQ', 0.25);
+const MIXED = ruleOf(`${DIGITS}<`, LETTERS, 0.3);
 const [PASSPORT, VISA, CARD] = [ruleOf('P'), ruleOf('V'), ruleOf('IAC', LETTERS.replace(/[PV]/g, ''))];
 const RULES = {
   issuer: WORDS,
