@@ -1,0 +1,41 @@
+import { bestOf, confidenceOf, lettersOf } from './text.js';
+
+// How passports spell each letter in Latin. The model knows only Russian letters, so it reads Tajik Ғ Қ Ҳ Ҷ
+// and Kyrgyz Ң Ө Ү as the ones they are built on, whose spellings are listed with those.
+const SPELLINGS = Object.fromEntries(
+  `А:A Б:B В:V Г:G,GH Д:D Е:E,YE,IE Ё:E,YO,IO Ж:ZH,J З:Z И:I,Y Й:I,Y,J К:K,Q Л:L М:M Н:N,NG О:O П:P Р:R С:S Т:T
+  У:U Ф:F Х:KH,H,X Ц:TS,C Ч:CH,J Ш:SH Щ:SHCH Ъ:,IE Ы:Y,I Ь: Э:E Ю:YU,IU Я:YA,IA`
+    .split(/\s+/)
+    .map((entry) => [entry[0], entry.slice(2).split(',')]),
+);
+// Tajik Ҷ, which Russian papers write with two letters.
+const inRussian = (letter, spelling) => (letter === 'Ч' && spelling === 'J' ? 'ДЖ' : letter);
+
+/** The Cyrillic word in Russian letters, if it spells exactly the Latin one; otherwise null. */
+function matchSpelling(cyrillic, latin) {
+  if (cyrillic === '') return latin === '' ? '' : null;
+  for (const spelling of SPELLINGS[cyrillic[0]] ?? []) {
+    const rest = latin.startsWith(spelling)
+      ? matchSpelling(cyrillic.slice(1), latin.slice(spelling.length))
+      : null;
+    if (rest !== null) return inRussian(cyrillic[0], spelling) + rest;
+  }
+  return null;
+}
+
+function findOnLine({ cyrillicWords, box }, latinWords) {
+  const printed = cyrillicWords.flatMap(({ text }) => text.toUpperCase().match(/[А-ЯЁ]+/g) ?? []);
+  const words = latinWords.map((latin) => printed.map((word) => matchSpelling(word, latin)).find(Boolean));
+  return words.every(Boolean) ? [{ value: words.join(' '), box, words: cyrillicWords }] : [];
+}
+
+/** A name as printed in Cyrillic: `{value, box}`, or null. Only a reading that spells the Latin name counts. */
+export function findCyrillicName(lines, latinName) {
+  if (!latinName) return null;
+  const latinWords = latinName.split(/[ -]/).map(lettersOf);
+  const best = bestOf(
+    lines.flatMap((line) => findOnLine(line, latinWords)),
+    ({ words }) => confidenceOf(words),
+  );
+  return best ? { value: best.value, box: best.box } : null;
+}

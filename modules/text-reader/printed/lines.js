@@ -1,0 +1,151 @@
+import { peaksAround, withBlocks } from './ink.js';
+
+// Sizes are pixels of the straightened page, which has 12 to the millimetre.
+const [LEAST_HEIGHT, MOST_HEIGHT] = [8, 56];
+const FAINTEST_INK = 34;
+// A stroke is what is this dark beside the darkest ink near it. That cuts guilloche away from letters.
+const STROKE_SHARE = 0.6;
+const STROKE_SHARES = [0.6];
+const STEEPEST_SLOPE = 0.15;
+// In character heights. A monospaced date has gaps of over one.
+const WIDEST_GAP = 1.9;
+
+const middleOf = ({ top, bottom }) => (top + bottom) / 2;
+const heightOf = ({ top, bottom }) => bottom - top;
+const quantile = (values, share) => values.sort((a, b) => a - b)[Math.floor((values.length - 1) * share)];
+
+/** Erases the strokes that touch `start`, and gives their bounds and darkest ink. */
+function takeMark({ width, data: strokes }, start) {
+  const mark = { left: width, right: 0, top: Infinity, bottom: 0, darkness: 0 };
+  const steps = [-1, 1, -width, width];
+  const pending = [start];
+  while (pending.length > 0) {
+    const at = pending.pop();
+    if (!strokes[at]) continue;
+    const [x, y] = [at % width, (at / width) | 0];
+    mark.left = Math.min(mark.left, x);
+    mark.right = Math.max(mark.right, x + 1);
+    mark.top = Math.min(mark.top, y);
+    mark.bottom = Math.max(mark.bottom, y + 1);
+    mark.darkness = Math.max(mark.darkness, strokes[at]);
+    strokes[at] = 0;
+    for (const step of steps) if (strokes[at + step]) pending.push(at + step);
+  }
+  return mark;
+}
+
+/** Characters, and runs of them that blur has joined, from left to right. */
+function findMarks(ink, share) {
+  const strokes = withBlocks(ink, peaksAround(ink, 1), (value, peak) =>
+    value > FAINTEST_INK && value > peak * share ? value : 0,
+  );
+  const marks = [];
+  for (let at = 0; at < strokes.data.length; at += 1) {
+    if (strokes.data[at]) marks.push(takeMark(strokes, at));
+  }
+  return marks
+    .filter((mark) => heightOf(mark) >= LEAST_HEIGHT && heightOf(mark) <= MOST_HEIGHT)
+    .sort((a, b) => a.left - b.left);
+}
+
+/** How badly a mark would continue a chain; Infinity if it cannot. */
+function misfit(mark, chain) {
+  const recent = chain.slice(-3);
+  const height = Math.max(...recent.map(heightOf));
+  const gap = (mark.left - Math.max(...recent.map(({ right }) => right))) / height;
+  if (gap > WIDEST_GAP) return Infinity;
+  const drift = Math.min(...recent.map((other) => Math.abs(middleOf(mark) - middleOf(other)))) / height;
+  const growth = Math.abs(Math.log(heightOf(mark) / height));
+  const fading = Math.abs(Math.log(mark.darkness / Math.max(...recent.map(({ darkness }) => darkness))));
+  const fits = drift < 0.35 && growth < (gap > 0.8 ? 0.4 : 0.65) && fading < 0.6;
+  return fits ? Math.max(0, gap) / 2 + 2 * drift + growth + fading : Infinity;
+}
+
+function chainMarks(marks) {
+  const chains = [];
+  for (const mark of marks) {
+    const misfits = chains.map((chain) => misfit(mark, chain));
+    const least = Math.min(...misfits);
+    if (least < Infinity) chains[misfits.indexOf(least)].push(mark);
+    else chains.push([mark]);
+  }
+  return chains;
+}
+
+/** The median slope between far-apart marks, which descenders and accents cannot sway. */
+function slopeOf(marks, width) {
+  const slopes = marks.flatMap((from) =>
+    marks
+      .filter((to) => to.left - from.left > width / 3)
+      .map((to) => (2 * (to.bottom - from.bottom)) / (to.left + to.right - from.left - from.right)),
+  );
+  return slopes.length > 2 ? quantile(slopes, 0.5) : 0;
+}
+
+function toLine(marks) {
+  const { left } = marks[0];
+  const width = Math.max(...marks.map(({ right }) => right)) - left;
+  const slope = slopeOf(marks, width);
+  const bottoms = marks.map((mark) => mark.bottom - slope * ((mark.left + mark.right) / 2 - left));
+  return {
+    left,
+    width,
+    slope,
+    baseline: quantile(bottoms, 0.5),
+    height: quantile(marks.map(heightOf), 0.75),
+    darkness: quantile(
+      marks.map(({ darkness }) => darkness),
+      0.5,
+    ),
+  };
+}
+
+function isStrokeAt(ink, { left, baseline, slope, height, darkness }, x) {
+  const bottom = Math.round(baseline + slope * (x - left));
+  let inked = 0;
+  for (let y = bottom - height; y < bottom; y += 1) {
+    if (ink.data[y * ink.width + x] > darkness * STROKE_SHARE) inked += 1;
+  }
+  return inked > height / 5;
+}
+
+/** Takes in the characters at either end that a stamp or a label had kept out of the chain. */
+function lengthen(ink, line) {
+  const [left, right] = [-1, 1].map((step) => {
+    let end = step < 0 ? line.left : line.left + line.width - 1;
+    for (let x = end; x >= 0 && x < ink.width && Math.abs(x - end) < line.height; x += step) {
+      if (isStrokeAt(ink, line, x)) end = x;
+    }
+    return end;
+  });
+  return {
+    ...line,
+    left,
+    width: right + 1 - left,
+    baseline: line.baseline + line.slope * (left - line.left),
+  };
+}
+
+function isPartOf(line, other) {
+  const baselineThere = other.baseline + other.slope * (line.left - other.left);
+  return (
+    line.left > other.left - line.height / 2 &&
+    line.left + line.width < other.left + other.width + line.height / 2 &&
+    Math.abs(line.baseline - baselineThere) < other.height / 3 &&
+    line.height < other.height * 1.25
+  );
+}
+
+/** Lines of text on an ink map. `baseline` is at the left end, and `height` that of a capital. */
+export function findLines(ink) {
+  const chains = STROKE_SHARES.flatMap((share) => chainMarks(findMarks(ink, share)));
+  const candidates = chains
+    .map(toLine)
+    .filter(({ width, height, slope }) => width > 2 * height && Math.abs(slope) < STEEPEST_SLOPE)
+    .sort((a, b) => b.width - a.width);
+  const lines = [];
+  for (const line of candidates) {
+    if (!lines.some((other) => isPartOf(line, other))) lines.push(lengthen(ink, line));
+  }
+  return lines;
+}
