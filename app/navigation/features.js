@@ -1,4 +1,5 @@
 import { TABS } from '../config/tabs';
+import assistant from '../screens/assistant/feature';
 import cv from '../screens/cv/feature';
 import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
@@ -25,6 +26,7 @@ const features = [
   more,
   stay,
   share,
+  assistant,
   forms,
   photo,
   cv,

@@ -13,3 +13,4 @@ export { default as PortraitScreen } from './photo/PortraitScreen';
 export { default as NewPortraitScreen } from './photo/NewPortraitScreen';
 export { default as CvScreen } from './cv/CvScreen';
 export { default as CvPreviewScreen } from './cv/CvPreviewScreen';
+export { AssistantScreen } from './assistant/AssistantScreen';

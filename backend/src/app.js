@@ -6,6 +6,7 @@ import { errorReply } from './middleware/errorReply.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { signedIn } from './middleware/signedIn.js';
 import { offeredProviders } from './providers/index.js';
+import { assistantRoutes } from './routes/assistant.js';
 import { authRoutes } from './routes/auth.js';
 import { checkRoutes } from './routes/checks.js';
 import { imageRoutes } from './routes/images.js';
@@ -33,6 +34,7 @@ function apiRoutes(services, config) {
     .route('/auth', authRoutes(services))
     .route('/sync', syncRoutes(services))
     .route('/images', imageRoutes(services))
+    .route('/assistant', assistantRoutes(services))
     .route('/shares', shareRoutes(services, config))
     .route('/payments', paymentRoutes(services))
     .route('/checks', checkRoutes(services))

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
 import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
+import { ANSWER_TIMEOUT_MS } from '../../domain/assistant/index.js';
 import { isPostgresUrl } from './db/database.js';
 import { OperatorError } from './errors.js';
 import { readGateway } from './providers/settings.js';
@@ -19,6 +20,12 @@ function sentryOrigin(dsn) {
   if (!dsn) return null;
   if (!URL.canParse(dsn)) throw new OperatorError('EXPO_PUBLIC_SENTRY_DSN must be a web address.');
   return new URL(dsn).origin;
+}
+
+function assistantModel(env) {
+  const limits = { fallback: ANSWER_TIMEOUT_MS, max: ANSWER_TIMEOUT_MS };
+  const gateway = readGateway(env, 'ASSISTANT_MODEL', wholeNumber(env, 'ASSISTANT_MODEL_TIMEOUT_MS', limits));
+  return gateway && { ...gateway, model: env.ASSISTANT_MODEL_NAME || undefined };
 }
 
 function publicUrl(text) {
@@ -112,6 +119,7 @@ export function readConfig(env, { demo = false } = {}) {
     tokenSecret: env.TOKEN_SECRET || null,
     paymentGateway: readGateway(env, 'PAYMENT_GATEWAY', gatewayTimeoutMs),
     registersGateway: readGateway(env, 'REGISTERS_GATEWAY', gatewayTimeoutMs),
+    assistantModel: assistantModel(env),
     sentryOrigin: sentryOrigin(env.EXPO_PUBLIC_SENTRY_DSN),
   };
 }

@@ -61,6 +61,7 @@ import rotate from 'lucide-react-native/icons/rotate-cw';
 import chevronLeft from 'lucide-react-native/icons/chevron-left';
 import moveBack from 'lucide-react-native/icons/arrow-left-to-line';
 import moveOn from 'lucide-react-native/icons/arrow-right-to-line';
+import chat from 'lucide-react-native/icons/message-circle-question-mark';
 import qrCode from 'lucide-react-native/icons/qr-code';
 import { useColors } from '../../theme/useColors';
 
@@ -72,6 +73,7 @@ const GLYPHS = {
   building,
   calendar,
   card,
+  chat,
   check,
   chevronDown,
   chevronRight,

@@ -14,6 +14,7 @@ import reminders from './reminders.json';
 import scan from './scan.json';
 import settings from './settings.json';
 import share from './share.json';
+import assistant from './assistant.json';
 import stay from './stay.json';
 
 export default {
@@ -33,6 +34,7 @@ export default {
   scan,
   settings,
   share,
+  assistant,
   stay,
 };
 export { default as countries } from 'i18n-iso-countries/langs/ru.json';

@@ -16,7 +16,7 @@ export function Shortcuts({ status }) {
   const shortcuts = [
     toDocument('passport', 'passport'),
     MAIN_DOCUMENT[status],
-    { name: 'path', icon: 'path', route: ['Path'] },
+    { name: 'assistant', icon: 'chat', route: ['Assistant'] },
   ];
   return (
     <Row gap="$sm" alignItems="stretch">

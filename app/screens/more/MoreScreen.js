@@ -14,6 +14,12 @@ export default function MoreScreen() {
   return (
     <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
       <Card>
+        <ListRow
+          testID="row-Assistant"
+          icon="chat"
+          title={t('assistant.title')}
+          onPress={() => go('Assistant')}
+        />
         <ListRow testID="row-Share" icon="qrCode" title={t('share.title')} onPress={() => go('Share')} />
         <ListRow testID="row-Forms" icon="form" title={t('forms.title')} onPress={() => go('Forms')} />
         <ListRow testID="row-Photo" icon="portrait" title={t('photo.title')} onPress={() => go('Photo')} />

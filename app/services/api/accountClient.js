@@ -42,6 +42,6 @@ export function createAccountClient({ backend, tokens: firstTokens, renew, onRef
     getBytes: (url) => authorized((accessToken) => backend.getBytes(url, accessToken)),
     putBytes: (url, bytes) => authorized((accessToken) => backend.putBytes(url, bytes, accessToken)),
     put: (url, data) => authorized((accessToken) => backend.put(url, data, accessToken)),
-    post: (url, data) => authorized((accessToken) => backend.post(url, data, accessToken)),
+    post: (url, data, options) => authorized((accessToken) => backend.post(url, data, accessToken, options)),
   };
 }

@@ -66,6 +66,7 @@ export function createBackendClient({ apiUrl, adapter }) {
         timeout: IMAGE_TIMEOUT_MS,
       }),
     put: (url, data, accessToken) => request({ method: 'put', url, data, accessToken }),
-    post: (url, data, accessToken) => request({ method: 'post', url, data, accessToken }),
+    post: (url, data, accessToken, options) =>
+      request({ method: 'post', url, data, accessToken, ...options }),
   };
 }

@@ -47,6 +47,7 @@ const TRIES = {
   'POST /api/sync': { status: 200, body: { changes: [policy('insurance-1', 'Overwritten', 9)] } },
   'GET /api/images/:id': { status: 404, params: { id: IMAGE_ID } },
   'PUT /api/images/:id': { status: 200, params: { id: IMAGE_ID }, body: OTHER_PHOTO },
+  'POST /api/assistant/messages': { status: 200, body: { text: 'When does my insurance end?' } },
   'POST /api/shares': { status: 404, body: { documentIds: ['insurance-2'], days: 1 } },
   'POST /api/shares/:id/revoke': ({ share }) => ({ status: 404, params: { id: share.id } }),
   'GET /api/payments/offer': { status: 409 },

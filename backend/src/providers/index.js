@@ -1,6 +1,8 @@
 import { createAnswers } from '../demo/answers.js';
+import { createAssistantStandIn } from '../demo/assistantStandIn.js';
 import { createPaymentStandIn } from '../demo/paymentStandIn.js';
 import { createRegistersStandIn } from '../demo/registersStandIn.js';
+import { createAssistantModel } from './assistantModel.js';
 import { createPaymentGateway } from './payment.js';
 import { createRegistersGateway } from './registers.js';
 
@@ -10,12 +12,14 @@ function standIns(now) {
     answers,
     payment: createPaymentStandIn({ answers, now }),
     registers: createRegistersStandIn({ answers }),
+    assistantModel: createAssistantStandIn({ answers }),
   };
 }
 
-const adapters = ({ paymentGateway, registersGateway }) => ({
+const adapters = ({ paymentGateway, registersGateway, assistantModel }) => ({
   payment: paymentGateway && createPaymentGateway(paymentGateway),
   registers: registersGateway && createRegistersGateway(registersGateway),
+  assistantModel: assistantModel && createAssistantModel(assistantModel),
 });
 
 /** Stand-ins in the demo and nowhere else. Otherwise each provider is its adapter, or null with no setting. */

@@ -1,7 +1,9 @@
 import { loadDataKey } from '../db/dataKey.js';
 import { createProviders } from '../providers/index.js';
 import { createAccounts } from './accounts.js';
+import { createAssistant } from './assistant.js';
 import { createBucket } from './bucket.js';
+import { createFactReader } from './facts.js';
 import { createIdleSync } from './idleSync.js';
 import { createImageStore } from './imageStore.js';
 import { createChecks } from './checks.js';
@@ -26,6 +28,7 @@ export async function createServices({ db, config, log, now = Date.now }) {
   const imageStore = createImageStore({ db, bucket: config.bucket && createBucket(config.bucket), now });
   const images = createImages({ db, key, imageStore, serverRecords, config, now });
   const reference = createReference({ db, now });
+  const readFacts = createFactReader({ serverRecords, reference, now });
   const lostVersions = createLostVersions({ db, serverRecords, now });
   const providers = createProviders({ config, now });
   return {
@@ -52,8 +55,9 @@ export async function createServices({ db, config, log, now = Date.now }) {
     accounts: createAccounts({ db, sessions, images, throttle, now }),
     images,
     reference,
-    shares: createShares({ db, key, serverRecords, images, reference, now }),
+    shares: createShares({ db, key, serverRecords, images, readFacts, now }),
     lostVersions,
+    assistant: createAssistant({ serverRecords, readFacts, model: providers.assistantModel, log, now }),
     sync: createSync({ db, key, lostVersions }),
   };
 }

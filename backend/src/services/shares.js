@@ -1,6 +1,4 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { moscowDay } from '../../../domain/calendar/index.js';
-import { factsFromRecords } from '../../../domain/facts.js';
 import {
   isActiveShare,
   isKept,
@@ -20,20 +18,18 @@ const TOKEN_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz01
 const newToken = () =>
   Array.from({ length: TOKEN_LENGTH }, () => TOKEN_CHARACTERS[randomInt(TOKEN_CHARACTERS.length)]).join('');
 
-export function createShares({ db, key, serverRecords, images, reference, now }) {
+export function createShares({ db, key, serverRecords, images, readFacts, now }) {
   const instant = (time = now()) => new Date(time).toISOString();
 
   async function copiesOf(userId, documentIds) {
-    const { list } = serverRecords.read(userId);
-    const lists = {};
-    for (const kind of ['document', 'page', 'patentPayment', 'manualPayment']) lists[kind] = await list(kind);
-    const facts = factsFromRecords((kind) => lists[kind] ?? [], await reference.tables(), moscowDay(now()));
+    const facts = await readFacts(userId);
+    const pages = await serverRecords.read(userId).list('page');
     const documents = documentIds.map((id) => facts.documents.find((document) => document.id === id));
     if (!documents.every(isKept)) throw new ApiError(404, 'notFound', { field: 'documentIds' });
 
-    const copies = documents.map((document) => sharedCopy(document, lists.page, facts));
+    const copies = documents.map((document) => sharedCopy(document, pages, facts));
     const stored = new Set((await ownedImages(db, userId).list()).map(({ id }) => id));
-    const isWhole = copies.every(({ pages }) => pages.every(({ imageId }) => stored.has(imageId)));
+    const isWhole = copies.every((copy) => copy.pages.every(({ imageId }) => stored.has(imageId)));
     if (!isWhole) throw new ApiError(409, 'pagesNotUploaded');
     return copies;
   }

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Card, PillButton, Row, Stack, Text } from '../../components/kit';
+import { useDeadlineLink } from '../../hooks/useDeadlineLink';
+import { useFormat } from '../../hooks/useFormat';
+import { useGo } from '../../hooks/useGo';
+
+const CHIPS = {
+  path: { route: 'Path', textKey: 'common.tabs.Path' },
+  documents: { route: 'Documents', textKey: 'common.tabs.Documents' },
+  exam: { route: 'Exam', textKey: 'common.tabs.Exam' },
+  show: { route: 'ShowDocuments', textKey: 'documents.show.open' },
+  stay: { route: 'Stay', textKey: 'stay.title' },
+  share: { route: 'Share', textKey: 'share.title' },
+  forms: { route: 'Forms', textKey: 'forms.title' },
+  payment: { route: 'Payment', textKey: 'payment.title' },
+  checks: { route: 'Checks', textKey: 'checks.title' },
+};
+
+function OwnFigures({ dates, rate, createdAt }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { titleOf } = useDeadlineLink();
+  if (dates.length === 0 && !rate) return null;
+  return (
+    <Stack testID="answer-figures" backgroundColor="$brandTint" borderRadius="$true" padding={12} gap="$xs">
+      <Text variant="caption" tone="muted">
+        {t('assistant.asOf', { time: format.minute(createdAt) })}
+      </Text>
+      {dates.map((date, index) => (
+        <Text key={index} variant="label">{`${titleOf(date)}: ${format.day(date.dueDate)}`}</Text>
+      ))}
+      {rate ? (
+        <Text>
+          {t(rate.isCurrent ? 'assistant.rate' : 'assistant.oldRate', {
+            region: format.region(rate.region),
+            year: rate.year,
+            amount: format.money(rate.monthlyKopecks),
+          })}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function Answer({ message }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  // A newer server may know chips that this app has no screen for.
+  const chips = message.chips.filter((chip) => chip in CHIPS);
+  return (
+    <Card testID="answer">
+      {message.title ? <Text variant="label">{message.title}</Text> : null}
+      <Text userSelect="text">{message.text}</Text>
+      <OwnFigures {...message} />
+      <Row flexWrap="wrap" gap="$sm">
+        {chips.map((chip) => (
+          <PillButton
+            key={chip}
+            testID={`chip-${chip}`}
+            variant="outline"
+            label={t(CHIPS[chip].textKey)}
+            onPress={() => go(CHIPS[chip].route)}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" tone="muted">
+        {t('assistant.informationOnly')}
+      </Text>
+    </Card>
+  );
+}

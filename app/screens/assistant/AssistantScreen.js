@@ -1,0 +1,83 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, PillButton, Stack, Text } from '../../components/kit';
+import { useChat } from '../../hooks/useChat';
+import { Page } from '../../templates/Page';
+import { Revealed } from '../../templates/Revealed';
+import { StandInChoice } from '../demo/StandInChoice';
+import { Answer } from './Answer';
+import { QuestionBox } from './QuestionBox';
+
+const EXAMPLES = ['next', 'stay', 'medical'];
+const MESSAGES_A_PAGE = 10;
+
+function Question({ text }) {
+  return (
+    <Stack
+      testID="question"
+      alignSelf="flex-end"
+      maxWidth="88%"
+      backgroundColor="$brand"
+      borderRadius="$panel"
+      padding={12}
+    >
+      <Text tone="onBrand">{text}</Text>
+    </Stack>
+  );
+}
+
+export function AssistantScreen() {
+  const { t, i18n } = useTranslation();
+  const chat = useChat();
+  const [{ busy, failure }, setProgress] = useState({});
+  const [shownCount, setShownCount] = useState(MESSAGES_A_PAGE);
+  const shown = chat.messages.slice(-shownCount);
+  const latestQuestion = shown.filter(({ role }) => role === 'user').pop();
+
+  async function ask(text) {
+    setProgress({ busy: true });
+    try {
+      await chat.ask({ text, language: i18n.language });
+      setProgress({});
+      return true;
+    } catch ({ code }) {
+      setProgress({ failure: code });
+      return false;
+    }
+  }
+
+  return (
+    <Page testID="assistant-screen" footer={<QuestionBox onAsk={ask} busy={busy} failure={failure} />}>
+      <Notice testID="assistant-banner" text={t('assistant.banner')} />
+      <StandInChoice provider="assistant" />
+      {shown.length < chat.messages.length ? (
+        <PillButton
+          variant="ghost"
+          label={t('assistant.earlier')}
+          onPress={() => setShownCount(shownCount + MESSAGES_A_PAGE)}
+        />
+      ) : null}
+      {shown.length === 0 &&
+        EXAMPLES.map((name) => (
+          <PillButton
+            key={name}
+            testID={`example-${name}`}
+            variant="outline"
+            label={t(`assistant.examples.${name}`)}
+            disabled={busy}
+            onPress={() => ask(t(`assistant.examples.${name}`))}
+          />
+        ))}
+      {shown.map((message) => {
+        if (message.role !== 'user') return <Answer key={message.id} message={message} />;
+        // An answer is read from its beginning, which is just under its question.
+        const Frame = message === latestQuestion ? Revealed : Fragment;
+        return (
+          <Frame key={message.id}>
+            <Question text={message.text} />
+          </Frame>
+        );
+      })}
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { array, object, string } from 'yup';
+import { createGateway, ProviderError } from './gateway.js';
+
+const MAX_ANSWER_TOKENS = 700;
+const MAX_ANSWER_LENGTH = 4000;
+const LANGUAGE_NAMES = {
+  ru: 'Russian',
+  uz: 'Uzbek, in Latin letters',
+  tg: 'Tajik',
+  ky: 'Kyrgyz',
+  hi: 'Hindi',
+  en: 'English',
+};
+
+const completionSchema = object({
+  choices: array(
+    object({
+      finish_reason: string().nullable(),
+      message: object({ content: string().required().matches(/\S/).max(MAX_ANSWER_LENGTH) }).required(),
+    }),
+  )
+    .required()
+    .min(1),
+}).required();
+
+const instructions = ({ language, articles, today, status, dates }) =>
+  [
+    `You help a foreign worker in Russia. Answer in ${LANGUAGE_NAMES[language]}, in a few short, plain sentences, with no markup.`,
+    'Use only the articles and dates below. If they do not answer the question, say that you do not know, and advise asking the migration office or a lawyer.',
+    'Never work out a date or an amount yourself, and never say that the worker is legal, paid up or clear.',
+    `Today is ${today}. The worker's status: ${status ?? 'unknown'}.`,
+    ...dates.map(({ source, subject, dueDate }) => `Deadline, ${source} ${subject}: ${dueDate}`),
+    ...articles.map(({ title, text }) => `\n${title}\n${text}`),
+  ].join('\n');
+
+/** A model behind an OpenAI-compatible endpoint. docs/providers.md says what it is sent. */
+export function createAssistantModel({ model, ...settings }) {
+  const gateway = createGateway(settings);
+  return {
+    async answer({ question, ...context }) {
+      const messages = [
+        { role: 'system', content: instructions(context) },
+        { role: 'user', content: question },
+      ];
+      const request = { model, messages, temperature: 0, max_tokens: MAX_ANSWER_TOKENS };
+      const [choice] = (await gateway.post('/chat/completions', request, completionSchema)).choices;
+      // Half an answer can leave out the condition that it hangs on.
+      if (['length', 'content_filter'].includes(choice.finish_reason))
+        throw new ProviderError('refused', choice.finish_reason);
+      return choice.message.content.trim();
+    },
+  };
+}

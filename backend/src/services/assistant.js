@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { anonymous } from '../../../domain/assistant/anonymous.js';
+import { allDates, articleOn, datesOn, rateOn } from '../../../domain/assistant/answer.js';
+import { findTopics } from '../../../domain/assistant/findTopics.js';
+import { QUESTIONS_A_DAY } from '../../../domain/assistant/index.js';
+import { UNKNOWN } from '../../../domain/assistant/topics.js';
+import { moscowDay } from '../../../domain/calendar/index.js';
+import { ApiError } from '../errors.js';
+import { ProviderError } from '../providers/gateway.js';
+
+const KEPT_MESSAGES = 200;
+const ARTICLES_FOR_MODEL = 4;
+
+export function createAssistant({ serverRecords, readFacts, model, log, now }) {
+  const instant = () => new Date(now()).toISOString();
+
+  /** Saving the question first takes its place in the day's allowance, whatever else is being asked. */
+  const saveQuestion = (userId, text) =>
+    serverRecords.change(userId, async ({ list, save, remove }) => {
+      const newestFirst = (await list('chatMessage')).sort((a, b) => b.order - a.order);
+      const askedToday = newestFirst.filter(
+        ({ role, createdAt }) => role === 'user' && moscowDay(createdAt) === moscowDay(now()),
+      );
+      if (askedToday.length >= QUESTIONS_A_DAY) throw new ApiError(429, 'dailyLimit');
+      for (const { id } of newestFirst.slice(KEPT_MESSAGES - 2)) await remove('chatMessage', id);
+
+      // Two on, since the last question may still be waiting for its answer.
+      const [id, order] = [randomUUID(), (newestFirst[0]?.order ?? 0) + 2];
+      await save('chatMessage', id, { role: 'user', text, createdAt: instant(), order });
+      return { id, order };
+    });
+
+  async function answerTo({ text, language: asked }, facts) {
+    const language = asked ?? facts.profile.language ?? 'ru';
+    const topics = findTopics(text, language);
+    const [topic = UNKNOWN] = topics;
+    const dates = datesOn(topic, facts);
+    const modelText = await model?.answer({
+      question: anonymous(text, facts.documents),
+      language,
+      today: facts.today,
+      status: facts.profile.status,
+      dates: [...(topic.showsStay ? dates : []), ...allDates(facts)],
+      articles: topics
+        .slice(0, ARTICLES_FOR_MODEL)
+        .map((found) => articleOn(found, language, facts.reference)),
+    });
+    return {
+      ...(modelText ? { text: modelText } : articleOn(topic, language, facts.reference)),
+      topic: topic.id,
+      dates,
+      rate: rateOn(topic, facts),
+      chips: topic.chips,
+    };
+  }
+
+  async function ask(userId, request) {
+    const question = await saveQuestion(userId, request.text.trim());
+    try {
+      const answer = await answerTo(request, await readFacts(userId));
+      const [id, message] = [
+        randomUUID(),
+        { role: 'assistant', ...answer, createdAt: instant(), order: question.order + 1 },
+      ];
+      await serverRecords.change(userId, ({ save }) => save('chatMessage', id, message));
+      return { id, ...message };
+    } catch (error) {
+      // A question with no answer costs nothing.
+      await serverRecords.change(userId, ({ remove }) => remove('chatMessage', question.id));
+      if (!(error instanceof ProviderError)) throw error;
+      log.error({ err: error }, 'Assistant model failed');
+      throw new ApiError(503, 'assistantUnavailable');
+    }
+  }
+
+  return { ask };
+}

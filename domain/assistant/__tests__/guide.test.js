@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { defaultReference } from '../../reference/index.js';
+import { anonymous } from '../anonymous.js';
+import { articleOn } from '../answer.js';
+import { GUIDE } from '../guide/index.js';
+import { TOPICS, UNKNOWN } from '../topics.js';
+
+const figuresOf = (text) => text.match(/\{.*?\}/g)?.sort();
+
+test('every language has every article, with the same figures, and words for every cue', () => {
+  const cues = TOPICS.flatMap(({ about, hints }) => `${about} ${hints}`.trim().split(' '));
+  for (const [language, { articles, stems }] of Object.entries(GUIDE)) {
+    for (const topic of [...TOPICS, UNKNOWN]) {
+      assert.deepEqual(figuresOf(articles[topic.id].text), figuresOf(GUIDE.en.articles[topic.id].text));
+      assert.doesNotMatch(articleOn(topic, language, defaultReference).text, /undefined|[{}]/);
+    }
+    assert.deepEqual(
+      cues.filter((cue) => !stems[cue]),
+      [],
+    );
+  }
+});
+
+test("an article follows the operator's rule table", () => {
+  const rules = defaultReference.rules.map((rule) =>
+    rule.id === 'medical' ? { ...rule, term: { ...rule.term, count: 20 } } : rule,
+  );
+  assert.match(
+    articleOn({ id: 'medical' }, 'en', { ...defaultReference, rules }).text,
+    /within 20 days of entry/,
+  );
+});
+
+test('a question loses the names in the documents, long numbers and emails, and keeps the rest', () => {
+  const fields = { surname: 'GʻULOMOV', givenNames: 'BOTIR ALI', surnameCyrillic: 'ГУЛОМОВ' };
+  assert.equal(
+    anonymous(
+      "Я Botir G'ulomov, паспорт Гуломова FA0012345, +7 (900) 123-45-67, b@mail.example, १२३४५६७. 90 дней в 2027?",
+      [{ fields }],
+    ),
+    'Я … …, паспорт … …, +…, … …. 90 дней в 2027?',
+  );
+});

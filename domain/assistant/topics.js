@@ -1,0 +1,141 @@
+/**
+ * The guide's articles. A question can get one only if it has a cue that the article is `about`; `hints` then
+ * choose between such articles, and a tie goes to the first here. `dates` names the subjects of the worker's
+ * deadlines that go with the answer.
+ */
+export const TOPICS = [
+  {
+    id: 'lostDocuments',
+    about: 'lost',
+    hints: 'documents passport patent migrationCard registration permit visa police',
+    chips: ['documents'],
+  },
+  { id: 'police', about: 'police', hints: 'documents passport check patent', chips: ['show'] },
+  { id: 'amina', about: 'amina', hints: 'registration', chips: ['path'] },
+  {
+    id: 'insurance',
+    about: 'insurance',
+    hints: 'medical patent price get extend late',
+    dates: ['insurance'],
+    chips: ['documents'],
+  },
+  {
+    id: 'taxNumbers',
+    about: 'taxNumbers',
+    hints: 'check get patent insurance pay',
+    chips: ['checks', 'documents'],
+  },
+  {
+    id: 'fingerprinting',
+    about: 'fingerprints',
+    hints: 'patent migrationCard year deadline days price',
+    dates: ['fingerprinting'],
+    chips: ['path'],
+  },
+  {
+    id: 'medical',
+    about: 'medical',
+    hints: 'exam check patent year deadline days price get',
+    dates: ['medical', 'repeatMedical'],
+    chips: ['path'],
+  },
+  {
+    id: 'exam',
+    about: 'exam',
+    hints: 'patent deadline days price get',
+    dates: ['exam', 'examCertificate'],
+    chips: ['exam', 'path'],
+  },
+  {
+    id: 'registration',
+    about: 'registration',
+    hints: 'days deadline get next eaeu',
+    dates: ['registration'],
+    chips: ['path', 'forms'],
+  },
+  {
+    id: 'newRegistration',
+    about: 'registration',
+    hints: 'extend move new stay',
+    dates: ['registration'],
+    chips: ['path', 'forms'],
+  },
+  { id: 'migrationCard', about: 'migrationCard', hints: 'patent', chips: ['documents'] },
+  {
+    id: 'eaeu',
+    about: 'eaeu',
+    hints: 'patent permit contract',
+    dates: ['contract', 'newContract'],
+    chips: ['path'],
+  },
+  {
+    id: 'patent',
+    about: 'patent',
+    hints: 'get documents days deadline next',
+    dates: ['patent', 'patentPayment'],
+    chips: ['path', 'forms'],
+  },
+  {
+    id: 'patentPayment',
+    about: 'patent pay',
+    hints: 'price deadline days',
+    dates: ['patentPayment'],
+    chips: ['payment'],
+    showsRate: true,
+  },
+  {
+    id: 'patentLapse',
+    about: 'patent pay',
+    hints: 'late penalty days',
+    dates: ['patentPayment'],
+    chips: ['path'],
+  },
+  {
+    id: 'patentReissue',
+    about: 'patent',
+    hints: 'extend year new',
+    dates: ['patentReissue', 'patentPayment'],
+    chips: ['path', 'forms'],
+  },
+  { id: 'patentRegion', about: 'patent', hints: 'region move', chips: ['documents'] },
+  {
+    id: 'employmentNotice',
+    about: 'contract',
+    hints: 'patent employer',
+    dates: ['employmentNotice', 'contract'],
+    chips: ['path'],
+  },
+  {
+    id: 'newPassport',
+    about: 'passport',
+    hints: 'new extend late patent',
+    dates: ['passport', 'patentAmendment'],
+    chips: ['documents', 'path'],
+  },
+  {
+    id: 'workPermit',
+    about: 'permit',
+    hints: 'extend employer get visa',
+    dates: ['workPermit', 'permitExtension'],
+    chips: ['path', 'forms'],
+  },
+  {
+    id: 'visa',
+    about: 'visa',
+    hints: 'extend late deadline',
+    dates: ['visa', 'visaExtension'],
+    chips: ['stay', 'documents'],
+  },
+  { id: 'employer', about: 'employer', hints: 'passport documents pay price', chips: ['share'] },
+  { id: 'checks', about: 'register check', hints: 'patent penalty registration', chips: ['checks'] },
+  {
+    id: 'overstay',
+    about: 'penalty late',
+    hints: 'stay days deadline registration',
+    chips: ['stay', 'path'],
+  },
+  { id: 'stay', about: 'stay', hints: 'days without visa year deadline', showsStay: true, chips: ['stay'] },
+  { id: 'nextStep', about: 'next deadline documents', hints: '', showsNearest: true, chips: ['path'] },
+];
+
+export const UNKNOWN = { id: 'unknown', chips: ['path'] };
