@@ -10,6 +10,7 @@ export function useImageTransfers() {
     total: states.length,
     missing: count('missing'),
     unsent: count('savedOnPhone'),
+    isHere: (id) => Boolean(images?.has(id)),
     isOutOfSpace: Boolean(status?.isOutOfSpace),
     isOverQuota: states.some(([id]) => status.refusals.get(id) === 'quotaExceeded'),
   };

@@ -1,6 +1,7 @@
 import { TABS } from '../config/tabs';
 import assistant from '../screens/assistant/feature';
 import cv from '../screens/cv/feature';
+import backup from '../screens/backup/feature';
 import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
 import forms from '../screens/forms/feature';
@@ -32,6 +33,7 @@ const features = [
   cv,
   settings,
   lock,
+  backup,
   reminders,
 ];
 const routes = features.flatMap((feature) => feature.routes ?? []);

@@ -1,4 +1,7 @@
 // The screens that start-up does not wait for.
+export { default as DocumentsPdfScreen } from './backup/DocumentsPdfScreen';
+export { default as ExportScreen } from './backup/ExportScreen';
+export { default as ImportScreen } from './backup/ImportScreen';
 export { default as PinScreen } from './lock/PinScreen';
 export { default as PageViewerScreen } from './pages/PageViewerScreen';
 export { default as ShowDocumentsScreen } from './show/ShowDocumentsScreen';

@@ -20,12 +20,20 @@ export const LINKS = {
 };
 
 /** The app's own store and sync engine, with a clock and a network that the test controls. */
-export async function createDevice({ backend, grant, deviceId, now = Date.now }) {
+export async function createDevice({ backend, grant, deviceId, now = Date.now, renderPicture }) {
   const database = await createDatabase(memoryConnection());
   let link = LINKS.good;
   const client = { post: (url, data) => link(() => backend.post(url, data, grant.accessToken), data) };
   const open = () =>
-    openAccount({ database, user: grant.user, client, deviceId, now, onReferenceVersion() {} });
+    openAccount({
+      database,
+      user: grant.user,
+      client,
+      deviceId,
+      now,
+      renderPicture,
+      onReferenceVersion() {},
+    });
 
   const device = {
     ...(await open()),

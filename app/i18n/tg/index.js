@@ -6,6 +6,7 @@ import exam from './exam.json';
 import forms from './forms.json';
 import home from './home.json';
 import lock from './lock.json';
+import backup from './backup.json';
 import onboarding from './onboarding.json';
 import pages from './pages.json';
 import path from './path.json';
@@ -26,6 +27,7 @@ export default {
   forms,
   home,
   lock,
+  backup,
   onboarding,
   pages,
   path,

@@ -3,6 +3,7 @@ import { PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTrash } from '../../hooks/useTrash';
+import { PdfButton } from '../backup/PdfButton';
 import { EarlierDocuments } from './EarlierDocuments';
 
 /** The end of the editor, once its document is saved. */
@@ -25,6 +26,7 @@ export function SavedActions({ edition: { document, earlier }, facts, onDeleted 
 
   return (
     <>
+      <PdfButton documentId={document.id} />
       <EarlierDocuments documents={earlier} facts={facts} />
       <PillButton
         testID="document-delete"

@@ -17,6 +17,18 @@ export function VaultSection() {
         subtitle={t(hasPin ? 'lock.isOn' : 'lock.isOff')}
         onPress={() => go('Pin')}
       />
+      <ListRow
+        testID="settings-export"
+        icon="download"
+        title={t('backup.export.title')}
+        onPress={() => go('Export')}
+      />
+      <ListRow
+        testID="settings-import"
+        icon="upload"
+        title={t('backup.import.title')}
+        onPress={() => go('Import')}
+      />
     </Card>
   );
 }

@@ -1,13 +1,20 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_TYPES, documentSummary } from '../../../domain/documents/index.js';
+import { currentDocument, DOCUMENT_TYPES, paperSummary } from '../../../domain/documents/index.js';
+import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName } from '../../../domain/russian/index.js';
-import { EmptyState, PillButton, Row, Text } from '../../components/kit';
+import { Concealed, EmptyState, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
+import { useLock } from '../../hooks/useLock';
 import { Page } from '../../templates/Page';
-import { RUSSIAN } from './russian';
+import { FullScreenPages } from './FullScreenPages';
 import { ShownDocument } from './ShownDocument';
+import { receiptsToShow, ShownReceipts } from './ShownReceipts';
+
+// Medical certificates and free papers are the worker's private business, and stay out of an official's hands.
+const OTHERS_SHOWN = ['translation', 'fingerprintCard'];
 
 /** Only the worker can act on an empty vault, so this is in the worker's language. */
 function NothingToShow() {
@@ -22,37 +29,80 @@ function NothingToShow() {
   );
 }
 
-export default function ShowDocumentsScreen({ navigation }) {
-  const facts = useFacts();
-  const [chosenType, choose] = useState(null);
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: RUSSIAN.title });
-  }, [navigation]);
+function tabsOf(facts) {
+  const papers = [...DOCUMENT_TYPES, ...OTHERS_SHOWN]
+    .map((type) => currentDocument(facts.documents, type))
+    .filter(Boolean)
+    .map((document) => ({
+      name: document.type,
+      label: russianName(document),
+      isExpired: paperSummary(document, facts).status === 'expired',
+      document,
+    }));
+  const receipts = receiptsToShow(facts);
+  if (receipts.length === 0) return papers;
+  const afterPatent = papers.findIndex(({ name }) => name === 'patent') + 1 || papers.length;
+  papers.splice(afterPatent, 0, { name: 'receipts', label: COPY_WORDS.receipts, receipts });
+  return papers;
+}
 
-  const papers = DOCUMENT_TYPES.map((type) => documentSummary(type, facts)).filter(
-    ({ document }) => document,
-  );
-  if (papers.length === 0) return <NothingToShow />;
+/** Whatever takes this screen away locks the app in the same frame, so no way out can be overlooked. */
+function useLockOnLeaving(navigation) {
+  const { lock, hasPin } = useLock();
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => (isFocused ? lock?.lockNow : undefined), [isFocused, lock]);
+  // A slow swipe back on iOS would uncover the screen beneath without leaving this one.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: !hasPin }), [navigation, hasPin]);
+}
 
-  const shown = papers.find(({ type }) => type === chosenType) ?? papers[0];
+function Papers({ tabs, facts, navigation }) {
+  const [chosen, choose] = useState(null);
+  const [opened, onOpen] = useState(null);
+  const close = () => onOpen(null);
+  useLockOnLeaving(navigation);
+  usePreventRemove(Boolean(opened), close);
+  useLayoutEffect(() => navigation.setOptions({ headerShown: !opened }), [navigation, opened]);
+
+  const shown = tabs.find(({ name }) => name === chosen) ?? tabs[0];
   const picker = (
     <Row flexWrap="wrap" gap="$xs">
-      {papers.map(({ type, document, status }) => (
+      {tabs.map(({ name, label, isExpired }) => (
         <PillButton
-          key={type}
-          testID={`show-${type}`}
-          label={russianName(document)}
-          icon={status === 'expired' ? 'alert' : undefined}
-          variant={type === shown.type ? 'primary' : 'outline'}
-          aria-selected={type === shown.type}
-          onPress={() => choose(type)}
+          key={name}
+          testID={`show-${name}`}
+          label={label}
+          icon={isExpired ? 'alert' : undefined}
+          variant={name === shown.name ? 'primary' : 'outline'}
+          aria-current={name === shown.name}
+          accessibilityState={{ selected: name === shown.name }}
+          onPress={() => choose(name)}
         />
       ))}
     </Row>
   );
   return (
-    <Page testID="show-screen" header={picker} footer={<Text textAlign="center">{RUSSIAN.copies}</Text>}>
-      <ShownDocument summary={shown} />
-    </Page>
+    <Stack flex={1} position="relative">
+      <Concealed when={Boolean(opened)}>
+        <Page
+          testID="show-screen"
+          header={picker}
+          footer={<Text textAlign="center">{COPY_WORDS.copies}</Text>}
+        >
+          {shown.receipts ? (
+            <ShownReceipts receipts={shown.receipts} {...{ facts, onOpen }} />
+          ) : (
+            <ShownDocument document={shown.document} {...{ facts, onOpen }} />
+          )}
+        </Page>
+      </Concealed>
+      {opened ? <FullScreenPages {...opened} onClose={close} /> : null}
+    </Stack>
   );
+}
+
+export default function ShowDocumentsScreen({ navigation }) {
+  const facts = useFacts();
+  useLayoutEffect(() => navigation.setOptions({ title: COPY_WORDS.title }), [navigation]);
+  const tabs = tabsOf(facts);
+  return tabs.length > 0 ? <Papers {...{ tabs, facts, navigation }} /> : <NothingToShow />;
 }

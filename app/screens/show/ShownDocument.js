@@ -1,9 +1,9 @@
+import { paperSummary } from '../../../domain/documents/index.js';
+import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName, russianRows } from '../../../domain/russian/index.js';
 import { Card, Notice, Stack, Text } from '../../components/kit';
-import { StoredImage } from '../../components/StoredImage';
-import { useFacts } from '../../hooks/useFacts';
 import { usePages } from '../../hooks/usePages';
-import { RUSSIAN } from './russian';
+import { ShownPages } from './ShownPages';
 
 function Field({ label, value }) {
   return (
@@ -18,30 +18,23 @@ function Field({ label, value }) {
   );
 }
 
-export function ShownDocument({ summary: { type, document, status, expiryDate } }) {
-  const pages = usePages(document.id);
-  const facts = useFacts();
+export function ShownDocument({ document, facts, onOpen }) {
+  const { status, expiryDate } = paperSummary(document, facts);
+  const rows = russianRows(document, facts);
   return (
-    <Stack testID={`shown-${type}`} gap="$md">
+    <Stack testID={`shown-${document.type}`} gap="$md">
       <Text variant="title">{russianName(document)}</Text>
       {status === 'expired' ? (
-        <Notice tone="danger" title={RUSSIAN.expired} text={RUSSIAN.lastDay(expiryDate)} />
+        <Notice tone="danger" title={COPY_WORDS.expired} text={COPY_WORDS.lastDay(expiryDate)} />
       ) : null}
-      {pages.map(({ id, imageId, width, height }, index) => (
-        <StoredImage
-          key={id}
-          testID="shown-page"
-          imageId={imageId}
-          label={RUSSIAN.page(index + 1)}
-          width="100%"
-          aspectRatio={width / height}
-        />
-      ))}
-      <Card gap="$md">
-        {russianRows(document, facts).map(({ name, label, value }) => (
-          <Field key={name} label={label} value={value} />
-        ))}
-      </Card>
+      <ShownPages pages={usePages(document.id)} onOpen={onOpen} />
+      {rows.length > 0 ? (
+        <Card gap="$md">
+          {rows.map(({ name, label, value }) => (
+            <Field key={name} label={label} value={value} />
+          ))}
+        </Card>
+      ) : null}
     </Stack>
   );
 }

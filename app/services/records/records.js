@@ -37,17 +37,19 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
 
   function editedRow(edit, { rows, progress }) {
     const previous = rows.get(rowKey(edit));
+    const after = previous?.stamp ?? '';
     return {
       ...edit,
-      stamp: nextStamp({ now: now() + progress.clockOffset, after: previous?.stamp ?? null, deviceId }),
+      stamp:
+        edit.stamp > after ? edit.stamp : nextStamp({ now: now() + progress.clockOffset, after, deviceId }),
       baseStamp: (previous?.state === 'synced' ? previous.stamp : previous?.baseStamp) ?? null,
       state: 'dirty',
     };
   }
 
-  /** All or nothing: one invalid body saves none. A null body deletes. */
+  /** All or nothing: one invalid body saves none. A null body deletes. An import passes each `stamp`. */
   async function saveAll(edits) {
-    const checked = edits.map(checkedEdit);
+    const checked = edits.map((edit) => ({ ...checkedEdit(edit), stamp: edit.stamp }));
     await replica.change((state) => ({ rows: checked.map((edit) => editedRow(edit, state)) }));
     onEdit();
   }
@@ -65,6 +67,8 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
       [...replica.get().rows.values()].some(({ state, refusal }) => state === 'rejected' && refusal === code),
     resendRefused,
     subscribe: replica.subscribe,
+    /** Every `{kind, id, body, stamp}`, deletion markers included. */
+    rows: () => [...replica.get().rows.values()],
     list,
     get,
     saveAll,

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { documentsPrintout } from '../../../domain/backup/printout.js';
+import { isReplaced } from '../../../domain/documents/index.js';
+import { pagesOf } from '../../../domain/pages/index.js';
+import { Card, CheckRow, Notice, PillButton, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFacts } from '../../hooks/useFacts';
+import { useImages } from '../../hooks/useImages';
+import { useImageTransfers } from '../../hooks/useImageTransfers';
+import { usePrinter } from '../../hooks/usePrinter';
+import { useRecords } from '../../hooks/useRecords';
+import { Page } from '../../templates/Page';
+import { DocumentChecklist } from '../documents/DocumentChecklist';
+import { paperDetail, paperTitle } from '../documents/wording';
+
+// A PDF is made from one string that holds every image, which a cheap phone must fit in memory.
+const MAX_PAGES = 40;
+
+export default function DocumentsPdfScreen({ route }) {
+  const { t } = useTranslation();
+  const facts = useFacts();
+  const images = useImages();
+  const allPages = useRecords('page');
+  const { isHere } = useImageTransfers();
+  const print = usePrinter();
+  const [attempt, busy] = useAttempt();
+  const [ids, setIds] = useState([route.params?.id].filter(Boolean));
+
+  const kept = (id) => facts.documents.find((document) => document.id === id && !document.trashedAt);
+  const documents = ids.map(kept).filter(Boolean);
+  const pages = documents.flatMap(({ id }) => pagesOf(allPages, id));
+  const missing = pages.filter(({ imageId }) => !isHere(imageId)).length;
+  const isTooLong = pages.length > MAX_PAGES;
+  // The list offers papers in use. One from the history is printed by itself.
+  const earlier = documents.find((document) => isReplaced(facts.documents, document));
+
+  async function makePdf() {
+    const uris = new Map();
+    for (const { imageId } of pages) uris.set(imageId, await images.dataUri(imageId));
+    await print(documentsPrintout({ documents, pages, uris, facts }));
+  }
+
+  const footer = (
+    <>
+      {isTooLong ? (
+        <Notice
+          testID="pdf-too-long"
+          tone="warning"
+          text={t('backup.pdf.tooLong', { number: pages.length, limit: MAX_PAGES })}
+        />
+      ) : null}
+      <PillButton
+        testID="pdf-make"
+        icon="download"
+        label={t('backup.pdf.action')}
+        busy={busy}
+        disabled={documents.length === 0 || isTooLong}
+        onPress={() => attempt(makePdf)}
+      />
+    </>
+  );
+  return (
+    <Page testID="pdf-screen" footer={footer}>
+      <Text tone="muted">{t('backup.pdf.text')}</Text>
+      {missing > 0 ? (
+        <Notice testID="pdf-missing" tone="warning" text={t('backup.notHere', { number: missing })} />
+      ) : null}
+      {earlier ? (
+        <Card>
+          <CheckRow
+            value
+            label={paperTitle(t, earlier)}
+            hint={paperDetail(earlier)}
+            onChange={() => setIds([])}
+          />
+        </Card>
+      ) : (
+        <DocumentChecklist testID="pdf" value={ids} onChange={setIds} />
+      )}
+    </Page>
+  );
+}

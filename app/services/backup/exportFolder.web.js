@@ -1,0 +1,2 @@
+// A browser's export goes straight to its downloads.
+export function discardExports() {}

@@ -1,0 +1,25 @@
+import { strToU8 } from 'fflate';
+import { DATA_FILE, exportedData, imagePaths } from '../../../domain/backup/format.js';
+import { createZipWriter } from './zip.js';
+
+// By the first byte. Pages are JPEG, but a payment provider's receipt need not be.
+const ENDINGS = { 0x89: 'png', 0x52: 'webp' };
+
+/** Hands the account's ZIP to `write` piece by piece. Resolves to the number of images that were not here. */
+export async function exportVault({ account: { records, images }, write, onProgress, ...about }) {
+  const rows = records.rows().filter(({ body }) => body);
+  const paths = [...imagePaths(rows)];
+  const zip = createZipWriter(write);
+  const missingImageIds = [];
+
+  for (const [done, [id, path]] of paths.entries()) {
+    onProgress({ done, total: paths.length });
+    const bytes = await images.bytes(id);
+    if (bytes) zip.add(`${path}.${ENDINGS[bytes[0]] ?? 'jpg'}`, bytes, 0);
+    else missingImageIds.push(id);
+  }
+  const data = exportedData({ ...about, rows, missingImageIds, exportedAt: records.now() });
+  zip.add(DATA_FILE, strToU8(`${JSON.stringify(data, null, 2)}\n`), 6);
+  zip.end();
+  return missingImageIds.length;
+}

@@ -1,0 +1,111 @@
+// The readable half of an export: data.json, with the names of the data model.
+import { array, number, object, string } from 'yup';
+import { PROFILE_ID } from '../accounts/records.js';
+import { listDeadlines } from '../deadlines/index.js';
+import { documentStatus } from '../documents/index.js';
+import { imageIdsOf, pagesOf } from '../pages/index.js';
+import { buildPath } from '../path/index.js';
+
+export const FORMAT = 'work-permit-assistant-export';
+export const FORMAT_VERSION = 1;
+export const DATA_FILE = 'data.json';
+
+const entityOf = (kind) => kind.replace(/^./, (letter) => letter.toUpperCase());
+const kindOf = (entity) => entity.replace(/^./, (letter) => letter.toLowerCase());
+
+function pathItem({ id }, { facts }) {
+  const { steps, duties } = buildPath(facts);
+  const items = [...steps, ...duties];
+  const index = items.findIndex(({ kind }) => kind === id);
+  return { order: index + 1 || null, dueDate: items[index]?.dueDate ?? null };
+}
+
+/** Fields that the app computes and does not store. They are written for the reader, and never read back. */
+const COMPUTED = {
+  user: { authSubject: (_, { user }) => user.login },
+  document: {
+    imageIds: ({ id }, { pages }) => pagesOf(pages, id).map(({ imageId }) => imageId),
+    status: (document, { facts }) => documentStatus(document, facts),
+  },
+  step: {
+    kind: ({ id }) => id,
+    order: (step, context) => pathItem(step, context).order,
+    dueDate: (step, context) => pathItem(step, context).dueDate,
+  },
+};
+
+const computedFor = (kind) => (Object.hasOwn(COMPUTED, kind) ? COMPUTED[kind] : {});
+
+function entryOf({ kind, id, body, stamp }, context) {
+  const record = { ...body, id };
+  const identity = kind === 'user' ? { id: context.user.id } : { id, userId: context.user.id };
+  const computed = Object.entries(computedFor(kind)).map(([name, get]) => [name, get(record, context)]);
+  return { ...identity, ...body, ...Object.fromEntries(computed), editStamp: stamp };
+}
+
+const pagesIn = (rows) => rows.filter(({ kind }) => kind === 'page').map(({ id, body }) => ({ ...body, id }));
+
+/** The content of data.json. `rows` are the account's live `{kind, id, body, stamp}`. */
+export function exportedData({ rows, user, facts, reminderDays, missingImageIds, exportedAt }) {
+  const context = { user, facts, pages: pagesIn(rows) };
+  const entities = {};
+  for (const row of rows) (entities[entityOf(row.kind)] ??= []).push(entryOf(row, context));
+  entities.Deadline = listDeadlines(facts).map(({ id, source, refId, dueDate }) => ({
+    id,
+    userId: user.id,
+    source,
+    refId,
+    dueDate,
+    reminderOffsetsDays: reminderDays,
+  }));
+  return {
+    format: FORMAT,
+    formatVersion: FORMAT_VERSION,
+    exportedAt,
+    account: user,
+    missingImageIds,
+    entities,
+  };
+}
+
+/** Maps each image that the rows name to its place in the ZIP, without the file's ending. */
+export function imagePaths(rows) {
+  const paths = new Map(rows.flatMap(({ body }) => imageIdsOf(body)).map((id) => [id, `other/${id}`]));
+  const pages = pagesIn(rows);
+  for (const documentId of new Set(pages.map((page) => page.documentId))) {
+    const folder = `pages/${documentId.replace(/[^\w-]/g, '_')}`;
+    pagesOf(pages, documentId).forEach(({ imageId }, index) =>
+      paths.set(imageId, `${folder}/${String(index + 1).padStart(2, '0')}-${imageId}`),
+    );
+  }
+  return paths;
+}
+
+const headSchema = object({
+  formatVersion: number().required().integer().min(1),
+  exportedAt: string().required().datetime({ allowOffset: true }),
+  account: object({ id: string().required().uuid(), login: string().required().max(300) }).required(),
+  entities: object()
+    .required()
+    .test((entities) => Object.values(entities ?? {}).every((list) => array().required().isType(list))),
+});
+
+/** Why this parsed file can't be imported, as an error code; null when it can. */
+export function dataProblem(data) {
+  if (data?.format !== FORMAT) return 'notAnExport';
+  if (data.formatVersion > FORMAT_VERSION) return 'exportTooNew';
+  return headSchema.isValidSync(data, { strict: true }) ? null : 'exportDamaged';
+}
+
+function rowOf(kind, entry) {
+  const { id, userId, editStamp, ...fields } = entry ?? {};
+  const stored = Object.entries(fields).filter(([name]) => !Object.hasOwn(computedFor(kind), name));
+  return { kind, id: kind === 'user' ? PROFILE_ID : id, body: Object.fromEntries(stored), stamp: editStamp };
+}
+
+/** The rows of a file that passed `dataProblem`. They are not checked yet. */
+export function rowsIn({ entities: { Deadline, ...stored } }) {
+  return Object.entries(stored).flatMap(([entity, list]) =>
+    list.map((entry) => rowOf(kindOf(entity), entry)),
+  );
+}

@@ -1,0 +1,18 @@
+import { russianDay } from './index.js';
+
+/** The words around copies of documents, on the screen for an official and in a PDF. */
+export const COPY_WORDS = {
+  title: 'Документы',
+  copies: 'Копии не заменяют оригиналы.',
+  expired: 'Срок действия истёк',
+  lastDay: (day) => `Последний день действия: ${russianDay(day)}`,
+  page: (number) => `Страница ${number}`,
+  notLoaded: 'Изображение ещё не загружено на этот телефон',
+  enlarge: 'Нажмите на изображение, чтобы увеличить его.',
+  previous: 'Предыдущая страница',
+  next: 'Следующая страница',
+  close: 'Закрыть',
+  receipts: 'Квитанции',
+  enteredByWorker: 'Сведения внёс владелец',
+  payment: ({ paidOn, months }) => `Оплата от ${russianDay(paidOn)} за ${months} мес.`,
+};

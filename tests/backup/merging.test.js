@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
+import { sampleBody, sampleRecord } from '../../domain/documents/__tests__/samples.js';
+import { currentDocument, documentEditions } from '../../domain/documents/index.js';
+import { eraseItem, trashDocument } from '../../domain/documents/trash.js';
+import { pagesOf } from '../../domain/pages/index.js';
+import { patentCover } from '../../domain/patent/index.js';
+import { openPhone } from './phone.js';
+
+const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2026-11-20' };
+
+async function furnishedPhone() {
+  const phone = await openPhone();
+  await phone.records.saveAll([
+    { kind: 'user', id: 'profile', body: profile },
+    sampleRecord('passport', { birthPlace: 'Ҷӯраев Өмүрбек Gʻulom किरण' }),
+    sampleRecord('patent'),
+    { kind: 'step', id: 'registration', body: { state: 'inProgress' } },
+    { kind: 'trip', id: 'first', body: { entryDate: '2026-03-01', exitDate: '2026-04-01' } },
+  ]);
+  await phone.addPage('passport-1');
+  await phone.addPage('patent-1');
+  return phone;
+}
+
+async function payTwoMonths(phone, id = 'payment-1', state = 'paid') {
+  await phone.receiveFromServer('patentPayment', id, {
+    state,
+    months: 2,
+    paidAt: '2027-01-05T22:00:00.000Z',
+    patentDocumentId: 'patent-1',
+    patentNumber: '77 2600123456',
+    patentIssueDate: '2026-12-10',
+    receiptImageId: await phone.addImage(),
+  });
+}
+
+function monthsPaid(phone) {
+  const { documents, payments } = phone.facts();
+  return patentCover(currentDocument(documents, 'patent'), payments).monthsPaid;
+}
+
+test('export, wipe and import gives an equal vault, and a repeat changes nothing', async () => {
+  const old = await furnishedPhone();
+  await old.records.saveAll([sampleRecord('insurance')]);
+  await old.records.saveAll(trashDocument(old.records.get('document', 'insurance-1'), old.records.now()));
+  const zip = await old.exportZip();
+  for (const wiped of [await openPhone(old.user), await openPhone()]) {
+    await wiped.importZip(zip);
+    assert.deepEqual(await wiped.contents(), await old.contents());
+    const { documents, pages, others } = await wiped.importZip(zip);
+    assert.deepEqual([documents, pages, others], [0, 0, 0]);
+    assert.deepEqual(await wiped.contents(), await old.contents());
+  }
+});
+
+test('the ZIP holds the data model’s names and the original pages, and names those that were not here', async () => {
+  const phone = await furnishedPhone();
+  const [page] = pagesOf(phone.records.list('page'), 'passport-1');
+  const elsewhere = '00000000-0000-4000-8000-000000000009';
+  await phone.records.save('page', 'late', { ...page, order: 9, imageId: elsewhere });
+  const files = unzipSync(await phone.exportZip());
+  const { formatVersion, missingImageIds, entities } = JSON.parse(strFromU8(files['data.json']));
+
+  assert.deepEqual([formatVersion, missingImageIds], [1, [elsewhere]]);
+  assert.deepEqual(
+    Buffer.from(files[`pages/passport-1/01-${page.imageId}.jpg`]),
+    await phone.images.bytes(page.imageId),
+  );
+  const { id, userId, status, imageIds, expiryDate } = entities.Document[0];
+  assert.deepEqual(
+    [id, userId, status, imageIds, expiryDate],
+    ['passport-1', phone.user.id, 'complete', [page.imageId, elsewhere], '2034-05-19'],
+  );
+  assert.deepEqual([entities.User[0].id, entities.User[0].authSubject], [phone.user.id, 'worker']);
+  assert.deepEqual([entities.Step[0].kind, entities.Step[0].order], ['registration', 1]);
+  assert.ok(entities.Deadline.some(({ source }) => source === 'patentPayment'));
+});
+
+test('a newer edit on either side wins, and what was deleted since comes back only when asked for', async () => {
+  const phone = await furnishedPhone();
+  const [first, other] = [await phone.exportZip(), await openPhone(phone.user)];
+  await other.importZip(first);
+  await other.records.save('document', 'patent-1', sampleBody('patent', { trade: 'Повар' }));
+  const { records } = phone;
+  await records.save('user', 'profile', { ...profile, entryDate: null });
+  await records.remove('trip', 'first');
+  const passport = { ...records.get('document', 'passport-1'), trashedAt: records.now() };
+  await records.saveAll(eraseItem({ kind: 'document', record: passport }, records.list('page')));
+
+  const zip = await other.exportZip();
+  const { newerHere, deletedHere } = await phone.importZip(zip);
+  assert.deepEqual([newerHere, deletedHere], [1, 3]);
+  assert.equal(records.get('document', 'patent-1').fields.trade, 'Повар');
+  assert.equal(records.get('user', 'profile').entryDate, null);
+  assert.equal(currentDocument(records.list('document'), 'passport'), null);
+
+  await phone.importZip(zip, true);
+  assert.equal(currentDocument(records.list('document'), 'passport').fields.number, 'FA0012345');
+  assert.deepEqual([records.list('page').length, records.list('trip').length], [2, 1]);
+});
+
+test('paid months reach a new account as entered by the worker, and never count twice', async () => {
+  const old = await furnishedPhone();
+  await payTwoMonths(old);
+  await payTwoMonths(old, 'payment-2', 'pending');
+  const [zip, fresh] = [await old.exportZip(), await openPhone()];
+  const { paidMonths, serverOnly } = await fresh.importZip(zip);
+  await fresh.importZip(zip);
+  assert.deepEqual([paidMonths, serverOnly, monthsPaid(fresh)], [2, 1, 5]);
+  assert.deepEqual(fresh.records.list('patentPayment'), []);
+  const [{ paidOn, receiptImageId }] = fresh.records.list('manualPayment');
+  assert.equal(paidOn, '2027-01-06');
+  assert.deepEqual(await fresh.images.bytes(receiptImageId), await old.images.bytes(receiptImageId));
+
+  await old.importZip(await fresh.exportZip());
+  assert.equal(monthsPaid(old), 5);
+
+  // The account's own payments come from the server, not from a file.
+  const sameAccount = await openPhone(old.user);
+  assert.equal((await sameAccount.importZip(zip)).serverOnly, 2);
+  assert.deepEqual(sameAccount.facts().payments, []);
+});
+
+test('a new account that was already filled in keeps its papers, and gains what it lacked', async () => {
+  const old = await furnishedPhone();
+  await payTwoMonths(old);
+  const [zip, fresh] = [await old.exportZip(), await openPhone()];
+  await fresh.records.saveAll([
+    { kind: 'user', id: 'profile', body: { status: 'patent', region: '50', entryDate: null } },
+    sampleRecord('passport', { number: 'FB7777777' }),
+    sampleRecord('patent', { monthsPaid: 5, series: null }),
+  ]);
+
+  for (let round = 0; round < 2; round += 1) {
+    await fresh.importZip(zip);
+    const passports = documentEditions(fresh.records.list('document'), 'passport');
+    assert.deepEqual(
+      passports.map(({ id, fields }) => [fields.number, pagesOf(fresh.records.list('page'), id).length]),
+      [
+        ['FB7777777', 0],
+        ['FA0012345', 1],
+      ],
+    );
+    assert.equal(fresh.records.get('document', 'patent-1').fields.series, '77');
+    assert.equal(monthsPaid(fresh), 5);
+    assert.deepEqual(fresh.facts().profile, { ...profile, id: 'profile', region: '50' });
+  }
+});
+
+test('payments for an earlier patent do not extend another one that has its id', async () => {
+  const old = await furnishedPhone();
+  await payTwoMonths(old);
+  const fresh = await openPhone();
+  await fresh.records.saveAll([sampleRecord('patent', { number: '2700999999', monthsPaid: 1 })]);
+  await fresh.importZip(await old.exportZip());
+  assert.equal(monthsPaid(fresh), 1);
+});
