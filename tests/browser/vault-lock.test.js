@@ -1,6 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { goBack, openPassport, openSettings, openVault, setPin, typePin, unlock } from './support/vault.js';
+import {
+  addPhotos,
+  goBack,
+  openPassport,
+  openSettings,
+  openVault,
+  photos,
+  pinchOpen,
+  reaches,
+  setPin,
+  shownBytes,
+  touch,
+  typePin,
+  unlock,
+} from './support/vault.js';
 
 const SECRET_NUMBER = 'Z7654321';
 
@@ -98,4 +112,43 @@ test('wrong PINs bring a delay that outlasts a reload and a new date, and the pa
   await page.getByText('The old PIN is removed').waitFor();
   await page.reload();
   await page.getByTestId('tab-Home').waitFor();
+});
+
+test('an official zooms into pages offline, and every way out of Show documents takes the PIN', async (t) => {
+  const page = await (await openVault(t)).openPhone({ hasTouch: true });
+  await setPin(page);
+  await openPassport(page);
+  // A phone's browser goes to the background for its picker, which must not cost a PIN.
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByTestId('pages-gallery').click(),
+  ]);
+  await leaveAndReturn(page);
+  await chooser.setFiles(await photos(500));
+  await reaches(page, 1, 'synced');
+  await addPhotos(page, await photos(600));
+  await reaches(page, 2, 'synced');
+  await goBack(page);
+  await page.route('**/api/**', (route) => route.abort());
+
+  await page.getByTestId('documents-show').click();
+  await page.getByTestId('shown-page').first().click();
+  await shownBytes(page, 500);
+  await touch(page, [[280, 250]], [[200, 250]], [[80, 250]]);
+  await shownBytes(page, 600);
+  await pinchOpen(page);
+  await page.evaluate(() => history.back());
+  await page.getByTestId('shown-viewer').waitFor({ state: 'detached' });
+  await page.waitForURL('**/show');
+  await page.getByTestId('shown-passport').waitFor();
+
+  await page.reload();
+  await unlock(page);
+  await goBack(page);
+  await assertOnlyLock(page);
+  await unlock(page);
+  await page.getByTestId('home-show').click();
+  await page.waitForURL('**/show');
+  await page.evaluate(() => history.back());
+  await assertOnlyLock(page);
 });

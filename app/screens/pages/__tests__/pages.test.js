@@ -6,6 +6,7 @@ import { renderApp } from '../../../testing/renderApp';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -80,4 +81,19 @@ test('a denied camera leads to the gallery, and both denied to typing and the se
   await screen.findByText(/Type the details below/);
   await press('pages-settings');
   expect(openSettings).toHaveBeenCalled();
+});
+
+test('a photo taken while Android killed the app is filed under its document at the next launch', async () => {
+  const { press } = await openPassport();
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  await press('pages-camera');
+  screen.unmount();
+
+  picker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: 'file:///4000x3000' }] });
+  const { services } = await renderApp();
+  await screen.findByText(/photo you took before the app closed/);
+  expect(services.session.get().account.records.list('page')).toMatchObject([
+    { documentId: 'passport-1', width: 2000, height: 1500 },
+  ]);
 });

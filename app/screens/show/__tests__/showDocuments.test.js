@@ -1,5 +1,5 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
-import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { paperWith, recordOf, sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
 import { renderApp } from '../../../testing/renderApp';
 
 jest.setTimeout(120_000);
@@ -60,4 +60,42 @@ test('a cross-check says what to do and opens the paper', async () => {
   expect((await inside('check-registrationEndsFirst')).getByText(/Ask your host/)).toBeTruthy();
   await press('check-registrationEndsFirst-open');
   expect(await screen.findByTestId('field-address')).toBeTruthy();
+});
+
+test('the latest three receipts stand beside the patent, private papers stay out, and Back takes the PIN', async () => {
+  const payment = (day) => ({
+    kind: 'manualPayment',
+    id: `payment-${day}`,
+    body: {
+      patentDocumentId: 'patent-1',
+      patentNumber: '77 2600123456',
+      patentIssueDate: '2026-12-10',
+      paidOn: `2027-01-0${day}`,
+      months: 1,
+      amongTypedMonths: false,
+      receiptImageId: `00000000-0000-4000-8000-00000000000${day}`,
+    },
+  });
+  const { services } = await open([
+    sampleRecord('patent'),
+    ...[1, 2, 3, 4].map(payment),
+    recordOf(paperWith('receipt', 'bank', { issueDate: '2026-12-09' })),
+    recordOf(paperWith('medicalCertificate', 'clinic', {})),
+  ]);
+  await act(() => services.session.get().account.lock.setPin('2580'));
+  await press('home-show');
+  await press('show-receipts');
+  const shown = await inside('shown-receipts');
+  expect(shown.getAllByText(/Оплата от/).map(({ props }) => props.children)).toEqual(
+    [4, 3, 2].map((day) => `Оплата от 0${day}.01.2027 за 1 мес.`),
+  );
+  expect(shown.getByTestId('shown-receipt')).toBeTruthy();
+  expect(screen.queryByTestId('show-medicalCertificate')).toBeNull();
+
+  await userEvent.press(shown.getAllByTestId('shown-page')[0]);
+  await press('shown-viewer-close');
+  expect(screen.queryByTestId('lock-screen')).toBeNull();
+  await press('header-back');
+  expect(screen.getByTestId('lock-screen')).toBeTruthy();
+  expect(screen.queryByTestId('tab-Home')).toBeNull();
 });

@@ -1,0 +1,70 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
+import { pressEach } from '../../../testing/insuredWorker';
+import { sharedPdfs } from '../../../testing/printingMock';
+import { renderApp } from '../../../testing/renderApp';
+
+const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2026-11-20' };
+const pageRecord = (order) => ({
+  kind: 'page',
+  id: `page-${order}`,
+  body: {
+    documentId: 'passport-1',
+    imageId: `00000000-0000-4000-8000-${String(order).padStart(12, '0')}`,
+    order,
+    width: 3,
+    height: 4,
+  },
+});
+const open = (...records) =>
+  renderApp({ profile, records: [sampleRecord('passport'), ...records], now: '2027-01-06T09:00:00Z' });
+
+test('an export goes to the share sheet, says what it lacks, can be picked again, and leaves the cache', async () => {
+  const { services } = await open(pageRecord(1));
+  const { records } = services.session.get().account;
+  await pressEach('tab-More', 'row-Settings', 'settings-export');
+  await screen.findByTestId('export-missing');
+  await pressEach('export-start');
+  await screen.findByText(/Photos left out.*: 1/);
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([uri.split('/').pop(), mimeType]).toEqual(['work-permit-2027-01-06.zip', 'application/zip']);
+
+  const picked = new File(Paths.document, 'picked.zip');
+  picked.create({ overwrite: true });
+  picked.write(await new File(uri).bytes());
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: picked, canceled: false });
+  await act(() => records.remove('document', 'passport-1'));
+  await pressEach('header-back', 'settings-import', 'import-choose');
+  await screen.findByText('This file adds nothing new');
+  await pressEach('import-bring-back', 'import-run', 'import-open');
+  expect(records.get('document', 'passport-1').fields.number).toBe('FA0012345');
+  // On Android the picked file is the worker's own.
+  await waitFor(() => expect(picked.exists).toBe(Platform.OS === 'android'));
+
+  await act(() => services.session.signOut());
+  expect(new File(uri).exists).toBe(false);
+});
+
+test('a PDF keeps typed text as text, and names a page that is not on this phone', async () => {
+  await open(
+    pageRecord(1),
+    sampleRecord('insurance', { insurer: '<b>Пример</b>', expiryDate: '2027-01-05' }),
+  );
+  await pressEach('tab-Documents', 'documents-pdf', 'pdf-passport-1', 'pdf-insurance-1');
+  await screen.findByTestId('pdf-missing');
+  await pressEach('pdf-make');
+  await waitFor(() => expect(sharedPdfs).toHaveLength(1));
+  for (const text of ['FA0012345', '&lt;b&gt;Пример', 'ещё не загружено', 'Срок действия истёк']) {
+    expect(sharedPdfs[0].html).toContain(text);
+  }
+});
+
+test('a PDF of too many pages is refused with its limit', async () => {
+  await open(...Array.from({ length: 41 }, (_, index) => pageRecord(index)));
+  await pressEach('tab-Documents', 'documents-pdf', 'pdf-passport-1');
+  await screen.findByText(/Photos chosen: 41. One PDF holds up to 40/);
+  expect(screen.getByTestId('pdf-make')).toBeDisabled();
+});
