@@ -3,6 +3,7 @@ import { AppState, StyleSheet } from 'react-native';
 import { Concealed, Icon, PrivacyContext, Stack } from '../components/kit';
 import { useLock } from '../hooks/useLock';
 import { LockScreen } from '../screens/lock/LockScreen';
+import { forgetAddress } from './forgetAddress';
 
 /** iOS shows its app switcher while the app is only `inactive`, so that hides the content too. */
 function useAway(lock) {
@@ -28,6 +29,8 @@ export function LockGate({ children }) {
   // At launch there is no work to keep, so nothing is drawn before the PIN.
   const [hasOpened, setOpened] = useState(!isLocked);
   if (!isLocked && !hasOpened) setOpened(true);
+  // An account can be closed here before its navigator was ever drawn.
+  useEffect(() => (lock ? forgetAddress : undefined), [lock]);
 
   return (
     <Stack flex={1} position="relative">

@@ -71,7 +71,7 @@ test('the PIN covers screens, dialogs, Back and typed addresses, offline, and lo
 
   // The PIN is this account's: another worker gets in without it, and its owner with the password.
   await page.unroute('**/api/**');
-  await page.goto(site.url);
+  await page.reload();
   await page.getByTestId('lock-sign-out').click();
   await site.signIn(page, await newWorker());
   await page.reload();
