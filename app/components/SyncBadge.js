@@ -7,14 +7,14 @@ const LOOKS = {
   refused: { icon: 'alert', tone: 'warning' },
 };
 
-export function SyncBadge({ state, detail, testID = 'sync-badge' }) {
+export function SyncBadge({ state, label, testID = 'sync-badge' }) {
   const { t } = useTranslation();
   const { icon, tone } = LOOKS[state] ?? { icon: 'phone', tone: 'muted' };
   return (
     <Row testID={testID} gap="$xs">
       <Icon name={icon} tone={tone} size={16} />
       <Text variant="caption" tone={tone}>
-        {[t(`common.sync.${state}`), detail].filter(Boolean).join(' · ')}
+        {label ?? t(`common.sync.${state}`)}
       </Text>
     </Row>
   );

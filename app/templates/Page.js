@@ -11,10 +11,9 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
   // Keyboard avoidance must know how far headers and banners have pushed the page down.
   const [top, setTop] = useState(0);
   const scroller = useRef(null);
-  const content = useRef(null);
   const reveal = useCallback(
     (view) =>
-      view.measureLayout(content.current, (_, y) =>
+      view.measureLayout(scroller.current.getInnerViewRef(), (_, y) =>
         scroller.current?.scrollTo({ y: y - 16, animated: false }),
       ),
     [],
@@ -27,7 +26,7 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
       onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-        <ScrollView ref={scroller} innerViewRef={content} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           {title || header ? (
             <Stack backgroundColor="$card" padding="$md" gap="$xs">
               {title ? <Text variant="title">{title}</Text> : null}

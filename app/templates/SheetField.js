@@ -61,7 +61,7 @@ function TypedInput({ field, tidied, value, warning, onChange, onBlur, ...shared
 /** One field of a FieldSheet. It follows the form by itself, so typing in it renders no other field. */
 export function SheetField({ form, field, isFocused, stateOf, describeError, onEdit }) {
   const { field: bound, fieldState } = useController({ control: form.control, name: field.name });
-  const { needed, absent, tidied, warning } = useLiveValues(form, (typed) => stateOf(field, typed));
+  const { needed, absent, tidied, hint, warning } = useLiveValues(form, (typed) => stateOf(field, typed));
   if (absent) return null;
 
   function change(value) {
@@ -79,7 +79,7 @@ export function SheetField({ form, field, isFocused, stateOf, describeError, onE
     warning,
     testID: `field-${field.name}`,
     label: needed ? `${field.label}\u00a0*` : field.label,
-    hint: field.hint,
+    hint: hint || field.hint,
     error: fieldState.error && describeError(fieldState.error.message),
     value: bound.value,
   };

@@ -22,7 +22,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const stored = document ? documentValues(document) : startingValues(type, facts.profile, replaced);
   const { form, changes, fill, isDirty } = useDocumentForm({ type, stored, draft, today: facts.today });
   const sections = useSheetSections(type);
-  const statesOf = useFieldStates(type, facts);
+  const statesOf = useFieldStates(type, facts, document);
   const { keepDraft, afterAsking, close } = useLeaving({ isDirty, hasDraft: Boolean(draft), onDraft });
   const onEdit = () => keepDraft(changes());
 
@@ -34,7 +34,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   return (
     <Page
       testID="document-editor"
-      footer={<SaveBar {...{ type, edition, stored, form, changes, isDirty }} onSaved={close} />}
+      footer={<SaveBar {...{ type, edition, facts, stored, form, changes, isDirty }} onSaved={close} />}
     >
       <EditionCard {...{ type, edition, facts }} onSwitch={() => afterAsking(onSwitch)} />
       {draft && isDirty ? (

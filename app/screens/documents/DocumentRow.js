@@ -5,14 +5,14 @@ import {
   needsPassportInstead,
   nextDocumentId,
 } from '../../../domain/documents/index.js';
-import { ListRow, Text } from '../../components/kit';
+import { Badge, ListRow, Row, Text } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useDelivery } from '../../hooks/useDelivery';
 import { useLostVersions } from '../../hooks/useLostVersions';
 import { usePages } from '../../hooks/usePages';
 import { ExpiryLine } from './ExpiryLine';
 import { PaperPicture } from './PaperPicture';
-import { fieldList, paperDetail, paperTitle, russianName, statusBadge } from './wording';
+import { fieldList, pageCount, paperDetail, paperTitle, russianName, statusBadge } from './wording';
 
 function whyPartial(t, { document, emptyFields }, profile) {
   if (needsPassportInstead(documentValues(document), profile)) return t('documents.warnings.needsPassport');
@@ -37,25 +37,28 @@ export function DocumentRow({ summary, facts: { documents, profile }, onPress, t
   const { versions } = useLostVersions(document);
   const isEarlier = Boolean(document) && isReplaced(documents, document);
   const takesIdCard = !document && type === 'passport' && profile.status === 'eaeu';
+  const details = [russianName(t, paper), document && paperDetail(document), pageCount(t, pages)];
   return (
     <ListRow
       testID={testID}
       leading={<PaperPicture paper={paper} page={pages[0]} />}
       title={takesIdCard ? t('documents.list.passportOrId') : paperTitle(t, paper)}
-      subtitle={[russianName(t, paper), document && paperDetail(document)].filter(Boolean).join(' · ')}
-      badge={statusBadge(t, isEarlier ? 'replaced' : status)}
+      subtitle={details.filter(Boolean).join(' · ')}
       onPress={onPress}
     >
+      <Row flexWrap="wrap" columnGap="$sm" rowGap={2}>
+        <Badge {...statusBadge(t, isEarlier ? 'replaced' : status)} />
+        {delivery ? (
+          <SyncBadge
+            testID={`${testID}-${delivery}`}
+            state={delivery}
+            label={delivery === 'synced' ? t('documents.list.synced') : null}
+          />
+        ) : null}
+      </Row>
       <ExpiryLine summary={summary} isQuiet={isEarlier} />
       <Line>{status === 'partial' && !isEarlier && whyPartial(t, summary, profile)}</Line>
       <Line tone="warning">{versions.some(({ isNew }) => isNew) && t('documents.lost.row')}</Line>
-      {delivery ? (
-        <SyncBadge
-          testID={`${testID}-${delivery}`}
-          state={delivery}
-          detail={pages.length > 0 && t('documents.list.pages', { number: pages.length })}
-        />
-      ) : null}
     </ListRow>
   );
 }

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { DOCUMENT_SPECS, documentFromValues, isOtherPaper } from '../../../domain/documents/index.js';
 import { PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { recordedMonthsText } from './recordedMonths';
 import { fieldList } from './wording';
 
 const bodyOf = (type, values) => ({
@@ -24,19 +27,30 @@ function useSaveWithFirstPage(type, { id, document, replaced }, hasPages) {
 }
 
 /** The editor's footer: saves the form, or says why it did not. */
-export function SaveBar({ type, edition, stored, form, changes, isDirty, onSaved }) {
+export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, onSaved }) {
   const { t } = useTranslation();
   const { id, document } = edition;
   const writer = useRecordWriter();
+  const format = useFormat();
+  const confirm = useConfirm();
   const hasPages = usePages(id).length > 0;
   const [attempt, busy] = useAttempt();
   const [triedEmpty, setTriedEmpty] = useState(false);
   const { errors, submitCount } = useFormState({ control: form.control });
   useSaveWithFirstPage(type, edition, hasPages);
 
+  async function agreesToRaisedMonths(values) {
+    const isRaised = values.monthsPaid > (stored.monthsPaid ?? 0);
+    const message = isRaised && recordedMonthsText({ t, format }, document, values, facts.payments);
+    return (
+      !message || confirm({ title: t('documents.months.confirm'), message, confirmLabel: t('common.save') })
+    );
+  }
+
   const save = form.handleSubmit(async (values) => {
     if (!changes() && document) return onSaved();
     if (!changes() && !hasPages) return setTriedEmpty(true);
+    if (!(await agreesToRaisedMonths(values))) return;
     const body = { ...document, ...bodyOf(type, { ...stored, ...values }) };
     if (await attempt(() => writer.save('document', id, body), t('documents.edit.saved'))) onSaved();
   });

@@ -3,7 +3,7 @@ import { Card, IconButton, ListRow, PillButton, Row, Stack, Text } from '../../c
 import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
 import { PaperPicture } from './PaperPicture';
-import { paperDetail, paperTitle } from './wording';
+import { pageCount, paperDetail, paperTitle } from './wording';
 
 const LAST_DAYS = 3;
 
@@ -17,10 +17,7 @@ export function TrashCard({
   const pages = usePages(record.id);
   const paper = document ? paperTitle(t, document) : t('documents.edit.title');
   const title = kind === 'page' ? t('documents.trash.pageOf', { paper }) : paper;
-  const details = [
-    document && paperDetail(document),
-    pages.length > 0 && t('documents.list.pages', { number: pages.length }),
-  ];
+  const details = [document && paperDetail(document), pageCount(t, pages)];
   const testID = `trash-${record.id}`;
   return (
     <Card testID={testID}>

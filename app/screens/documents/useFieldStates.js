@@ -7,10 +7,13 @@ import {
   isNeeded,
   readValues,
 } from '../../../domain/documents/index.js';
+import { useFormat } from '../../hooks/useFormat';
+import { recordedMonthsText } from './recordedMonths';
 
 /** FieldSheet's `statesOf` for a document: what the typed values mean for each field. */
-export function useFieldStates(type, { profile, today }) {
+export function useFieldStates(type, { profile, payments, today }, document) {
   const { t } = useTranslation();
+  const format = useFormat();
   return useMemo(() => {
     function stateOf(field, values) {
       const warning = fieldWarning(field, values, { profile, today });
@@ -18,6 +21,7 @@ export function useFieldStates(type, { profile, today }) {
         needed: isNeeded(field, values),
         absent: isAbsent(field, values),
         tidied: String(values[field.name]),
+        hint: field.input === 'months' && recordedMonthsText({ t, format }, document, values, payments),
         warning: warning && t(`documents.warnings.${warning}`),
       };
     }
@@ -32,5 +36,5 @@ export function useFieldStates(type, { profile, today }) {
       }
       return last.states;
     };
-  }, [type, profile, today, t]);
+  }, [type, profile, payments, today, document, t, format]);
 }

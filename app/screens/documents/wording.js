@@ -34,3 +34,5 @@ export function paperDetail({ type, fields: { series, number, employerName, amou
   const { masks } = DOCUMENT_SPECS[type].fields.find(({ name }) => name === 'number') ?? {};
   return [series, number && masked(number, masks)].filter(Boolean).join(' ') || employerName || amount;
 }
+
+export const pageCount = (t, { length }) => length > 0 && t('documents.list.pages', { number: length });

@@ -50,10 +50,8 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
     return reply;
   }
 
-  async function newWorker({ profile, records = [] }) {
-    const worker = { login: `worker${randomUUID().slice(0, 8)}`, password: 'correct horse 42' };
-    const { accessToken, recoveryCode } = await post('/auth/sign-up', worker);
-    const changes = [{ kind: 'user', id: 'profile', body: profile }, ...records].map((record) => ({
+  async function seed({ accessToken }, records) {
+    const changes = records.map((record) => ({
       ...record,
       stamp: SEED_STAMP,
       baseStamp: null,
@@ -61,6 +59,12 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
     }));
     const { rejected } = await post('/sync', { cursor: 0, epoch: null, changes }, accessToken);
     assert.deepEqual(rejected, []);
+  }
+
+  async function newWorker({ profile, records = [] }) {
+    const worker = { login: `worker${randomUUID().slice(0, 8)}`, password: 'correct horse 42' };
+    const { accessToken, recoveryCode } = await post('/auth/sign-up', worker);
+    await seed({ accessToken }, [{ kind: 'user', id: 'profile', body: profile }, ...records]);
     return { ...worker, accessToken, recoveryCode };
   }
 
@@ -95,5 +99,5 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
 
   const shot = (page, name) => page.screenshot({ path: join(ROOT, 'screenshots', `${name}.png`) });
 
-  return { url, newWorker, openPage, signIn, shot, restart, stop: () => server.stop() };
+  return { url, newWorker, seed, openPage, signIn, shot, restart, stop: () => server.stop() };
 }

@@ -3,7 +3,16 @@ import { sampleBody, sampleRecord } from '../../../../domain/documents/__tests__
 import { DOCUMENT_SPECS } from '../../../../domain/documents/index.js';
 import english from '../../../i18n/en/documents.json';
 import { renderApp } from '../../../testing/renderApp';
+import { PLACES } from '../places';
 import { textKeyOf } from '../wording';
+
+// Notes the label of each field as it is drawn.
+const mockDrawn = [];
+jest.mock('../../../components/kit/FieldFrame', () => {
+  const actual = jest.requireActual('../../../components/kit/FieldFrame');
+  const FieldFrame = (props) => mockDrawn.push(props.label) && actual.FieldFrame(props);
+  return { ...actual, FieldFrame };
+});
 
 jest.setTimeout(120_000);
 
@@ -33,6 +42,41 @@ test('every section, field and option has a text', () => {
       .flatMap(({ options = [] }) => options)
       .forEach((option) => expect(english.options).toHaveProperty(option));
   }
+});
+
+test('every hint on where a value stands belongs to a field and has a text', () => {
+  for (const [type, { fields }] of Object.entries(DOCUMENT_SPECS)) {
+    expect(fields.map(({ name }) => name)).toEqual(expect.arrayContaining(Object.keys(PLACES[type])));
+    Object.values(PLACES[type]).forEach((place) => expect(english.places).toHaveProperty(place));
+  }
+});
+
+test('a keystroke draws its own field and no other', async () => {
+  await openDocuments([sampleRecord('passport')]);
+  await press('document-passport');
+  const type = (text) => act(async () => fireEvent.changeText(screen.getByTestId('field-authority'), text));
+  await type('M');
+  mockDrawn.length = 0;
+  await type('MI');
+  await type('MIA');
+  expect([...new Set(mockDrawn)]).toEqual([english.fields.authority]);
+});
+
+test('an ID card takes the passport’s place for an EAEU worker, and may have no expiry', async () => {
+  await renderApp({
+    profile: { status: 'eaeu', citizenship: 'KGZ', region: '77' },
+    records: [sampleRecord('passport', { citizenship: 'KGZ', number: 'ID0000456', expiryDate: null })],
+    now: '2027-01-06T09:00:00Z',
+  });
+  await press('tab-Documents');
+  await press('document-passport');
+  expect(screen.queryByTestId('field-term')).toBeNull();
+  await press('field-kind-idCard');
+  await press('field-term');
+  await press('document-save');
+  await editorCloses();
+  expect(screen.getByTestId('document-passport')).toHaveTextContent(/National ID card.*Complete.*No expiry/);
+  expect(screen.getByTestId('documents-ring')).toHaveTextContent('20%');
 });
 
 test('acceptance 3: a visa that ended yesterday is expired and readiness drops', async () => {
@@ -171,4 +215,31 @@ test("a replaced document's pages can still be opened", async () => {
     await userEvent.press(await screen.findByTestId(testId));
   }
   expect(await screen.findByTestId('viewer-position')).toHaveTextContent(/1 of 1/);
+});
+
+test('raising the months on a patent with recorded payments shows the sum and asks first', async () => {
+  const body = {
+    patentDocumentId: 'patent-1',
+    patentNumber: '77 2600123456',
+    patentIssueDate: '2026-12-10',
+    paidOn: '2027-01-05',
+    months: 2,
+    amongTypedMonths: false,
+  };
+  const { stored } = await openDocuments([
+    sampleRecord('patent'),
+    { kind: 'manualPayment', id: 'paid', body },
+  ]);
+  await press('document-patent');
+  await fill({ monthsPaid: '5' });
+  expect(
+    screen.getByText(/5 typed here \+ 2 in recorded payments = 7, paid through 9 July 2027/),
+  ).toBeOnTheScreen();
+  await press('document-save');
+  await press('confirm-no');
+  expect(stored()[0].fields.monthsPaid).toBe(3);
+  await press('document-save');
+  await press('confirm-yes');
+  await editorCloses();
+  expect(stored()[0].fields.monthsPaid).toBe(5);
 });
