@@ -8,6 +8,7 @@ import { isPostgresUrl, withDatabase } from '../db/database.js';
 import { loadDataKey } from '../db/dataKey.js';
 import { isInUse } from '../db/sqlite.js';
 import { OperatorError } from '../errors.js';
+import { createImageStore } from '../services/imageStore.js';
 import { createServices } from '../services/index.js';
 import { copyTables, tablesOf } from './copyTables.js';
 
@@ -81,8 +82,7 @@ function assertStopped(database) {
 }
 
 /** Replaces the database's content with that of `source`, all or nothing. */
-async function replaceContent(db, source) {
-  const tables = await tablesToCopy(source);
+async function replaceContent(db, source, tables) {
   await db
     .withoutPlugins()
     .transaction()
@@ -95,14 +95,14 @@ async function replaceContent(db, source) {
     });
 }
 
-async function load(config, source, { refusal, afterwards }) {
+async function load(config, source, { tables, refusal, afterwards }) {
   await loadDataKey(source, config);
   return withDatabase(config.database, async (db) => {
     if (refusal && (await count(db, 'users')) > 0) throw new OperatorError(`Nothing was changed: ${refusal}`);
-    await replaceContent(db, source);
+    await createImageStore({ db, config, now: Date.now }).assertUsable();
+    await replaceContent(db, source, await tables(source));
     const services = await createServices({ db, config });
     await afterwards?.(services);
-    await services.imageStore.assertUsable();
     await services.images.moveToBucket();
     await services.imageStore.sweep();
     return contentsOf(db);
@@ -135,7 +135,9 @@ export function restore(config, file, { mayReplace }) {
   const refusal = !mayReplace && 'the database holds accounts. Add --replace to overwrite them.';
   return withScratchFile(tmpdir(), async (copy) => {
     await copyOfBackup(file, copy);
-    return withDatabase(copy, (source) => load(config, source, { refusal, afterwards: markRestored }));
+    return withDatabase(copy, (source) =>
+      load(config, source, { tables: tablesToCopy, refusal, afterwards: markRestored }),
+    );
   });
 }
 
@@ -147,5 +149,5 @@ export function copyEmbedded(config) {
     throw new OperatorError(`There is no database at ${config.databaseFile}. Set DATA_DIR.`);
   assertStopped(config.databaseFile);
   const refusal = 'the database in DATABASE_URL already holds accounts.';
-  return withDatabase(config.databaseFile, (source) => load(config, source, { refusal }));
+  return withDatabase(config.databaseFile, (source) => load(config, source, { tables: tablesOf, refusal }));
 }

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { OperatorError } from '../errors.js';
+import { createBucket } from './bucket.js';
 
 // Far longer than an upload may take, so that one which timed out has ended before its object is deleted.
 const UPLOAD_GRACE_MS = 60 * 60_000;
@@ -15,7 +16,8 @@ const keysOf = (locations) => locations.map(({ objectKey }) => objectKey).filter
  * or by a row of `looseObjects`, and passes between them in one transaction. A loose object is still being
  * uploaded until `keptUntil`. Once that is null it can never be adopted, and only then is it deleted.
  */
-export function createImageStore({ db, bucket, now }) {
+export function createImageStore({ db, config, now }) {
+  const bucket = config.bucket && createBucket(config.bucket);
   const instant = (offsetMs = 0) => new Date(now() + offsetMs).toISOString();
   const doom = () => db.updateTable('looseObjects').set({ keptUntil: null }).returning('objectKey');
 

@@ -2,7 +2,6 @@ import { loadDataKey } from '../db/dataKey.js';
 import { createProviders } from '../providers/index.js';
 import { createAccounts } from './accounts.js';
 import { createAssistant } from './assistant.js';
-import { createBucket } from './bucket.js';
 import { createFactReader } from './facts.js';
 import { createIdleSync } from './idleSync.js';
 import { createImageStore } from './imageStore.js';
@@ -25,7 +24,7 @@ export async function createServices({ db, config, log, now = Date.now }) {
   const sessions = createSessions({ db, tokens, now });
   const serverRecords = createServerRecords({ db, key, now });
   const throttle = createThrottle({ db, key, config, now });
-  const imageStore = createImageStore({ db, bucket: config.bucket && createBucket(config.bucket), now });
+  const imageStore = createImageStore({ db, config, now });
   const images = createImages({ db, key, imageStore, serverRecords, config, now });
   const reference = createReference({ db, now });
   const readFacts = createFactReader({ serverRecords, reference, now });
