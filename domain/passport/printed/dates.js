@@ -16,12 +16,28 @@ const MONTH_NAMES = [
   'DE[CK]|ДЕК',
 ].map((names) => new RegExp(names));
 
-const DIGIT_FOR = { O: 0, Q: 0, D: 0, I: 1, L: 1, '|': 1, ']': 1, T: 1, Z: 2, S: 5, $: 5, G: 6, B: 8 };
+const DIGIT_FOR = {
+  O: 0,
+  '@': 0,
+  Ø: 0,
+  Q: 0,
+  D: 0,
+  I: 1,
+  L: 1,
+  '|': 1,
+  ']': 1,
+  T: 1,
+  Z: 2,
+  S: 5,
+  $: 5,
+  G: 6,
+  B: 8,
+};
 const asDigits = (text) => text.replace(/\D/g, (char) => DIGIT_FOR[char] ?? char);
 
 // The day, a month's name in one or two languages, the year: `19 MAY/MAI 24`, `05FEB1965`.
 const NAMED_DATE =
-  /([\dOIL]\d|\d[OISB]?|O[IS])[ .-]*([^\d\s].{2,18}?)[ .-]*((?:19|2[0O])[\dOISB]{2}|[\dO]\d)(?!\d)/g;
+  /([\dOIL@]\d|\d[OISB]?|O[IS])[ .-]*([^\d\s].{2,18}?)[ .-]*((?:19|2[0O@])[\dOISB@]{2}|[\dO@]\d)(?!\d)/g;
 // Blur drops separators, so each is optional. A short year needs them, or any six digits would be a date.
 const NUMBERED_DATES = [
   { pattern: /(?:^|\D)(\d\d)[^\dA-Z]{0,3}(\d\d)[^\dA-Z]{0,3}((?:19|20) ?\d ?\d)(?!\d)/g, order: [3, 2, 1] },

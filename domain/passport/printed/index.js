@@ -41,7 +41,10 @@ export function withPrintedZone(parsed, printedLines, { today }) {
         span: null,
       };
   }
-  for (const [name, printed] of Object.entries(findDisagreements(lines, values, fields.issueDate?.value))) {
+  // A visa also prints the passport's number and dates.
+  const disagreements =
+    parsed.kind === 'visa' ? {} : findDisagreements(lines, values, fields.issueDate?.value);
+  for (const [name, printed] of Object.entries(disagreements)) {
     const { state, reasons } = fields[name];
     fields[name] = {
       ...fields[name],

@@ -20,11 +20,12 @@ function spellingsOf(day) {
 /** A garbled line counts for the one known or usual day that is a single digit away from it. */
 function nearestDay(words, days) {
   const digits = dateDigitsIn(textOf(words));
-  const isShortYear = /[A-Z]{3}/.test(textOf(words)) && digits.length < 7;
-  const editsTo = (day) => editsBetween(digits, spellingsOf(day)[isShortYear ? 1 : 0]);
+  const editsTo = (day) => editsBetween(digits, spellingsOf(day)[digits.length > 6 ? 0 : 1]);
+  // Six digits say too little to be mended, unless a month's name shows that they are a date.
+  const allowedEdits = digits.length > 6 || /[A-Z]{3}/.test(textOf(words)) ? 1 : 0;
   const fewest = Math.min(...days.map(editsTo));
   const nearest = days.filter((day) => editsTo(day) === fewest);
-  return fewest <= 1 && nearest.length === 1 ? nearest : [];
+  return fewest <= allowedEdits && nearest.length === 1 ? nearest : [];
 }
 
 /**

@@ -17,21 +17,43 @@ const CAPTIONS = {
 const PHRASES = Object.entries(CAPTIONS).flatMap(([name, phrases]) =>
   phrases.map((phrase) => ({ name, letters: lettersOf(phrase) })),
 );
-const MOST_WRONG_SHARE = 0.22;
+const MOST_WRONG_SHARE = 0.25;
 
-/** Which field's caption a line holds, and the words that follow it there; null for any other line. */
-function readCaption(line) {
-  const matches = readingsOf(line).flatMap((words) => {
-    const lineLetters = lettersOf(textOf(words));
-    return PHRASES.map(({ name, letters }) => {
-      const { edits, end } = findRoughly(letters, lineLetters);
-      return { name, words, end, wrongShare: edits / letters.length };
-    });
+/** The phrases in one reading, from left to right. Of two that overlap, the better read is kept. */
+function phrasesIn(words) {
+  const lineLetters = lettersOf(textOf(words));
+  const found = PHRASES.map(({ name, letters }) => {
+    const { edits, end } = findRoughly(letters, lineLetters);
+    return { name, start: end - letters.length, end, wrongShare: edits / letters.length };
+  })
+    .filter(({ wrongShare }) => wrongShare <= MOST_WRONG_SHARE)
+    .sort((a, b) => a.wrongShare - b.wrongShare);
+  const overlap = (one, other) => Math.min(one.end, other.end) - Math.max(one.start, other.start) > 2;
+  return found
+    .filter((phrase, index) => !found.slice(0, index).some((better) => overlap(phrase, better)))
+    .sort((a, b) => a.end - b.end)
+    .filter(({ name }, index, phrases) => name !== phrases[index + 1]?.name);
+}
+
+/**
+ * The captions in a line, each with its part of the line's box: those of neighbouring columns may run
+ * together. `rest` is the words after the last one.
+ */
+function captionsIn(line) {
+  const readings = readingsOf(line).map((words) => ({ words, phrases: phrasesIn(words) }));
+  const { words, phrases = [] } = bestOf(readings, (reading) => reading.phrases.length) ?? {};
+  const lettersBefore = (index) => lettersOf(textOf(words.slice(0, index))).length;
+  const placeOf = (letters) => line.box.x + (line.box.width * letters) / lettersBefore(words.length);
+  return phrases.map(({ name, end }, index) => {
+    const isLast = index === phrases.length - 1;
+    const x = placeOf(phrases[index - 1]?.end ?? 0);
+    return {
+      ...line,
+      name,
+      box: { ...line.box, x, width: (isLast ? rightOf(line) : placeOf(end)) - x },
+      rest: isLast ? words.filter((_, at) => lettersBefore(at) >= end) : [],
+    };
   });
-  const best = bestOf(matches, ({ wrongShare }) => -wrongShare);
-  if (!best || best.wrongShare > MOST_WRONG_SHARE) return null;
-  const isPast = (_, index) => lettersOf(textOf(best.words.slice(0, index))).length >= best.end;
-  return { name: best.name, rest: best.words.filter(isPast) };
 }
 
 const rightOf = ({ box }) => box.x + box.width;
@@ -59,30 +81,30 @@ function lineBeside(caption, lines) {
   return bestOf(beside, ({ box }) => -box.x);
 }
 
-/** A value follows its caption in the same line, or stands under it, or failing that beside it. */
-function valueLineOf(captionLine, lines) {
-  const { rest } = captionLine.caption;
-  const isCapitalCaption = !/[a-z]{3}/.test(textOf(captionLine.words));
-  if (/\d\d/.test(textOf(rest)) || (!isCapitalCaption && /^[^a-z/]{3,}$/.test(textOf(rest)))) {
-    return { ...captionLine, words: rest, secondWords: [], cyrillicWords: [], caption: null };
-  }
-  const under = lineUnder(
-    captionLine,
-    lines.filter(({ caption }) => !caption),
-  );
-  const beside = lineBeside(captionLine, lines);
-  const isUnderAligned = under && under.box.x - captionLine.box.x < 4 * under.size;
-  return isUnderAligned || !beside || beside.caption ? under : beside;
+/** A value that follows its caption in one line is told from a translation by its digits or its capitals. */
+function valueInLine({ words, rest, box, size }) {
+  const isValue =
+    /\d\d/.test(textOf(rest)) || (/[a-z]{3}/.test(textOf(words)) && /^[^a-z/]{3,}$/.test(textOf(rest)));
+  return isValue ? { box, size, words: rest, secondWords: [], cyrillicWords: [], captions: [] } : null;
 }
 
-/** The page's lines, with `caption` on those that are one, and `field` on those that a caption names. */
-export function labelLines(readLines) {
-  const lines = readLines.map((line) => ({ ...line, caption: readCaption(line), field: null }));
-  for (const captionLine of lines.filter(({ caption }) => caption)) {
-    const valueLine = valueLineOf(captionLine, lines);
-    if (!valueLine) continue;
-    valueLine.field = captionLine.caption.name;
-    if (!lines.includes(valueLine)) lines.push(valueLine);
+function valueNear(caption, lines) {
+  const isValue = (line) => line?.captions.length === 0;
+  const under = lineUnder(caption, lines.filter(isValue));
+  const beside = lineBeside(caption, lines);
+  const isAligned = under && under.box.x - caption.box.x < 4 * under.size;
+  return isAligned || !isValue(beside) ? under : beside;
+}
+
+/** The lines that are not captions, each with the `field` that a caption gives it, or null. */
+export function labelLines(printedLines) {
+  const lines = printedLines.map((line) => ({ ...line, captions: captionsIn(line), field: null }));
+  const inLine = [];
+  for (const caption of lines.flatMap(({ captions }) => captions)) {
+    const own = valueInLine(caption);
+    if (own) inLine.push(own);
+    const valueLine = own ?? valueNear(caption, lines);
+    if (valueLine) valueLine.field = caption.name;
   }
-  return lines;
+  return [...lines.filter(({ captions }) => captions.length === 0), ...inLine];
 }

@@ -30,7 +30,7 @@ const namesIn = (words) =>
  */
 function findRival(lines, name, { valuesIn, isSame, isRival }) {
   if (lines.flatMap(readingsOf).flatMap(valuesIn).some(isSame)) return null;
-  for (const line of lines.filter(({ caption, field }) => !caption && (!field || field === name))) {
+  for (const line of lines.filter(({ field }) => !field || field === name)) {
     if (readingsOf(line).length < 2 || Math.max(...readingsOf(line).map(confidenceOf)) < LEAST_CONFIDENCE)
       continue;
     const value = valuesIn(line.words).find(

@@ -42,7 +42,6 @@ function continuationOf(line, lines) {
   const next = lineUnder(line, lines);
   const continues =
     next &&
-    !next.caption &&
     !next.field &&
     next.box.y - line.box.y < line.size * WIDEST_LEADING &&
     Math.abs(next.box.x - line.box.x) < line.size &&
@@ -70,7 +69,6 @@ export function findWording(lines, field) {
 /** By its caption or by its ending. One that the zone already holds among the names is not offered again. */
 export function findPatronymic(lines, names) {
   const found = lines
-    .filter(({ caption }) => !caption)
     .map((line) => ({
       value: wordingOf(line) ?? '',
       box: line.box,

@@ -12,8 +12,8 @@ const SMALLEST_VALUE = 18;
 const MOST_LINES = 60;
 const PLAINLY_LATIN = 0.9;
 
-const FIRST_LOOK = { wash: 0.2, stretch: 0.9 };
-const SECOND_LOOK = { wash: 0.35, stretch: 1.1 };
+const FIRST_LOOK = { wash: 0.2, stretch: 0.9, beside: 0.12 };
+const SECOND_LOOK = { wash: 0.3, stretch: 1.1, beside: 0.22 };
 
 function boxOf({ left, width, baseline, height, slope }) {
   const fall = slope * width;

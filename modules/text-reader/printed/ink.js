@@ -3,6 +3,7 @@
 const BLOCK = 6;
 // In blocks. Wider than any stroke, so that paper is always in reach.
 const PAPER_REACH = 2;
+const HAZE_SAMPLES = 5000;
 
 /** The greatest value in each block and its neighbours within `reach`, one value a block. */
 export function peaksAround({ width, height, data }, reach) {
@@ -66,5 +67,13 @@ export function mapInk({ width, height, data }, colourFade) {
   const grey = soften({ width, height, data: light });
   // Shrinking the bright areas back keeps the edge of a shadow from counting as ink.
   const paper = spread(peaksAround(grey, PAPER_REACH), PAPER_REACH, Math.min);
-  return withBlocks(grey, paper, (value, paperValue) => 255 - (255 * value) / (paperValue + 1));
+  const ink = withBlocks(grey, paper, (value, paperValue) => 255 - (255 * value) / (paperValue + 1));
+  // Noise lifts the brightest pixels above the paper's true shade, which is what most of a page shows.
+  const haze = Uint8Array.from(
+    { length: HAZE_SAMPLES },
+    (_, index) => ink.data[Math.floor((index * ink.data.length) / HAZE_SAMPLES)],
+  ).sort();
+  const usualHaze = haze[haze.length >> 1];
+  for (let at = 0; at < ink.data.length; at += 1) ink.data[at] -= usualHaze;
+  return ink;
 }

@@ -3,12 +3,16 @@ import { peaksAround, withBlocks } from './ink.js';
 // Sizes are pixels of the straightened page, which has 12 to the millimetre.
 const [LEAST_HEIGHT, MOST_HEIGHT] = [8, 56];
 const FAINTEST_INK = 34;
-// A stroke is what is this dark beside the darkest ink near it. That cuts guilloche away from letters.
-const STROKE_SHARE = 0.6;
-const STROKE_SHARES = [0.6];
-const STEEPEST_SLOPE = 0.15;
-// In character heights. A monospaced date has gaps of over one.
+// Of the page's darkest print. Captions are darker than this, and most guilloche is not.
+const FAINTEST_SHARE = 0.33;
+// A stroke is what is this dark beside the darkest ink near it. The first cuts guilloche away from letters,
+// and the second parts a value from the caption that blur has joined to it.
+const STROKE_SHARES = [0.55, 0.75];
+const STEEPEST_SLOPE = 0.12;
+// In heights of a capital. A monospaced date has gaps of over one.
 const WIDEST_GAP = 1.9;
+const BRIDGED_GAP = 1.5;
+const LONGEST_ADDITION = 8;
 
 const middleOf = ({ top, bottom }) => (top + bottom) / 2;
 const heightOf = ({ top, bottom }) => bottom - top;
@@ -35,10 +39,7 @@ function takeMark({ width, data: strokes }, start) {
 }
 
 /** Characters, and runs of them that blur has joined, from left to right. */
-function findMarks(ink, share) {
-  const strokes = withBlocks(ink, peaksAround(ink, 1), (value, peak) =>
-    value > FAINTEST_INK && value > peak * share ? value : 0,
-  );
+function findMarks(strokes) {
   const marks = [];
   for (let at = 0; at < strokes.data.length; at += 1) {
     if (strokes.data[at]) marks.push(takeMark(strokes, at));
@@ -104,19 +105,21 @@ function isStrokeAt(ink, { left, baseline, slope, height, darkness }, x) {
   const bottom = Math.round(baseline + slope * (x - left));
   let inked = 0;
   for (let y = bottom - height; y < bottom; y += 1) {
-    if (ink.data[y * ink.width + x] > darkness * STROKE_SHARE) inked += 1;
+    if (ink.data[y * ink.width + x] > darkness * STROKE_SHARES[0]) inked += 1;
   }
   return inked > height / 5;
 }
 
-/** Takes in the characters at either end that a stamp or a label had kept out of the chain. */
+/** Takes in characters at either end that were broken, or stuck to a stamp or a caption, and so not chained. */
 function lengthen(ink, line) {
   const [left, right] = [-1, 1].map((step) => {
-    let end = step < 0 ? line.left : line.left + line.width - 1;
-    for (let x = end; x >= 0 && x < ink.width && Math.abs(x - end) < line.height; x += step) {
+    const start = step < 0 ? line.left : line.left + line.width - 1;
+    let end = start;
+    for (let x = start; x >= 0 && x < ink.width && Math.abs(x - end) < line.height * BRIDGED_GAP; x += step) {
       if (isStrokeAt(ink, line, x)) end = x;
     }
-    return end;
+    // Ink that goes on and on is a pattern or the portrait.
+    return Math.abs(end - start) > line.height * LONGEST_ADDITION ? start : end;
   });
   return {
     ...line,
@@ -131,21 +134,31 @@ function isPartOf(line, other) {
   return (
     line.left > other.left - line.height / 2 &&
     line.left + line.width < other.left + other.width + line.height / 2 &&
-    Math.abs(line.baseline - baselineThere) < other.height / 3 &&
-    line.height < other.height * 1.25
+    Math.abs(line.baseline - baselineThere) < other.height / 4 &&
+    Math.abs(line.height - other.height) < other.height / 4 &&
+    line.darkness < other.darkness * 1.3
   );
 }
 
 /** Lines of text on an ink map. `baseline` is at the left end, and `height` that of a capital. */
 export function findLines(ink) {
-  const chains = STROKE_SHARES.flatMap((share) => chainMarks(findMarks(ink, share)));
-  const candidates = chains
+  const peaks = peaksAround(ink, 1);
+  const printDarkness = quantile(peaks.data.slice(), 0.96);
+  const faintest = Math.max(FAINTEST_INK, printDarkness * FAINTEST_SHARE);
+  const candidates = STROKE_SHARES.flatMap((share) => {
+    const strokes = withBlocks(ink, peaks, (value, peak) =>
+      peak > faintest && value > peak * share ? value : 0,
+    );
+    return chainMarks(findMarks(strokes));
+  })
     .map(toLine)
     .filter(({ width, height, slope }) => width > 2 * height && Math.abs(slope) < STEEPEST_SLOPE)
     .sort((a, b) => b.width - a.width);
+
   const lines = [];
   for (const line of candidates) {
-    if (!lines.some((other) => isPartOf(line, other))) lines.push(lengthen(ink, line));
+    if (lines.some((other) => isPartOf(line, other))) continue;
+    lines.push(line.darkness > printDarkness * STROKE_SHARES[0] ? lengthen(ink, line) : line);
   }
   return lines;
 }
