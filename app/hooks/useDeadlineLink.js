@@ -7,7 +7,7 @@ function routeOf({ source, subject, documentType, refId, daysLeft }) {
   if (subject === 'lastPermittedDay') return ['Stay', undefined];
   // After a lapse the worker needs the step's advice before paying.
   if (source === 'patentPayment' && daysLeft < 0) return ['PathStep', { kind: 'patent' }];
-  if (source === 'patentPayment') return ['DocumentEdit', { type: 'patent', focus: 'monthsPaid' }];
+  if (source === 'patentPayment') return ['Payment', undefined];
   if (isOtherPaper({ type: documentType })) return ['DocumentEdit', { type: documentType, id: refId }];
   return documentType ? ['DocumentEdit', { type: documentType }] : ['Path', undefined];
 }

@@ -2,6 +2,7 @@ import { TABS } from '../config/tabs';
 import assistant from '../screens/assistant/feature';
 import cv from '../screens/cv/feature';
 import backup from '../screens/backup/feature';
+import checks from '../screens/checks/feature';
 import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
 import forms from '../screens/forms/feature';
@@ -11,6 +12,7 @@ import more from '../screens/more/feature';
 import pages from '../screens/pages/feature';
 import path from '../screens/path/feature';
 import photo from '../screens/photo/feature';
+import payment from '../screens/payment/feature';
 import reminders from '../screens/reminders/feature';
 import settings from '../screens/settings/feature';
 import share from '../screens/share/feature';
@@ -20,6 +22,8 @@ import show from '../screens/show/feature';
 const features = [
   home,
   path,
+  payment,
+  checks,
   documents,
   pages,
   show,

@@ -1,4 +1,8 @@
 // The screens that start-up does not wait for.
+export { ChecksScreen } from './checks/ChecksScreen';
+export { PaidElsewhereScreen } from './payment/PaidElsewhereScreen';
+export { PaymentDetailsScreen } from './payment/PaymentDetailsScreen';
+export { PaymentScreen } from './payment/PaymentScreen';
 export { default as DocumentsPdfScreen } from './backup/DocumentsPdfScreen';
 export { default as ExportScreen } from './backup/ExportScreen';
 export { default as ImportScreen } from './backup/ImportScreen';

@@ -30,19 +30,25 @@ export const CHECKS = {
   controlledPersons: {
     needs: ['birthDate', 'passportNumber', 'passportIssueDate'],
     meanings: { clear: 'good', found: 'bad', notFound: 'unsure' },
-    pages: ['https://www.gosuslugi.ru/655781/1/form'],
+    pages: [{ name: 'gosuslugi.ru', url: 'https://www.gosuslugi.ru/655781/1/form' }],
   },
   patentValidity: {
     needs: ['patentSeries', 'patentNumber', 'patentBlank', 'passportNumber'],
     meanings: { clear: 'good', found: 'bad', notFound: 'bad' },
-    pages: ['https://сервисы.гувм.мвд.рф/info-service.htm?sid=2060', 'https://mc.mos.ru'],
+    pages: [
+      {
+        name: 'мвд.рф',
+        url: 'https://xn--b1afk4ade4e.xn--b1ab2a0a.xn--b1aew.xn--p1ai/info-service.htm?sid=2060',
+      },
+      { name: 'mc.mos.ru (Москва)', url: 'https://mc.mos.ru' },
+    ],
   },
-  inn: { ...OWN_NUMBER, pages: ['https://service.nalog.ru/inn.do'] },
-  snils: { ...OWN_NUMBER, pages: ['https://www.gosuslugi.ru'] },
+  inn: { ...OWN_NUMBER, pages: [{ name: 'nalog.ru', url: 'https://service.nalog.ru/inn.do' }] },
+  snils: { ...OWN_NUMBER, pages: [{ name: 'gosuslugi.ru', url: 'https://www.gosuslugi.ru' }] },
   debts: {
     needs: ['region', ...NAME, 'birthDate'],
     meanings: { clear: 'good', found: 'bad', notFound: 'unsure' },
-    pages: ['https://fssp.gov.ru/iss/ip'],
+    pages: [{ name: 'fssp.gov.ru', url: 'https://fssp.gov.ru/iss/ip' }],
   },
 };
 

@@ -7,6 +7,9 @@ import calendar from 'lucide-react-native/icons/calendar';
 import check from 'lucide-react-native/icons/check';
 import chevronDown from 'lucide-react-native/icons/chevron-down';
 import chevronRight from 'lucide-react-native/icons/chevron-right';
+import copy from 'lucide-react-native/icons/copy';
+import minus from 'lucide-react-native/icons/minus';
+import wallet from 'lucide-react-native/icons/wallet';
 import clock from 'lucide-react-native/icons/clock';
 import cloud from 'lucide-react-native/icons/cloud';
 import erase from 'lucide-react-native/icons/delete';
@@ -77,6 +80,9 @@ const GLYPHS = {
   check,
   chevronDown,
   chevronRight,
+  copy,
+  minus,
+  wallet,
   clock,
   close,
   cloud,

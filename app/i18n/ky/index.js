@@ -1,6 +1,8 @@
 import common from './common.json';
 import cv from './cv.json';
 import demo from './demo.json';
+import payment from './payment.json';
+import checks from './checks.json';
 import documents from './documents.json';
 import exam from './exam.json';
 import forms from './forms.json';
@@ -20,6 +22,8 @@ import stay from './stay.json';
 
 export default {
   common,
+  checks,
+  payment,
   cv,
   demo,
   documents,

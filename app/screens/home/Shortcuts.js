@@ -5,7 +5,7 @@ import { useGo } from '../../hooks/useGo';
 const toDocument = (type, icon) => ({ name: type, icon, route: ['DocumentEdit', { type }] });
 
 const MAIN_DOCUMENT = {
-  patent: toDocument('patent', 'briefcase'),
+  patent: { name: 'pay', icon: 'wallet', route: ['Payment'] },
   visa: toDocument('visa', 'visa'),
   eaeu: toDocument('contract', 'contract'),
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Notice } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -11,9 +12,20 @@ export default function MoreScreen() {
   const go = useGo();
   const { user } = useSession();
   const { state } = useSyncStatus();
+  const { profile, payments } = useFacts();
+  const paysPatent = profile.status === 'patent' || payments.length > 0;
   return (
     <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
       <Card>
+        {paysPatent ? (
+          <ListRow
+            testID="row-Payment"
+            icon="wallet"
+            title={t('payment.title')}
+            onPress={() => go('Payment')}
+          />
+        ) : null}
+        <ListRow testID="row-Checks" icon="shield" title={t('checks.title')} onPress={() => go('Checks')} />
         <ListRow
           testID="row-Assistant"
           icon="chat"

@@ -4,10 +4,14 @@ import { patentCover } from '../../../domain/patent/index.js';
 import { Notice, Text } from '../../components/kit';
 
 /** Most workers pay at a bank, so a patent that looks lapsed may only be missing a record. */
-export function LapseNotice({ step, facts: { documents, payments, today } }) {
+export function mayBePaidElsewhere({ documents, payments, today }) {
+  const cover = patentCover(currentDocument(documents, 'patent'), payments);
+  return Boolean(cover) && cover.lastPossibleDay >= today;
+}
+
+export function LapseNotice({ step, facts }) {
   const { t } = useTranslation();
-  const cover = step.kind === 'patent' && patentCover(currentDocument(documents, 'patent'), payments);
-  const mayBePaid = cover && cover.lastPossibleDay >= today;
+  const mayBePaid = step.kind === 'patent' && mayBePaidElsewhere(facts);
   const topic = mayBePaid ? 'unpaid' : 'expired';
   return (
     <Notice

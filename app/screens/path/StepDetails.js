@@ -8,8 +8,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Page } from '../../templates/Page';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ClinicList } from './ClinicList';
-import { LapseNotice } from './LapseNotice';
+import { LapseNotice, mayBePaidElsewhere } from './LapseNotice';
 import { PaperworkLinks } from './PaperworkLinks';
 import { Section } from './Section';
 import { OFFICE_NAMES_RU, russianBeside, STEP_SIGNS } from './signage';
@@ -49,6 +50,14 @@ function AboutStep({ step: { kind, documentType, checklist } }) {
         <ListRow testID="step-prepare" icon="exam" title={t('exam.prepare')} onPress={() => go('Exam')} />
       ) : null}
       <PaperworkLinks {...{ kind, checklist }} />
+      {kind === 'patent' ? (
+        <ListRow
+          testID="step-payment"
+          icon="wallet"
+          title={t('payment.title')}
+          onPress={() => go('Payment')}
+        />
+      ) : null}
       {documentType ? (
         <ListRow
           testID="step-document"
@@ -80,17 +89,24 @@ function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } 
   );
 }
 
-/** No mark revives a lapsed patent: only its paid months do. */
-function MainAction({ step: { kind, state, lapsed }, mark }) {
+/** No mark revives a lapsed patent: only a payment that is missing here does, or a new patent. */
+function MainAction({ step: { kind, state, lapsed }, facts, mark }) {
   const { t } = useTranslation();
   const go = useGo();
   if (lapsed && kind === 'patent') {
-    return (
+    return mayBePaidElsewhere(facts) ? (
+      <PillButton
+        testID="step-paid-elsewhere"
+        icon="receipt"
+        label={t('payment.elsewhere.title')}
+        onPress={() => go('PaidElsewhere')}
+      />
+    ) : (
       <PillButton
         testID="step-edit-document"
         icon="edit"
         label={t('path.actions.updateDocument')}
-        onPress={() => go('DocumentEdit', { type: 'patent', focus: 'monthsPaid' })}
+        onPress={() => go('DocumentEdit', { type: 'patent' })}
       />
     );
   }
@@ -133,9 +149,10 @@ export default function StepDetails({ route }) {
           {state === 'done' && doneBy ? <Text tone="muted">{t(`path.doneBy.${doneBy}`)}</Text> : null}
         </Stack>
       }
-      footer={doneBy === 'document' ? null : <MainAction step={step} mark={mark} />}
+      footer={doneBy === 'document' ? null : <MainAction step={step} facts={facts} mark={mark} />}
     >
       {step.lapsed ? <LapseNotice step={step} facts={facts} /> : null}
+      {kind === 'patent' && !step.lapsed ? <LatePaymentNotice facts={facts} /> : null}
       <AboutStep step={step} />
       {state === 'todo' ? (
         <PillButton

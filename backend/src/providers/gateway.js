@@ -7,6 +7,8 @@ export class ProviderError extends Error {
   constructor(reason, note) {
     super(note ? `${reason}: ${note}` : reason);
     this.reason = reason;
+    // The log keeps an error's code and drops its message.
+    this.code = this.message;
   }
 }
 

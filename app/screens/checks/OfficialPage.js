@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, ScrollView } from 'react-native';
+import { CHECKS } from '../../../domain/checks/index.js';
+import { russianDay } from '../../../domain/russian/index.js';
+import { Dialog, IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFormat } from '../../hooks/useFormat';
+import { usePassText } from '../../hooks/usePassText';
+
+/** The state's own page for a check, and the values to put into it, written as its form wants them. */
+export function OfficialPage({ kind, query, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [attempt] = useAttempt();
+  const { passText, isCopied } = usePassText();
+  const [copied, setCopied] = useState(null);
+  const writers = { birthDate: russianDay, passportIssueDate: russianDay, region: format.region };
+
+  async function copy(name, text) {
+    if ((await attempt(() => passText(text))) && isCopied) setCopied(name);
+  }
+
+  return (
+    <Dialog title={t(`checks.kinds.${kind}`)} onClose={onClose}>
+      <ScrollView>
+        <Stack testID="check-official" gap="$sm">
+          <Text>{t('checks.officialHint')}</Text>
+          {Object.entries(query).map(([name, value]) => {
+            const [label, text] = [t(`checks.values.${name}`), writers[name]?.(value) ?? value];
+            return (
+              <Row key={name}>
+                <Stack flex={1}>
+                  <Text variant="caption" tone="muted">
+                    {label}
+                  </Text>
+                  <Text variant="large" userSelect="text">
+                    {text}
+                  </Text>
+                </Stack>
+                <IconButton
+                  testID={`check-copy-${name}`}
+                  icon={copied === name ? 'check' : 'copy'}
+                  label={t('checks.copy', { value: label })}
+                  onPress={() => copy(name, text)}
+                />
+              </Row>
+            );
+          })}
+          {CHECKS[kind].pages.map(({ name, url }, index) => (
+            <PillButton
+              key={url}
+              testID={`check-open-${index}`}
+              role="link"
+              variant={index === 0 ? 'primary' : 'outline'}
+              label={t('checks.open', { site: name })}
+              onPress={() => attempt(() => Linking.openURL(url))}
+            />
+          ))}
+          <Text variant="caption" tone="muted">
+            {t('checks.mayHaveMoved')}
+          </Text>
+        </Stack>
+      </ScrollView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { newestFirst } from '../../../domain/payments/index.js';
+import { payablePatent } from '../../../domain/payments/offer.js';
+import { Card, EmptyState, Notice, PillButton, Text } from '../../components/kit';
+import { useFacts } from '../../hooks/useFacts';
+import { useGo } from '../../hooks/useGo';
+import { Page } from '../../templates/Page';
+import { StandInChoice } from '../demo/StandInChoice';
+import { LapseNotice } from '../path/LapseNotice';
+import { Section } from '../path/Section';
+import { CoverCard } from './CoverCard';
+import { LatePaymentNotice } from './LatePaymentNotice';
+import { PayHere } from './PayHere';
+import { PaymentRow } from './PaymentRow';
+import { stateOf } from './wording';
+
+/** A payment whose page never opened cannot have taken money, so it is not listed. */
+const wasStarted = ({ enteredByWorker, providerRef }) => enteredByWorker || providerRef;
+
+function Unsettled({ payment }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const state = stateOf(payment);
+  return (
+    <Notice
+      testID="payment-unsettled"
+      tone="warning"
+      title={t(`payment.states.${state}`)}
+      text={t(`payment.outcomes.${state}`)}
+    >
+      <PillButton
+        testID="payment-unsettled-open"
+        label={t('payment.openPayment')}
+        onPress={() => go('PaymentDetails', { id: payment.id })}
+      />
+    </Notice>
+  );
+}
+
+export function PaymentScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const facts = useFacts();
+  const { patent, cover, obstacle } = payablePatent(facts);
+  const payments = newestFirst(facts.payments.filter(wasStarted));
+  const pending = payments.find(({ state }) => state === 'pending');
+  const unsettled = pending ?? (payments[0]?.unanswered ? payments[0] : null);
+  const isLapsed = Boolean(cover) && cover.paidThrough < facts.today;
+
+  return (
+    <Page testID="payment-screen">
+      {obstacle === 'patentIncomplete' ? (
+        <EmptyState icon="briefcase" text={t('common.errors.patentIncomplete')}>
+          <PillButton
+            testID="payment-fill"
+            label={t('payment.fillPatent')}
+            onPress={() => go('DocumentEdit', { type: 'patent' })}
+          />
+        </EmptyState>
+      ) : (
+        <CoverCard {...{ patent, cover, facts }} />
+      )}
+      {isLapsed ? (
+        <LapseNotice step={{ kind: 'patent' }} facts={facts} />
+      ) : (
+        <LatePaymentNotice facts={facts} />
+      )}
+      {unsettled ? <Unsettled payment={unsettled} /> : null}
+      {obstacle === 'patentFullyPaid' ? (
+        <Notice testID="payment-full" text={t('common.errors.patentFullyPaid')} />
+      ) : null}
+      {obstacle || pending ? null : <PayHere {...{ patent, cover, facts, isLapsed }} />}
+      {cover ? (
+        <PillButton
+          testID="payment-elsewhere"
+          variant="outline"
+          icon="receipt"
+          label={t('payment.elsewhere.title')}
+          onPress={() => go('PaidElsewhere')}
+        />
+      ) : null}
+      <Section title={t('payment.list')}>
+        <Card>
+          {payments.map((payment) => (
+            <PaymentRow key={payment.id} {...{ payment, patent }} />
+          ))}
+          {payments.length === 0 ? <Text tone="muted">{t('payment.noPayments')}</Text> : null}
+        </Card>
+      </Section>
+      <StandInChoice provider="payment" />
+    </Page>
+  );
+}
