@@ -33,7 +33,7 @@ const APP = ['app/**', 'App.js', 'index.js', 'tamagui.config.js'];
 const TESTS = ['**/__tests__/**', 'app/testing/**'];
 
 export default [
-  { ignores: ['dist', 'android', 'ios', '.expo', 'data'] },
+  { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'data'] },
   js.configs.recommended,
   {
     plugins: { import: importPlugin },
@@ -66,7 +66,10 @@ export default [
     ],
     languageOptions: { globals: globals.node },
   },
-  { files: ['**/*.web.js', 'tests/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['**/*.web.js', 'tests/browser/**', 'bench/**', 'modules/text-reader/host/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
   {
     files: APP,
     plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },

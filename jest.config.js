@@ -17,6 +17,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/app/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/app/testing/setup.js'],
   moduleNameMapper: {
+    '^text-reader-build/': '<rootDir>/app/testing/builtFileMock.js',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],

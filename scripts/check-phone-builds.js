@@ -33,6 +33,11 @@ for (const language of LANGUAGE_CODES) {
   const texts = join(scratch, `ios/WorkPermitAssistant/Supporting/${language}.lproj/InfoPlist.strings`);
   assert.match(readFileSync(texts, 'utf8'), /NSCameraUsageDescription/);
 }
+const generated = (path) => readFileSync(join(scratch, path), 'utf8');
+assert.doesNotMatch(generated('ios/WorkPermitAssistant/Info.plist'), /NSMicrophoneUsageDescription/);
+assert.match(generated('android/app/src/main/AndroidManifest.xml'), /RECORD_AUDIO" tools:node="remove"/);
+assert.match(generated('android/gradle.properties'), /barcode-scanner-enabled=false/);
+assert.match(generated('ios/Podfile.properties.json'), /barcode-scanner-enabled": "false"/);
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];

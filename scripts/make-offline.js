@@ -10,6 +10,8 @@ await generateSW({
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|s)\//],
+  // Screens and the passport reader load late, and must come from the cache on the first visit too.
+  clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
   swDest: 'dist/service-worker.js',

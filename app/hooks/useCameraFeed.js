@@ -2,6 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { discardFile } from '../services/images/discardFile';
+import { asErrand } from '../services/platform/errands';
 import { onForeground } from '../services/platform/onForeground';
 
 /**
@@ -19,7 +20,7 @@ export function useCameraFeed({ facing, torch }) {
         ({ granted }) => setAllowed(granted),
         () => setAllowed(false),
       );
-    follow(Camera.requestCameraPermissionsAsync());
+    follow(asErrand(Camera.requestCameraPermissionsAsync));
     // The worker may come back from the phone's settings having allowed it.
     return onForeground(() => follow(Camera.getCameraPermissionsAsync()));
   }, []);

@@ -14,6 +14,7 @@ import path from '../screens/path/feature';
 import photo from '../screens/photo/feature';
 import payment from '../screens/payment/feature';
 import reminders from '../screens/reminders/feature';
+import scan from '../screens/scan/feature';
 import settings from '../screens/settings/feature';
 import share from '../screens/share/feature';
 import stay from '../screens/stay/feature';
@@ -26,6 +27,7 @@ const features = [
   checks,
   documents,
   pages,
+  scan,
   show,
   exam,
   more,

@@ -21,3 +21,4 @@ export { default as NewPortraitScreen } from './photo/NewPortraitScreen';
 export { default as CvScreen } from './cv/CvScreen';
 export { default as CvPreviewScreen } from './cv/CvPreviewScreen';
 export { AssistantScreen } from './assistant/AssistantScreen';
+export { default as ScanScreen } from './scan/ScanScreen';

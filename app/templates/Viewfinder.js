@@ -9,31 +9,41 @@ const CORNERS = [
   { bottom: -2, right: -2, borderBottomWidth: 4, borderRightWidth: 4 },
 ];
 
-const Mask = (props) => <Stack flexGrow={1} backgroundColor={viewfinder.mask} {...props} />;
+const Mask = (props) => (
+  <Stack position="relative" flexGrow={1} backgroundColor={viewfinder.mask} {...props} />
+);
 
-/** A camera's `preview` under a dark mask, with a corner-marked window in it and `children` above that. */
+/** A camera's `preview` under a dark mask, with a corner-marked window in its middle and `children` or a `hint` above. */
 export function Viewfinder({ preview, guide, hint, children }) {
   return (
-    <Stack flexGrow={1} position="relative" backgroundColor={viewfinder.ground} overflow="hidden">
-      {preview}
-      <Mask position="relative" justifyContent="flex-end" padding={12} minHeight={48}>
+    <Stack flexGrow={1} backgroundColor={viewfinder.ground}>
+      <Stack padding={12} minHeight={96} justifyContent="center">
         {children ?? (
-          <Text color={viewfinder.ink} textAlign="center">
+          <Text role="status" color={viewfinder.ink} textAlign="center">
             {hint}
           </Text>
         )}
-      </Mask>
-      <Row position="relative" zIndex={1} alignItems="stretch">
-        <Mask />
-        <Stack testID="capture-guide" position="relative" width={guide.width} aspectRatio={guide.aspectRatio}>
-          {guide.drawing}
-          {CORNERS.map((corner, index) => (
-            <Stack key={index} {...MARK} {...corner} />
-          ))}
-        </Stack>
-        <Mask />
-      </Row>
-      <Mask position="relative" minHeight={16} />
+      </Stack>
+      <Stack flexGrow={1} position="relative" overflow="hidden">
+        {preview}
+        <Mask minHeight={8} />
+        <Row position="relative" zIndex={1} alignItems="stretch">
+          <Mask />
+          <Stack
+            testID="capture-guide"
+            position="relative"
+            width={guide.width}
+            aspectRatio={guide.aspectRatio}
+          >
+            {guide.drawing}
+            {CORNERS.map((corner, index) => (
+              <Stack key={index} {...MARK} {...corner} />
+            ))}
+          </Stack>
+          <Mask />
+        </Row>
+        <Mask minHeight={8} />
+      </Stack>
     </Stack>
   );
 }

@@ -2,9 +2,9 @@ import { Text as TamaguiText } from '@tamagui/core';
 
 // Lines are at least 1.35 high, so that Devanagari is not clipped.
 const VARIANTS = {
-  title: { fontSize: 26, lineHeight: 36, fontFamily: '$heading', role: 'heading' },
-  heading: { fontSize: 22, lineHeight: 31, fontFamily: '$heading', role: 'heading' },
-  subheading: { fontSize: 19, lineHeight: 27, fontFamily: '$heading', role: 'heading' },
+  title: { fontSize: 26, lineHeight: 36, fontFamily: '$heading', role: 'heading', 'aria-level': 1 },
+  heading: { fontSize: 22, lineHeight: 31, fontFamily: '$heading', role: 'heading', 'aria-level': 2 },
+  subheading: { fontSize: 19, lineHeight: 27, fontFamily: '$heading', role: 'heading', 'aria-level': 3 },
   large: { fontSize: 18, lineHeight: 26 },
   body: { fontSize: 16, lineHeight: 23 },
   label: { fontSize: 16, lineHeight: 23, fontFamily: '$heading' },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { paperSummary } from '../../../domain/documents/index.js';
 import { Badge, Card, PillButton, Text } from '../../components/kit';
+import { ScanButton } from '../scan/ScanButton';
 import { ExpiryLine } from './ExpiryLine';
 import { russianName, statusBadge } from './wording';
 
@@ -35,6 +36,7 @@ export function EditionCard({ type, edition, facts, onSwitch }) {
           {t(`documents.edit.${guidance}`)}
         </Text>
       ) : null}
+      {type === 'passport' && !isEarlier ? <ScanButton isFirst={!document} /> : null}
       {canRenew || replaced ? (
         <PillButton
           testID={replaced ? 'document-keepOld' : 'document-renew'}

@@ -14,7 +14,7 @@ export function Shortcuts({ status }) {
   const { t } = useTranslation();
   const go = useGo();
   const shortcuts = [
-    toDocument('passport', 'passport'),
+    { name: 'scan', icon: 'scan', route: ['Scan'] },
     MAIN_DOCUMENT[status],
     { name: 'assistant', icon: 'chat', route: ['Assistant'] },
   ];

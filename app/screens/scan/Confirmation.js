@@ -1,0 +1,147 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readiness } from '../../../domain/documents/index.js';
+import { reviewScan, worstFirst } from '../../../domain/scan/index.js';
+import { Card, Notice, PillButton, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFacts } from '../../hooks/useFacts';
+import { useScanSaving } from '../../hooks/useScanSaving';
+import { Page } from '../../templates/Page';
+import { useLeaving } from '../documents/useLeaving';
+import { fieldList } from '../documents/wording';
+import { Cautions } from './Cautions';
+import { PagePicture } from './PhotoStrip';
+import { RescanQuestion } from './RescanQuestion';
+import { ReviewRow } from './ReviewRow';
+import { ScrolledTo } from './ScrolledTo';
+
+function readinessWith(document, facts) {
+  const documents = [...facts.documents.filter(({ id }) => id !== document.id), document];
+  return readiness({ ...facts, documents }).percent;
+}
+
+function AttachedPage({ page }) {
+  const { t } = useTranslation();
+  if (page === null) return <Notice testID="scan-no-page" tone="warning" text={t('scan.review.noPage')} />;
+  return page ? (
+    <Card testID="scan-page">
+      <Text variant="label">{t('scan.review.page')}</Text>
+      <PagePicture
+        page={page}
+        label={t('documents.types.passport')}
+        style={{ aspectRatio: page.width / page.height }}
+      />
+    </Card>
+  ) : null;
+}
+
+/** Shows what a scan read, for the worker to correct and confirm. Until then nothing is stored. */
+export function Confirmation({ scan, onRetake }) {
+  const { t } = useTranslation();
+  const facts = useFacts();
+  const { draft, save } = useScanSaving();
+  const [attempt, busy] = useAttempt();
+  const [typed, setTyped] = useState({});
+  const [accepted, setAccepted] = useState({});
+  const [isNew, setNew] = useState(null);
+  // What stood in the way when the worker last tried to confirm.
+  const [obstacle, setObstacle] = useState(null);
+  const review = reviewScan(scan.parsed, { typed, accepted, isNew, draft }, facts);
+  const { printed, differences, missing, document } = review;
+  // Problems go on top, and each row then keeps its place whatever the print adds.
+  const [firstRead] = useState(scan.parsed);
+  const zone = worstFirst(review.zone, firstRead);
+  const rows = [...zone, ...printed];
+
+  const { afterAsking, close } = useLeaving({ isDirty: rows.some(({ state }) => state === 'typed') });
+  const retake = () => afterAsking(onRetake);
+
+  const blocking = rows.filter(({ blocks }) => blocks);
+  const blockingFields = fieldList(
+    t,
+    blocking.map(({ field }) => field),
+  );
+  const refusal = review.needsAnswer
+    ? t('scan.rescan.unanswered')
+    : blocking.length > 0 && t('scan.review.blocked', { fields: blockingFields });
+
+  async function confirm() {
+    if (refusal) return setObstacle({ name: review.needsAnswer ? 'question' : blocking[0].name });
+    const saved = t('scan.review.saved', { percent: readinessWith(document, facts) });
+    if (await attempt(async () => save(document, await scan.straightening), saved)) close();
+  }
+
+  const rowOf = (row) => (
+    <ScrolledTo key={row.name} name={row.name} request={obstacle}>
+      <ReviewRow
+        row={row}
+        page={scan.page}
+        isWaiting={scan.print === 'reading' && printed.includes(row)}
+        typed={typed[row.name]}
+        onType={(text) => setTyped((before) => ({ ...before, [row.name]: text }))}
+        onAccept={(isAccepted) => setAccepted({ ...accepted, [row.name]: isAccepted })}
+      />
+    </ScrolledTo>
+  );
+
+  const toCompare = rows.filter(({ state }) => state === 'compare' || state === 'repaired').length;
+  const footer = (
+    <>
+      {obstacle && refusal ? (
+        <Text testID="scan-refusal" role="alert" variant="caption" tone="danger">
+          {refusal}
+        </Text>
+      ) : (
+        toCompare > 0 && (
+          <Text testID="scan-to-compare" role="status" variant="caption" tone="warning">
+            {t('scan.review.toCompare', { number: toCompare })}
+          </Text>
+        )
+      )}
+      <PillButton
+        testID="scan-confirm"
+        icon="check"
+        label={t('scan.review.confirm')}
+        busy={busy}
+        onPress={confirm}
+      />
+    </>
+  );
+
+  return (
+    <Page testID="scan-review" footer={footer}>
+      <Cautions scan={scan} review={review} profile={facts.profile} onRetake={retake} />
+      {differences.length > 0 ? (
+        <ScrolledTo name="question" request={obstacle}>
+          <RescanQuestion differences={differences} isNew={isNew} onAnswer={setNew} />
+        </ScrolledTo>
+      ) : (
+        <Text testID="scan-intro" tone="muted">
+          {t(review.isRescan ? 'scan.rescan.matches' : 'scan.review.intro')}
+        </Text>
+      )}
+      {zone.map(rowOf)}
+      <Text variant="subheading">{t('scan.printed.title')}</Text>
+      <Text testID={`scan-print-${scan.print}`} role="status" tone="muted">
+        {t(`scan.printed.${scan.print}`)}
+      </Text>
+      {printed.map(rowOf)}
+      <AttachedPage page={scan.page} />
+      {missing.length > 0 ? (
+        <Notice
+          testID="scan-missing"
+          tone="warning"
+          text={t('documents.list.toFill', { fields: fieldList(t, missing) })}
+        />
+      ) : null}
+      <PillButton
+        testID="scan-retake"
+        variant="outline"
+        icon="camera"
+        label={t('scan.review.retake')}
+        disabled={busy}
+        onPress={retake}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export { refusalOf, worstFirst } from './readings.js';
+export { reviewScan } from './review.js';
+export { stripOf } from './strips.js';

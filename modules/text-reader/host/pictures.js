@@ -1,0 +1,61 @@
+// Between picture files and the engine's pixels. Plain canvases only: old web views lack OffscreenCanvas.
+import { limitedSize } from '../../../domain/pages/geometry.js';
+import { MAX_SIDE } from '../image/limits.js';
+
+const PAGE_QUALITY = 0.9;
+const REHEARSAL_LINES = [
+  'P<UTOREHEARSAL<<JACKDAWS<QUIZ<VEX<<<<<<<<<<<',
+  'AB12345671UTO8009178F3504262<<<<<<<<<<<<<<04',
+];
+
+function newPen({ width, height }) {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const pen = canvas.getContext('2d', { willReadFrequently: true });
+  // Black text on a clear PNG would otherwise be black on black.
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, width, height);
+  return pen;
+}
+
+function pixelsUnder(pen) {
+  const { width, height, data } = pen.getImageData(0, 0, pen.canvas.width, pen.canvas.height);
+  // Safari counts a canvas against the page's memory until it is emptied.
+  pen.canvas.width = 0;
+  return { width, height, data };
+}
+
+/** The browser turns it upright by its EXIF tag. */
+export function loadImage(src) {
+  const image = new Image();
+  return new Promise((resolve, reject) => {
+    const onerror = () => reject(new Error('Not a picture'));
+    Object.assign(image, { onload: () => resolve(image), onerror, src });
+  });
+}
+
+/** An image or a canvas, shrunk to what the engine takes. */
+export function pixelsOf(picture) {
+  const size = limitedSize(picture, MAX_SIDE);
+  const pen = newPen(size);
+  pen.imageSmoothingQuality = 'medium';
+  pen.drawImage(picture, 0, 0, size.width, size.height);
+  return pixelsUnder(pen);
+}
+
+/** The engine's straightened page as a JPEG. */
+export function pageOf({ pixels: { width, height, data }, cells }) {
+  const pen = newPen({ width, height });
+  pen.putImageData(new ImageData(new Uint8ClampedArray(data.buffer), width, height), 0, 0);
+  const uri = pen.canvas.toDataURL('image/jpeg', PAGE_QUALITY);
+  pen.canvas.width = 0;
+  return { uri, width, height, cells };
+}
+
+/** Something like a zone. Reading it while the worker aims has the engine compiled before the shutter. */
+export function rehearsalPixels() {
+  const pen = newPen({ width: 900, height: 640 });
+  pen.fillStyle = 'black';
+  pen.font = '30px monospace';
+  REHEARSAL_LINES.forEach((line, index) => pen.fillText(line, 50, 530 + index * 46));
+  return pixelsUnder(pen);
+}
