@@ -55,6 +55,8 @@ export function sqliteDialect(file) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  // 64 MB holds the users and sessions of 100,000 accounts, which every request reads.
+  database.pragma('cache_size = -64000');
   reuseStatements(database);
   return new Dialect({ database });
 }
