@@ -3,13 +3,14 @@ import { bestOf, confidenceOf, lettersOf } from './text.js';
 // How passports spell each letter in Latin. The model knows only Russian letters, so it reads Tajik Ғ Қ Ҳ Ҷ
 // and Kyrgyz Ң Ө Ү as the ones they are built on, whose spellings are listed with those.
 const SPELLINGS = Object.fromEntries(
-  `А:A Б:B В:V Г:G,GH Д:D Е:E,YE,IE Ё:E,YO,IO Ж:ZH,J З:Z И:I,Y Й:I,Y,J К:K,Q Л:L М:M Н:N,NG О:O П:P Р:R С:S Т:T
+  `А:A Б:B В:V Г:G,GH Д:D Е:E,YE,IE,YO Ё:E,YO,IO Ж:ZH,J З:Z И:I,Y Й:I,Y,J К:K,Q Л:L М:M Н:N,NG О:O П:P Р:R С:S Т:T
   У:U Ф:F Х:KH,H,X Ц:TS,C Ч:CH,J Ш:SH Щ:SHCH Ъ:,IE Ы:Y,I Ь: Э:E Ю:YU,IU Я:YA,IA`
     .split(/\s+/)
     .map((entry) => [entry[0], entry.slice(2).split(',')]),
 );
-// Tajik Ҷ, which Russian papers write with two letters.
-const inRussian = (letter, spelling) => (letter === 'Ч' && spelling === 'J' ? 'ДЖ' : letter);
+// What the Latin spelling reveals: a Tajik Ҷ, which Russian papers write with two letters, and dots that were missed.
+const CORRECTIONS = { 'Ч:J': 'ДЖ', 'Е:YO': 'Ё' };
+const inRussian = (letter, spelling) => CORRECTIONS[`${letter}:${spelling}`] ?? letter;
 
 /** The Cyrillic word in Russian letters, if it spells exactly the Latin one; otherwise null. */
 function matchSpelling(cyrillic, latin) {

@@ -46,7 +46,7 @@ export function findIssueDate(lines, { birthDate, expiryDate, today }) {
     (!expiryDate || (day < expiryDate && daysBetween(day, expiryDate) < LONGEST_TERM * 366));
 
   function candidatesOn(line) {
-    const readings = readingsOf(line).map((words) => ({
+    const readings = [...readingsOf(line), line.cyrillicWords].map((words) => ({
       confidence: confidenceOf(words.filter(({ text }) => /\d/.test(text))),
       days: datesIn(textOf(words), yearOf(today) + LONGEST_TERM),
       nearest: nearestDay(words, [...known, ...usualDays]),

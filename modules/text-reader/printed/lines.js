@@ -2,17 +2,22 @@ import { peaksAround, withBlocks } from './ink.js';
 
 // Sizes are pixels of the straightened page, which has 12 to the millimetre.
 const [LEAST_HEIGHT, MOST_HEIGHT] = [8, 56];
+const SMALLEST_LEGIBLE = 11;
+const SMALLEST_VALUE = 18;
 const FAINTEST_INK = 34;
 // Of the page's darkest print. Captions are darker than this, and most guilloche is not.
 const FAINTEST_SHARE = 0.33;
-// A stroke is what is this dark beside the darkest ink near it. The first cuts guilloche away from letters,
-// and the second parts a value from the caption that blur has joined to it.
-const STROKE_SHARES = [0.55, 0.75];
+// A stroke is what is this dark beside the darkest ink near it, which cuts guilloche away from letters.
+const STROKE_SHARE = 0.55;
+// Strokes' cores part a value from a caption that blur has joined to it.
+const CORE_SHARE = 0.75;
 const STEEPEST_SLOPE = 0.12;
 // In heights of a capital. A monospaced date has gaps of over one.
 const WIDEST_GAP = 1.9;
 const BRIDGED_GAP = 1.5;
 const LONGEST_ADDITION = 8;
+
+export const mayBeValue = ({ height }) => height >= SMALLEST_VALUE;
 
 const middleOf = ({ top, bottom }) => (top + bottom) / 2;
 const heightOf = ({ top, bottom }) => bottom - top;
@@ -21,7 +26,6 @@ const quantile = (values, share) => values.sort((a, b) => a - b)[Math.floor((val
 /** Erases the strokes that touch `start`, and gives their bounds and darkest ink. */
 function takeMark({ width, data: strokes }, start) {
   const mark = { left: width, right: 0, top: Infinity, bottom: 0, darkness: 0 };
-  const steps = [-1, 1, -width, width];
   const pending = [start];
   while (pending.length > 0) {
     const at = pending.pop();
@@ -33,7 +37,10 @@ function takeMark({ width, data: strokes }, start) {
     mark.bottom = Math.max(mark.bottom, y + 1);
     mark.darkness = Math.max(mark.darkness, strokes[at]);
     strokes[at] = 0;
-    for (const step of steps) if (strokes[at + step]) pending.push(at + step);
+    if (x > 0 && strokes[at - 1]) pending.push(at - 1);
+    if (x < width - 1 && strokes[at + 1]) pending.push(at + 1);
+    if (strokes[at - width]) pending.push(at - width);
+    if (strokes[at + width]) pending.push(at + width);
   }
   return mark;
 }
@@ -105,7 +112,7 @@ function isStrokeAt(ink, { left, baseline, slope, height, darkness }, x) {
   const bottom = Math.round(baseline + slope * (x - left));
   let inked = 0;
   for (let y = bottom - height; y < bottom; y += 1) {
-    if (ink.data[y * ink.width + x] > darkness * STROKE_SHARES[0]) inked += 1;
+    if (ink.data[y * ink.width + x] > darkness * STROKE_SHARE) inked += 1;
   }
   return inked > height / 5;
 }
@@ -145,20 +152,23 @@ export function findLines(ink) {
   const peaks = peaksAround(ink, 1);
   const printDarkness = quantile(peaks.data.slice(), 0.96);
   const faintest = Math.max(FAINTEST_INK, printDarkness * FAINTEST_SHARE);
-  const candidates = STROKE_SHARES.flatMap((share) => {
+  const linesAt = (share) => {
     const strokes = withBlocks(ink, peaks, (value, peak) =>
       peak > faintest && value > peak * share ? value : 0,
     );
-    return chainMarks(findMarks(strokes));
-  })
-    .map(toLine)
-    .filter(({ width, height, slope }) => width > 2 * height && Math.abs(slope) < STEEPEST_SLOPE)
+    return chainMarks(findMarks(strokes)).map(toLine);
+  };
+  const candidates = [...linesAt(STROKE_SHARE), ...linesAt(CORE_SHARE).filter(mayBeValue)]
+    .filter(
+      ({ width, height, slope }) =>
+        height >= SMALLEST_LEGIBLE && width > 2 * height && Math.abs(slope) < STEEPEST_SLOPE,
+    )
     .sort((a, b) => b.width - a.width);
 
   const lines = [];
   for (const line of candidates) {
     if (lines.some((other) => isPartOf(line, other))) continue;
-    lines.push(line.darkness > printDarkness * STROKE_SHARES[0] ? lengthen(ink, line) : line);
+    lines.push(line.darkness > printDarkness * STROKE_SHARE ? lengthen(ink, line) : line);
   }
   return lines;
 }
