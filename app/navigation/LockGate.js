@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
+import { ConfirmProvider } from '../components/ConfirmProvider';
 import { Concealed, Icon, PrivacyContext, Stack } from '../components/kit';
 import { useLock } from '../hooks/useLock';
 import { LockScreen } from '../screens/lock/LockScreen';
@@ -39,7 +40,9 @@ export function LockGate({ children }) {
       </PrivacyContext>
       {isLocked ? (
         <Cover>
-          <LockScreen />
+          <ConfirmProvider>
+            <LockScreen />
+          </ConfirmProvider>
         </Cover>
       ) : null}
       {isAway && !isLocked ? (

@@ -3,6 +3,7 @@
 import { moscowDay } from '../calendar/index.js';
 import { DOCUMENT_TYPES, documentValues } from '../documents/index.js';
 import { isFilled } from '../documents/values.js';
+import { likelyTwin } from '../payments/elsewhere.js';
 import { allPayments } from '../payments/index.js';
 import { countedPayments } from '../patent/index.js';
 
@@ -64,6 +65,18 @@ export function placeDocuments(incoming, own, sourceId) {
     if (row.kind === 'document') return { ...row, id: places.get(row.id) ?? row.id };
     const link = ['documentId', 'patentDocumentId'].find((name) => places.has(row.body[name]));
     return link ? { ...row, body: { ...row.body, [link]: places.get(row.body[link]) } } : row;
+  });
+}
+
+/** The file's payments that the worker seems to have entered here again. Counting both would overstate. */
+export function paymentsEnteredAgain(incoming, own) {
+  const paymentsIn = (rows) => rows.filter(({ kind, body }) => kind === 'manualPayment' && body);
+  const onlyIn = (rows, others) =>
+    paymentsIn(rows).filter(({ id }) => !others.some((other) => other.id === id));
+  const enteredHere = allPayments([], onlyIn(own, incoming).map(recordOf));
+  return onlyIn(incoming, own).filter(({ body }) => {
+    const patent = own.find(({ kind, id }) => kind === 'document' && id === body.patentDocumentId);
+    return patent && likelyTwin(recordOf(patent), enteredHere, body.paidOn);
   });
 }
 

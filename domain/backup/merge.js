@@ -3,15 +3,28 @@ import { imageIdsOf } from '../pages/index.js';
 import { recordSchemas } from '../sync/kinds.js';
 import { bodyProblem, RECORD_ID_PATTERN } from '../sync/records.js';
 import { STAMP_PATTERN, stampTime } from '../sync/stamps.js';
-import { asPaidElsewhere, combinedBody, placeDocuments } from './anotherAccount.js';
+import { asPaidElsewhere, combinedBody, paymentsEnteredAgain, placeDocuments } from './anotherAccount.js';
 import { rowsIn } from './format.js';
 
 const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
 
 const keyOf = ({ kind, id }) => `${kind}/${id}`;
 const isWritable = ({ kind }) => Object.hasOwn(recordSchemas, kind);
-const isValid = ({ kind, id, body }) =>
-  typeof id === 'string' && RECORD_ID_PATTERN.test(id) && !bodyProblem(kind, body);
+
+/** The name of the field for which the server would refuse this row, or null. */
+function badFieldOf({ kind, id, body }) {
+  if (typeof id !== 'string' || !RECORD_ID_PATTERN.test(id)) return 'id';
+  return bodyProblem(kind, body)?.field.replace(/^body\./, '') ?? null;
+}
+
+/** Pages go with their document: left behind, they would turn up in the next one that takes its id. */
+function splitByValidity(rows) {
+  const bad = rows.filter(badFieldOf);
+  const isPageOfBad = ({ kind, body }) => kind === 'page' && bad.some(({ id }) => id === body.documentId);
+  const valid = rows.filter((row) => !bad.includes(row) && !isPageOfBad(row));
+  const firstInvalid = bad[0] && `${String(bad[0].id).slice(0, 60)}, ${badFieldOf(bad[0])}`;
+  return { valid, invalid: rows.length - valid.length, firstInvalid };
+}
 
 /** A stamp from the future would beat every later edit, so it counts as none: older than anything. */
 const believedStamp = (stamp, now) =>
@@ -43,14 +56,16 @@ function usableRows(data, { own, isForeign, now }) {
       ? { ...paid, stamp: '', wasPaidInApp: true }
       : { ...row, stamp: believedStamp(row.stamp, now) };
   });
-  const writable = all.filter(isWritable);
-  const valid = writable.filter(isValid);
+  const { valid, ...unreadable } = splitByValidity(all.filter(isWritable));
   const here = new Set(own.map(keyOf));
   // A payment that went to another account and comes back must not count twice.
   const rows = valid.filter(({ kind, id }) => kind !== 'manualPayment' || !paidHere.has(id));
+  const placed = isForeign ? placeDocuments(rows, own, data.account.id) : rows;
+  const twins = isForeign ? paymentsEnteredAgain(placed, own) : [];
   return {
-    rows: isForeign ? placeDocuments(rows, own, data.account.id) : rows,
-    invalid: writable.length - valid.length,
+    rows: placed.filter((row) => !twins.includes(row)),
+    twinPayments: twins.length,
+    ...unreadable,
     serverOnly: all.filter((row) => !isWritable(row) && !here.has(keyOf(row))).length,
   };
 }
@@ -80,7 +95,7 @@ function verdictOn(their, our, combine) {
  */
 export function planImport(data, { own, userId, hasImage, bringBack, now }) {
   const isForeign = data.account.id !== userId;
-  const { rows, invalid, serverOnly } = usableRows(data, { own, isForeign, now });
+  const { rows, ...leftOut } = usableRows(data, { own, isForeign, now });
   const ours = new Map(own.map((row) => [keyOf(row), row]));
   const theirs = [...new Map(rows.map((row) => [keyOf(row), row])).values()];
   const arriving = theirs.filter((row) => row.kind === 'manualPayment' && !ours.has(keyOf(row)));
@@ -104,8 +119,7 @@ export function planImport(data, { own, userId, hasImage, bringBack, now }) {
       deletedHere: given('deleted').length,
       absentImages: wanted.flatMap(({ body }) => imageIdsOf(body)).filter((id) => !hasImage(id)).length,
       paidMonths: edits.filter((row) => row.wasPaidInApp).reduce((sum, { body }) => sum + body.months, 0),
-      serverOnly,
-      invalid,
+      ...leftOut,
     },
   };
 }

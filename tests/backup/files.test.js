@@ -124,6 +124,13 @@ test('a bad record or image costs only itself, and a stamp from the future beats
   assert.equal(phone.records.get('document', 'passport-1').fields.number, 'FB7777777');
 });
 
+test('a document whose date an editor rewrote is named, and its pages stay out with it', async () => {
+  const phone = await openPhone();
+  const { invalid, firstInvalid } = await phone.importZip(withText(text.replace('2034-05-19', '05/19/2034')));
+  assert.deepEqual([invalid, firstInvalid], [3, 'passport-1, expiryDate']);
+  assert.deepEqual(Object.keys(await phone.contents()), ['document/insurance-1']);
+});
+
 test('a full disk stops an import before any record changes, and a second try completes it', async (t) => {
   const phone = await openPhone();
   const full = t.mock.method(phone.images, 'addAsIs');

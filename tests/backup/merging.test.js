@@ -6,6 +6,7 @@ import { currentDocument, documentEditions } from '../../domain/documents/index.
 import { eraseItem, trashDocument } from '../../domain/documents/trash.js';
 import { pagesOf } from '../../domain/pages/index.js';
 import { patentCover } from '../../domain/patent/index.js';
+import { manualPaymentBody } from '../../domain/payments/elsewhere.js';
 import { openPhone } from './phone.js';
 
 const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2026-11-20' };
@@ -156,4 +157,18 @@ test('payments for an earlier patent do not extend another one that has its id',
   await fresh.records.saveAll([sampleRecord('patent', { number: '2700999999', monthsPaid: 1 })]);
   await fresh.importZip(await old.exportZip());
   assert.equal(monthsPaid(fresh), 1);
+});
+
+test('a payment that the worker entered again in the new account is left out, and that is said', async () => {
+  const old = await furnishedPhone();
+  await payTwoMonths(old);
+  const fresh = await openPhone();
+  const patent = sampleRecord('patent');
+  const body = manualPaymentBody(
+    { ...patent.body, id: patent.id },
+    { paidOn: '2027-01-04', months: 2, amongTypedMonths: false },
+  );
+  await fresh.records.saveAll([patent, { kind: 'manualPayment', id: 'again', body }]);
+  const { twinPayments } = await fresh.importZip(await old.exportZip());
+  assert.deepEqual([twinPayments, monthsPaid(fresh)], [1, 5]);
 });

@@ -73,6 +73,7 @@ test('the PIN covers screens, dialogs, Back and typed addresses, offline, and lo
   await page.unroute('**/api/**');
   await page.reload();
   await page.getByTestId('lock-sign-out').click();
+  await page.getByTestId('confirm-yes').click();
   await site.signIn(page, await newWorker());
   await page.reload();
   await openSettings(page);

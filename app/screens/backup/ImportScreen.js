@@ -10,6 +10,7 @@ import { Counts, PhotoProgress } from './Counts';
 const REMARK_TONES = {
   absentImages: 'warning',
   invalid: 'warning',
+  twinPayments: 'warning',
   paidMonths: 'muted',
   newerHere: 'muted',
   serverOnly: 'muted',
@@ -31,16 +32,16 @@ function Remarks({ summary }) {
         key={name}
         testID={`import-${name}`}
         tone={tone}
-        text={t(`backup.import.${name}`, { number: summary[name] })}
+        text={t(`backup.import.${name}`, { ...summary, number: summary[name] })}
       />
     ));
 }
 
-const Failure = ({ code }) => {
+function Failure({ code }) {
   const { t } = useTranslation();
   const keys = [`backup.errors.${code}`, `common.errors.${code}`, 'common.errors.unknown'];
   return code ? <Notice testID="import-failure" tone="danger" text={t(keys)} /> : null;
-};
+}
 
 function Preview({ opened, run, choose, isBusy, progress, errorCode }) {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { Icon, PillButton, Row, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useLock } from '../../hooks/useLock';
 import { useSession } from '../../hooks/useSession';
 import { Page } from '../../templates/Page';
@@ -14,6 +15,7 @@ export function LockScreen() {
   const { t } = useTranslation();
   const { lock } = useLock();
   const { user, signOut } = useSession();
+  const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
 
   useEffect(() => {
@@ -26,6 +28,16 @@ export function LockScreen() {
     // The password is proof enough, even if a full disk keeps the old PIN in place.
     await attempt(() => lock.setPin(null), t('lock.wasReset'));
     lock.unlock();
+  }
+
+  // A stray tap by an official would otherwise cost the worker their password, in the street.
+  async function confirmSignOut() {
+    const question = {
+      title: t('settings.signOut.title'),
+      message: t('settings.signOut.message'),
+      confirmLabel: t('settings.signOut.action'),
+    };
+    if (await confirm(question)) await attempt(signOut);
   }
 
   return (
@@ -41,7 +53,7 @@ export function LockScreen() {
         icon="logOut"
         label={t('lock.otherAccount')}
         busy={busy}
-        onPress={() => attempt(signOut)}
+        onPress={confirmSignOut}
       />
     </Page>
   );

@@ -1,20 +1,16 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { currentDocument, DOCUMENT_TYPES, paperSummary } from '../../../domain/documents/index.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
-import { russianName } from '../../../domain/russian/index.js';
-import { Concealed, EmptyState, PillButton, Row, Stack, Text } from '../../components/kit';
+import { Concealed, EmptyState, PillButton, Stack, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { useLock } from '../../hooks/useLock';
 import { Page } from '../../templates/Page';
 import { FullScreenPages } from './FullScreenPages';
+import { PaperTabs, tabsOf } from './PaperTabs';
 import { ShownDocument } from './ShownDocument';
-import { receiptsToShow, ShownReceipts } from './ShownReceipts';
-
-// Medical certificates and free papers are the worker's private business, and stay out of an official's hands.
-const OTHERS_SHOWN = ['translation', 'fingerprintCard'];
+import { ShownReceipts } from './ShownReceipts';
 
 /** Only the worker can act on an empty vault, so this is in the worker's language. */
 function NothingToShow() {
@@ -27,23 +23,6 @@ function NothingToShow() {
       </EmptyState>
     </Page>
   );
-}
-
-function tabsOf(facts) {
-  const papers = [...DOCUMENT_TYPES, ...OTHERS_SHOWN]
-    .map((type) => currentDocument(facts.documents, type))
-    .filter(Boolean)
-    .map((document) => ({
-      name: document.type,
-      label: russianName(document),
-      isExpired: paperSummary(document, facts).status === 'expired',
-      document,
-    }));
-  const receipts = receiptsToShow(facts);
-  if (receipts.length === 0) return papers;
-  const afterPatent = papers.findIndex(({ name }) => name === 'patent') + 1 || papers.length;
-  papers.splice(afterPatent, 0, { name: 'receipts', label: COPY_WORDS.receipts, receipts });
-  return papers;
 }
 
 /** Whatever takes this screen away locks the app in the same frame, so no way out can be overlooked. */
@@ -64,28 +43,12 @@ function Papers({ tabs, facts, navigation }) {
   useLayoutEffect(() => navigation.setOptions({ headerShown: !opened }), [navigation, opened]);
 
   const shown = tabs.find(({ name }) => name === chosen) ?? tabs[0];
-  const picker = (
-    <Row flexWrap="wrap" gap="$xs">
-      {tabs.map(({ name, label, isExpired }) => (
-        <PillButton
-          key={name}
-          testID={`show-${name}`}
-          label={label}
-          icon={isExpired ? 'alert' : undefined}
-          variant={name === shown.name ? 'primary' : 'outline'}
-          aria-current={name === shown.name}
-          accessibilityState={{ selected: name === shown.name }}
-          onPress={() => choose(name)}
-        />
-      ))}
-    </Row>
-  );
   return (
     <Stack flex={1} position="relative">
       <Concealed when={Boolean(opened)}>
         <Page
           testID="show-screen"
-          header={picker}
+          header={<PaperTabs tabs={tabs} shown={shown} onChoose={choose} />}
           footer={<Text textAlign="center">{COPY_WORDS.copies}</Text>}
         >
           {shown.receipts ? (

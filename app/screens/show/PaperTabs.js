@@ -1,0 +1,66 @@
+import { currentDocument, DOCUMENT_TYPES, paperSummary } from '../../../domain/documents/index.js';
+import { COPY_WORDS } from '../../../domain/russian/copies.js';
+import { russianName } from '../../../domain/russian/index.js';
+import { Icon, Row, Text, Touchable } from '../../components/kit';
+import { receiptsToShow } from './ShownReceipts';
+
+// Medical certificates and free papers are the worker's private business, and stay out of an official's hands.
+const OTHERS_SHOWN = ['translation', 'fingerprintCard'];
+
+// Short, so that every paper is one tap away and its first page still fits on a small screen.
+const SHORT_NAMES = {
+  migrationCard: 'Мигр. карта',
+  workPermit: 'Разрешение',
+  insurance: 'Полис',
+  contract: 'Договор',
+  translation: 'Перевод',
+  fingerprintCard: 'Дактилоскопия',
+};
+
+/** Each has a `document`, or else `receipts`, which follow the patent. */
+export function tabsOf(facts) {
+  const tabs = [...DOCUMENT_TYPES, ...OTHERS_SHOWN]
+    .map((type) => currentDocument(facts.documents, type))
+    .filter(Boolean)
+    .map((document) => ({
+      name: document.type,
+      label: SHORT_NAMES[document.type] ?? russianName(document),
+      isExpired: paperSummary(document, facts).status === 'expired',
+      document,
+    }));
+  const receipts = receiptsToShow(facts);
+  if (receipts.length === 0) return tabs;
+  const afterPatent = tabs.findIndex(({ name }) => name === 'patent') + 1 || tabs.length;
+  tabs.splice(afterPatent, 0, { name: 'receipts', label: COPY_WORDS.receipts, receipts });
+  return tabs;
+}
+
+function PaperTab({ tab: { name, label, isExpired }, isShown, onPress }) {
+  const tone = isShown ? 'onBrand' : 'brand';
+  return (
+    <Touchable testID={`show-${name}`} role="tab" aria-selected={isShown} onPress={onPress}>
+      <Row
+        minHeight={44}
+        gap="$xs"
+        paddingHorizontal={10}
+        borderRadius="$pill"
+        backgroundColor={isShown ? '$brand' : '$brandTint'}
+      >
+        {isExpired ? <Icon name="alert" tone={tone} size={16} /> : null}
+        <Text variant="label" fontSize={14} tone={tone}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function PaperTabs({ tabs, shown, onChoose }) {
+  return (
+    <Row role="tablist" flexWrap="wrap" gap="$xs">
+      {tabs.map((tab) => (
+        <PaperTab key={tab.name} tab={tab} isShown={tab === shown} onPress={() => onChoose(tab.name)} />
+      ))}
+    </Row>
+  );
+}
