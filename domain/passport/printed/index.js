@@ -12,7 +12,8 @@ function findSuggestions(lines, values, { kind, today }) {
   return {
     issueDate,
     birthPlace: findWording(lines, 'birthPlace'),
-    authority: findWording(lines, 'authority'),
+    // An Indian passport names only the city of its office.
+    authority: findWording(lines, 'authority') ?? findWording(lines, 'issuePlace'),
     patronymic,
     surnameCyrillic: findCyrillicName(lines, values.surname),
     givenNamesCyrillic: findCyrillicName(lines, values.givenNames),

@@ -12,11 +12,10 @@ const codeShape = (text) => text.replace(/[A-Z]/g, (char) => TWINS[char] ?? char
 // The zone writes Ä as AE or A, Ö as OE or O and Å as AA, and the model seldom sees the accents.
 const nameShape = (text) => text.replace(/([AOU])E|(A)A/g, '$1$2');
 
-/** Each word, and each pair of neighbours joined: a number's series often stands apart. */
-function codesIn(words) {
-  const parts = words.map(({ text }) => plainCapitals(text).replace(/[^A-Z\d]/g, ''));
-  return [...parts, ...parts.slice(1).map((part, index) => parts[index] + part)];
-}
+/** Each word, and each pair of neighbours joined: a number's series often stands apart, and the model adds spaces. */
+const withPairs = (parts) => [...parts, ...parts.slice(1).map((part, index) => parts[index] + part)];
+
+const codesIn = (words) => withPairs(words.map(({ text }) => plainCapitals(text).replace(/[^A-Z\d]/g, '')));
 
 const namesIn = (words) =>
   textOf(words)
@@ -64,8 +63,10 @@ function dateRules(day, otherDays) {
 function nameRules(word, allWords) {
   const shape = nameShape(word);
   return {
-    valuesIn: namesIn,
-    isSame: (printed) => nameShape(printed) === shape,
+    valuesIn: (words) => withPairs(namesIn(words)),
+    // The model also drops spaces.
+    isSame: (printed) =>
+      nameShape(printed) === shape || (printed.includes(word) && allWords.join('').includes(printed)),
     isRival: (printed, isCaptioned) =>
       !allWords.includes(printed) &&
       printed.length > 2 &&

@@ -6,6 +6,7 @@ const LEAST_CONFIDENCE = 0.6;
 const CYRILLIC_HANDICAP = 0.15;
 // In heights of a capital, from one line of a value to its next.
 const WIDEST_LEADING = 1.9;
+const NOT_STATED = /^X+$/;
 const PATRONYMIC = /^([A-Zʻ'‘’]{2,}[OE]V(ICH|NA)|[A-Zʻ'‘’]{3,} (UGLI|OGLI|OGLY|O.G.LI|[KQ]IZI|KYZY|UULU))$/;
 
 /** A value printed in two languages has a slash between them. */
@@ -77,6 +78,7 @@ export function findPatronymic(lines, names) {
     .filter(
       ({ value }) => /^[A-Z][A-Zʻ'‘’ -]{2,}$/.test(value) && !lettersOf(names).includes(lettersOf(value)),
     )
+    .filter(({ value }) => !NOT_STATED.test(value))
     .find(({ value, isCaptioned }) => isCaptioned || PATRONYMIC.test(value));
   return found ? { value: found.value, box: found.box } : null;
 }
