@@ -10,6 +10,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Page } from '../../templates/Page';
 import { EntryDatePrompt } from '../path/EntryDatePrompt';
 import { Section } from '../path/Section';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
 import { DeadlineList } from './DeadlineList';
@@ -64,6 +65,7 @@ export default function HomeOverview() {
         </>
       }
     >
+      {status === 'patent' ? <LatePaymentNotice facts={facts} /> : null}
       {stepIsOverdue ? null : otherOverdue}
       {entryDate || stepIsOverdue ? <NextStepPanel step={step} /> : null}
       {stepIsOverdue ? otherOverdue : null}

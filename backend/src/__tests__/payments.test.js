@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { createScheduler } from '../jobs/scheduler.js';
 import { FAULTS, openGateway } from './localGateway.js';
-import { assertRefused, openBackend, policy, WORKER } from './support.js';
+import { assertRefused, openBackend, openTwoServers, policy, WORKER } from './support.js';
 
 const HOUR_MS = 3_600_000;
 const RATE = 1_000_000;
@@ -105,6 +105,21 @@ test('twenty simultaneous confirms make one payment, and a retry after it is pai
   await status(payment);
   assertRefused(await post('/payments', seen), 409, 'offerChanged');
   assert.equal((await stored()).length, 1);
+});
+
+test('confirms that reach two servers at once make one payment', async (t) => {
+  const gateway = await openGateway(t);
+  const servers = await openTwoServers(t, {
+    env: { PAYMENT_GATEWAY_URL: gateway.url },
+    time: Date.parse(PAID_AT),
+  });
+  const grant = await servers[0].signUp();
+  await servers[0].sync(grant, { changes: [patent()] });
+  const { choices, ...offer } = (await servers[1].get('/payments/offer', grant)).body;
+  const replies = await Promise.all(
+    choices.map((choice, index) => servers[index % 2].post('/payments', { ...offer, ...choice }, grant)),
+  );
+  assert.deepEqual([replies.filter(({ status }) => status === 200).length, gateway.orders.size], [1, 1]);
 });
 
 test('a confirm is refused when anything that the worker saw has changed', async (t) => {

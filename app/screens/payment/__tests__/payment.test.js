@@ -1,0 +1,95 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { renderApp } from '../../../testing/renderApp';
+import { serverWriting } from '../../../testing/serverWriting';
+
+const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-01-10' };
+const fields = { series: '77', number: '2600000001', region: '77', monthsPaid: 1 };
+const records = [
+  { kind: 'document', id: 'patent-1', body: { type: 'patent', issueDate: '2027-01-31', fields } },
+];
+const about = {
+  patentDocumentId: 'patent-1',
+  patentNumber: '77 2600000001',
+  patentIssueDate: '2027-01-31',
+  region: '77',
+};
+const choice = { months: 1, amountMinor: 1_000_000, coversUntil: '2027-03-30' };
+const offer = {
+  ...about,
+  rate: { year: 2027, monthlyKopecks: 1_000_000, isCurrent: true },
+  choices: [choice],
+};
+const pending = {
+  id: 'one',
+  ...about,
+  ...choice,
+  state: 'pending',
+  createdAt: '2027-02-20T09:00:00.000Z',
+  providerRef: 'ref',
+  paymentUrl: 'https://pay.example/one',
+};
+const paid = { ...pending, state: 'paid', paidAt: pending.createdAt, paymentUrl: null };
+
+const HIDDEN = { includeHiddenElements: true };
+
+async function press(testId) {
+  fireEvent.press(await screen.findByTestId(testId));
+}
+
+test('a double tap confirms once, the page opens in a web view, and only the server closes it as paid', async () => {
+  let status = pending;
+  const confirmed = jest.fn(() => server.write('patentPayment', pending));
+  const server = serverWriting({
+    '/payments/offer': () => offer,
+    '/payments': confirmed,
+    '/payments/one': () => server.write('patentPayment', status),
+  });
+  await renderApp({ profile, records, adapter: server.adapter, now: '2027-02-20T12:00:00' });
+  await press('quick-pay');
+  const button = await screen.findByTestId('payment-confirm');
+  fireEvent.press(button);
+  fireEvent.press(button);
+  expect((await screen.findByTestId('payment-page')).props.source).toEqual({ uri: pending.paymentUrl });
+  expect(confirmed.mock.calls).toEqual([[{ patentNumber: about.patentNumber, region: '77', ...choice }]]);
+
+  await press('payment-page-close');
+  await screen.findByTestId('payment-pending');
+  await press('payment-open-page');
+  status = paid;
+  await screen.findByTestId('payment-paid');
+  expect(screen.getByTestId('payment-now-through')).toHaveTextContent('Paid through 30 March 2027');
+});
+
+test('recording a payment next to one made in the app asks whether it is the same', async () => {
+  const server = serverWriting({ '/payments/offer': () => offer });
+  server.write('patentPayment', paid);
+  await renderApp({ profile, records, adapter: server.adapter, now: '2027-02-21T12:00:00' });
+  await press('quick-pay');
+  await screen.findByTestId('payment-row-paid');
+  await press('payment-elsewhere');
+  await screen.findByText('Months: 2 + 1 = 3, through 29 April 2027');
+  await press('elsewhere-typed-false');
+  await press('elsewhere-save');
+  await screen.findByText('Is it this payment?');
+  await press('confirm-yes');
+  await screen.findByTestId('payment-row-entered');
+  expect(screen.getByTestId('months-total')).toHaveTextContent('3 of 12');
+
+  await press('payment-row-entered');
+  await press('payment-delete');
+  await press('confirm-yes');
+  await screen.findByText('2 of 12');
+});
+
+test('offline after a lapse: paying needs a network, and a late payment keeps its warning', async () => {
+  await renderApp({ profile, records, now: '2027-03-05T12:00:00' });
+  await press('quick-pay');
+  await screen.findByText(/^Paying needs a network/);
+  expect(screen.getByTestId('step-lapsed')).toBeTruthy();
+  await press('payment-elsewhere');
+  await press('elsewhere-typed-false');
+  await press('elsewhere-save');
+  await screen.findByTestId('payment-row-entered');
+  expect(screen.getByText('The patent may have ended')).toBeTruthy();
+  expect(within(screen.getByTestId('home', HIDDEN)).getByTestId('payment-late', HIDDEN)).toBeTruthy();
+});
