@@ -3,7 +3,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useImages } from '../hooks/useImages';
 import { useImageState } from '../hooks/useImageState';
+import { createSerialQueue } from '../utils/serialQueue';
 import { Icon, Stack } from './kit';
+
+// Thumbnails go to the store one at a time, so that a whole page or a save never waits behind dozens.
+const inTurn = createSerialQueue();
 
 /** An image from this phone's store, sized by its style props. It appears once it has been downloaded. */
 export function StoredImage({ imageId, thumbnail, label, ...frame }) {
@@ -15,7 +19,10 @@ export function StoredImage({ imageId, thumbnail, label, ...frame }) {
     if (!images || isMissing) return;
     let isCurrent = true;
     const show = (uri) => isCurrent && setLoaded({ imageId, uri });
-    (thumbnail ? images.thumbnailUri(imageId) : images.dataUri(imageId)).then(show, () => show(null));
+    const loading = thumbnail
+      ? inTurn(() => isCurrent && images.thumbnailUri(imageId))
+      : images.dataUri(imageId);
+    loading.then(show, () => show(null));
     return () => {
       isCurrent = false;
     };

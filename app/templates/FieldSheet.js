@@ -1,5 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { FoldingSection } from '../components/kit';
+import { Deferred } from './Deferred';
 import { SheetField } from './SheetField';
 import { useLiveValues } from './useLiveValues';
 
@@ -47,7 +48,7 @@ export function FieldSheet({ form, sections, statesOf, focus, describeError, onE
     const { needed, absent, tidied, hint, warning } = statesOf ? statesOf(typed)[field.name] : field;
     return { needed, absent, tidied, hint, warning };
   }
-  return sections.map((section) => (
+  const [first, ...rest] = sections.map((section) => (
     <SheetSection key={section.name} {...{ form, section, focus, stateOf }}>
       {section.fields.map((field) => (
         <SheetField
@@ -58,4 +59,10 @@ export function FieldSheet({ form, sections, statesOf, focus, describeError, onE
       ))}
     </SheetSection>
   ));
+  return (
+    <>
+      {first}
+      <Deferred>{rest}</Deferred>
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES, documentSummary, requiredTypes } from '../../../domain/documents/index.js';
 import { IconButton, Stack, TextField } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { TransferNotice } from '../pages/TransferNotice';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
@@ -32,12 +33,14 @@ function Overview({ facts }) {
       <ReadinessCard facts={facts} />
       <CrossCheckNotices facts={facts} />
       {group('required', required)}
-      <OtherPapers facts={facts} />
-      {group(
-        'others',
-        DOCUMENT_TYPES.filter((type) => !required.includes(type)),
-      )}
-      <ListFooter />
+      <Deferred>
+        <OtherPapers facts={facts} />
+        {group(
+          'others',
+          DOCUMENT_TYPES.filter((type) => !required.includes(type)),
+        )}
+        <ListFooter />
+      </Deferred>
     </>
   );
 }

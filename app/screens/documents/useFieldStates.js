@@ -5,7 +5,7 @@ import {
   fieldWarning,
   isAbsent,
   isNeeded,
-  readValues,
+  readValue,
 } from '../../../domain/documents/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { recordedMonthsText } from './recordedMonths';
@@ -25,14 +25,17 @@ export function useFieldStates(type, { profile, payments, today }, document) {
         warning: warning && t(`documents.warnings.${warning}`),
       };
     }
-    // Every field asks after each keystroke, and they share one reading.
-    let last;
+    // Every field asks after each keystroke. They share one answer, for which only changed text is read.
+    const { fields } = DOCUMENT_SPECS[type];
+    const byName = (valueOf) => Object.fromEntries(fields.map((field) => [field.name, valueOf(field)]));
+    let last = null;
     return (typed) => {
-      const key = JSON.stringify(typed);
-      if (last?.key !== key) {
-        const values = readValues(type, typed);
-        const states = DOCUMENT_SPECS[type].fields.map((field) => [field.name, stateOf(field, values)]);
-        last = { key, states: Object.fromEntries(states) };
+      const isChanged = ({ name }) => !last || typed[name] !== last.typed[name];
+      if (fields.some(isChanged)) {
+        const values = byName((field) =>
+          isChanged(field) ? readValue(field, typed[field.name]) : last.values[field.name],
+        );
+        last = { typed: { ...typed }, values, states: byName((field) => stateOf(field, values)) };
       }
       return last.states;
     };
