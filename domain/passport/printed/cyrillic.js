@@ -1,5 +1,8 @@
 import { bestOf, confidenceOf, lettersOf } from './text.js';
 
+const LEAST_CONFIDENCE = 0.8;
+const PATRONYMIC = /^[А-ЯЁ]{2,}[ОЕ]В(ИЧ|НА)$/i;
+
 // How passports spell each letter in Latin. The model knows only Russian letters, so it reads Tajik Ғ Қ Ҳ Ҷ
 // and Kyrgyz Ң Ө Ү as the ones they are built on, whose spellings are listed with those.
 const SPELLINGS = Object.fromEntries(
@@ -39,4 +42,14 @@ export function findCyrillicName(lines, latinName) {
     ({ words }) => confidenceOf(words),
   );
   return best ? { value: best.value, box: best.box } : null;
+}
+
+/** For a page that has the patronymic in Cyrillic alone. A surname may end the same way. */
+export function findCyrillicPatronymic(lines, surname) {
+  const isPatronymic = ({ text, confidence }) =>
+    confidence >= LEAST_CONFIDENCE &&
+    PATRONYMIC.test(text) &&
+    !matchSpelling(text.toUpperCase(), lettersOf(surname ?? ''));
+  const line = lines.find(({ cyrillicWords }) => cyrillicWords.some(isPatronymic));
+  return line ? { value: line.cyrillicWords.find(isPatronymic).text.toUpperCase(), box: line.box } : null;
 }

@@ -1,4 +1,4 @@
-import { findCyrillicName } from './cyrillic.js';
+import { findCyrillicName, findCyrillicPatronymic } from './cyrillic.js';
 import { findIssueDate } from './issueDate.js';
 import { labelLines } from './labels.js';
 import { findDisagreements } from './secondOpinion.js';
@@ -17,7 +17,9 @@ function findSuggestions(lines, values, { kind, today }) {
     patronymic,
     surnameCyrillic: findCyrillicName(lines, values.surname),
     givenNamesCyrillic: findCyrillicName(lines, values.givenNames),
-    patronymicCyrillic: findCyrillicName(lines, patronymic?.value),
+    patronymicCyrillic: patronymic
+      ? findCyrillicName(lines, patronymic.value)
+      : findCyrillicPatronymic(lines, values.surname),
   };
 }
 

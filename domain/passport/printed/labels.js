@@ -13,7 +13,7 @@ const CAPTIONS = {
   documentNumber: ['passport no', 'passport number', 'document no', 'pasport raqami'],
   surname: ['surname', 'familiyasi'],
   givenNames: ['given name'],
-  other: ['nationality', 'signature', 'personal no', 'country code'],
+  other: ['nationality', 'signature', 'personal number', 'country code'],
 };
 const PHRASES = Object.entries(CAPTIONS).flatMap(([name, phrases]) =>
   phrases.map((phrase) => ({ name, letters: lettersOf(phrase) })),

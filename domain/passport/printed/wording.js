@@ -2,8 +2,8 @@ import { lineUnder } from './labels.js';
 import { bestOf, confidenceOf, lettersOf, readingsOf, textOf } from './text.js';
 
 const LEAST_CONFIDENCE = 0.6;
-// The Cyrillic model reads Latin capitals as their look-alikes, so it has to be clearly the surer one.
-const CYRILLIC_HANDICAP = 0.15;
+const SURELY_CYRILLIC = 0.75;
+const WITHOUT_LATIN_TWIN = /[БГДЖЗИЙЛПФЦЧШЩЫЬЭЮЯ]/i;
 // In heights of a capital, from one line of a value to its next.
 const WIDEST_LEADING = 1.9;
 const NOT_STATED = /^X+$/;
@@ -21,16 +21,20 @@ function languagesOf(words) {
   return parts.filter((part) => /\p{L}{2}/u.test(textOf(part)));
 }
 
-/** The best-read wording of a line, in capitals, or null if none is good enough to offer. */
+/** Each model reads the other's alphabet as look-alikes, so only a letter with no Latin twin is proof. */
+const isSurelyCyrillic = (words = []) =>
+  confidenceOf(words) >= SURELY_CYRILLIC && WITHOUT_LATIN_TWIN.test(textOf(words));
+
+/** The best-read wording of a line, in capitals, or null if none is good enough to offer. Latin comes first. */
 function wordingOf(line) {
-  const latin = readingsOf(line).flatMap(languagesOf);
+  const cyrillic = languagesOf(line.cyrillicWords);
+  const latin = readingsOf(line).flatMap((words) =>
+    languagesOf(words).filter((_, part) => !isSurelyCyrillic(cyrillic[part])),
+  );
   const isConfirmed = (words) => latin.filter((other) => textOf(other) === textOf(words)).length > 1;
   const options = [
     ...latin.map((words) => ({ words, score: confidenceOf(words) + (isConfirmed(words) ? 0.2 : 0) })),
-    ...languagesOf(line.cyrillicWords).map((words) => ({
-      words,
-      score: confidenceOf(words) - CYRILLIC_HANDICAP,
-    })),
+    ...cyrillic.filter(isSurelyCyrillic).map((words) => ({ words, score: LEAST_CONFIDENCE })),
   ];
   const best = bestOf(options, ({ score }) => score);
   if (!best || best.score < LEAST_CONFIDENCE) return null;

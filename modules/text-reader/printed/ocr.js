@@ -11,7 +11,7 @@ function openModel(core, language, bytes) {
   const file = `${language}.traineddata`;
   core.FS.writeFile(file, bytes);
   const api = new core.TessBaseAPI();
-  if (api.Init(null, language, LSTM_ENGINE) !== 0) throw new Error(`${file} is not a Tesseract model`);
+  if (api.Init(null, language, LSTM_ENGINE) !== 0) throw new Error(`${file} could not be opened`);
   core.FS.unlink(file);
   api.SetPageSegMode(RAW_LINE_MODE);
   // Otherwise every weak line is read a second time, as light text on dark.

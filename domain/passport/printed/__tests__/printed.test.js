@@ -107,6 +107,13 @@ describe('wording', () => {
     assert.deepEqual([fields.issueDate.value, fields.authority.value], ['2024-05-20', 'MIA 26283']);
   });
 
+  test('is the Latin half of two languages, and Cyrillic where that stands alone', () => {
+    const placeIn = (text, cyrillic) =>
+      read(captioned('Place of birth', text, { cyrillic })).birthPlace.value;
+    assert.equal(placeIn('KYJIOB / KULOB', 'КУЛОБ / КУТОВ'), 'KULOB');
+    assert.equal(placeIn('KYJIOB', 'КУЛОБ'), 'КУЛОБ');
+  });
+
   test('runs on to a second line', () => {
     const lines = [...captioned('Authority', 'STATE PERSONALIZATION'), line('CENTRE', { y: 62 })];
     assert.equal(read(lines).authority.value, 'STATE PERSONALIZATION CENTRE');
@@ -143,6 +150,12 @@ describe('a Cyrillic name', () => {
   test('comes in Russian letters', () => {
     assert.equal(surnameFrom('ЧУРАЕВ', 'JURAEV'), 'ДЖУРАЕВ');
     assert.equal(surnameFrom('БАХТИЕРОВ', 'BAKHTIYOROV'), 'БАХТИЁРОВ');
+  });
+
+  test('is a patronymic by its ending when no Latin one is printed', () => {
+    const lines = [line('?', { cyrillic: 'ПЕТРОВИЧ' })];
+    assert.equal(read(lines).patronymicCyrillic.value, 'ПЕТРОВИЧ');
+    assert.equal(read(lines, { surname: 'PETROVICH' }).patronymicCyrillic, undefined);
   });
 
   test('is never taken from a visa', () => {
