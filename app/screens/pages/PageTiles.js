@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Row, Text, Touchable } from '../../components/kit';
+import { Icon, PillButton, Row, Text, Touchable } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
 import { useGo } from '../../hooks/useGo';
 import { useImageState } from '../../hooks/useImageState';
 
+const SHOWN_AT_FIRST = 6;
 const STATE_ICONS = { synced: 'check', savedOnPhone: 'phone', refused: 'alert', missing: 'clock' };
 
 function PageTile({ page, number, total }) {
@@ -26,12 +28,28 @@ function PageTile({ page, number, total }) {
   );
 }
 
+/** The first pages of a long document, and all of them on request or once one has been added. */
 export function PageTiles({ pages }) {
+  const { t } = useTranslation();
+  const [countAtFirst] = useState(pages.length);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const shown = isUnfolded || pages.length > countAtFirst ? pages : pages.slice(0, SHOWN_AT_FIRST);
   return (
-    <Row flexWrap="wrap" gap="$sm">
-      {pages.map((page, index) => (
-        <PageTile key={page.id} page={page} number={index + 1} total={pages.length} />
-      ))}
-    </Row>
+    <>
+      <Row flexWrap="wrap" gap="$sm">
+        {shown.map((page, index) => (
+          <PageTile key={page.id} page={page} number={index + 1} total={pages.length} />
+        ))}
+      </Row>
+      {shown.length < pages.length ? (
+        <PillButton
+          testID="pages-all"
+          variant="ghost"
+          icon="chevronDown"
+          label={t('pages.showAll', { total: pages.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      ) : null}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -96,4 +96,23 @@ test('a photo taken while Android killed the app is filed under its document at 
   expect(services.session.get().account.records.list('page')).toMatchObject([
     { documentId: 'passport-1', width: 2000, height: 1500 },
   ]);
+});
+
+test('a long document opens with six pages, and shows the rest on request', async () => {
+  const { press, account } = await openPassport();
+  const body = {
+    documentId: 'passport-1',
+    imageId: '00000000-0000-4000-8000-000000000002',
+    width: 3,
+    height: 4,
+  };
+  const pages = Array.from({ length: 8 }, (_, order) => ({
+    kind: 'page',
+    id: `p${order}`,
+    body: { ...body, order },
+  }));
+  await act(() => account.records.saveAll(pages));
+  expect(screen.queryByTestId('page-7')).toBeNull();
+  await press('pages-all');
+  expect(screen.getByTestId('page-8')).toBeTruthy();
 });
