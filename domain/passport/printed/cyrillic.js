@@ -7,12 +7,13 @@ const PATRONYMIC = /^[А-ЯЁ]{2,}[ОЕ]В(ИЧ|НА)$/i;
 // and Kyrgyz Ң Ө Ү as the ones they are built on, whose spellings are listed with those.
 const SPELLINGS = Object.fromEntries(
   `А:A Б:B В:V Г:G,GH Д:D Е:E,YE,IE,YO Ё:E,YO,IO Ж:ZH,J З:Z И:I,Y Й:I,Y,J К:K,Q Л:L М:M Н:N,NG О:O П:P Р:R С:S Т:T
-  У:U Ф:F Х:KH,H,X Ц:TS,C Ч:CH,J Ш:SH Щ:SHCH Ъ:,IE Ы:Y,I Ь: Э:E Ю:YU,IU Я:YA,IA`
+  У:U Ф:F Х:KH,H,X Ц:TS,C Ч:CH,J Ш:SH Щ:SHCH Ъ:,IE Ы:Y,I Ь: Э:E,O Ю:YU,IU Я:YA,IA 9:O`
     .split(/\s+/)
     .map((entry) => [entry[0], entry.slice(2).split(',')]),
 );
-// What the Latin spelling reveals: a Tajik Ҷ, which Russian papers write with two letters, and dots that were missed.
-const CORRECTIONS = { 'Ч:J': 'ДЖ', 'Е:YO': 'Ё' };
+// What the Latin spelling reveals: a Tajik Ҷ, which Russian papers write with two letters, dots that were
+// missed, and a Kyrgyz Ө that was read as Э or 9.
+const CORRECTIONS = { 'Ч:J': 'ДЖ', 'Е:YO': 'Ё', 'Э:O': 'О', '9:O': 'О' };
 const inRussian = (letter, spelling) => CORRECTIONS[`${letter}:${spelling}`] ?? letter;
 
 /** The Cyrillic word in Russian letters, if it spells exactly the Latin one; otherwise null. */
@@ -28,7 +29,7 @@ function matchSpelling(cyrillic, latin) {
 }
 
 function findOnLine({ cyrillicWords, box }, latinWords) {
-  const printed = cyrillicWords.flatMap(({ text }) => text.toUpperCase().match(/[А-ЯЁ]+/g) ?? []);
+  const printed = cyrillicWords.flatMap(({ text }) => text.toUpperCase().match(/[А-ЯЁ9]+/g) ?? []);
   const words = latinWords.map((latin) => printed.map((word) => matchSpelling(word, latin)).find(Boolean));
   return words.every(Boolean) ? [{ value: words.join(' '), box, words: cyrillicWords }] : [];
 }

@@ -3,7 +3,7 @@ import { bestOf, confidenceOf, lettersOf, readingsOf, textOf } from './text.js';
 
 const LEAST_CONFIDENCE = 0.6;
 const SURELY_CYRILLIC = 0.75;
-const WITHOUT_LATIN_TWIN = /[БГДЖЗИЙЛПФЦЧШЩЫЬЭЮЯ]/i;
+const WITHOUT_LATIN_TWIN = /^(?=.*[А-Я]{4}).*[БГДЖЗИЙЛПФЦЧШЩЫЬЭЮЯ]/i;
 // In heights of a capital, from one line of a value to its next.
 const WIDEST_LEADING = 1.9;
 const NOT_STATED = /^X+$/;
@@ -21,7 +21,7 @@ function languagesOf(words) {
   return parts.filter((part) => /\p{L}{2}/u.test(textOf(part)));
 }
 
-/** Each model reads the other's alphabet as look-alikes, so only a letter with no Latin twin is proof. */
+/** Each model reads the other's alphabet as look-alikes, so it takes a whole word with a letter that has no twin. */
 const isSurelyCyrillic = (words = []) =>
   confidenceOf(words) >= SURELY_CYRILLIC && WITHOUT_LATIN_TWIN.test(textOf(words));
 

@@ -11,9 +11,11 @@ const MOST_LINES = 60;
 
 const FIRST_LOOK = { wash: 0.2, stretch: 0.9, beside: 0.12 };
 const SECOND_LOOK = { wash: 0.3, stretch: 1.1, beside: 0.22 };
+const CYRILLIC_LOOK = { wash: 0.2, stretch: 1, beside: 0.22 };
 
-// The Latin model is sure of a Cyrillic word only when each of its letters has a Latin twin.
-const mayBeCyrillic = ({ text, confidence }) => confidence < 0.88 || /^[ABCEHKMOPTXY]{3,}$/.test(text);
+// The Latin model can be sure of a Cyrillic word, but then it finds none of these letters in it.
+const mayBeCyrillic = ({ text, confidence }) =>
+  confidence < 0.88 || (/[A-Z]{2}/.test(text) && !/[DFGLQRSVWZ]/.test(text));
 
 function boxOf({ left, width, baseline, height, slope }) {
   const fall = slope * width;
@@ -36,8 +38,7 @@ export function readPrinted(pagePixels, ocr) {
   const blackInk = mapInk(page, 1);
 
   function read(line) {
-    const strip = cutStrip(ink, line, FIRST_LOOK);
-    const words = ocr.readLine(strip, 'eng');
+    const words = ocr.readLine(cutStrip(ink, line, FIRST_LOOK), 'eng');
     const isLarge = mayBeValue(line);
     const hasNumber = words.some(({ text }) => /\d\d/.test(text));
     return {
@@ -45,7 +46,8 @@ export function readPrinted(pagePixels, ocr) {
       size: line.height,
       words,
       secondWords: isLarge || hasNumber ? ocr.readLine(cutStrip(blackInk, line, SECOND_LOOK), 'eng') : [],
-      cyrillicWords: isLarge && words.some(mayBeCyrillic) ? ocr.readLine(strip, 'rus') : [],
+      cyrillicWords:
+        isLarge && words.some(mayBeCyrillic) ? ocr.readLine(cutStrip(ink, line, CYRILLIC_LOOK), 'rus') : [],
     };
   }
 

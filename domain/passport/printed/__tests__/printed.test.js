@@ -150,6 +150,7 @@ describe('a Cyrillic name', () => {
   test('comes in Russian letters', () => {
     assert.equal(surnameFrom('ЧУРАЕВ', 'JURAEV'), 'ДЖУРАЕВ');
     assert.equal(surnameFrom('БАХТИЕРОВ', 'BAKHTIYOROV'), 'БАХТИЁРОВ');
+    assert.equal(surnameFrom('9МУРОВ', 'OMUROV'), 'ОМУРОВ');
   });
 
   test('is a patronymic by its ending when no Latin one is printed', () => {
