@@ -19,7 +19,6 @@ jest.mock('expo-sharing', () => require('./printingMock').sharing);
 jest.mock('expo-file-system/legacy', () => require('./printingMock').legacyFiles);
 jest.mock('../utils/readBundled', () => ({ readBundled: async () => 'AAEAAA==' }));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-sqlite', () => require('./sqliteOnNode'));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
