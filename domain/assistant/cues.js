@@ -1,68 +1,100 @@
 import MiniSearch from 'minisearch';
-import { asciiDigits } from '../typing.js';
-import { toLatin } from '../toLatin.js';
 import { GUIDE } from './guide/index.js';
+import { wordsOf } from './spelling.js';
 
-const SHORTEST_PREFIX = 4;
-const SHORTEST_FOREIGN = 5;
-const SHORTEST_MISSPELT = 6;
+const SHORTEST_BORROWED = 5;
+const SHORTEST_MISSPELT = 7;
 const LONGEST_STEM = 16;
+// Looking for a misspelling is the slow part, so a long question gets it for its first strange words only.
+const MOST_CORRECTIONS = 20;
+// A guess at these is costly: `elsewhere` refuses a question, and one letter turns "gives" into "doesn't give".
+const NEVER_CORRECTED = ['plain', 'elsewhere', 'taken', 'late'];
+// Speakers of every language borrow words from these.
+const BORROWED_FROM = ['ru', 'en'];
 
-// Many keyboards lack the national letters, and Uzbek and Russian are typed in either alphabet.
-const PLAIN = {
-  ҳ: 'х',
-  қ: 'к',
-  ғ: 'г',
-  ӯ: 'у',
-  ў: 'о',
-  ӣ: 'и',
-  ҷ: 'ч',
-  ө: 'о',
-  ү: 'у',
-  ң: 'н',
-  ё: 'е',
-  'ँ': 'ं',
-};
-const SOUNDS = { kh: 'h', x: 'h', q: 'k', zh: 'j', ts: 's', w: 'v' };
-
-function wordsOf(text) {
-  const plain = asciiDigits(text.normalize('NFKC'))
-    .toLowerCase()
-    .replace(/\u093c|['`ʻʼ‘’\p{Cf}]/gu, '')
-    .replace(/./gu, (letter) => PLAIN[letter] ?? letter);
-  const spelt = toLatin(plain).replace(/kh|zh|ts|[xqw]/g, (sound) => SOUNDS[sound]);
-  return spelt.match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+function parseStem(text, cue, language) {
+  const parts = text.split('_').map((part) => ({ text: wordsOf(part)[0], isBeginning: part.endsWith('*') }));
+  return { parts, letters: parts.map((part) => part.text).join(''), cue, language };
 }
 
 const stems = Object.entries(GUIDE).flatMap(([language, guide]) =>
-  Object.entries(guide.stems).flatMap(([cue, text]) =>
-    wordsOf(text).map((stem) => ({ stem, cue, language })),
+  Object.entries(guide.stems).flatMap(([cue, list]) =>
+    list.split(' ').map((text) => parseStem(text, cue, language)),
   ),
 );
-const vocabulary = new MiniSearch({ fields: ['stem'], storeFields: ['stem', 'cue', 'language'] });
-vocabulary.addAll(stems.map((entry, id) => ({ id, ...entry })));
+const stemsByFirstPart = new Map();
+for (const stem of stems) {
+  const [{ text }] = stem.parts;
+  stemsByFirstPart.set(text, [...(stemsByFirstPart.get(text) ?? []), stem]);
+}
+
+const longStems = new MiniSearch({ fields: ['letters'] });
+longStems.addAll(
+  stems
+    .map((stem, id) => ({ ...stem, id }))
+    .filter(
+      ({ parts, letters, cue }) =>
+        parts.length === 1 && letters.length >= SHORTEST_MISSPELT && !NEVER_CORRECTED.includes(cue),
+    ),
+);
 
 /** Most of these languages pile up endings, so a word is looked up by each of its beginnings. */
-function beginningsOf(word) {
-  const lengths = Array.from({ length: Math.min(word.length, LONGEST_STEM) }, (_, index) => index + 1);
-  return lengths
-    .filter((length) => length >= Math.min(SHORTEST_PREFIX, word.length))
-    .map((length) => word.slice(0, length));
+const beginningsOf = (word) =>
+  Array.from({ length: Math.min(word.length, LONGEST_STEM) }, (_, index) => word.slice(0, index + 1));
+
+const fits = ({ text, isBeginning }, word = '') => (isBeginning ? word.startsWith(text) : word === text);
+
+const stemsAt = (words, start) =>
+  beginningsOf(words[start])
+    .flatMap((beginning) => stemsByFirstPart.get(beginning) ?? [])
+    .filter(({ parts }) => parts.every((part, offset) => fits(part, words[start + offset])));
+
+/** People don't always write in the language of the app, which only settles a tie. */
+function languageOf(stemsOfWords, appLanguage) {
+  const wordsIn = (language) =>
+    stemsOfWords.filter((found) => found.some((stem) => stem.language === language)).length;
+  return Object.keys(GUIDE).reduce(
+    (best, next) => (wordsIn(next) > wordsIn(best) ? next : best),
+    appLanguage,
+  );
 }
 
-function cueOf(word, language) {
-  const isExact = ({ stem }) => word.startsWith(stem) && (stem === word || stem.length >= SHORTEST_PREFIX);
-  const isOwn = (entry) => entry.language === language;
-  const isLikely = (entry) =>
-    isExact(entry)
-      ? isOwn(entry) || entry.stem === word || entry.stem.length >= SHORTEST_FOREIGN
-      : entry.stem.length >= SHORTEST_MISSPELT && entry.stem[0] === word[0];
-  const [best] = vocabulary
-    .search(beginningsOf(word).join(' '), { fuzzy: 1, filter: isLikely })
-    .sort((a, b) => isExact(b) - isExact(a) || isOwn(b) - isOwn(a) || b.stem.length - a.stem.length);
-  return best?.cue;
+function bestOf(found, language) {
+  const isOwn = (stem) => stem.language === language;
+  const isBorrowed = (stem) =>
+    BORROWED_FROM.includes(stem.language) && stem.letters.length >= SHORTEST_BORROWED;
+  return found
+    .filter((stem) => isOwn(stem) || isBorrowed(stem) || stem.cue === 'plain')
+    .sort(
+      (a, b) => b.parts.length - a.parts.length || b.letters.length - a.letters.length || isOwn(b) - isOwn(a),
+    )[0];
 }
 
-/** What a question is about, in any of the six languages; `language` settles words that two of them share. */
-export const cuesOf = (question, language) =>
-  [...new Set([...new Set(wordsOf(question))].map((word) => cueOf(word, language)))].filter(Boolean);
+/** The stem that a word would have with one letter put right. */
+function corrected(word, language) {
+  const query = beginningsOf(word).filter((text) => text === word || text.length >= SHORTEST_MISSPELT);
+  const found = longStems
+    .search(query.join(' '), { fuzzy: 1 })
+    .map(({ id }) => stems[id])
+    .filter((stem) => stem.letters[0] === word[0])
+    .filter(({ parts, letters }) => parts[0].isBeginning || word.length <= letters.length + 1);
+  return bestOf(found, language);
+}
+
+/** The `cues` in a question, in any of the six languages, and the number of `strangeWords` that no stem fits. */
+export function readQuestion(question, appLanguage) {
+  const words = wordsOf(question);
+  const stemsOfWords = words.map((_, start) => stemsAt(words, start));
+  const language = languageOf(stemsOfWords, appLanguage);
+  const cues = new Set();
+  let [corrections, strangeWords] = [0, 0];
+  for (let at = 0; at < words.length;) {
+    let stem = bestOf(stemsOfWords[at], language);
+    if (!stem && corrections++ < MOST_CORRECTIONS) stem = corrected(words[at], language);
+    if (stem) cues.add(stem.cue);
+    else if (!/^\d/.test(words[at])) strangeWords += 1;
+    at += stem?.parts.length ?? 1;
+  }
+  cues.delete('plain');
+  return { cues, strangeWords };
+}

@@ -1,21 +1,17 @@
-import MiniSearch from 'minisearch';
-import { cuesOf } from './cues.js';
+import { readQuestion } from './cues.js';
+import { CLEAR_MEANINGS, LIKELY_MEANINGS } from './meanings.js';
 import { TOPICS } from './topics.js';
 
-// These stand in questions on any subject, so they count for less.
-const VAGUE_CUES = ['next', 'deadline', 'documents', 'days', 'get', 'check', 'pay'];
-const weightOf = (cue) => (VAGUE_CUES.includes(cue) ? 1 : 2);
-
-const index = new MiniSearch({ fields: ['about', 'hints'] });
-index.addAll(TOPICS.map((topic, id) => ({ ...topic, id })));
+// A strange word may be the real subject, so a meaning that is only likely needs this many cues for each.
+const CUES_PER_STRANGE_WORD = 3;
 
 /** The topics that fit a question, best first. None when it is about something that the guide lacks. */
 export function findTopics(question, language) {
-  const cues = cuesOf(question, language);
-  if (cues.includes('elsewhere')) return [];
-  return index
-    .search(cues.join(' '), { filter: ({ match }) => Object.values(match).flat().includes('about') })
-    .map(({ id, match }) => ({ id, weight: Object.keys(match).reduce((sum, cue) => sum + weightOf(cue), 0) }))
-    .sort((a, b) => b.weight - a.weight || a.id - b.id)
-    .map(({ id }) => TOPICS[id]);
+  const { cues, strangeWords } = readQuestion(question, language);
+  if (cues.has('elsewhere')) return [];
+  const isUnderstood = cues.size >= strangeWords * CUES_PER_STRANGE_WORD;
+  const ids = [...CLEAR_MEANINGS, ...(isUnderstood ? LIKELY_MEANINGS : [])]
+    .filter(([, needs]) => needs.split(' ').every((choice) => choice.split('|').some((cue) => cues.has(cue))))
+    .map(([id]) => id);
+  return [...new Set(ids)].map((id) => TOPICS.find((topic) => topic.id === id));
 }

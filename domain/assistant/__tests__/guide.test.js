@@ -4,12 +4,16 @@ import { defaultReference } from '../../reference/index.js';
 import { anonymous } from '../anonymous.js';
 import { articleOn } from '../answer.js';
 import { GUIDE } from '../guide/index.js';
+import { CLEAR_MEANINGS, LIKELY_MEANINGS } from '../meanings.js';
+import { wordsOf } from '../spelling.js';
 import { TOPICS, UNKNOWN } from '../topics.js';
+
+const MEANINGS = [...CLEAR_MEANINGS, ...LIKELY_MEANINGS];
 
 const figuresOf = (text) => text.match(/\{.*?\}/g)?.sort();
 
 test('every language has every article, with the same figures, and words for every cue', () => {
-  const cues = TOPICS.flatMap(({ about, hints }) => `${about} ${hints}`.trim().split(' '));
+  const cues = MEANINGS.flatMap(([, needs]) => needs.split(/[ |]/));
   for (const [language, { articles, stems }] of Object.entries(GUIDE)) {
     for (const topic of [...TOPICS, UNKNOWN]) {
       assert.deepEqual(figuresOf(articles[topic.id].text), figuresOf(GUIDE.en.articles[topic.id].text));
@@ -19,6 +23,23 @@ test('every language has every article, with the same figures, and words for eve
       cues.filter((cue) => !stems[cue]),
       [],
     );
+  }
+});
+
+test('every article has a meaning that leads to it, and every meaning an article', () => {
+  assert.deepEqual(new Set(MEANINGS.map(([id]) => id)), new Set(TOPICS.map(({ id }) => id)));
+});
+
+test('no two cues of a language have stems that come out spelt the same', () => {
+  for (const [language, { stems }] of Object.entries(GUIDE)) {
+    const cueOf = new Map();
+    for (const [cue, list] of Object.entries(stems)) {
+      for (const stem of list.split(' ')) {
+        const spelt = wordsOf(stem).join(' ');
+        assert.equal(cueOf.get(spelt) ?? cue, cue, `${language}: ${stem}`);
+        cueOf.set(spelt, cue);
+      }
+    }
   }
 });
 
