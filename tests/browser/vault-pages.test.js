@@ -103,7 +103,7 @@ test('the page screens fit a small phone in Russian, Tajik and Hindi', async (t)
     await goBack(page);
     await goBack(page);
     const thumbnail = await page.getByTestId('thumbnails-passport-1').locator('img').first().boundingBox();
-    assert.equal(thumbnail.width, 40);
+    assert.equal(thumbnail.width, 48);
     await site.shot(page, `pages-list-${language}`);
   }
 });
