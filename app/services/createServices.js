@@ -13,15 +13,16 @@ import { secrets } from './platform/secrets';
 import { createReference } from './reference';
 import { remindersOf } from './reminders/remindersOf';
 import { createServerConfig } from './serverConfig';
-import { createSession } from './session/session';
+import { createSession, forgetSession } from './session/session';
 import { createSettings } from './settings';
 import { createToday } from './today';
 
 const DATABASE_NAME = 'work-permit-assistant.db';
 
-async function loadDeviceId(storage) {
+async function loadDeviceId(storage, keychain) {
   const stored = await storage.read('deviceId');
   if (stored) return stored;
+  await forgetSession(keychain);
   const deviceId = randomHex(8);
   await storage.write('deviceId', deviceId);
   return deviceId;
@@ -30,17 +31,18 @@ async function loadDeviceId(storage) {
 /** Builds every service from what is on the phone. `adapter` replaces axios's transport in tests. */
 export async function createServices({ apiUrl, adapter }) {
   const storage = createJsonStorage(AsyncStorage);
+  const keychain = createJsonStorage(secrets);
   const backend = createBackendClient({ apiUrl, adapter });
   const [database, deviceId, settings, reference, serverConfig] = await Promise.all([
     openConnection(DATABASE_NAME, secrets).then(createDatabase),
-    loadDeviceId(storage),
+    loadDeviceId(storage, keychain),
     createSettings(storage),
     createReference({ storage, backend }),
     createServerConfig({ storage, backend }),
   ]);
   const session = await createSession({
     backend,
-    secrets: createJsonStorage(secrets),
+    secrets: keychain,
     async openAccount({ isRestored, ...entry }) {
       const onReferenceVersion = reference.refreshTo;
       const account = await openAccount({ ...entry, database, deviceId, renderPicture, onReferenceVersion });

@@ -22,10 +22,15 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 jest.mock('expo-sqlite', () => require('./sqliteOnNode'));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
+  // The real library's rule.
+  const checked = (key) => {
+    if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
+    return key;
+  };
   return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
-    deleteItemAsync: async (key) => void items.delete(key),
+    getItemAsync: async (key) => items.get(checked(key)) ?? null,
+    setItemAsync: async (key, value) => void items.set(checked(key), value),
+    deleteItemAsync: async (key) => void items.delete(checked(key)),
     clear: () => items.clear(),
   };
 });

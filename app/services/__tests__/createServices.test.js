@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { defaultReference } from '../../../domain/reference/index.js';
@@ -277,4 +278,13 @@ describe('what the phone keeps', () => {
     AppState.addEventListener.mock.lastCall[1]('active');
     expect(services.today.get()).toBe('2027-02-05');
   });
+});
+
+test('installing the app again is no way past the PIN, though iOS keeps the keychain', async () => {
+  await signIn('worker');
+  await account().lock.setPin('2580');
+  await AsyncStorage.clear();
+  jest.requireMock('expo-sqlite').forgetDatabases();
+  await launch();
+  expect(services.session.get()).toMatchObject({ user: null, lastLogin: null });
 });

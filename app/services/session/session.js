@@ -25,6 +25,9 @@ function waitAtMost(promise, milliseconds) {
   });
 }
 
+/** For a new installation. iOS keeps the keychain of a deleted app, but not the store that holds its PIN. */
+export const forgetSession = (secrets) => secrets.remove(KEY);
+
 /** Who is signed in, and their open account. Restoring it reads the phone only, never the network. */
 export async function createSession({ backend, secrets, openAccount }) {
   const { get, set, subscribe } = createObservable(SIGNED_OUT);
