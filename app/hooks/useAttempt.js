@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showMessage } from 'react-native-flash-message';
-import { palette } from '../theme/palette';
+import { showFailure, showSuccess } from '../components/kit/Flash';
 
 /** Runs an action and tells the worker how it went. `attempt` resolves to whether it succeeded. */
 export function useAttempt() {
@@ -12,11 +11,10 @@ export function useAttempt() {
       setBusy(true);
       try {
         await action();
-        if (successText) showMessage({ message: successText, backgroundColor: palette.light.brand });
+        if (successText) showSuccess(successText);
         return true;
       } catch (error) {
-        const message = t([`common.errors.${error.code}`, 'common.errors.unknown']);
-        showMessage({ message, backgroundColor: palette.light.danger, duration: 6000 });
+        showFailure(t([`common.errors.${error.code}`, 'common.errors.unknown']));
         return false;
       } finally {
         setBusy(false);

@@ -1,9 +1,6 @@
-import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Stack } from '../components/kit';
-import { COLUMN_WIDTH, fontFamilies } from '../theme/metrics';
-
-const NOTICE_TEXT = { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23 };
+import { Flash, Stack } from '../components/kit';
+import { COLUMN_WIDTH } from '../theme/metrics';
 
 /** Keeps the app phone-wide on a wide screen, and below the status bar. */
 export function PhoneColumn({ children }) {
@@ -14,7 +11,7 @@ export function PhoneColumn({ children }) {
         <Stack flex={1} backgroundColor="$page">
           {children}
         </Stack>
-        <FlashMessage position="top" statusBarHeight={top} titleStyle={NOTICE_TEXT} />
+        <Flash />
       </Stack>
     </Stack>
   );

@@ -10,7 +10,11 @@ import { ScreenHeader } from './ScreenHeader';
 import { TabBarScreens } from './TabBarScreens';
 
 const { Navigator, Screen } = createNativeStackNavigator();
-const header = (props) => <ScreenHeader {...props} />;
+const SCREEN_OPTIONS = {
+  header: (props) => <ScreenHeader {...props} />,
+  // From iOS 26 a drag to the right goes back from anywhere, which would beat cropping and turning a page.
+  fullScreenGestureEnabled: false,
+};
 
 export function RootStack() {
   const { t } = useTranslation();
@@ -24,7 +28,7 @@ export function RootStack() {
   const colors = { ...DefaultTheme.colors, background: page, card, border: line, text, primary: brand };
   return (
     <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={() => setReady(true)}>
-      <Navigator screenOptions={{ header }}>
+      <Navigator screenOptions={SCREEN_OPTIONS}>
         <Screen name="Tabs" component={TabBarScreens} options={{ headerShown: false }} />
         {pushedRoutes.map(({ name, screen, titleKey }) => (
           <Screen key={name} name={name} component={screen} options={{ title: t(titleKey) }} />

@@ -1,15 +1,13 @@
-import { useCallback, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useRef } from 'react';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack, Text } from '../components/kit';
+import { AboveKeyboard } from './AboveKeyboard';
 import { RevealContext } from './Revealed';
 
 /** The frame of every screen: an optional white band, scrolling content, and a footer for the main action. */
 export function Page({ title, subtitle, header, footer, children, testID }) {
   const insets = useSafeAreaInsets();
-  const frame = useRef(null);
-  // Keyboard avoidance must know how far headers and banners have pushed the page down.
-  const [top, setTop] = useState(0);
   const scroller = useRef(null);
   const reveal = useCallback(
     (view) =>
@@ -19,41 +17,32 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
     [],
   );
   return (
-    <View
-      ref={frame}
-      testID={testID}
-      style={styles.fill}
-      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-          {title || header ? (
-            <Stack backgroundColor="$card" padding="$md" gap="$xs">
-              {title ? <Text variant="title">{title}</Text> : null}
-              {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-              {header}
-            </Stack>
-          ) : null}
-          <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">
-            <RevealContext value={reveal}>{children}</RevealContext>
-          </Stack>
-        </ScrollView>
-        {footer ? (
-          <Stack
-            backgroundColor="$card"
-            borderTopWidth={1}
-            borderColor="$line"
-            paddingHorizontal="$md"
-            paddingTop={12}
-            paddingBottom={insets.bottom + 12}
-            gap="$sm"
-          >
-            {footer}
+    <AboveKeyboard testID={testID}>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        {title || header ? (
+          <Stack backgroundColor="$card" padding="$md" gap="$xs">
+            {title ? <Text variant="title">{title}</Text> : null}
+            {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+            {header}
           </Stack>
         ) : null}
-      </KeyboardAvoidingView>
-    </View>
+        <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </Stack>
+      </ScrollView>
+      {footer ? (
+        <Stack
+          backgroundColor="$card"
+          borderTopWidth={1}
+          borderColor="$line"
+          paddingHorizontal="$md"
+          paddingTop={12}
+          paddingBottom={insets.bottom + 12}
+          gap="$sm"
+        >
+          {footer}
+        </Stack>
+      ) : null}
+    </AboveKeyboard>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

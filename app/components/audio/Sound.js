@@ -29,6 +29,8 @@ export function Sound({ file, rate, onEnd, onError }) {
         mediaPlaybackRequiresUserAction={false}
         onMessage={({ nativeEvent }) => (nativeEvent.data === 'ended' ? onEnd() : onError())}
         onError={onError}
+        onRenderProcessGone={onError}
+        onContentProcessDidTerminate={onError}
       />
     </View>
   );

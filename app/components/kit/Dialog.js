@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../../theme/metrics';
 import { PrivacyContext } from './Concealed';
 import { IconButton } from './FieldFrame';
+import { Flash } from './Flash';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
@@ -53,6 +54,7 @@ export function Dialog({ title, onClose, tall, children }) {
           </Stack>
         </Stack>
       </KeyboardAvoidingView>
+      <Flash inDialog />
     </Modal>
   );
 }

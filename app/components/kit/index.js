@@ -6,6 +6,7 @@ export { Concealed, PrivacyContext } from './Concealed';
 export { DateField } from './DateField';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { Flash } from './Flash';
 export { FoldingSection } from './FoldingSection';
 export { Icon } from './Icon';
 export { ListRow } from './ListRow';

@@ -19,7 +19,6 @@ export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, o
   });
   const { field, fieldState } = useController({ control, name: 'password' });
 
-  // A failure goes beside the field, because the sheet covers flash messages.
   const submit = handleSubmit((values) =>
     onSubmit(values).then(onClose, (error) => setError('password', { message: errorKeyOf(error) })),
   );

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { asErrand } from '../platform/errands';
 
 const CHANNEL_ID = 'deadlines';
 
@@ -54,7 +55,7 @@ export function createNotifier() {
 
     async askPermission() {
       if ((await permission()) === 'blocked') await Linking.openSettings();
-      else await Notifications.requestPermissionsAsync();
+      else await asErrand(() => Notifications.requestPermissionsAsync());
     },
 
     listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(fromRequest),

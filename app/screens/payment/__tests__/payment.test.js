@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { serverWriting } from '../../../testing/serverWriting';
 
@@ -51,6 +52,17 @@ test('a double tap confirms once, the page opens in a web view, and only the ser
   fireEvent.press(button);
   expect((await screen.findByTestId('payment-page')).props.source).toEqual({ uri: pending.paymentUrl });
   expect(confirmed.mock.calls).toEqual([[{ patentNumber: about.patentNumber, region: '77', ...choice }]]);
+
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const follow = (url) => screen.getByTestId('payment-page').props.onShouldStartLoadWithRequest({ url });
+  await act(async () => {
+    const links = ['https://bank.example/confirm', 'bankapp://pay/1', 'file:///data/store.db'];
+    expect(links.map(follow)).toEqual([true, false, false]);
+  });
+  expect(openURL.mock.calls).toEqual([['bankapp://pay/1']]);
+  const killed = screen.getByTestId('payment-page');
+  fireEvent(killed, 'renderProcessGone');
+  expect(screen.getByTestId('payment-page') === killed).toBe(false);
 
   await press('payment-page-close');
   await screen.findByTestId('payment-pending');

@@ -1,4 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import Database from 'better-sqlite3';
+import i18next from 'i18next';
+import { Modal } from 'react-native';
 import { renderApp } from '../../../testing/renderApp';
 
 const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-04-01' };
@@ -66,4 +69,14 @@ test('a corrected entry date makes no trip, and what was done stays done', async
     holdsPermitForEntry: '2027-04-02',
   });
   expect(records.list('trip')).toEqual([]);
+});
+
+test('a failed save is told inside the dialog, which covers the messages of the screen', async () => {
+  await moveEntryTo('20.04.2027');
+  const fullDisk = jest.spyOn(Database.prototype, 'prepare').mockImplementation(() => {
+    throw new Error('database or disk is full');
+  });
+  fireEvent.press(screen.getByTestId('leaving-mistake'));
+  await within(screen.UNSAFE_getByType(Modal)).findByText(i18next.t('common.errors.storageFull'));
+  fullDisk.mockRestore();
 });

@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fontFamilies } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+
+const TEXT = { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23 };
+const openInDialogs = new Set();
+
+/** Where messages appear. A dialog is a window above the app's own, so it needs one too. */
+export function Flash({ inDialog }) {
+  const { top } = useSafeAreaInsets();
+  const flash = useRef(null);
+  useEffect(() => {
+    if (inDialog) openInDialogs.add(flash);
+    return () => void openInDialogs.delete(flash);
+  }, [inDialog]);
+  return (
+    <FlashMessage
+      ref={flash}
+      canRegisterAsDefault={!inDialog}
+      position="top"
+      statusBarHeight={top}
+      titleStyle={TEXT}
+    />
+  );
+}
+
+export const showSuccess = (message) => showMessage({ message, backgroundColor: palette.light.brand });
+
+/** Shown beneath an open dialog as well, in case that closes first. */
+export function showFailure(message) {
+  const failure = { message, backgroundColor: palette.light.danger, duration: 6000 };
+  showMessage(failure);
+  openInDialogs.forEach((flash) => flash.current?.showMessage(failure));
+}
