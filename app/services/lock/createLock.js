@@ -5,6 +5,8 @@ import { errandEndsAt } from '../platform/errands';
 import { newCheck, passesCheck, waitAfter } from '../session/secretChecks';
 
 const KEY = 'pin';
+// No number of rounds would protect four digits, and a password's would hold Hermes for seconds at each unlock.
+const ROUNDS = 100;
 const NOTE_WAIT_EVERY_MS = 5000;
 
 /**
@@ -50,7 +52,7 @@ export function createLock({ localValues, isRestored }) {
   /** Sets the PIN, or removes it with null. */
   async function setPin(pin) {
     const before = stored();
-    const next = pin && { check: await newCheck(pin), failures: 0, waitMs: 0 };
+    const next = pin && { check: await newCheck(pin, ROUNDS), failures: 0, waitMs: 0 };
     await localValues.set(KEY, next).catch(async (error) => {
       await localValues.set(KEY, before).catch(() => {});
       throw error;

@@ -16,8 +16,8 @@ const derive = async (secret, { salt, rounds }) =>
   bytesToHex(await pbkdf2Async(sha256, secret, salt, { c: rounds, dkLen: 32 }));
 
 /** What to store so that a password or a PIN can be recognised, but not read. */
-export async function newCheck(secret) {
-  const recipe = { salt: randomHex(16), rounds: ROUNDS };
+export async function newCheck(secret, rounds = ROUNDS) {
+  const recipe = { salt: randomHex(16), rounds };
   return { ...recipe, hash: await derive(secret, recipe) };
 }
 
