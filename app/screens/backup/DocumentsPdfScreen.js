@@ -6,8 +6,8 @@ import { pagesOf } from '../../../domain/pages/index.js';
 import { Card, CheckRow, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFacts } from '../../hooks/useFacts';
-import { useImages } from '../../hooks/useImages';
 import { useImageTransfers } from '../../hooks/useImageTransfers';
+import { usePrintableImages } from '../../hooks/usePrintableImages';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useRecords } from '../../hooks/useRecords';
 import { Page } from '../../templates/Page';
@@ -20,7 +20,7 @@ const MAX_PAGES = 40;
 export default function DocumentsPdfScreen({ route }) {
   const { t } = useTranslation();
   const facts = useFacts();
-  const images = useImages();
+  const printableImages = usePrintableImages();
   const allPages = useRecords('page');
   const { isHere } = useImageTransfers();
   const print = usePrinter();
@@ -36,8 +36,7 @@ export default function DocumentsPdfScreen({ route }) {
   const earlier = documents.find((document) => isReplaced(facts.documents, document));
 
   async function makePdf() {
-    const uris = new Map();
-    for (const { imageId } of pages) uris.set(imageId, await images.dataUri(imageId));
+    const uris = await printableImages(pages.map(({ imageId }) => imageId));
     await print(documentsPrintout({ documents, pages, uris, facts }));
   }
 

@@ -11,7 +11,7 @@ const PAGE = { maxSide: 2000, quality: 0.85 };
 const THUMBNAIL = { maxSide: 240, quality: 0.7 };
 
 const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { cause }));
-const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+export const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 
 /**
  * One account's images and their transfers. Images never change: an edit makes a new one. So the queue

@@ -10,6 +10,8 @@ import { paperOf, printoutHtml } from './printout';
 
 // Where expo-print writes on both systems.
 const FOLDER = `${cacheDirectory}Print/`;
+// Android loads the page as a base64 address of at most 20 MiB, and never answers for a longer one.
+const MAX_CHARACTERS = 15_000_000;
 
 const points = (millimetres) => Math.round((millimetres * 72) / 25.4);
 const fontUri = async (file) => `data:font/ttf;base64,${await readBundled(file)}`;
@@ -35,8 +37,10 @@ export async function print(printout) {
   const paper = paperOf(printout.size);
   const { styled, margins } = marginsFor(paper);
   const fonts = { regular: await fontUri(regular), bold: await fontUri(bold) };
+  const html = printoutHtml(printout, { paper: styled, fonts });
+  if (html.length > MAX_CHARACTERS) throw new Error('The printout is too long');
   const { uri } = await printToFileAsync({
-    html: printoutHtml(printout, { paper: styled, fonts }),
+    html,
     width: points(paper.widthMm),
     height: points(paper.heightMm),
     margins,
