@@ -24,7 +24,15 @@ const zones = Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ targe
 // Jest and browsers have these, so only a phone would show the crash.
 const message = 'Hermes lacks this.';
 const MISSING_ON_HERMES = [
-  { property: 'toSorted', message },
+  ...['toSorted', 'isSubsetOf', 'symmetricDifference', 'toBase64'].map((property) => ({ property, message })),
+  { object: 'Array', property: 'fromAsync', message },
+  ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+    message,
+  })),
+  { object: 'crypto', property: 'randomUUID', message },
+  { object: 'crypto', property: 'subtle', message },
   { object: 'Object', property: 'groupBy', message },
   { object: 'Map', property: 'groupBy', message },
 ];

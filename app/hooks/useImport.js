@@ -24,9 +24,10 @@ export function useImport() {
     inTurn(task).catch((error) => setState(({ opened }) => ({ opened, errorCode: error.code ?? 'unknown' })));
 
   async function choose() {
-    const picked = await pickZip().catch(() => setState({ errorCode: 'unknown' }));
+    const picked = await pickZip(() => setState({ isBusy: true })).catch(() =>
+      setState({ errorCode: 'unknown' }),
+    );
     if (!picked) return;
-    setState({ isBusy: true });
     await step(async () => {
       holdFile(picked);
       setState({ opened: await openExport(picked, { account, userId: user.id }) });

@@ -10,6 +10,7 @@ import { onForeground } from './platform/onForeground';
 import { onOnline } from './platform/onOnline';
 import { randomHex } from '../utils/randomHex';
 import { secrets } from './platform/secrets';
+import { clearTemporaryFilesWith } from './platform/temporaryFiles';
 import { createReference } from './reference';
 import { remindersOf } from './reminders/remindersOf';
 import { createServerConfig } from './serverConfig';
@@ -60,7 +61,7 @@ export async function createServices({ apiUrl, adapter }) {
     session.get().account?.images.syncNow();
   }
 
-  const unsubscribers = [onForeground(catchUp), onOnline(catchUp)];
+  const unsubscribers = [onForeground(catchUp), onOnline(catchUp), clearTemporaryFilesWith(session)];
   serverConfig.refresh();
 
   function stop() {

@@ -1,10 +1,4 @@
-import { useExportCleanup } from '../../hooks/useExportCleanup';
 import { later } from '../later';
-
-function ExportCleanup() {
-  useExportCleanup();
-  return null;
-}
 
 export default {
   routes: [
@@ -22,5 +16,4 @@ export default {
     },
     { name: 'DocumentsPdf', path: 'pdf', titleKey: 'backup.pdf.title', screen: later('DocumentsPdfScreen') },
   ],
-  Companion: ExportCleanup,
 };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { defaultReference } from '../../../domain/reference/index.js';
@@ -287,4 +288,26 @@ test('installing the app again is no way past the PIN, though iOS keeps the keyc
   jest.requireMock('expo-sqlite').forgetDatabases();
   await launch();
   expect(services.session.get()).toMatchObject({ user: null, lastLogin: null });
+});
+
+test('a launch clears the cache but for a photo that waits to be filed, and deleting the account clears all', async () => {
+  const paths = [
+    'Camera/a.jpg',
+    'ImageManipulator/a.jpg',
+    'ImagePicker/a.jpg',
+    'Print/a.pdf',
+    'Export/a.zip',
+    'Import/a.zip',
+  ];
+  const litter = () =>
+    paths.forEach((path) => new File(Paths.cache, path).create({ intermediates: true, overwrite: true }));
+  const left = () => paths.filter((path) => new File(Paths.cache, path).exists);
+  await signIn('worker');
+  litter();
+  await launch();
+  expect(left()).toEqual(['ImagePicker/a.jpg']);
+
+  litter();
+  await services.session.deleteAccount({ password: PASSWORD });
+  expect(left()).toEqual([]);
 });

@@ -11,9 +11,10 @@ export async function saveZip(name, fill) {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
 
-export async function pickZip() {
+export async function pickZip(onChosen) {
   const [file] = await chooseFiles({ accept: '.zip,application/zip' });
   if (!file) return null;
+  onChosen();
   const read = async (start, length) => new Uint8Array(await file.slice(start, start + length).arrayBuffer());
   return { size: file.size, read, close() {} };
 }

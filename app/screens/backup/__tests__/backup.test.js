@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
@@ -41,8 +41,9 @@ test('an export goes to the share sheet, says what it lacks, can be picked again
   await screen.findByText('This file adds nothing new');
   await pressEach('import-bring-back', 'import-run', 'import-open');
   expect(records.get('document', 'passport-1').fields.number).toBe('FA0012345');
+  await waitFor(() => expect(new Directory(Paths.cache, 'Import').list()).toEqual([]));
   // On Android the picked file is the worker's own.
-  await waitFor(() => expect(picked.exists).toBe(Platform.OS === 'android'));
+  expect(new File(Paths.document, 'picked.zip').exists).toBe(Platform.OS === 'android');
 
   await act(() => services.session.signOut());
   expect(new File(uri).exists).toBe(false);

@@ -1,2 +1,0 @@
-// A browser's export goes straight to its downloads.
-export function discardExports() {}
