@@ -2,8 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { createDatabase } from '../../app/database/database.js';
 import { openAccount } from '../../app/services/account.js';
 
-function memoryConnection() {
-  const sqlite = new Sqlite(':memory:');
+/** A better-sqlite3 database in the shape of an expo-sqlite connection. */
+export function connectionTo(sqlite) {
   return {
     execAsync: async (statements) => sqlite.exec(statements),
     runAsync: async (statement, values) => sqlite.prepare(statement).run(values),
@@ -21,7 +21,7 @@ export const LINKS = {
 
 /** The app's own store and sync engine, with a clock and a network that the test controls. */
 export async function createDevice({ backend, grant, deviceId, now = Date.now, renderPicture }) {
-  const database = await createDatabase(memoryConnection());
+  const database = await createDatabase(connectionTo(new Sqlite(':memory:')));
   let link = LINKS.good;
   const client = { post: (url, data) => link(() => backend.post(url, data, grant.accessToken), data) };
   const open = () =>
