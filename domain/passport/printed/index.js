@@ -4,6 +4,15 @@ import { labelLines } from './labels.js';
 import { findDisagreements } from './secondOpinion.js';
 import { findPatronymic, findWording } from './wording.js';
 
+const toSuggestion = (found) => ({
+  ...found,
+  state: 'compare',
+  reasons: ['printed'],
+  doubtful: [],
+  repair: null,
+  span: null,
+});
+
 function findSuggestions(lines, values, { kind, today }) {
   const issueDate = findIssueDate(lines, { ...values, today });
   // As with its zone, no name is taken from a visa.
@@ -34,15 +43,7 @@ export function withPrintedZone(parsed, printedLines, { today }) {
   const values = Object.fromEntries(Object.entries(fields).map(([name, { value }]) => [name, value]));
 
   for (const [name, found] of Object.entries(findSuggestions(lines, values, { kind: parsed.kind, today }))) {
-    if (found)
-      fields[name] = {
-        ...found,
-        state: 'compare',
-        reasons: ['printed'],
-        doubtful: [],
-        repair: null,
-        span: null,
-      };
+    if (found) fields[name] = toSuggestion(found);
   }
   // A visa also prints the passport's number and dates.
   const disagreements =

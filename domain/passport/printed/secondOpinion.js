@@ -1,10 +1,10 @@
 import { yearOf } from '../../calendar/index.js';
 import { datesIn } from './dates.js';
-import { confidenceOf, editsBetween, lettersOf, plainCapitals, readingsOf, textOf } from './text.js';
+import { bestOf, editsBetween, lettersOf, plainCapitals, readingsOf, textOf } from './text.js';
 
 // The print is read less reliably than the zone. So it objects only when it shows the zone's value nowhere,
 // and two readings of one line agree, confidently, on another.
-const LEAST_CONFIDENCE = 0.85;
+const isConfident = ({ confidence }) => confidence >= 0.85;
 
 // Tesseract cannot tell these apart in a code, and the zone has its own rules for them.
 const TWINS = { O: '0', Q: '0', D: '0', I: '1', L: '1', Z: '2', S: '5', B: '8' };
@@ -24,18 +24,19 @@ const namesIn = (words) =>
     .filter(Boolean);
 
 /**
- * `valuesIn(words)` lists a reading's values of the field's kind, `isSame` tells the zone's own, and
+ * `valuesIn(words)` lists a reading's values of the field's kind, `isSame` tells the zone's `own`, and
  * `isRival(value, isCaptioned)` tells one that stands in its place.
  */
-function findRival(lines, name, { valuesIn, isSame, isRival }) {
+function findRival(lines, name, { own, valuesIn, isSame, isRival }) {
   if (lines.flatMap(readingsOf).flatMap(valuesIn).some(isSame)) return null;
   for (const line of lines.filter(({ field }) => !field || field === name)) {
-    if (readingsOf(line).length < 2 || Math.max(...readingsOf(line).map(confidenceOf)) < LEAST_CONFIDENCE)
-      continue;
-    const value = valuesIn(line.words).find(
-      (candidate) =>
-        valuesIn(line.secondWords).includes(candidate) && isRival(candidate, line.field === name),
+    const confident = readingsOf(line).flatMap((words) => valuesIn(words.filter(isConfident)));
+    const isAgreed = (value) => confident.includes(value) && valuesIn(line.secondWords).includes(value);
+    const rivals = valuesIn(line.words).filter(
+      (value) => isAgreed(value) && isRival(value, line.field === name),
     );
+    // A line in two alphabets offers the Cyrillic half's look-alike too.
+    const value = bestOf(rivals, (rival) => -editsBetween(rival, own));
     if (value) return { value, box: line.box };
   }
   return null;
@@ -44,6 +45,7 @@ function findRival(lines, name, { valuesIn, isSame, isRival }) {
 function numberRules(number) {
   const editsTo = (code) => editsBetween(codeShape(code), codeShape(number));
   return {
+    own: number,
     valuesIn: codesIn,
     isSame: (code) => codeShape(code).includes(codeShape(number)),
     isRival: (code, isCaptioned) =>
@@ -53,6 +55,7 @@ function numberRules(number) {
 
 function dateRules(day, otherDays) {
   return {
+    own: day,
     valuesIn: (words) => datesIn(textOf(words), yearOf(day) + 50),
     isSame: (printed) => printed === day,
     isRival: (printed, isCaptioned) =>
@@ -63,6 +66,7 @@ function dateRules(day, otherDays) {
 function nameRules(word, allWords) {
   const shape = nameShape(word);
   return {
+    own: word,
     valuesIn: (words) => withPairs(namesIn(words)),
     // The model also drops spaces.
     isSame: (printed) =>

@@ -34,6 +34,7 @@ function boxOf({ left, width, baseline, height, slope }) {
  */
 export function readPrinted(pagePixels, ocr) {
   const page = { ...pagePixels, height: pagePixels.height - ZONE_HEIGHT };
+  // Captions are often in colour, so only the second look fades it fully.
   const ink = mapInk(page, 0.4);
   const blackInk = mapInk(page, 1);
 

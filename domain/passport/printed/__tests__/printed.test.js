@@ -191,6 +191,10 @@ describe('the second opinion', () => {
     assert.deepEqual(lowered(read(column('KARIMOV', '02.11.1987', 'AB7654321'))), []);
   });
 
+  test('names the Latin half of a line in two alphabets', () => {
+    assert.equal(read(captioned('Surname', 'HAMYHAEB / NAMUNOEV')).surname.printed.value, 'NAMUNOEV');
+  });
+
   test('ignores weak readings, readings that differ and mere look-alikes', () => {
     const pages = [
       [line('FA0012845', { confidence: 0.7 })],
