@@ -64,6 +64,7 @@ export default [
   {
     files: [
       'backend/**',
+      'bin/**',
       'bench/**',
       'scripts/**',
       'tests/**',
@@ -75,7 +76,13 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/*.web.js', 'tests/browser/**', 'bench/**', 'modules/text-reader/host/*.js'],
+    files: [
+      '**/*.web.js',
+      'scripts/check-package.js',
+      'tests/browser/**',
+      'bench/**',
+      'modules/text-reader/host/*.js',
+    ],
     languageOptions: { globals: globals.browser },
   },
   {

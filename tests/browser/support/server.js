@@ -11,8 +11,14 @@ const NO_SETTINGS = Object.fromEntries(
 );
 
 /** The real server, as its own process. */
-export async function startServer({ dataDir, demo, port = 0, env }) {
-  const child = spawn(process.execPath, [join(ROOT, 'backend/src/main.js'), ...(demo ? ['--demo'] : [])], {
+export async function startServer({
+  dataDir,
+  demo,
+  port = 0,
+  env,
+  program = join(ROOT, 'backend/src/main.js'),
+}) {
+  const child = spawn(process.execPath, [program, ...(demo ? ['--demo'] : [])], {
     env: {
       WEB_DIR: join(ROOT, 'dist'),
       ...process.env,
