@@ -1,15 +1,12 @@
 import { boolean, object, string } from 'yup';
-import { isDay } from '../calendar/index.js';
+import { daySchema, instantSchema } from '../calendar/schemas.js';
 
 export const PROFILE_ID = 'profile';
 export const LANGUAGE_CODES = ['ru', 'uz', 'tg', 'ky', 'hi', 'en'];
 export const WORKER_STATUSES = ['visa', 'patent', 'eaeu'];
 
-const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
-
 const optionalText = () => string().nullable();
-const optionalDay = () =>
-  optionalText().test({ name: 'day', message: 'invalidDate', skipAbsent: true, test: (day) => isDay(day) });
+const optionalDay = () => daySchema.nullable().min(1, 'invalidDate');
 
 export const recordSchemas = {
   user: object({
@@ -20,6 +17,6 @@ export const recordSchemas = {
     entryDate: optionalDay(),
     holdsPermit: boolean().nullable(),
     holdsPermitForEntry: optionalDay(),
-    disclaimerAcceptedAt: optionalText().matches(INSTANT_PATTERN),
+    disclaimerAcceptedAt: instantSchema.nullable().min(1),
   }),
 };

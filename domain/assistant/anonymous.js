@@ -15,12 +15,13 @@ const plain = (word) => word.toLowerCase().replace(/[ʻʼ'‘’]/g, '');
 export function anonymous(question, documents) {
   const names = documents
     .flatMap((document) => Object.entries(documentValues(document)))
-    .filter(([field]) => NAME_FIELDS.test(field))
-    .flatMap(([, value]) => String(value).match(WORD) ?? [])
+    .filter(([field, value]) => NAME_FIELDS.test(field) && typeof value === 'string')
+    .flatMap(([, value]) => value.match(WORD) ?? [])
     .map(plain)
     .filter((name) => name.length >= SHORTEST_NAME);
+  const startsWithName = (word) => names.some((name) => word.startsWith(name));
   return asciiDigits(question)
     .replace(EMAIL, HIDDEN)
     .replace(DIGITS_WITH_GAPS, HIDDEN)
-    .replace(WORD, (word) => (names.some((name) => plain(word).startsWith(name)) ? HIDDEN : word));
+    .replace(WORD, (word) => (startsWithName(plain(word)) ? HIDDEN : word));
 }

@@ -4,7 +4,11 @@ const DAY_MS = 86_400_000;
 const [SUNDAY, SATURDAY] = [0, 6];
 
 const midnightOf = (day) => new Date(`${day}T00:00:00Z`);
-const dayOf = (date) => date.toISOString().slice(0, 10);
+
+// Arithmetic stops at these, since a day beyond them has no four-digit year and would not compare.
+const [FIRST_DAY, LAST_DAY] = ['0000-01-01', '9999-12-31'];
+const [EARLIEST, LATEST] = [FIRST_DAY, LAST_DAY].map((day) => midnightOf(day).getTime());
+const dayOf = (time) => new Date(Math.min(Math.max(time, EARLIEST), LATEST)).toISOString().slice(0, 10);
 
 export function isDay(value) {
   if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
@@ -14,7 +18,7 @@ export function isDay(value) {
 
 export const yearOf = (day) => Number(day.slice(0, 4));
 
-export const addDays = (day, count) => dayOf(new Date(midnightOf(day).getTime() + count * DAY_MS));
+export const addDays = (day, count) => dayOf(midnightOf(day).getTime() + count * DAY_MS);
 
 /** Clamps to the month's end: a month after 31 January is the last day of February. */
 export function addMonths(day, count) {
@@ -46,7 +50,8 @@ export function isWorkingDay(day, calendar) {
 export function addWorkingDays(day, count, calendar) {
   let result = day;
   let left = Math.abs(count);
-  while (left > 0) {
+  const end = count < 0 ? FIRST_DAY : LAST_DAY;
+  while (left > 0 && result !== end) {
     result = addDays(result, Math.sign(count));
     if (isWorkingDay(result, calendar)) left -= 1;
   }
@@ -60,4 +65,4 @@ export const calendarCovers = (calendar, ...days) =>
 const MOSCOW_OFFSET_MS = 3 * 60 * 60 * 1000;
 
 /** The day in Moscow, which keeps no summer time, at a moment in milliseconds or ISO text. */
-export const moscowDay = (time) => dayOf(new Date(new Date(time).getTime() + MOSCOW_OFFSET_MS));
+export const moscowDay = (time) => dayOf(new Date(time).getTime() + MOSCOW_OFFSET_MS);

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { isDay } from '../calendar/index.js';
+import { daySchema } from '../calendar/schemas.js';
 import { currentDocument, documentValues } from '../documents/index.js';
 import { MAX_TEXT_LENGTH } from '../documents/specs.js';
 
@@ -71,10 +71,9 @@ export function prepareCheck(kind, { documents, profile }) {
 }
 
 function valueSchema(name) {
-  const text = string()
+  return (SOURCES[name].isDate ? daySchema : string())
     .max(MAX_TEXT_LENGTH, 'tooLong')
     .test('needed', 'required', (value, { parent }) => Boolean(value?.trim()) || !isNeeded(name, parent));
-  return SOURCES[name].isDate ? text.test('day', 'invalidDate', (value) => !value || isDay(value)) : text;
 }
 
 const querySchema = (kind) =>

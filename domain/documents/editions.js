@@ -36,13 +36,18 @@ export function nextEditionId(documents, paper) {
 
 const dayOf = ({ issueDate, updatedAt }) => issueDate ?? updatedAt ?? '';
 
+function withoutReplaced(papers) {
+  const places = papers.map(placeOf);
+  const latest = new Map();
+  for (const { stem, edition } of places) latest.set(stem, Math.max(edition, latest.get(stem) ?? 0));
+  return papers.filter((_, index) => places[index].edition === latest.get(places[index].stem));
+}
+
 /** The other papers in use, of one type or of all: by type, and the latest first within it. */
 export function otherPapers(documents, type) {
   return (type ? [type] : OTHER_TYPES).flatMap((wanted) => {
     const ofType = documents.filter((document) => document.type === wanted && isLive(document));
-    return ofType
-      .filter((document) => !isReplaced(ofType, document))
-      .sort((a, b) => Number(dayOf(a) < dayOf(b)) - Number(dayOf(a) > dayOf(b)));
+    return withoutReplaced(ofType).sort((a, b) => Number(dayOf(a) < dayOf(b)) - Number(dayOf(a) > dayOf(b)));
   });
 }
 

@@ -1,25 +1,32 @@
 import { lazy, number, object, string } from 'yup';
-import { isDay } from '../calendar/index.js';
+import { daySchema } from '../calendar/schemas.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
 import { DOCUMENT_SPECS, MAX_TEXT_LENGTH, PAPER_TYPES } from './specs.js';
 
 const text = string().nullable().max(MAX_TEXT_LENGTH);
-const day = text.test('day', '${path} must be a day', (value) => (value ?? null) === null || isDay(value));
+const day = daySchema.nullable().min(1, 'invalidDate');
 const months = number().nullable().integer().min(0).max(MAX_PATENT_MONTHS);
 
 // Only what the rules compute with is held to a form. Checksums and the order of dates are the
 // editor's business: a record that an older app accepted must still sync.
 const STORED_AS = { date: day, months };
 
-function fieldsSchema(type) {
-  const fields = PAPER_TYPES.includes(type) ? DOCUMENT_SPECS[type].fields : [];
-  return object(Object.fromEntries(fields.map(({ name, input }) => [name, STORED_AS[input] ?? text])));
+// The rules read some fields by name whatever the paper, so a name has one form on all of them.
+const FORM_OF_FIELD = new Map(
+  Object.values(DOCUMENT_SPECS).flatMap(({ fields }) =>
+    fields.map(({ name, input }) => [name, STORED_AS[input] ?? text]),
+  ),
+);
+
+function fieldsSchema(fields) {
+  const known = Object.keys(fields ?? {}).filter((name) => FORM_OF_FIELD.has(name));
+  return object(Object.fromEntries(known.map((name) => [name, FORM_OF_FIELD.get(name)]))).required();
 }
 
 export const recordSchemas = {
   document: object({
     type: string().required().oneOf(PAPER_TYPES),
-    fields: lazy((_, { parent }) => fieldsSchema(parent?.type).required()),
+    fields: lazy(fieldsSchema),
     issueDate: day,
     expiryDate: day,
     trashedAt: text,

@@ -1,5 +1,6 @@
 import { mixed, object } from 'yup';
 import { isDay } from '../calendar/index.js';
+import { lookUp } from '../lookUp.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
 import { innProblem, personalInnProblem, pinflProblem, snilsProblem } from './checksums.js';
 import { CYRILLIC_NAME, LATIN_NAME, readValue } from './reading.js';
@@ -60,7 +61,7 @@ const ALPHABETS = {
 
 function usualFormat({ name, usual }, { citizenship, kind }) {
   if (name === 'number' && kind === 'idCard') return citizenship === 'KGZ' ? /^ID\d{7}$/ : null;
-  return usual instanceof RegExp ? usual : usual?.[citizenship];
+  return usual instanceof RegExp ? usual : lookUp(usual, citizenship);
 }
 
 /** A code for what is unusual about a field of the read `values`, or null. It never blocks saving. */

@@ -1,10 +1,9 @@
 import { array, boolean, number, object, string } from 'yup';
-import { isDay } from '../calendar/index.js';
+import { daySchema, instantSchema as instant } from '../calendar/schemas.js';
 
 export const EXAM_PLAN_ID = 'plan';
 
 const count = number().integer().min(0);
-const instant = string().datetime({ allowOffset: true });
 const neededInMock = (schema) => schema.when('mode', { is: 'mock', then: (field) => field.required() });
 
 const part = object({
@@ -41,8 +40,6 @@ export const recordSchemas = {
     flagged: boolean(),
   }),
   examPlan: object({
-    examDate: string()
-      .nullable()
-      .test('day', 'invalidDate', (value) => !value || isDay(value)),
+    examDate: daySchema.nullable(),
   }),
 };

@@ -7,7 +7,8 @@ export const recordSchemas = {
   page: object({
     documentId: string().required().max(160),
     imageId: string().required().matches(IMAGE_ID),
-    order: number().required(),
+    // JSON reads 1e999 as infinity, and writes that as null.
+    order: number().required().lessThan(Infinity).moreThan(-Infinity),
     width: pixels,
     height: pixels,
     trashedAt: string().nullable().max(40),

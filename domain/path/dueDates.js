@@ -7,7 +7,8 @@ import { dayDone, markInForce, savedMark } from './marks.js';
 import { paperOfStay } from './papers.js';
 
 /** The day on which the worker began to use the app. What fell due before it happened out of our sight. */
-export const firstDayInApp = ({ profile, today }) => profile.disclaimerAcceptedAt?.slice(0, 10) ?? today;
+export const firstDayInApp = ({ profile, today }) =>
+  earliestDay(profile.disclaimerAcceptedAt?.slice(0, 10), today);
 
 export const visaFreeEnd = (facts) => (facts.profile.entryDate ? visaFreeStay(facts).lastPermittedDay : null);
 

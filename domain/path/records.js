@@ -1,15 +1,13 @@
 import { array, object, string } from 'yup';
-import { isDay } from '../calendar/index.js';
+import { daySchema, instantSchema } from '../calendar/schemas.js';
 
-const optionalDay = string()
-  .nullable()
-  .test('day', 'invalidDate', (value) => !value || isDay(value));
+const optionalDay = daySchema.nullable();
 
 export const recordSchemas = {
   step: object({
     // Empty while the worker has only ticked the checklist.
     state: string().nullable().oneOf(['todo', 'inProgress', 'done']),
-    doneAt: string().nullable().datetime({ allowOffset: true }),
+    doneAt: instantSchema.nullable().min(1),
     // The worker's own day, which the instant above can't give.
     doneOn: optionalDay,
     checked: array(string().required().max(40)).nullable().max(40),

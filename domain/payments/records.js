@@ -1,11 +1,9 @@
 import { boolean, number, object, string } from 'yup';
-import { isDay } from '../calendar/index.js';
+import { daySchema } from '../calendar/schemas.js';
 import { IMAGE_ID } from '../pages/index.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
 
-const day = string()
-  .required('required')
-  .test('day', 'invalidDate', (value) => !value || isDay(value));
+const day = daySchema.required('required');
 
 /** A payment that the worker made elsewhere. With `amongTypedMonths` it only keeps a receipt. */
 const manualPayment = object({

@@ -2,6 +2,7 @@
 import countryNames from 'i18n-iso-countries/langs/ru.json' with { type: 'json' };
 import { countryName, OWN_RUSSIAN_NAMES } from '../countries.js';
 import { DOCUMENT_SPECS, documentExpiry, documentValues } from '../documents/index.js';
+import { lookUp } from '../lookUp.js';
 
 const OPTIONS = {
   passport: 'Паспорт',
@@ -24,7 +25,7 @@ const OPTIONS = {
 
 export const russianDay = (day) => String(day).split('-').reverse().join('.');
 
-export const russianCountry = (code) => OWN_RUSSIAN_NAMES[code] ?? countryName(code, countryNames);
+export const russianCountry = (code) => lookUp(OWN_RUSSIAN_NAMES, code) ?? countryName(code, countryNames);
 
 export function russianName({ type, fields }) {
   if (fields.kind === 'idCard') return OPTIONS.idCard;
@@ -35,7 +36,7 @@ const FORMATS = {
   date: russianDay,
   country: russianCountry,
   region: (code, _, { regions }) => regions.find((region) => region.code === code)?.nameRu ?? code,
-  choice: (option, field) => field.optionsRu?.[option] ?? OPTIONS[option] ?? option,
+  choice: (option, field) => lookUp(field.optionsRu, option) ?? lookUp(OPTIONS, option) ?? option,
 };
 
 export const russianValue = (field, value, reference) =>

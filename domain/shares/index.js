@@ -39,8 +39,9 @@ export function sharedCopy(document, pages, facts) {
 
 /** The copies less the documents and pages that the worker has deleted since. */
 export function withoutDeleted(copies, { documents, pages }) {
-  const keptIn = (records) => (copy) => isKept(records.find(({ id }) => id === copy.id));
+  const keptIds = (records) => new Set(records.filter(isKept).map(({ id }) => id));
+  const [documentIds, pageIds] = [keptIds(documents), keptIds(pages)];
   return copies
-    .filter(keptIn(documents))
-    .map((copy) => ({ ...copy, pages: copy.pages.filter(keptIn(pages)) }));
+    .filter(({ id }) => documentIds.has(id))
+    .map((copy) => ({ ...copy, pages: copy.pages.filter(({ id }) => pageIds.has(id)) }));
 }

@@ -1,15 +1,14 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
 import { isDay } from '../calendar/index.js';
+import { daySchema } from '../calendar/schemas.js';
 
 const edit = (kind, { id, ...body }) => ({ kind, id, body });
 const profileEdit = (profile) => edit('user', { ...profile, id: PROFILE_ID });
 
 /** The day on which the open trip ended and, if the worker is back, the day of the next entry. */
 export function leavingSchema({ entryDate, today }) {
-  const day = string()
-    .test('day', 'invalidDate', (value) => !value || isDay(value))
-    .test('past', 'inFuture', (value) => !isDay(value) || value <= today);
+  const day = daySchema.test('past', 'inFuture', (value) => !isDay(value) || value <= today);
   return object({
     exitDate: day
       .required('required')

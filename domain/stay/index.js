@@ -57,7 +57,10 @@ export function assessStay({ trips, today, limits }) {
     ({ entryDate, exitDate }) => !exitDate || (entryDate <= today && today < exitDate),
   );
   const start = earliestDay(...ongoing.map(({ entryDate }) => entryDate)) ?? today;
-  const stayingOn = mergeSpans([...soFar, { first: start, last: addDays(start, SEARCH_DAYS) }]);
+  const [since, until] = [addDays(start, -SEARCH_DAYS), addDays(start, SEARCH_DAYS)];
+  // No limit looks back that far, and the search visits every span for every day.
+  const inReach = soFar.filter(({ first, last }) => last >= since && first <= until);
+  const stayingOn = mergeSpans([...inReach, { first: start, last: until }]);
 
   const usage = limits.map((limit) => {
     const used = daysUsed(limit, soFar, today);

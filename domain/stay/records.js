@@ -1,9 +1,8 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { isDay } from '../calendar/index.js';
+import { daySchema } from '../calendar/schemas.js';
 
-const day = string()
-  .required('required')
-  .test('day', 'invalidDate', (value) => !value || isDay(value));
+const day = daySchema.required('required');
 
 /** An earlier, closed trip. The open one is the profile's entry date, so the two can't disagree. */
 const trip = object({

@@ -41,3 +41,8 @@ test('counting working days back undoes counting them forward', () => {
   };
   fc.assert(fc.property(anyDay, fc.nat(30), returns), SEEDED);
 });
+
+test('arithmetic stops at the first and the last day that can be written', () => {
+  assert.deepEqual([addMonths('9999-12-31', 12), addDays('0000-01-01', -1)], ['9999-12-31', '0000-01-01']);
+  assert.equal(addWorkingDays('0000-01-05', -10, calendar), '0000-01-01');
+});
