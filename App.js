@@ -8,9 +8,12 @@ import { PhoneColumn } from './app/navigation/PhoneColumn';
 import { Startup } from './app/navigation/Startup';
 import { createServices } from './app/services/createServices';
 import { useThemeName } from './app/theme/useColors';
+import { onceSuccessfully } from './app/utils/onceSuccessfully';
 import tamaguiConfig from './tamagui.config';
 
-const openConfiguredServices = () => createServices({ apiUrl: apiUrl() });
+// Android can close the app's window and keep its JavaScript running. A second set of services would write
+// to the store beside the first, and spend its refresh token.
+const openConfiguredServices = onceSuccessfully(async () => createServices({ apiUrl: apiUrl() }));
 
 export default function App({ openServices = openConfiguredServices }) {
   return (

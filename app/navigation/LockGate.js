@@ -10,6 +10,8 @@ import { forgetAddress } from './forgetAddress';
 function useAway(lock) {
   const [isAway, setAway] = useState(false);
   useEffect(() => {
+    // A window that Android closed during an errand is opened anew, with no event for the return.
+    lock?.onForeground();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') lock?.onBackground();
       if (state === 'active') lock?.onForeground();

@@ -5,6 +5,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
+import { useHandOver } from '../../hooks/useHandOver';
 import { useServerAction } from '../../hooks/useServerAction';
 import { Figure } from './Figure';
 import { MonthsField } from './MonthsField';
@@ -15,6 +16,7 @@ export function OfferForm({ offer: { patentNumber, region, rate, choices }, isLa
   const format = useFormat();
   const go = useGo();
   const confirm = useConfirm();
+  const handOver = useHandOver();
   const post = useServerAction();
   const [attempt, busy] = useAttempt();
   const [months, setMonths] = useState(1);
@@ -23,7 +25,7 @@ export function OfferForm({ offer: { patentNumber, region, rate, choices }, isLa
   const label = t('payment.pay', { amount: format.money(choice.amountMinor) });
 
   async function start() {
-    const page = reservePage();
+    const page = handOver(reservePage);
     try {
       const { id, paymentUrl } = await post('/payments', { patentNumber, region, ...choice });
       page.show(paymentUrl);

@@ -6,6 +6,7 @@ import { WebView } from 'react-native-webview';
 import { Notice, PillButton, Stack } from '../../components/kit';
 import { apiUrl } from '../../config/apiUrl';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useHandOver } from '../../hooks/useHandOver';
 import { AboveKeyboard } from '../../templates/AboveKeyboard';
 
 const WEB_ADDRESS = /^(https?|about|data|blob):/i;
@@ -18,6 +19,7 @@ function GatewayPage({ url, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [attempt] = useAttempt();
+  const handOver = useHandOver();
   // The system may kill the page while the worker fetches a code from their bank's app. It then stays blank.
   const [loads, setLoads] = useState(0);
   const reload = () => setLoads(loads + 1);
@@ -25,7 +27,7 @@ function GatewayPage({ url, onClose }) {
   // The web view's own way first asks `canOpenURL`, which says no to any app that the manifest doesn't list.
   function staysInPage({ url: target }) {
     if (WEB_ADDRESS.test(target)) return true;
-    if (!INSIDE_THE_PHONE.test(target)) attempt(() => Linking.openURL(target));
+    if (!INSIDE_THE_PHONE.test(target)) attempt(() => handOver(() => Linking.openURL(target)));
     return false;
   }
 

@@ -1,3 +1,5 @@
+import { useHandOver } from '../../hooks/useHandOver';
+
 /**
  * Browsers let only a tap open a tab, so it is opened empty before the server is asked. If it is blocked
  * all the same, the payment's own screen has a button.
@@ -12,4 +14,7 @@ export function reservePage() {
   };
 }
 
-export const useGatewayPage = (url) => ({ open: () => window.open(url, '_blank', 'noopener'), page: null });
+export function useGatewayPage(url) {
+  const handOver = useHandOver();
+  return { open: () => handOver(() => window.open(url, '_blank', 'noopener')), page: null };
+}

@@ -126,7 +126,7 @@ describe('accounts', () => {
     expect(backend.pushedBy('botir')).toEqual(['passport-1']);
   });
 
-  test('offline guesses at a password must wait, also after a relaunch', async () => {
+  test('offline guesses at a password must wait, also after a relaunch or a change of date', async () => {
     await signIn('botir');
     await services.session.signOut();
     backend.isOnline = false;
@@ -134,12 +134,27 @@ describe('accounts', () => {
       await expect(signIn('botir', 'a guess')).rejects.toMatchObject({ code: 'wrongCredentials' });
     }
     await launch();
+    const tomorrow = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 86_400_000);
     await expect(signIn('botir')).rejects.toMatchObject({ code: 'tooManyAttempts' });
+    tomorrow.mockRestore();
 
-    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31_000);
-    await signIn('botir');
-    later.mockRestore();
+    const { now } = performance;
+    performance.now = () => now() + 31_000;
+    await signIn('botir').finally(() => (performance.now = now));
     expect(services.session.get().user.login).toBe('botir');
+  });
+
+  test("a stranger's guesses at the lock's password hold up its owner only while there is no signal", async () => {
+    await signIn('botir');
+    const prove = (password) => services.session.provePassword({ password });
+    for (let guess = 0; guess < 5; guess += 1) {
+      await expect(prove('a guess')).rejects.toMatchObject({ code: 'wrongCredentials' });
+    }
+    backend.isOnline = false;
+    await expect(prove(PASSWORD)).rejects.toMatchObject({ code: 'tooManyAttempts' });
+    backend.isOnline = true;
+    await expect(prove('a guess')).rejects.toMatchObject({ code: 'wrongCredentials' });
+    await expect(prove(PASSWORD)).resolves.toBeUndefined();
   });
 
   test("deleting an account wipes its data and its password check, and nobody else's", async () => {

@@ -1,53 +1,28 @@
 import { codedError } from '../../utils/codedError';
 import { createObservable } from '../../utils/observable';
-import { createSerialQueue } from '../../utils/serialQueue';
-import { errandEndsAt } from '../platform/errands';
-import { newCheck, passesCheck, waitAfter } from '../session/secretChecks';
+import { startErrand } from '../platform/errands';
+import { createGuessLimit } from '../session/guessLimit';
+import { newCheck, passesCheck } from '../session/secretChecks';
 
 const KEY = 'pin';
 // No number of rounds would protect four digits, and a password's would hold Hermes for seconds at each unlock.
 const ROUNDS = 100;
-const NOTE_WAIT_EVERY_MS = 5000;
 
 /**
  * One account's PIN on this phone. An account that was restored at launch starts locked, and one that a
  * password has just opened does not.
- *
- * What is stored of a delay is the time left, counted down on the monotonic clock. So neither a restart
- * nor a changed date shortens it.
  */
 export function createLock({ localValues, isRestored }) {
   const stored = () => localValues.get(KEY);
   const hasPin = Boolean(stored());
   const state = createObservable({ hasPin, isLocked: hasPin && Boolean(isRestored) });
-  const enqueue = createSerialQueue();
-  let waitEndsAt = performance.now() + (stored()?.waitMs ?? 0);
+  const store = (spent) => localValues.set(KEY, { ...stored(), ...spent });
+  let limit = createGuessLimit({ stored: stored(), store });
   let errand = null;
 
-  // On a full disk the count lives on in memory: that must not keep a worker from their papers.
-  const note = (patch) => localValues.set(KEY, { ...stored(), ...patch }).catch(() => {});
-
-  function countFailures(failures) {
-    waitEndsAt = performance.now() + waitAfter(failures);
-    return note({ failures, waitMs: waitAfter(failures) });
+  async function prove(pin) {
+    if (!(await limit.guess(() => passesCheck(pin, stored().check)))) throw codedError('wrongPin');
   }
-
-  const waitLeft = () => Math.max(0, waitEndsAt - performance.now());
-
-  /** Stores how much of the delay has been served, for the next launch. */
-  function noteWait() {
-    const waitMs = Math.ceil(waitLeft() / NOTE_WAIT_EVERY_MS) * NOTE_WAIT_EVERY_MS;
-    if (waitMs < stored()?.waitMs) note({ waitMs });
-  }
-
-  const prove = (pin) =>
-    enqueue(async () => {
-      if (waitLeft() > 0) throw codedError('tooManyAttempts');
-      // Spent before it is checked, so that killing the app in between wins no free guess.
-      await countFailures(stored().failures + 1);
-      if (!(await passesCheck(pin, stored().check))) throw codedError('wrongPin');
-      await countFailures(0);
-    });
 
   /** Sets the PIN, or removes it with null. */
   async function setPin(pin) {
@@ -57,7 +32,7 @@ export function createLock({ localValues, isRestored }) {
       await localValues.set(KEY, before).catch(() => {});
       throw error;
     });
-    waitEndsAt = 0;
+    limit = createGuessLimit({ store });
     state.set({ hasPin: Boolean(pin), isLocked: false });
   }
 
@@ -66,7 +41,8 @@ export function createLock({ localValues, isRestored }) {
   }
 
   function onBackground() {
-    errand = Date.now() < errandEndsAt() ? { leftAt: Date.now(), endsAt: errandEndsAt() } : null;
+    const endsAt = startErrand();
+    errand = endsAt && { leftAt: Date.now(), endsAt };
     if (!errand) lockNow();
   }
 
@@ -78,8 +54,8 @@ export function createLock({ localValues, isRestored }) {
   return {
     get: state.get,
     subscribe: state.subscribe,
-    waitLeft,
-    noteWait,
+    waitLeft: () => limit.waitLeft(),
+    noteWait: () => limit.noteWait(),
     prove,
     setPin,
     lockNow,

@@ -5,12 +5,6 @@ import { randomHex } from '../../utils/randomHex';
 
 // Modest, since Hermes interprets every round. The keychain is what keeps a check from being copied.
 const ROUNDS = 5000;
-const FREE_GUESSES = 5;
-const FIRST_WAIT_MS = 30_000;
-const LONGEST_WAIT_MS = 3_600_000;
-
-export const waitAfter = (failures) =>
-  failures < FREE_GUESSES ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (failures - FREE_GUESSES), LONGEST_WAIT_MS);
 
 const derive = async (secret, { salt, rounds }) =>
   bytesToHex(await pbkdf2Async(sha256, secret, salt, { c: rounds, dkLen: 32 }));

@@ -142,7 +142,14 @@ export async function createSession({ backend, secrets, openAccount }) {
   /** Throws unless this is the open account's password. It needs no signal once that has been typed here. */
   async function provePassword({ password }) {
     const credentials = { login: get().user.login, password };
-    if (!(await passwordChecks.verify(credentials))) await backend.post('/auth/sign-in', credentials);
+    const askBackend = () => backend.post('/auth/sign-in', credentials);
+    try {
+      if (!(await passwordChecks.verify(credentials))) await askBackend();
+    } catch (error) {
+      if (error.code !== 'tooManyAttempts') throw error;
+      // Someone else's guesses on this phone need not hold up an owner who has a signal.
+      await askBackend().catch((refusal) => Promise.reject(isUnreachable(refusal) ? error : refusal));
+    }
   }
 
   const stored = await secrets.read(KEY);

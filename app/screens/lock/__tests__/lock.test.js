@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Share } from 'react-native';
 import { asErrand } from '../../../services/platform/errands';
+import { passLink } from '../../../services/sharing/passLink';
 import { pressEach } from '../../../testing/insuredWorker';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -61,6 +62,17 @@ test.each([
   });
   await become('active');
   expect(isLocked()).toBe(locks);
+});
+
+test('sending a link takes no PIN, though Android answers before it leaves, but the next absence does', async () => {
+  await openWithPin();
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await passLink('https://example.test/s/token');
+  await become('background');
+  await become('active');
+  expect(isLocked()).toBe(false);
+  await become('background');
+  expect(isLocked()).toBe(true);
 });
 
 test('changing or removing the PIN takes the current one, and a new one is typed twice', async () => {

@@ -56,6 +56,15 @@ test('on a full disk the PIN still opens, and a change that was not stored is no
   const lock = phone.launch();
   phone.isFull = true;
   await expect(lock.setPin('0000')).rejects.toThrow();
+  await expect(lock.prove('2580')).resolves.toBeUndefined();
+});
+
+test('on a full disk, where a restart forgets wrong PINs, the first one starts the delay', async () => {
+  const phone = await phoneWithPin();
+  phone.isFull = true;
+  const lock = phone.launch();
   await guessWrong(lock);
+  expect(secondsLeft(lock)).toBe(30);
+  jest.advanceTimersByTime(30_000);
   await expect(lock.prove('2580')).resolves.toBeUndefined();
 });
