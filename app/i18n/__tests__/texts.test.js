@@ -25,9 +25,12 @@ describe.each(LANGUAGES.map(({ code }) => code))('%s', (language) => {
   const texts = textsOf(language);
 
   test('has every key, with each plural form that the language needs', () => {
+    // Tajik has no plural rules, so Intl would apply those of the phone's own language, such as Russian's
+    // "few". A key with no ending serves every count, and Tajik nouns do not change after a number.
     const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
+    const endings = language === 'tg' ? [''] : forms.map((form) => `_${form}`);
     const wanted = english.flatMap(([key]) =>
-      PLURAL_ENDING.test(key) ? forms.map((form) => `${baseKey(key)}_${form}`) : key,
+      PLURAL_ENDING.test(key) ? endings.map((ending) => baseKey(key) + ending) : key,
     );
     expect(texts.map(([key]) => key).sort()).toEqual([...new Set(wanted)].sort());
   });
