@@ -1,4 +1,4 @@
 import { useAccount } from './useAccount';
 
-/** The open account's `add(uri, edit?)`, `bytes(id)`, `dataUri(id)` and `thumbnailUri(id)`. */
+/** The open account's images: see services/images/images.js. */
 export const useImages = () => useAccount()?.images;

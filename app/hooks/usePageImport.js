@@ -3,8 +3,8 @@ import { addPage, PICKING_FOR } from '../services/images/addPage';
 import { pickPhotos } from '../services/images/pickPhotos';
 import { useAccount } from './useAccount';
 
-/** Adds pages from a source. Each is saved by itself, so one bad file costs only that file. */
-export function usePageImport(documentId) {
+/** Adds pages to `paper` (`{type, id}`). Each is saved by itself, so one bad file costs only that file. */
+export function usePageImport(paper) {
   const account = useAccount();
   const [progress, setProgress] = useState(null);
   const [failures, setFailures] = useState([]);
@@ -14,7 +14,7 @@ export function usePageImport(documentId) {
   const notePicking = (target) => account.localValues.set(PICKING_FOR, target).catch(() => {});
 
   async function addFrom(source) {
-    notePicking(documentId);
+    notePicking(paper);
     // A phone with no camera, or with a locked gallery, throws. The way on is the same as after a refusal.
     const photos = await pickPhotos(source).catch(() => null);
     notePicking(null);
@@ -22,7 +22,7 @@ export function usePageImport(documentId) {
     setFailures([]);
     for (const [index, photo] of (photos ?? []).entries()) {
       setProgress({ number: index + 1, total: photos.length });
-      await addPage(account, documentId, photo).catch(({ code }) =>
+      await addPage(account, paper, photo).catch(({ code }) =>
         setFailures((before) => [...before, { name: photo.name, code }]),
       );
     }

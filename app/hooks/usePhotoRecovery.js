@@ -12,16 +12,16 @@ export function usePhotoRecovery() {
   const [attempt] = useAttempt();
 
   useEffect(() => {
-    async function recover(documentId) {
+    async function recover(paper) {
       const photos = await photosLeftWaiting();
       for (const photo of photos) {
-        await attempt(() => addPage(account, documentId, photo), t('pages.recovered'));
+        await attempt(() => addPage(account, paper, photo), t('pages.recovered'));
       }
     }
 
-    const documentId = account?.localValues.get(PICKING_FOR);
-    if (!documentId) return;
+    const paper = account?.localValues.get(PICKING_FOR);
+    if (!paper) return;
     account.localValues.set(PICKING_FOR, null).catch(() => {});
-    attempt(() => recover(documentId));
+    attempt(() => recover(paper));
   }, [account, attempt, t]);
 }

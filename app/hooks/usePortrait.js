@@ -35,8 +35,9 @@ export function usePortrait() {
     // Phones have no canvas to read pixels from, so a tiny JPEG is decoded here on every platform.
     const { bytes } = await renderPicture(picture.uri, { ...FOR_JUDGING, frame });
     const background = judgeBackground(decodeJpeg(bytes, { useTArray: true }));
-    const { imageId } = await account.images.add(picture.uri, { ...FOR_PRINTING, frame });
-    await account.records.save('photo', PHOTO_ID, { imageId, background });
+    await account.images.addNamed(picture.uri, { ...FOR_PRINTING, frame }, ({ imageId }) =>
+      account.records.save('photo', PHOTO_ID, { imageId, background }),
+    );
   }
 
   return {

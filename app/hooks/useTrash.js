@@ -18,7 +18,7 @@ export function useTrash() {
   return {
     items: records ? trashItems({ documents, pages }, records.now()) : [],
     trashDocument: (document) => saveAll(trashDocument(document, records.now())),
-    trashPage: (page) => saveAll(trashPage(page, records.now())),
+    trashPages: (chosen) => saveAll(chosen.flatMap((page) => trashPage(page, records.now()))),
     restore: (item) => saveAll(restoreItem(item)),
     erase: (items) => saveAll(items.flatMap((item) => eraseItem(item, pages))),
   };

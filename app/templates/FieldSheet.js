@@ -42,8 +42,9 @@ function SheetSection({ form, section: { name, title, fields, startOpen }, focus
  * `[{name, title, startOpen, fields}]`, and a field is `{name, input, label, hint, options, masks}`.
  * What depends on the typed values, `{needed, absent, tidied, hint, warning}`, comes by field name from
  * `statesOf(typed)`, or else stands on the field itself. `focus` names the field to open at.
+ * `onTyped(name)` is called when a field is left after typing, and answers true if it has rewritten that field.
  */
-export function FieldSheet({ form, sections, statesOf, focus, describeError, onEdit }) {
+export function FieldSheet({ form, sections, statesOf, focus, describeError, onEdit, onTyped }) {
   function stateOf(field, typed) {
     const { needed, absent, tidied, hint, warning } = statesOf ? statesOf(typed)[field.name] : field;
     return { needed, absent, tidied, hint, warning };
@@ -54,7 +55,7 @@ export function FieldSheet({ form, sections, statesOf, focus, describeError, onE
         <SheetField
           key={field.name}
           isFocused={field.name === focus}
-          {...{ form, field, stateOf, describeError, onEdit }}
+          {...{ form, field, stateOf, describeError, onEdit, onTyped }}
         />
       ))}
     </SheetSection>

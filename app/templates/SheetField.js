@@ -29,7 +29,7 @@ function PickedInput({ field: { input, options }, ...shared }) {
   return <Picker {...shared} options={options} />;
 }
 
-function TypedInput({ field, tidied, value, warning, onChange, onBlur, ...shared }) {
+function TypedInput({ field, tidied, value, warning, onChange, onTyped, onBlur, ...shared }) {
   // `adding` at the end of the text, `correcting` anywhere else, or null once the field is left.
   const [typing, setTyping] = useState(null);
   // Regrouping under a correction would throw the caret to the end.
@@ -40,7 +40,7 @@ function TypedInput({ field, tidied, value, warning, onChange, onBlur, ...shared
   }
   function leave() {
     // Show the value as it will be stored.
-    if (typing && tidied !== value) onChange(tidied);
+    if (typing && !onTyped?.(field.name) && tidied !== value) onChange(tidied);
     setTyping(null);
     onBlur();
   }
@@ -59,7 +59,7 @@ function TypedInput({ field, tidied, value, warning, onChange, onBlur, ...shared
 }
 
 /** One field of a FieldSheet. It follows the form by itself, so typing in it renders no other field. */
-export function SheetField({ form, field, isFocused, stateOf, describeError, onEdit }) {
+export function SheetField({ form, field, isFocused, stateOf, describeError, onEdit, onTyped }) {
   const { field: bound, fieldState } = useController({ control: form.control, name: field.name });
   const { needed, absent, tidied, hint, warning } = useLiveValues(form, (typed) => stateOf(field, typed));
   if (absent) return null;
@@ -100,6 +100,7 @@ export function SheetField({ form, field, isFocused, stateOf, describeError, onE
       tidied={tidied}
       autoFocus={isFocused}
       onChange={change}
+      onTyped={onTyped}
       onBlur={leave}
     />
   );

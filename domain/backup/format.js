@@ -2,7 +2,7 @@
 import { array, number, object, string } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
 import { listDeadlines } from '../deadlines/index.js';
-import { documentStatus } from '../documents/index.js';
+import { documentStatus, PAPER_TYPES } from '../documents/index.js';
 import { imageIdsOf, pagesOf } from '../pages/index.js';
 import { buildPath } from '../path/index.js';
 
@@ -25,7 +25,8 @@ const COMPUTED = {
   user: { authSubject: (_, { user }) => user.login },
   document: {
     imageIds: ({ id }, { pages }) => pagesOf(pages, id).map(({ imageId }) => imageId),
-    status: (document, { facts }) => documentStatus(document, facts),
+    status: (document, { facts }) =>
+      PAPER_TYPES.includes(document.type) ? documentStatus(document, facts) : null,
   },
   step: {
     kind: ({ id }) => id,

@@ -27,4 +27,5 @@ export {
   startingValues,
 } from './values.js';
 export { readValue, readValues } from './reading.js';
+export { splitSeries } from './series.js';
 export { editorSchema, fieldProblem, fieldWarning } from './validation.js';

@@ -1,5 +1,7 @@
+import { pagesOf } from '../pages/index.js';
 import { currentDocument, editionsOf, isOtherPaper, isRenewal, nextEditionId } from './editions.js';
 import { isErased } from './trash.js';
+import { documentFromValues } from './values.js';
 
 export const NEW_PAPER = 'new';
 
@@ -35,4 +37,17 @@ export function editionToEdit(documents, { type, id, isNew, renewalId }) {
   const isEarlier = document !== editions[0];
   if (!isEarlier && renewalId === nextId) return { id: nextId, replaced: document, earlier: [] };
   return { id: document.id, document, nextId, isEarlier, earlier: isEarlier ? [] : editions.slice(1) };
+}
+
+/** A new other paper has no row in the list until it is saved, so its first page saves it. */
+export function editsForFirstPage(documents, paper, now) {
+  const { type, id } = paper;
+  if (!isOtherPaper(paper) || isRenewal(paper) || documents.some((document) => document.id === id)) return [];
+  return [{ kind: 'document', id, body: { ...documentFromValues(type, {}), updatedAt: now } }];
+}
+
+/** The id of a renewal of the `opened` paper that was photographed but never saved, if there is one. */
+export function photographedRenewalId({ documents, pages }, opened) {
+  const { nextId } = editionToEdit(documents, opened);
+  return pagesOf(pages, nextId).length > 0 ? nextId : undefined;
 }

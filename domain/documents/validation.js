@@ -4,6 +4,7 @@ import { lookUp } from '../lookUp.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
 import { innProblem, personalInnProblem, pinflProblem, snilsProblem } from './checksums.js';
 import { CYRILLIC_NAME, LATIN_NAME, readValue } from './reading.js';
+import { splitSeries } from './series.js';
 import { DOCUMENT_SPECS, MAX_TEXT_LENGTH } from './specs.js';
 import { needsPassportInstead } from './status.js';
 import { isAbsent, isFilled } from './values.js';
@@ -49,7 +50,7 @@ export function editorSchema(type, today) {
       });
   return object(
     Object.fromEntries(DOCUMENT_SPECS[type].fields.map((field) => [field.name, schemaOf(field)])),
-  );
+  ).transform((typed) => ({ ...typed, ...splitSeries(type, typed) }));
 }
 
 const ALPHABETS = {

@@ -7,6 +7,7 @@ import { eraseItem, trashDocument } from '../../domain/documents/trash.js';
 import { pagesOf } from '../../domain/pages/index.js';
 import { patentCover } from '../../domain/patent/index.js';
 import { manualPaymentBody } from '../../domain/payments/elsewhere.js';
+import { recordSchemas } from '../../domain/sync/kinds.js';
 import { openPhone } from './phone.js';
 
 const profile = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2026-11-20' };
@@ -54,6 +55,43 @@ test('export, wipe and import gives an equal vault, and a repeat changes nothing
     assert.deepEqual([documents, pages, others], [0, 0, 0]);
     assert.deepEqual(await wiped.contents(), await old.contents());
   }
+});
+
+test('every kind of record that a device writes comes back from an export, with its images', async () => {
+  const old = await furnishedPhone();
+  const [imageId, receiptImageId] = [await old.addImage(), await old.addImage()];
+  const payment = { paidOn: '2027-01-05', months: 1, amongTypedMonths: false, receiptImageId };
+  const finishedAt = '2027-01-05T10:00:00.000Z';
+  const records = [
+    ['formDraft', 'shared', { template: 'shared', values: { phone: '+79990000000' } }],
+    ['cv', 'cv', { fields: { trades: 'Повар', experience: [{ trade: 'Пекарь' }] } }],
+    ['photo', 'photo', { imageId, background: 'white' }],
+    ['manualPayment', 'paid', manualPaymentBody(old.records.get('document', 'patent-1'), payment)],
+    ['examPlan', 'plan', { examDate: '2027-02-01' }],
+    ['examProgress', 'item', { flagged: true }],
+    ['examAttempt', 'round', { mode: 'practice', score: 1, total: 2, startedAt: finishedAt, finishedAt }],
+  ];
+  await old.records.saveAll(records.map(([kind, id, body]) => ({ kind, id, body })));
+  assert.deepEqual(new Set(old.records.rows().map(({ kind }) => kind)), new Set(Object.keys(recordSchemas)));
+
+  for (const wiped of [await openPhone(old.user), await openPhone()]) {
+    await wiped.importZip(await old.exportZip());
+    assert.deepEqual(await wiped.contents(), await old.contents());
+    for (const id of [imageId, receiptImageId])
+      assert.deepEqual(await wiped.images.bytes(id), await old.images.bytes(id));
+  }
+});
+
+test('a type of paper from a newer app is not listed or purged, and is still exported', async () => {
+  const phone = await furnishedPhone();
+  const body = { type: 'drivingLicence', fields: { number: '1' }, trashedAt: '2026-01-01T00:00:00.000Z' };
+  await phone.receiveFromServer('document', 'licence-1', body);
+  assert.deepEqual(
+    phone.records.list('document').map(({ id }) => id),
+    ['passport-1', 'patent-1'],
+  );
+  const { entities } = JSON.parse(strFromU8(unzipSync(await phone.exportZip())['data.json']));
+  assert.deepEqual(entities.Document.find(({ id }) => id === 'licence-1').fields, body.fields);
 });
 
 test('the ZIP holds the data model’s names and the original pages, and names those that were not here', async () => {

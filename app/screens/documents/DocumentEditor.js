@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { documentValues, startingValues } from '../../../domain/documents/index.js';
+import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
 import { Notice } from '../../components/kit';
 import { FieldSheet } from '../../templates/FieldSheet';
 import { Page } from '../../templates/Page';
@@ -13,6 +13,7 @@ import { SavedActions } from './SavedActions';
 import { useDocumentForm } from './useDocumentForm';
 import { useFieldStates } from './useFieldStates';
 import { useLeaving } from './useLeaving';
+import { useRenewalPages } from './useRenewalPages';
 import { useSheetSections } from './useSheetSections';
 
 /** Edits one `edition` (see `editionToEdit`). Nothing here follows keystrokes: each field does that itself. */
@@ -23,12 +24,24 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const { form, changes, fill, isDirty } = useDocumentForm({ type, stored, draft, today: facts.today });
   const sections = useSheetSections(type);
   const statesOf = useFieldStates(type, facts, document);
-  const { keepDraft, afterAsking, close } = useLeaving({ isDirty, hasDraft: Boolean(draft), onDraft });
+  const renewalPages = useRenewalPages(edition);
+  const { keepDraft, afterAsking, close } = useLeaving({
+    isDirty: isDirty || renewalPages.areUnsaved,
+    hasDraft: Boolean(draft),
+    onDraft,
+    onDiscard: renewalPages.discard,
+  });
   const onEdit = () => keepDraft(changes());
 
   function takeValues(values) {
     fill(values);
     onEdit();
+  }
+
+  function spreadSeries(name) {
+    const split = splitSeries(type, form.getValues());
+    if (split) takeValues(split);
+    return Boolean(split?.[name]);
   }
 
   return (
@@ -43,9 +56,10 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
       <AccountFullNotice testID="document-accountFull" />
       <LostVersions document={document} onRestore={takeValues} />
       {document ? <CrossCheckNotices facts={facts} documentId={id} /> : null}
-      <PagesCard documentId={id} />
+      <PagesCard type={type} documentId={id} />
       <FieldSheet
         {...{ form, sections, statesOf, focus, onEdit }}
+        onTyped={spreadSeries}
         describeError={(code) => t(`documents.errors.${code}`)}
       />
       {document ? <SavedActions {...{ edition, facts }} onDeleted={close} /> : null}

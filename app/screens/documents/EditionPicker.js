@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { editionToEdit, openingId } from '../../../domain/documents/opening.js';
+import { editionToEdit, openingId, photographedRenewalId } from '../../../domain/documents/opening.js';
 import { useDraft } from '../../hooks/useDraft';
 import { useFacts } from '../../hooks/useFacts';
+import { useRecords } from '../../hooks/useRecords';
 import { DocumentEditor } from './DocumentEditor';
 import { NoSuchDocument } from './NoSuchDocument';
 import { paperTitle } from './wording';
@@ -15,12 +16,15 @@ export function EditionPicker({ type, askedId, focus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const facts = useFacts();
+  const pages = useRecords('page');
   const [foundDraft, setDraft] = useDraft(`documentDraft:${type}`);
   const [draft, setOpenDraft] = useState(foundDraft);
   const [opened] = useState(() =>
     openingId(facts.documents, { type, askedId, draftId: draft?.id, freshId: uuid() }),
   );
-  const [renewalId, setRenewalId] = useState(draft?.id);
+  const [renewalId, setRenewalId] = useState(
+    () => draft?.id ?? photographedRenewalId({ documents: facts.documents, pages }, { type, ...opened }),
+  );
   const edition = editionToEdit(facts.documents, { type, ...opened, renewalId });
 
   const title = paperTitle(t, edition.document ?? edition.replaced ?? { type });

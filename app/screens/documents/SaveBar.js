@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_SPECS, documentFromValues, isOtherPaper } from '../../../domain/documents/index.js';
+import { DOCUMENT_SPECS, documentFromValues } from '../../../domain/documents/index.js';
 import { PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -10,21 +10,6 @@ import { usePages } from '../../hooks/usePages';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { recordedMonthsText } from './recordedMonths';
 import { fieldList } from './wording';
-
-const bodyOf = (type, values) => ({
-  ...documentFromValues(type, values),
-  updatedAt: new Date().toISOString(),
-});
-
-/** A new other paper has no row in the list until it is saved, so its first photo saves it. */
-function useSaveWithFirstPage(type, { id, document, replaced }, hasPages) {
-  const writer = useRecordWriter();
-  const [attempt] = useAttempt();
-  const isDue = hasPages && !document && !replaced && isOtherPaper({ type });
-  useEffect(() => {
-    if (isDue) attempt(() => writer.save('document', id, bodyOf(type, {})));
-  }, [isDue, attempt, writer, id, type]);
-}
 
 /** The editor's footer: saves the form, or says why it did not. */
 export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, onSaved }) {
@@ -37,7 +22,6 @@ export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, 
   const [attempt, busy] = useAttempt();
   const [triedEmpty, setTriedEmpty] = useState(false);
   const { errors, submitCount } = useFormState({ control: form.control });
-  useSaveWithFirstPage(type, edition, hasPages);
 
   async function agreesToRaisedMonths(values) {
     const isRaised = values.monthsPaid > (stored.monthsPaid ?? 0);
@@ -51,7 +35,8 @@ export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, 
     if (!changes() && document) return onSaved();
     if (!changes() && !hasPages) return setTriedEmpty(true);
     if (!(await agreesToRaisedMonths(values))) return;
-    const body = { ...document, ...bodyOf(type, { ...stored, ...values }) };
+    const edited = documentFromValues(type, { ...stored, ...values });
+    const body = { ...document, ...edited, updatedAt: new Date().toISOString() };
     if (await attempt(() => writer.save('document', id, body), t('documents.edit.saved'))) onSaved();
   });
 

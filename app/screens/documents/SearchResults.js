@@ -18,8 +18,7 @@ function allSummaries(facts) {
     ...DOCUMENT_TYPES.map((type) => documentSummary(type, facts)),
     ...otherPapers(facts.documents).map((paper) => paperSummary(paper, facts)),
   ];
-  const isEarlier = (paper) =>
-    paper.type in DOCUMENT_SPECS && !paper.trashedAt && !inUse.some(({ document }) => document === paper);
+  const isEarlier = (paper) => !paper.trashedAt && !inUse.some(({ document }) => document === paper);
   return [...inUse, ...facts.documents.filter(isEarlier).map((paper) => paperSummary(paper, facts))];
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/useConfirm';
 
 /** Keeps the draft in step with the form, and lets nothing throw it away without a question. */
-export function useLeaving({ isDirty, hasDraft, onDraft }) {
+export function useLeaving({ isDirty, hasDraft, onDraft, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -33,6 +33,7 @@ export function useLeaving({ isDirty, hasDraft, onDraft }) {
         danger: true,
       });
       if (!agreed) return;
+      await onDiscard?.();
     }
     finish();
     action();

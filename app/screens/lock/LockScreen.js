@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { Icon, PillButton, Row, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLock } from '../../hooks/useLock';
 import { useSession } from '../../hooks/useSession';
 import { Page } from '../../templates/Page';
-import { holdBackButton } from './holdBackButton';
 import { PinCheck } from './PinCheck';
 
 export function LockScreen() {
@@ -21,8 +21,9 @@ export function LockScreen() {
   useEffect(() => {
     Keyboard.dismiss();
     hideMessage();
-    return holdBackButton();
   }, []);
+  // Back must not close the screens under the lock.
+  useBackButton(BackHandler.exitApp);
 
   async function removePin() {
     // The password is proof enough, even if a full disk keeps the old PIN in place.

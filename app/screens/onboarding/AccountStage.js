@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '../../../domain/accounts/index.js';
 import { Card, Notice, PillButton, Stack, TextField } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { useSession } from '../../hooks/useSession';
 import { Page } from '../../templates/Page';
@@ -74,6 +75,7 @@ export function AccountStage({ onChangeLanguage }) {
   const { tokenRefused, deletedElsewhere } = useSession();
   const { demo } = useServerConfig();
   const { mode, changeMode, control, submit, busy, failure } = useAccountForm();
+  useBackButton(mode === 'recover' && (() => changeMode('signIn')));
   const canRetry = RETRYABLE_FAILURES.includes(failure);
 
   return (

@@ -23,7 +23,7 @@ function Viewer({ page, navigation }) {
   const insets = useSafeAreaInsets();
   const images = useImages();
   const writer = useRecordWriter();
-  const { trashPage } = useTrash();
+  const { trashPages } = useTrash();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
   const pages = usePages(page.documentId);
@@ -38,8 +38,8 @@ function Viewer({ page, navigation }) {
 
   const redraw = (edit) =>
     attempt(async () => {
-      const image = await images.add(await images.dataUri(page.imageId), edit);
-      await writer.save('page', page.id, { ...page, ...image });
+      const uri = await images.dataUri(page.imageId);
+      await images.addNamed(uri, edit, (image) => writer.save('page', page.id, { ...page, ...image }));
     });
 
   async function crop() {
@@ -61,7 +61,7 @@ function Viewer({ page, navigation }) {
     if (!(await confirm(question))) return;
     if (next || previous) open(next ?? previous);
     else navigation.goBack();
-    await attempt(() => trashPage(page));
+    await attempt(() => trashPages([page]));
   }
 
   const isMissing = state === 'missing';

@@ -28,10 +28,10 @@ function DeniedNotice({ denied }) {
   );
 }
 
-export function PagesCard({ documentId }) {
+export function PagesCard({ type, documentId }) {
   const { t } = useTranslation();
   const pages = usePages(documentId);
-  const { addFrom, progress, failures, denied } = usePageImport(documentId);
+  const { addFrom, progress, failures, denied } = usePageImport({ type, id: documentId });
   return (
     <Card testID="pages">
       <Text variant="subheading">{t('pages.title')}</Text>

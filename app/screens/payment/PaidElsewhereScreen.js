@@ -1,15 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_PATENT_MONTHS, paidMonths, paidThrough } from '../../../domain/patent/index.js';
-import {
-  elsewhereSchema,
-  likelyTwin,
-  manualPaymentBody,
-  manualPaymentId,
-} from '../../../domain/payments/elsewhere.js';
+import { likelyTwin, manualPaymentBody, manualPaymentId } from '../../../domain/payments/elsewhere.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
-import { Card, ChoiceField, DateField, EmptyState, PillButton, Text } from '../../components/kit';
+import { Card, ChoiceField, DateField, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFacts } from '../../hooks/useFacts';
@@ -17,9 +11,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Page } from '../../templates/Page';
-import { useLeaving } from '../documents/useLeaving';
 import { MonthsField } from './MonthsField';
 import { ReceiptField } from './ReceiptField';
+import { useEntryForm } from './useEntryForm';
 import { dateOf, stateOf, summaryOf } from './wording';
 
 function useField(control, name) {
@@ -37,13 +31,12 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const [attempt, busy] = useAttempt();
   const others = payments.filter(({ id }) => id !== entry?.id);
   const { typed, total } = paidMonths(patent, others);
-  // Whether it adds months has no default: a guess could show a later day than the legal one.
-  const { paidOn = today, months = 1, amongTypedMonths = null, receiptImageId = null } = entry ?? {};
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(elsewhereSchema({ patent, others, today })),
-    defaultValues: { paidOn, months, amongTypedMonths, receiptImageId },
+  const { control, handleSubmit, formState, close, isRestored } = useEntryForm({
+    patent,
+    entry,
+    others,
+    today,
   });
-  const { close } = useLeaving({ isDirty: formState.isDirty });
   const monthsField = useField(control, 'months');
   const dayAfter = (count) => format.day(paidThrough(patent.issueDate, Math.min(count, MAX_PATENT_MONTHS)));
 
@@ -96,6 +89,9 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   );
   return (
     <Page testID="elsewhere-screen" footer={footer}>
+      {isRestored ? (
+        <Notice testID="elsewhere-draft" tone="warning" text={t('documents.edit.draftRestored')} />
+      ) : null}
       <Card gap="$md">
         <DateField
           testID="elsewhere-paidOn"
@@ -111,7 +107,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
         />
       </Card>
       <Card>
-        <ReceiptField {...useField(control, 'receiptImageId')} />
+        <ReceiptField {...{ attempt, busy }} {...useField(control, 'receiptImageId')} />
       </Card>
       <Text variant="caption" tone="muted">
         {t('payment.outcomes.entered')}

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, PillButton, Stack, Text } from '../../components/kit';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useReceiptPhoto } from '../../hooks/useReceiptPhoto';
 import { ReceiptImage } from './ReceiptImage';
 
 const SOURCE_ICONS = { camera: 'camera', gallery: 'image' };
 
-export function ReceiptField({ value, onChange }) {
+/** It shares the form's `attempt`, so that the payment can't be saved while its photo is still being read. */
+export function ReceiptField({ value, onChange, attempt, busy }) {
   const { t } = useTranslation();
   const { pick, deniedSource } = useReceiptPhoto();
-  const [attempt] = useAttempt();
+
   const add = (source) =>
     attempt(async () => {
       const imageId = await pick(source);
@@ -27,6 +27,7 @@ export function ReceiptField({ value, onChange }) {
           variant="outline"
           icon={icon}
           label={t(`pages.${source}`)}
+          disabled={busy}
           onPress={() => add(source)}
         />
       ))}

@@ -5,6 +5,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
+import { paperTitle } from '../documents/wording';
 
 export function ActiveShare({ share, onShow, onRevoke }) {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function ActiveShare({ share, onShow, onRevoke }) {
   const [attempt, busy] = useAttempt();
   const titles = useRecords('document')
     .filter((document) => isKept(document) && share.documentIds.includes(document.id))
-    .map((document) => t(`documents.types.${document.type}`));
+    .map((document) => paperTitle(t, document));
 
   async function revoke() {
     const question = { title: t('share.revokeTitle'), message: t('share.revokeText'), danger: true };

@@ -4,12 +4,12 @@ import QRCode from 'react-native-qrcode-svg';
 import { Dialog, PillButton, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
-import { useShares } from '../../hooks/useShares';
+import { usePassText } from '../../hooks/usePassText';
 
 export function LinkDialog({ share: { url, expiresAt }, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { passLink, isLinkCopied } = useShares();
+  const { passText, isCopied } = usePassText();
   const [attempt] = useAttempt();
   return (
     <Dialog title={t('share.ready')} onClose={onClose}>
@@ -28,8 +28,8 @@ export function LinkDialog({ share: { url, expiresAt }, onClose }) {
       </ScrollView>
       <PillButton
         testID="share-pass"
-        label={t(isLinkCopied ? 'share.copy' : 'share.send')}
-        onPress={() => attempt(() => passLink(url), isLinkCopied && t('share.copied'))}
+        label={t(isCopied ? 'share.copy' : 'share.send')}
+        onPress={() => attempt(() => passText(url), isCopied && t('share.copied'))}
       />
     </Dialog>
   );

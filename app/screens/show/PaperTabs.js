@@ -1,4 +1,10 @@
-import { currentDocument, DOCUMENT_TYPES, paperSummary } from '../../../domain/documents/index.js';
+import {
+  currentDocument,
+  DOCUMENT_TYPES,
+  nextDocumentId,
+  paperSummary,
+} from '../../../domain/documents/index.js';
+import { pagesOf } from '../../../domain/pages/index.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName } from '../../../domain/russian/index.js';
 import { Icon, Row, Text, Touchable } from '../../components/kit';
@@ -17,10 +23,16 @@ const SHORT_NAMES = {
   fingerprintCard: 'Дактилоскопия',
 };
 
+/** One of the eight can be photographed before anything is typed, and its pages are what an official wants. */
+function onlyPhotographed(type, documents, pages) {
+  const id = DOCUMENT_TYPES.includes(type) && nextDocumentId(documents, type);
+  return pagesOf(pages, id).length > 0 ? { id, type, fields: {} } : null;
+}
+
 /** Each has a `document`, or else `receipts`, which follow the patent. */
-export function tabsOf(facts) {
+export function tabsOf(facts, pages) {
   const tabs = [...DOCUMENT_TYPES, ...OTHERS_SHOWN]
-    .map((type) => currentDocument(facts.documents, type))
+    .map((type) => currentDocument(facts.documents, type) ?? onlyPhotographed(type, facts.documents, pages))
     .filter(Boolean)
     .map((document) => ({
       name: document.type,

@@ -6,6 +6,7 @@ import { Concealed, EmptyState, PillButton, Stack, Text } from '../../components
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { useLock } from '../../hooks/useLock';
+import { useRecords } from '../../hooks/useRecords';
 import { Page } from '../../templates/Page';
 import { FullScreenPages } from './FullScreenPages';
 import { PaperTabs, tabsOf } from './PaperTabs';
@@ -66,6 +67,6 @@ function Papers({ tabs, facts, navigation }) {
 export default function ShowDocumentsScreen({ navigation }) {
   const facts = useFacts();
   useLayoutEffect(() => navigation.setOptions({ title: COPY_WORDS.title }), [navigation]);
-  const tabs = tabsOf(facts);
+  const tabs = tabsOf(facts, useRecords('page'));
   return tabs.length > 0 ? <Papers {...{ tabs, facts, navigation }} /> : <NothingToShow />;
 }

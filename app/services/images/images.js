@@ -24,6 +24,7 @@ export async function openImages({ repository, replica, client, renderPicture })
   const awaitingRecord = new Set();
   // The backend's reason, by image. Forgotten at each launch, when they are offered again.
   const refusals = new Map();
+  const uploads = new Map();
   let isStopped = false;
   let isOutOfSpace = false;
 
@@ -53,7 +54,7 @@ export async function openImages({ repository, replica, client, renderPicture })
     });
   }
 
-  async function upload(id) {
+  async function uploadNow(id) {
     const epoch = currentEpoch();
     const bytes = await store.bytes(id);
     try {
@@ -64,6 +65,17 @@ export async function openImages({ repository, replica, client, renderPicture })
       return publish();
     }
     await store.markSent(id, epoch);
+  }
+
+  /** A share and the queue may want the same image, and it goes up once. */
+  async function upload(id) {
+    if (stateOf(id) !== 'savedOnPhone') return;
+    if (!uploads.has(id))
+      uploads.set(
+        id,
+        uploadNow(id).finally(() => uploads.delete(id)),
+      );
+    await uploads.get(id);
   }
 
   async function download(id) {
@@ -134,13 +146,21 @@ export async function openImages({ repository, replica, client, renderPicture })
     transfers.syncSoon();
   }
 
+  /** Stores a picture, and has `saveRecord({imageId, width, height})` name it. If that fails, the picture goes. */
+  async function addNamed(uri, edit, saveRecord) {
+    const image = await add(uri, edit);
+    await saveRecord(image).finally(() => release([image.imageId]));
+  }
+
   return {
     get: status.get,
     subscribe: status.subscribe,
     start: transfers.start,
     stop: transfers.stop,
     syncNow: transfers.syncNow,
+    upload,
     add,
+    addNamed,
     addAsIs,
     release,
     has: (id) => store.get().has(id),

@@ -1,9 +1,14 @@
+import { PAPER_TYPES } from '../../../domain/documents/index.js';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { requeueRejected } from '../sync/syncEngine.js';
 import { checkedEdit } from './checkedEdit.js';
 import { rowKey } from './replica.js';
 
 const ROW_STATES = { synced: 'synced', dirty: 'savedOnPhone', rejected: 'refused' };
+
+/** A newer app may add a type of paper. This one syncs and exports it, but has no way to show it. */
+const isReadable = ({ kind, body }) =>
+  Boolean(body) && (kind !== 'document' || PAPER_TYPES.includes(body.type));
 
 const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
@@ -22,7 +27,7 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     const cached = listsByKind.get(kind);
     if (cached?.rows === rows) return cached.records;
     const fresh = [...rows.values()]
-      .filter((row) => row.kind === kind && row.body)
+      .filter((row) => row.kind === kind && isReadable(row))
       .sort((a, b) => (a.id < b.id ? -1 : 1))
       .map(recordOf);
     const records = cached && isSameList(cached.records, fresh) ? cached.records : fresh;
@@ -32,7 +37,7 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
 
   function get(kind, id) {
     const row = replica.get().rows.get(rowKey({ kind, id }));
-    return row?.body ? recordOf(row) : null;
+    return row && isReadable(row) ? recordOf(row) : null;
   }
 
   function editedRow(edit, { rows, progress }) {

@@ -1,10 +1,22 @@
-import { codedError } from '../../utils/codedError';
+import { pagesOf } from '../../../domain/pages/index.js';
+import { codedError } from '../../utils/codedError.js';
 
-/** The server builds a share from its own copy, so whatever is still only on this phone goes up first. */
-export async function createShare({ client, sync, images }, request) {
+/**
+ * The server builds a share from its own copy, so edits and the shared pages go up first. Other images can
+ * take an hour on a weak signal, and are left to the queue.
+ */
+export async function createShare({ client, sync, records, images }, request) {
   await sync.syncNow();
   if (sync.get().state === 'savedOnPhone') throw codedError('offline');
-  await images.syncNow();
+
+  const pages = request.documentIds.flatMap((id) => pagesOf(records.list('page'), id));
+  for (const { imageId } of pages) await images.upload(imageId);
+  const states = [
+    ...request.documentIds.map((id) => records.stateOf('document', id)),
+    ...pages.flatMap(({ id, imageId }) => [records.stateOf('page', id), images.get().states.get(imageId)]),
+  ];
+  if (states.includes('refused')) throw codedError('notOnServer');
+
   const share = await client.post('/shares', request);
   await sync.syncNow();
   return share;

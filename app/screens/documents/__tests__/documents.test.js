@@ -243,3 +243,11 @@ test('raising the months on a patent with recorded payments shows the sum and as
   await editorCloses();
   expect(stored()[0].fields.monthsPaid).toBe(5);
 });
+
+test('a series and number pasted into one field go to their own', async () => {
+  await openDocuments();
+  await press('document-patent');
+  await fill({ number: '77 № 123456789' });
+  expect(screen.getByTestId('field-series')).toHaveDisplayValue('77');
+  expect(screen.getByTestId('field-number')).toHaveDisplayValue('123456789');
+});

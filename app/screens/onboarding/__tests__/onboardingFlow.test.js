@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { BackHandler } from 'react-native';
 import { nextStamp } from '../../../../domain/sync/stamps.js';
 import { renderApp } from '../../../testing/renderApp';
 import { profileBody } from '../profileValues';
@@ -179,4 +180,27 @@ test('"I already have my patent" stays tied to the entry that it was said for', 
     holdsPermit: false,
     holdsPermitForEntry: null,
   });
+});
+
+test("Android's Back steps through the stages, and leaves the app only from the first", async () => {
+  const handlers = [];
+  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  });
+  const back = () => act(async () => handlers.some((handler) => handler()));
+  await renderApp();
+  await press('auth-mode-signIn');
+  await press('auth-mode-recover');
+  for (const sight of ['auth-mode-recover', 'disclaimer-accept', 'language-en']) {
+    await back();
+    expect(screen.getByTestId(sight)).toBeTruthy();
+  }
+  expect(handlers).toEqual([]);
+
+  await press('language-en');
+  await press('change-language');
+  await back();
+  expect(screen.getByTestId('auth-submit')).toBeTruthy();
+  listening.mockRestore();
 });

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
 import { renderApp } from '../../../testing/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -96,6 +97,48 @@ test('a photo taken while Android killed the app is filed under its document at 
   expect(services.session.get().account.records.list('page')).toMatchObject([
     { documentId: 'passport-1', width: 2000, height: 1500 },
   ]);
+});
+
+test('a new paper whose editor is left before its first photo is read keeps that photo', async () => {
+  const { press, account } = await openPassport();
+  let hand;
+  picker.launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (hand = resolve)));
+  for (const testId of ['header-back', 'documents-add', 'add-receipt', 'pages-gallery', 'header-back'])
+    await press(testId);
+  await act(async () => hand({ assets: [{ uri: 'file:///400x300' }] }));
+
+  await waitFor(() => expect(account.records.list('page')).toHaveLength(1));
+  const [{ documentId }] = account.records.list('page');
+  expect(await screen.findByTestId(`document-${documentId}`)).toHaveTextContent(/Receipt/);
+});
+
+test('a renewal that is only photographed comes back after a restart, and is not left unasked', async () => {
+  const { press, account } = await openPassport();
+  await act(() => account.records.saveAll([sampleRecord('passport')]));
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///400x300' }] });
+  await press('document-renew');
+  await press('pages-gallery');
+  await screen.findByTestId('page-1');
+  screen.unmount();
+
+  const { records } = (await renderApp()).services.session.get().account;
+  await press('tab-Documents');
+  await press('document-passport');
+  await screen.findByTestId('page-1');
+  await press('document-keepOld');
+  await press('confirm-yes');
+  await screen.findByTestId('document-renew');
+  expect(records.list('page')).toMatchObject([{ documentId: 'passport-2', trashedAt: expect.any(String) }]);
+});
+
+test('a paper that is only photographed can be shown', async () => {
+  const { press } = await openPassport();
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///400x300' }] });
+  await press('pages-gallery');
+  await screen.findByTestId('page-1');
+  await press('header-back');
+  await press('documents-show');
+  expect(await screen.findByTestId('shown-page')).toBeTruthy();
 });
 
 test('a long document opens with six pages, and shows the rest on request', async () => {

@@ -34,7 +34,8 @@ const paid = { ...pending, state: 'paid', paidAt: pending.createdAt, paymentUrl:
 const HIDDEN = { includeHiddenElements: true };
 
 async function press(testId) {
-  fireEvent.press(await screen.findByTestId(testId));
+  const button = await screen.findByTestId(testId);
+  await act(async () => fireEvent.press(button));
 }
 
 test('a double tap confirms once, the page opens in a web view, and only the server closes it as paid', async () => {
@@ -104,4 +105,20 @@ test('offline after a lapse: paying needs a network, and a late payment keeps it
   await screen.findByTestId('payment-row-entered');
   expect(screen.getByText('The patent may have ended')).toBeTruthy();
   expect(within(screen.getByTestId('home', HIDDEN)).getByTestId('payment-late', HIDDEN)).toBeTruthy();
+});
+
+test('a payment made elsewhere that was half entered comes back after a restart, until it is saved', async () => {
+  await renderApp({ profile, records, now: '2027-02-20T12:00:00' });
+  for (const testId of ['quick-pay', 'payment-elsewhere', 'months-more', 'elsewhere-typed-false'])
+    await press(testId);
+  await screen.findByText(/1 \+ 2 = 3/);
+  screen.unmount();
+
+  const { localValues } = (await renderApp()).services.session.get().account;
+  for (const testId of ['quick-pay', 'payment-elsewhere']) await press(testId);
+  await screen.findByTestId('elsewhere-draft');
+  await press('elsewhere-save');
+  await screen.findByTestId('payment-row-entered');
+  expect(screen.getByTestId('months-total')).toHaveTextContent('3 of 12');
+  expect(localValues.get('paymentDraft')).toBeUndefined();
 });

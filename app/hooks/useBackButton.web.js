@@ -1,0 +1,2 @@
+// The browser's Back belongs to the navigator, and screens outside it have buttons of their own.
+export function useBackButton() {}

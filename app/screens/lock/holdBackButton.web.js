@@ -1,2 +1,0 @@
-// The browser's Back changes only what lies unseen under the lock.
-export function holdBackButton() {}

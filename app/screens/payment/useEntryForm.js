@@ -1,0 +1,40 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { elsewhereSchema } from '../../../domain/payments/elsewhere.js';
+import { useDraft } from '../../hooks/useDraft';
+import { useLeaving } from '../documents/useLeaving';
+
+/**
+ * The form for a new payment or for the `entry` being corrected. Its draft leaves out the receipt, since an
+ * image that no record names does not outlive a restart.
+ */
+export function useEntryForm({ patent, entry, others, today }) {
+  // Whether it adds months has no default: a guess could show a later day than the legal one.
+  const { paidOn = today, months = 1, amongTypedMonths = null, receiptImageId = null } = entry ?? {};
+  const { control, handleSubmit, formState, setValue, subscribe } = useForm({
+    resolver: yupResolver(elsewhereSchema({ patent, others, today })),
+    defaultValues: { paidOn, months, amongTypedMonths, receiptImageId },
+  });
+
+  const id = entry?.id ?? patent.id;
+  const [found, setDraft] = useDraft('paymentDraft');
+  const draft = found?.id === id ? found.typed : null;
+  const { keepDraft, close } = useLeaving({
+    isDirty: formState.isDirty,
+    hasDraft: Boolean(draft),
+    onDraft: (typed) => setDraft(typed && { id, typed }),
+  });
+  const keep = useRef(keepDraft);
+  keep.current = keepDraft;
+
+  useEffect(() => {
+    Object.entries(draft ?? {}).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values: { receiptImageId: _, ...typed } }) => keep.current(typed),
+    });
+  }, [draft, setValue, subscribe]);
+
+  return { control, handleSubmit, formState, close, isRestored: Boolean(draft) && formState.isDirty };
+}
