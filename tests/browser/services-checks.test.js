@@ -33,7 +33,7 @@ test('checks in the demo', async (t) => {
     await check('controlledPersons', 'found');
     await card('controlledPersons').getByText('You are on the register').waitFor();
     await check('inn', 'found');
-    await card('inn').getByText('You have a taxpayer number').waitFor();
+    await card('inn').getByText('You have a tax number').waitFor();
   });
 
   await t.test('a "clear" is dated history once the screen is opened again', async () => {
