@@ -1,7 +1,7 @@
 import { createContext, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../hooks/useAccount';
-import { Dialog, PillButton, Text } from './kit';
+import { Dialog, PillButton, Scroller, Stack, Text } from './kit';
 
 export const ConfirmContext = createContext(null);
 
@@ -21,19 +21,23 @@ export function ConfirmProvider({ children }) {
       {children}
       {question ? (
         <Dialog title={question.title} onClose={() => answer(false)}>
-          {question.message ? <Text>{question.message}</Text> : null}
-          <PillButton
-            testID="confirm-yes"
-            label={question.confirmLabel}
-            variant={question.danger ? 'danger' : 'primary'}
-            onPress={() => answer(true)}
-          />
-          <PillButton
-            testID="confirm-no"
-            label={t('common.cancel')}
-            variant="ghost"
-            onPress={() => answer(false)}
-          />
+          <Scroller>
+            <Stack gap={12}>
+              {question.message ? <Text>{question.message}</Text> : null}
+              <PillButton
+                testID="confirm-yes"
+                label={question.confirmLabel}
+                variant={question.danger ? 'danger' : 'primary'}
+                onPress={() => answer(true)}
+              />
+              <PillButton
+                testID="confirm-no"
+                label={t('common.cancel')}
+                variant="ghost"
+                onPress={() => answer(false)}
+              />
+            </Stack>
+          </Scroller>
         </Dialog>
       ) : null}
     </ConfirmContext>

@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { markLanguage } from './markLanguage';
 
 const LOADERS = {
   ru: () => import('./ru'),
@@ -24,4 +25,5 @@ export async function switchLanguage(language) {
   i18next.addResourceBundle(language, 'translation', texts);
   i18next.addResourceBundle(language, 'countries', countries);
   await i18next.changeLanguage(language);
+  markLanguage(language);
 }

@@ -34,7 +34,7 @@ export function AppRoot() {
           paddingHorizontal="$md"
           paddingVertical="$xs"
         >
-          <Text variant="caption" tone="warning" textAlign="center">
+          <Text variant="compact" tone="warning" textAlign="center">
             {t('common.demo')}
           </Text>
         </Stack>

@@ -7,8 +7,15 @@ export function PhoneColumn({ children }) {
   const { top } = useSafeAreaInsets();
   return (
     <Stack flex={1} backgroundColor="$line" alignItems="center">
-      <Stack flex={1} width="100%" maxWidth={COLUMN_WIDTH} backgroundColor="$card" paddingTop={top}>
-        <Stack flex={1} backgroundColor="$page">
+      <Stack
+        position="relative"
+        flex={1}
+        width="100%"
+        maxWidth={COLUMN_WIDTH}
+        backgroundColor="$card"
+        paddingTop={top}
+      >
+        <Stack role="main" flex={1} backgroundColor="$page">
           {children}
         </Stack>
         <Flash />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, Text } from '../components/kit';
+import { IconButton, Row, TAKES_FOCUS, Text } from '../components/kit';
 
 /** Our own header, because the stock one cuts long Tajik and Kyrgyz titles to a single line. */
 export function ScreenHeader({ navigation, options }) {
@@ -7,7 +7,7 @@ export function ScreenHeader({ navigation, options }) {
   return (
     <Row backgroundColor="$card" borderBottomWidth={1} borderColor="$line" padding="$xs" paddingRight="$md">
       <IconButton testID="header-back" icon="back" label={t('common.back')} onPress={navigation.goBack} />
-      <Text variant="subheading" flex={1}>
+      <Text variant="subheading" level={1} flex={1} {...TAKES_FOCUS}>
         {options.title}
       </Text>
     </Row>

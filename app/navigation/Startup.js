@@ -1,11 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { Stack } from '../components/kit';
+import { Spinner } from '../components/kit';
 import { DEFAULT_LANGUAGE } from '../config/languages';
 import { ServicesContext } from '../hooks/useServices';
 import { switchLanguage } from '../i18n';
 import { readStoredLanguage } from '../services/storedLanguage';
-import { useColors } from '../theme/useColors';
 import { CrashGuard } from './CrashGuard';
 import { FailureScreen } from './FailureScreen';
 import { restartApp } from './restartApp';
@@ -13,7 +11,6 @@ import { restartApp } from './restartApp';
 /** Opens the local store and the worker's language, then shows the app. */
 export function Startup({ openServices, children }) {
   const [{ services, error }, setOutcome] = useState({});
-  const { brand } = useColors();
 
   const start = useCallback(async () => {
     // The language loads even when the store fails, so that the failure can be read.
@@ -29,13 +26,7 @@ export function Startup({ openServices, children }) {
   }, [start]);
 
   if (error) return <FailureScreen error={error} onRetry={() => restartApp(start)} />;
-  if (!services) {
-    return (
-      <Stack flex={1} justifyContent="center">
-        <ActivityIndicator size="large" color={brand} />
-      </Stack>
-    );
-  }
+  if (!services) return <Spinner />;
   return (
     <ServicesContext value={services}>
       <CrashGuard>{children}</CrashGuard>

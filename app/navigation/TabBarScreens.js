@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/kit';
 import { TABS } from '../config/tabs';
@@ -8,6 +10,16 @@ import { useColors } from '../theme/useColors';
 import { tabRoutes } from './features';
 
 const { Navigator, Screen } = createBottomTabNavigator();
+
+/** In a browser the other tabs lie under the open one, where the Tab key would still reach them. */
+function TabContent({ children }) {
+  return (
+    <View inert={!useIsFocused()} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+const screenLayout = ({ children }) => <TabContent>{children}</TabContent>;
 
 export function TabBarScreens() {
   const { t } = useTranslation();
@@ -19,6 +31,8 @@ export function TabBarScreens() {
     tabBarButtonTestID: `tab-${name}`,
     tabBarIcon: ({ focused }) => <Icon name={TABS[name]} tone={focused ? 'brand' : 'muted'} />,
     tabBarInactiveTintColor: muted,
+    // Five labels have no room to grow.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: {
       fontFamily: fontFamilies.regular,
@@ -30,10 +44,12 @@ export function TabBarScreens() {
     tabBarStyle: { height: 58 + bottom },
   });
   return (
-    <Navigator backBehavior="history" screenOptions={optionsFor}>
+    <Navigator backBehavior="history" screenOptions={optionsFor} screenLayout={screenLayout}>
       {tabRoutes.map(({ name, screen }) => (
         <Screen key={name} name={name} component={screen} />
       ))}
     </Navigator>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

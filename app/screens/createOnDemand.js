@@ -1,12 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { Stack } from '../components/kit';
-
-const LOADING = (
-  <Stack flex={1} justifyContent="center">
-    <ActivityIndicator size="large" />
-  </Stack>
-);
+import { Spinner } from '../components/kit';
 
 /**
  * `onDemand(name)` is a component that shows the export `name` of the module that `importScreens` loads.
@@ -16,7 +9,7 @@ export function createOnDemand(importScreens) {
   let loaded = null;
   const load = async () => (loaded = await importScreens());
 
-  function onDemand(name, fallback = LOADING) {
+  function onDemand(name, fallback = <Spinner />) {
     return function OnDemand(props) {
       const [{ screens, error }, setOutcome] = useState({ screens: loaded });
       useEffect(() => {

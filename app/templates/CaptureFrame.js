@@ -25,7 +25,11 @@ function Shutter({ busy, ...rest }) {
     <Touchable aria-busy={busy} {...rest}>
       <Stack padding={4} borderRadius={40} borderWidth={3} borderColor="$brand">
         <Row width={60} height={60} borderRadius={30} backgroundColor="$brand" justifyContent="center">
-          {busy ? <ActivityIndicator color={onBrand} /> : <Icon name="camera" tone="onBrand" size={28} />}
+          {busy ? (
+            <ActivityIndicator aria-hidden color={onBrand} />
+          ) : (
+            <Icon name="camera" tone="onBrand" size={28} />
+          )}
         </Row>
       </Stack>
     </Touchable>

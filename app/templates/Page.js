@@ -1,7 +1,8 @@
 import { useCallback, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Stack, Text } from '../components/kit';
+import { Scroller, Stack, Text } from '../components/kit';
+import { isTextLarge } from '../theme/typeScale';
 import { AboveKeyboard } from './AboveKeyboard';
 import { RevealContext } from './Revealed';
 
@@ -16,9 +17,24 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
       ),
     [],
   );
+  const bar = footer ? (
+    <Stack
+      backgroundColor="$card"
+      borderTopWidth={1}
+      borderColor="$line"
+      paddingHorizontal="$md"
+      paddingTop={12}
+      paddingBottom={insets.bottom + 12}
+      gap="$sm"
+    >
+      {footer}
+    </Stack>
+  ) : null;
+  // A footer in large text would leave no room for the page, least of all above a keyboard.
+  const isPinned = !isTextLarge();
   return (
     <AboveKeyboard testID={testID}>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <Scroller ref={scroller} contentContainerStyle={styles.content}>
         {title || header ? (
           <Stack backgroundColor="$card" padding="$md" gap="$xs">
             {title ? <Text variant="title">{title}</Text> : null}
@@ -26,23 +42,14 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
             {header}
           </Stack>
         ) : null}
-        <Stack padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">
+        <Stack flexGrow={1} padding="$md" paddingBottom={footer ? 16 : insets.bottom + 24} gap="$md">
           <RevealContext value={reveal}>{children}</RevealContext>
         </Stack>
-      </ScrollView>
-      {footer ? (
-        <Stack
-          backgroundColor="$card"
-          borderTopWidth={1}
-          borderColor="$line"
-          paddingHorizontal="$md"
-          paddingTop={12}
-          paddingBottom={insets.bottom + 12}
-          gap="$sm"
-        >
-          {footer}
-        </Stack>
-      ) : null}
+        {isPinned ? null : bar}
+      </Scroller>
+      {isPinned ? bar : null}
     </AboveKeyboard>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

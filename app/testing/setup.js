@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-
+import { Dimensions } from 'react-native';
 import notifications from './notificationsMock';
 import { resetPrinting } from './printingMock';
 
@@ -45,3 +45,6 @@ beforeEach(async () => {
   notifications.phone.reset();
   resetPrinting();
 });
+
+// React Native's mock has text at 200%.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });

@@ -4,24 +4,25 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function FieldFrame({ label, hint, error, warning, children }) {
+/** The input names what is said about it by the ids `<id>-hint` and `<id>-problem`. */
+export function FieldFrame({ id, label, hint, error, warning, children }) {
   return (
     <Stack gap="$xs">
       {label ? <Text variant="label">{label}</Text> : null}
       {hint ? (
-        <Text variant="caption" tone="muted">
+        <Text id={id && `${id}-hint`} variant="caption" tone="muted">
           {hint}
         </Text>
       ) : null}
       {children}
-      {error ? (
-        <Text variant="caption" tone="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
-      {warning && !error ? (
-        <Text variant="caption" tone="warning">
-          {warning}
+      {error || warning ? (
+        <Text
+          id={id && `${id}-problem`}
+          variant="caption"
+          tone={error ? 'danger' : 'warning'}
+          role={error ? 'alert' : 'status'}
+        >
+          {error || warning}
         </Text>
       ) : null}
     </Stack>

@@ -1,10 +1,14 @@
 import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontFamilies } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { typeScale } from '../../theme/typeScale';
+import { announce } from './screenReader';
 
-const TEXT = { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23 };
+const { fontSize, lineHeight } = typeScale.body;
+const TEXT = { fontFamily: fontFamilies.regular, fontSize, lineHeight };
 const openInDialogs = new Set();
 
 /** Where messages appear. A dialog is a window above the app's own, so it needs one too. */
@@ -16,21 +20,29 @@ export function Flash({ inDialog }) {
     return () => void openInDialogs.delete(flash);
   }, [inDialog]);
   return (
-    <FlashMessage
-      ref={flash}
-      canRegisterAsDefault={!inDialog}
-      position="top"
-      statusBarHeight={top}
-      titleStyle={TEXT}
-    />
+    <View role="status" style={styles.over}>
+      <FlashMessage
+        ref={flash}
+        canRegisterAsDefault={!inDialog}
+        position="top"
+        statusBarHeight={top}
+        titleStyle={TEXT}
+      />
+    </View>
   );
 }
 
-export const showSuccess = (message) => showMessage({ message, backgroundColor: palette.light.brand });
+export function showSuccess(message) {
+  showMessage({ message, backgroundColor: palette.light.brand });
+  announce(message);
+}
 
 /** Shown beneath an open dialog as well, in case that closes first. */
 export function showFailure(message) {
   const failure = { message, backgroundColor: palette.light.danger, duration: 6000 };
   showMessage(failure);
+  announce(message);
   openInDialogs.forEach((flash) => flash.current?.showMessage(failure));
 }
+
+const styles = StyleSheet.create({ over: { inset: 0, pointerEvents: 'box-none', position: 'absolute' } });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
+import { isTextLarge } from '../../theme/typeScale';
 import { Badge } from './Badge';
 import { Card } from './CardSurface';
 import { Icon } from './Icon';
@@ -15,14 +16,20 @@ export function FoldingSection({ title, badge, startOpen = false, forceOpen, chi
     <Card paddingVertical="$xs" gap={0}>
       <Touchable testID={testID} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
         <Row minHeight={CONTROL_HEIGHT} gap="$sm">
-          <Text variant="label" flex={1}>
-            {title}
-          </Text>
-          {badge ? (
-            <Stack>
-              <Badge {...(typeof badge === 'string' ? { label: badge } : badge)} />
-            </Stack>
-          ) : null}
+          <Row
+            flex={1}
+            flexWrap={isTextLarge() ? 'wrap' : 'nowrap'}
+            justifyContent="space-between"
+            columnGap="$sm"
+            paddingVertical="$xs"
+          >
+            <Text variant="label">{title}</Text>
+            {badge ? (
+              <Stack>
+                <Badge {...(typeof badge === 'string' ? { label: badge } : badge)} />
+              </Stack>
+            ) : null}
+          </Row>
           <Icon name={unfolded ? 'chevronDown' : 'chevronRight'} tone="muted" size={20} />
         </Row>
       </Touchable>

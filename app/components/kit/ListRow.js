@@ -1,15 +1,17 @@
 import { CONTROL_HEIGHT } from '../../theme/metrics';
+import { isTextLarge } from '../../theme/typeScale';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function ListRow({ title, subtitle, icon, leading, badge, onPress, children, testID }) {
+export function ListRow({ title, subtitle, subtitleLang, icon, leading, badge, onPress, children, testID }) {
+  const isRoomy = !isTextLarge();
   const content = (
     <Row testID={onPress ? undefined : testID} minHeight={CONTROL_HEIGHT} gap={12} paddingVertical="$xs">
-      {leading}
-      {icon ? (
+      {isRoomy && leading}
+      {isRoomy && icon ? (
         <Stack backgroundColor="$brandTint" borderRadius="$true" padding="$sm">
           <Icon name={icon} tone="brand" />
         </Stack>
@@ -17,7 +19,7 @@ export function ListRow({ title, subtitle, icon, leading, badge, onPress, childr
       <Stack flex={1} gap={2}>
         <Text variant="label">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" lang={subtitleLang}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
+import { isTextLarge } from '../../theme/typeScale';
 import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Row } from './layout';
@@ -30,9 +31,9 @@ export function PillButton({ label, variant = 'primary', icon, busy, disabled, .
         backgroundColor={fill}
       >
         {busy ? (
-          <ActivityIndicator color={colors[tone]} />
+          <ActivityIndicator aria-hidden color={colors[tone]} />
         ) : (
-          icon && <Icon name={icon} tone={tone} size={20} />
+          icon && !isTextLarge() && <Icon name={icon} tone={tone} size={20} />
         )}
         <Text variant="label" tone={tone} textAlign="center">
           {label}

@@ -13,6 +13,7 @@ export function Ring({ percent, tone = 'brand', label, testID }) {
   return (
     <Stack
       testID={testID}
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}
@@ -31,7 +32,7 @@ export function Ring({ percent, tone = 'brand', label, testID }) {
           />
         </Svg>
       </Stack>
-      <Text variant="label" fontSize={20} lineHeight={28}>{`${percent}%`}</Text>
+      <Text variant="ring">{`${percent}%`}</Text>
     </Stack>
   );
 }

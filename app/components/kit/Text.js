@@ -1,25 +1,35 @@
-import { Text as TamaguiText } from '@tamagui/core';
+import { isWeb, Text as TamaguiText } from '@tamagui/core';
+import { typeScale } from '../../theme/typeScale';
+import { inLanguage, useAnnouncement } from './screenReader';
 
-// Lines are at least 1.35 high, so that Devanagari is not clipped.
+const bold = (size, role) => ({ ...size, fontFamily: '$heading', role });
 const VARIANTS = {
-  title: { fontSize: 26, lineHeight: 36, fontFamily: '$heading', role: 'heading', 'aria-level': 1 },
-  heading: { fontSize: 22, lineHeight: 31, fontFamily: '$heading', role: 'heading', 'aria-level': 2 },
-  subheading: { fontSize: 19, lineHeight: 27, fontFamily: '$heading', role: 'heading', 'aria-level': 3 },
-  large: { fontSize: 18, lineHeight: 26 },
-  body: { fontSize: 16, lineHeight: 23 },
-  label: { fontSize: 16, lineHeight: 23, fontFamily: '$heading' },
-  caption: { fontSize: 14, lineHeight: 20 },
+  ...typeScale,
+  title: bold(typeScale.title, 'heading'),
+  heading: bold(typeScale.heading, 'heading'),
+  subheading: bold(typeScale.subheading, 'heading'),
+  label: bold(typeScale.body),
+  ring: bold(typeScale.ring),
 };
 
-export function Text({ variant = 'body', tone, ...rest }) {
+function AnnouncedText(props) {
+  useAnnouncement(props.children);
+  return <TamaguiText {...props} />;
+}
+
+/** `lang` names a language other than the app's. Text with the role `alert` or `status` is read out. */
+export function Text({ variant = 'body', tone, lang, level = variant === 'title' ? 1 : 2, ...rest }) {
+  const { maxFontSizeMultiplier, ...props } = { ...VARIANTS[variant], ...rest };
+  const Element = props.role === 'alert' || props.role === 'status' ? AnnouncedText : TamaguiText;
   return (
-    <TamaguiText
+    <Element
       fontFamily="$body"
       color={`$${tone ?? 'text'}`}
       flexShrink={1}
       textAlign="left"
-      {...VARIANTS[variant]}
-      {...rest}
+      {...(isWeb ? props.role === 'heading' && { 'aria-level': level } : { maxFontSizeMultiplier })}
+      {...(lang && inLanguage(lang))}
+      {...props}
     />
   );
 }

@@ -1,20 +1,26 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { CONTROL_HEIGHT, fontFamilies, radius } from '../../theme/metrics';
+import { typeScale } from '../../theme/typeScale';
 import { useColors } from '../../theme/useColors';
 import { FieldBox, FieldFrame, IconButton } from './FieldFrame';
+import { describedBy } from './screenReader';
 
 export function TextField({ label, hint, error, warning, value, onChange, secret, accessory, ...input }) {
   const { t } = useTranslation();
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
+  const id = useId();
+  const problem = error || warning;
   return (
-    <FieldFrame {...{ label, hint, error, warning }}>
+    <FieldFrame {...{ id, label, hint, error, warning }}>
       <FieldBox invalid={error}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          {...describedBy(`${id}-${problem ? 'problem' : 'hint'}`, problem || hint)}
+          maxFontSizeMultiplier={typeScale.large.maxFontSizeMultiplier}
           value={String(value ?? '')}
           onChangeText={onChange}
           secureTextEntry={secret && !revealed}
@@ -43,7 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     flex: 1,
     fontFamily: fontFamilies.regular,
-    fontSize: 18,
+    fontSize: typeScale.large.fontSize,
     minHeight: CONTROL_HEIGHT,
     minWidth: 0,
     paddingHorizontal: 12,

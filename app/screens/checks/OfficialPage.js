@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, ScrollView } from 'react-native';
+import { Linking } from 'react-native';
 import { CHECKS } from '../../../domain/checks/index.js';
 import { russianDay } from '../../../domain/russian/index.js';
-import { Dialog, IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
+import { Dialog, IconButton, PillButton, Row, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { usePassText } from '../../hooks/usePassText';
@@ -23,7 +23,7 @@ export function OfficialPage({ kind, query, onClose }) {
 
   return (
     <Dialog title={t(`checks.kinds.${kind}`)} onClose={onClose}>
-      <ScrollView>
+      <Scroller>
         <Stack testID="check-official" gap="$sm">
           <Text>{t('checks.officialHint')}</Text>
           {Object.entries(query).map(([name, value]) => {
@@ -61,7 +61,7 @@ export function OfficialPage({ kind, query, onClose }) {
             {t('checks.mayHaveMoved')}
           </Text>
         </Stack>
-      </ScrollView>
+      </Scroller>
     </Dialog>
   );
 }

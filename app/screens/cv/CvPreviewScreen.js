@@ -19,7 +19,7 @@ function CvPaper({ cv: { title, name, sections } }) {
       </Stack>
       {sections.map(({ heading, entries }) => (
         <Stack key={heading} gap="$sm">
-          <Text variant="label" role="heading" aria-level={3} borderBottomWidth={1} borderColor="$outline">
+          <Text variant="label" role="heading" level={3} borderBottomWidth={1} borderColor="$outline">
             {heading}
           </Text>
           {entries.map(({ lead, text }, index) => (

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { OTHER_TYPES, otherPapers, paperSummary } from '../../../domain/documents/index.js';
 import { NEW_PAPER } from '../../../domain/documents/opening.js';
-import { Dialog, ListRow, PillButton, Text } from '../../components/kit';
+import { Dialog, ListRow, PillButton, Scroller, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { PaperGroup } from './PaperGroup';
 import { paperIcon } from './PaperPicture';
@@ -18,7 +17,7 @@ function KindDialog({ onClose }) {
   }
   return (
     <Dialog title={t('documents.list.add')} onClose={onClose}>
-      <ScrollView>
+      <Scroller>
         {OTHER_TYPES.map((type) => (
           <ListRow
             key={type}
@@ -29,7 +28,7 @@ function KindDialog({ onClose }) {
             onPress={() => add(type)}
           />
         ))}
-      </ScrollView>
+      </Scroller>
     </Dialog>
   );
 }

@@ -41,7 +41,7 @@ export function FormSection({ section, onOpen }) {
   return (
     <Card paddingHorizontal="$sm" gap="$xs">
       <Stack paddingHorizontal="$sm">
-        <Text variant="label" role="heading" aria-level={3}>
+        <Text variant="label" role="heading" lang="ru">
           {section.titleRu}
         </Text>
         {translation ? (

@@ -1,9 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { object, string } from 'yup';
-import { Dialog, Notice, PillButton, Stack, TextField } from '../../components/kit';
+import { Dialog, Notice, PillButton, Scroller, Stack, TextField } from '../../components/kit';
 
 const schema = object({ password: string().required('settings.account.passwordRequired') });
 
@@ -25,7 +24,7 @@ export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, o
 
   return (
     <Dialog title={title} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <Scroller>
         <Stack gap="$md">
           <Notice tone={danger ? 'danger' : 'muted'} {...notice} />
           <TextField
@@ -45,7 +44,7 @@ export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, o
             testID={`${testID}-submit`}
           />
         </Stack>
-      </ScrollView>
+      </Scroller>
     </Dialog>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Dialog, PillButton, Stack, Text } from '../../components/kit';
+import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { usePassText } from '../../hooks/usePassText';
@@ -13,7 +12,7 @@ export function LinkDialog({ share: { url, expiresAt }, onClose }) {
   const [attempt] = useAttempt();
   return (
     <Dialog title={t('share.ready')} onClose={onClose}>
-      <ScrollView>
+      <Scroller>
         <Stack gap="$sm" alignItems="center">
           <Stack testID="share-qr" role="img" aria-label={t('share.qrCode')}>
             <QRCode value={url} size={240} quietZone={24} />
@@ -25,7 +24,7 @@ export function LinkDialog({ share: { url, expiresAt }, onClose }) {
             {t('share.until', { time: format.minute(expiresAt) })}
           </Text>
         </Stack>
-      </ScrollView>
+      </Scroller>
       <PillButton
         testID="share-pass"
         label={t(isCopied ? 'share.copy' : 'share.send')}

@@ -59,7 +59,7 @@ function PaperTab({ tab: { name, label, isExpired }, isShown, onPress }) {
         backgroundColor={isShown ? '$brand' : '$brandTint'}
       >
         {isExpired ? <Icon name="alert" tone={tone} size={16} /> : null}
-        <Text variant="label" fontSize={14} tone={tone}>
+        <Text variant="caption" fontFamily="$heading" tone={tone}>
           {label}
         </Text>
       </Row>

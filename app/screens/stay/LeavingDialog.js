@@ -1,9 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { closeTrip, correctEntry, leavingSchema } from '../../../domain/stay/entries.js';
-import { Dialog, PillButton, Stack, Text } from '../../components/kit';
+import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
@@ -29,7 +28,7 @@ export function LeavingDialog({ editedProfile, onClose }) {
 
   return (
     <Dialog title={t('stay.leaving.title')} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <Scroller>
         <Stack gap={12}>
           {entryDate ? <Text>{t('stay.leaving.text', { day: format.day(entryDate) })}</Text> : null}
           <DayFields testID="leaving" control={control} names={['exitDate', 'nextEntryDate']} />
@@ -49,7 +48,7 @@ export function LeavingDialog({ editedProfile, onClose }) {
             />
           ) : null}
         </Stack>
-      </ScrollView>
+      </Scroller>
     </Dialog>
   );
 }

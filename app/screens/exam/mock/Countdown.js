@@ -26,7 +26,7 @@ export function Countdown({ mock }) {
         trailColor={colors.line}
       >
         {() => (
-          <Text testID="time-left" variant="caption" maxFontSizeMultiplier={1.1}>
+          <Text testID="time-left" variant="compact">
             {time}
           </Text>
         )}

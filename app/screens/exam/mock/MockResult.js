@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { currentEdition } from '../../../../domain/exam/mock.js';
-import { Card, Dialog, Icon, PillButton, Row, Stack, Text } from '../../../components/kit';
+import { Card, Dialog, Icon, PillButton, Row, Scroller, Stack, Text } from '../../../components/kit';
 import { ITEMS } from '../../../data/exam';
 import { useGo } from '../../../hooks/useGo';
 import { Page } from '../../../templates/Page';
@@ -33,13 +32,13 @@ function TaskReview({ task: { item: saved, given, right } }) {
   const { translations, explanation } = currentEdition(saved, ITEMS) ?? {};
   const item = { ...saved, translations, explanation };
   return (
-    <ScrollView>
+    <Scroller>
       <Stack gap="$md">
         <Feedback {...{ item, given, right }} />
         <Task item={item} given={given ?? undefined} isMarked />
         <Transcript clip={item.clip} />
       </Stack>
-    </ScrollView>
+    </Scroller>
   );
 }
 

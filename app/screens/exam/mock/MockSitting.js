@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { PLAYS_PER_CLIP } from '../../../../domain/exam/blueprint.js';
 import { isAnswered } from '../../../../domain/exam/marking.js';
 import { withTask } from '../../../../domain/exam/mock.js';
-import { Dialog, IconButton, Notice, PillButton, Row, Stack, Text } from '../../../components/kit';
+import { Dialog, IconButton, Notice, PillButton, Row, Scroller, Stack, Text } from '../../../components/kit';
 import { Page } from '../../../templates/Page';
 import { FlagButton } from '../task/FlagButton';
 import { Task } from '../task/Task';
@@ -78,9 +77,9 @@ export function MockSitting({ mock, store, finish }) {
       </Page>
       {showsGrid ? (
         <Dialog title={t('exam.allTasks')} onClose={() => setShowsGrid(false)}>
-          <ScrollView>
+          <Scroller>
             <TaskGrid cells={tasks.map((task) => cellOf(task, t))} current={position} onPick={moveTo} />
-          </ScrollView>
+          </Scroller>
           {unanswered > 0 ? (
             <Notice testID="unanswered" tone="warning" text={t('exam.unanswered', { tasks: unanswered })} />
           ) : null}

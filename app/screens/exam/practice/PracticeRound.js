@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isAnswered, isRight } from '../../../../domain/exam/marking.js';
 import { progressAfter } from '../../../../domain/exam/progress.js';
-import { Card, PillButton, Row, Text } from '../../../components/kit';
+import { Card, PillButton, Row, Scroller, Text } from '../../../components/kit';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useRecordWriter } from '../../../hooks/useRecordWriter';
 import { Page } from '../../../templates/Page';
@@ -42,9 +42,9 @@ export function PracticeRound({ round: { id, items, ...about }, onFinished }) {
   const isTyped = item.kind === 'typed';
   const footer = isMarked ? (
     <>
-      <ScrollView style={styles.feedback}>
+      <Scroller style={styles.feedback}>
         <Feedback item={item} given={given} right={isRight(item, given)} />
-      </ScrollView>
+      </Scroller>
       <PillButton testID="practice-next" label={t('common.next')} onPress={next} />
     </>
   ) : (

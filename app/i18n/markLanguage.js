@@ -1,0 +1,2 @@
+// A phone's screen reader keeps the voice that its owner chose.
+export function markLanguage() {}

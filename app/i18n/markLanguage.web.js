@@ -1,0 +1,3 @@
+export function markLanguage(language) {
+  document.documentElement.lang = language;
+}
