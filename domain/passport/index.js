@@ -7,7 +7,8 @@ import { readDocumentNumber, readPersonalNumber } from './fields/numbers.js';
 import { toVerdict } from './readings.js';
 import { readZone } from './zone.js';
 
-const DEFAULT_MIN_CONFIDENCE = 0.9;
+// Calibrated for modules/text-reader on damaged photos: see docs/passport.md.
+const DEFAULT_MIN_CONFIDENCE = 0.995;
 
 /**
  * Parses a machine-readable zone into `{format, kind, issuer, fields}`, or null if the lines are not one.

@@ -165,6 +165,19 @@ test('a visa gives no name, even one spelt with digits and without RUS', () => {
   }
 });
 
+test('each field says where it stands in the zone', () => {
+  const { surname, givenNames, documentNumber, birthDate } = parse(UZBEK).fields;
+  const written = ({ span: { line, from, to } }) => UZBEK[line].slice(from, to);
+  assert.deepEqual([surname, givenNames, documentNumber, birthDate].map(written), [
+    'NAMUNAEV',
+    'BOTIR<ALI<UGLI',
+    'FA0012345',
+    '660520',
+  ]);
+  assert.deepEqual(parse(INDIAN).fields.surname.span, { line: 0, from: 5, to: 7 });
+  assert.equal(parse(printZone('MRV-A')).fields.surname.span, null);
+});
+
 test('sex and citizenship', () => {
   assertField(passport({ sex: 'X' }).sex, 'X', 'sure');
   assertField(passport({ sex: '<' }).sex, 'X', 'compare');

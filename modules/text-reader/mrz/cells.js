@@ -1,11 +1,12 @@
 import { distance, lengthOf, plus, scaled } from '../image/vectors.js';
+import { lightAt } from './light.js';
 import { FIRST, SECOND, isInside, look } from './look.js';
 import { CLASS_COUNT } from './network.js';
 import { mean, range } from './numbers.js';
 import { isCharacter } from './rows.js';
 
 // Step 5: draw a smooth line through each row, and look again at every cell on it.
-// A cell is {frame, chances, blur, damaged, isInside}.
+// A cell is {frame, chances, blur, damaged, light, isInside}.
 
 // How many columns away a character still has a say in a cell's place, and in its height and slant.
 const REACH = { place: 3, height: 7 };
@@ -64,6 +65,7 @@ function readCell(pyramid, smooth, followed) {
     chances: meanChances(sights),
     blur: mean(sights.map(({ blur }) => blur)),
     damaged: mean(sights.map(({ damaged }) => damaged)),
+    light: lightAt(pyramid, frame),
     isInside: isInside(pyramid, frame),
   };
 }

@@ -9,7 +9,7 @@ export const CHARACTERS = range(0, NONE);
 // Below this chance of any allowed character, a guess would be noise.
 const LEGIBLE = 0.002;
 // A character that the image did not favour always stays doubtful.
-const OVERRULED_CONFIDENCE = 0.5;
+export const OVERRULED_CONFIDENCE = 0.5;
 
 export function choose(rule, { chances, isInside }) {
   const weighed = applyRule(rule, chances);

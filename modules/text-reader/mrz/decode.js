@@ -1,9 +1,9 @@
 import { FILLER, checkDigit } from '../../../domain/passport/characters.js';
 import { LISTED_STATES } from '../../../domain/passport/fields/codes.js';
 import { compositeParts } from '../../../domain/passport/layouts.js';
-import { CHARACTERS, choose, oddsOf, overrule, textOf } from './choices.js';
+import { CHARACTERS, OVERRULED_CONFIDENCE, choose, oddsOf, overrule, textOf } from './choices.js';
 import { ALPHABET } from './network.js';
-import { highest, mean } from './numbers.js';
+import { highest, mean, sum } from './numbers.js';
 
 // Step 6: turn the cells' chances into text. Where the image leaves a choice, what is known of zones
 // makes it, and the character is marked as doubtful.
@@ -12,6 +12,7 @@ const CHECKED = ['number', 'birth', 'expiry'];
 const STATE_CODES = [...LISTED_STATES, 'D<<'];
 // Documents with wrong check digits and unlisted states exist, so a runner-up needs at least these odds.
 const LEAST_ODDS = { checkDigit: 0.02, state: 0.03, padding: 0.002 };
+const MISPRINTED = 0.03;
 // The mean confidence under which a read is more guess than text.
 const LEAST_CONFIDENCE = 0.7;
 
@@ -31,6 +32,8 @@ function preferListedState(state) {
   }
 }
 
+const weightOf = (char) => (char === FILLER ? 0 : ALPHABET.indexOf(char) % 10);
+
 /** The text ends in its check digit, for which a blank field may have a filler. */
 const passes = (text) => checkDigit(text.slice(0, -1)) === text.slice(-1).replace(FILLER, '0');
 
@@ -49,6 +52,22 @@ function satisfyCheckDigit(field, suspects = field) {
   if (swap) overrule(swap.choice, swap.char);
 }
 
+/**
+ * A check digit that passes rules out a lone misreading, unless the two characters weigh the same, as K
+ * and a filler do. What remains is a second misreading that hides the first, or a misprinted digit.
+ */
+function creditCheckDigit(field) {
+  const doubt = sum(field.map(({ confidence }) => 1 - confidence));
+  for (const choice of field.filter(({ confidence }) => confidence > OVERRULED_CONFIDENCE)) {
+    const twins = [...ALPHABET].filter(
+      (char) => char !== choice.char && weightOf(char) === weightOf(choice.char),
+    );
+    const unseen = sum(twins.map((char) => oddsOf(choice, char)));
+    const own = 1 - choice.confidence;
+    choice.confidence = 1 - Math.min(own, unseen + own * (MISPRINTED + doubt - own));
+  }
+}
+
 const withCheck = (name, partOf) => [...partOf(name), ...partOf(`${name}Check`)];
 
 function satisfyCheckDigits(grammar, partOf) {
@@ -56,6 +75,7 @@ function satisfyCheckDigits(grammar, partOf) {
     .filter((name) => partOf(`${name}Check`).length > 0)
     .map((name) => withCheck(name, partOf));
   fields.forEach((field) => satisfyCheckDigit(field));
+  fields.filter((field) => passes(textOf(field))).forEach(creditCheckDigit);
   if (grammar.isVisa || !fields.every((field) => passes(textOf(field)))) return;
   const all = [...compositeParts(grammar), 'compositeCheck'].flatMap(partOf);
   satisfyCheckDigit(
@@ -77,6 +97,12 @@ function isZone(partOf) {
   return name.includes('<<') ? hasDates || passed >= 2 : name.includes(FILLER) && passed === CHECKED.length;
 }
 
+/** The first 36 columns of a passport's zone look like a card's, but for the P and the composite digit. */
+function isCutPassport(grammar, partOf) {
+  if (grammar.format === 'TD3' || partOf('code')[0].char !== 'P') return false;
+  return partOf('compositeCheck')[0]?.char !== checkDigit(textOf(compositeParts(grammar).flatMap(partOf)));
+}
+
 /** `{lines, confidences}`, or null if the cells hold no zone. An illegible character is a question mark. */
 export function decode(grammar, cells) {
   const choices = cells.map((row, line) =>
@@ -86,7 +112,7 @@ export function decode(grammar, cells) {
     const [line, start, end] = grammar.spans[name] ?? [0, 0, 0];
     return choices[line].slice(start, end);
   }
-  if (!isZone(partOf)) return null;
+  if (!isZone(partOf) || isCutPassport(grammar, partOf)) return null;
 
   clearPadding(partOf('name'));
   preferListedState(partOf('issuer'));

@@ -2,8 +2,9 @@ import { buildPyramid } from '../image/pyramid.js';
 import { alignRows } from './align.js';
 import { readCells } from './cells.js';
 import { decode } from './decode.js';
+import { lowerConfidences } from './doubts.js';
 import { findGeometry } from './geometry.js';
-import { explainFailure, judgeZone } from './quality.js';
+import { explainDoubts, explainFailure } from './problems.js';
 import { findNextRow, findRow, liesOn } from './rows.js';
 import { chainsOf } from './search.js';
 
@@ -30,9 +31,11 @@ function readPlacement(pyramid, placement) {
   const cells = readCells(pyramid, placement);
   const text = decode(grammar, cells);
   if (!text) return null;
+  const confidences = lowerConfidences(cells, text.confidences);
   return {
     lines: text.lines,
-    ...judgeZone(pyramid, cells, text.confidences),
+    confidences,
+    problem: explainDoubts(cells, confidences),
     cells: cells.map((row) => row.map(({ frame: { x, y } }) => ({ x, y }))),
     geometry: findGeometry(grammar, cells),
   };
