@@ -1,11 +1,15 @@
 import { brightnessAt } from '../image/grey.js';
 import { levelOf } from './look.js';
-import { median, quantile } from './numbers.js';
+import { median, quantile, range } from './numbers.js';
 
 // Plain brightness, from 0 to 255, which the network never sees: its patches are evened out.
 
 const grid = (acrosses, downs) => downs.flatMap((down) => acrosses.map((across) => ({ across, down })));
-const BODY = grid([-0.45, -0.3, -0.15, 0, 0.15, 0.3], [-0.5, -0.33, -0.17, 0, 0.17, 0.33, 0.5]);
+// Close enough together to meet a thin stem.
+const BODY = grid(
+  range(-6, 6).map((at) => at * 0.075),
+  [-0.5, -0.33, -0.17, 0, 0.17, 0.33, 0.5],
+);
 // Where no character has ink: its two sides.
 const SIDES = grid([-0.5, 0.5], [-0.45, -0.3, -0.15, 0, 0.15, 0.3, 0.45]);
 
