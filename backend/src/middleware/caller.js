@@ -6,9 +6,9 @@ function addressOf(c, proxyCount) {
   return forwarded ? forwarded.trim().replace(/^([\d.]+|\[.+\]):\d+$/, '$1') : peer;
 }
 
-function claimsOf(c, tokens) {
+async function claimsOf(c, tokens) {
   const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
-  const claims = token && tokens.read('access', token);
+  const claims = token && (await tokens.read('access', token));
   return claims && !tokens.hasExpired(claims) ? claims : null;
 }
 
@@ -19,7 +19,7 @@ function claimsOf(c, tokens) {
 export const caller =
   ({ tokens, requestRate }, { proxyCount }) =>
   async (c, next) => {
-    const [address, claims] = [addressOf(c, proxyCount), claimsOf(c, tokens)];
+    const [address, claims] = [addressOf(c, proxyCount), await claimsOf(c, tokens)];
     c.set('address', address);
     c.set('claims', claims);
     await requestRate.count(claims?.userId ?? address);

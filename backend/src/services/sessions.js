@@ -67,7 +67,7 @@ export function createSessions({ db, tokens, now }) {
   }
 
   async function refresh(refreshToken) {
-    const claims = tokens.read('refresh', refreshToken);
+    const claims = await tokens.read('refresh', refreshToken);
     if (!claims) throw unauthorized();
     if (await wasDeleted(claims)) throw new ApiError(401, 'unauthorized', { accountDeleted: true });
     if (tokens.hasExpired(claims)) throw unauthorized();

@@ -1,10 +1,13 @@
-import { createHmac, createSecretKey, randomBytes, timingSafeEqual } from 'node:crypto';
-import { SignJWT } from 'jose';
+import { randomBytes, subtle } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
 import { seal, unseal } from '../db/sealing.js';
 import { readSecret, settleSecret } from '../db/secrets.js';
 
 const SEALED_NAME = 'sealedTokens';
 const PLAIN_NAME = 'tokens';
+const ALGORITHM = 'HS256';
+// Expiry is judged at each use: an expired refresh token can still learn that its account was deleted.
+const VERIFYING = { algorithms: [ALGORITHM], currentDate: new Date(0) };
 const MAX_VERIFIED = 20_000;
 
 /** Sealed, so that a copy of the database can't be used to sign in. A secret stored plain is taken over. */
@@ -16,29 +19,30 @@ async function storedSecret(db, key) {
   return unseal(key, Buffer.from(sealed, 'base64'), SEALED_NAME);
 }
 
+function unlessRefused(error) {
+  if (!(error instanceof errors.JOSEError)) throw error;
+}
+
 /** Signed tokens. `use` (access or refresh) keeps one sort from passing as the other. */
 export async function createTokens({ db, key, secret, now }) {
-  const signingKey = createSecretKey(secret ? Buffer.from(secret) : await storedSecret(db, key));
+  const bytes = secret ? Buffer.from(secret) : await storedSecret(db, key);
+  const signingKey = await subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]);
   // A phone sends one token some thirty times, and what a signature proves never changes.
   const verified = new Map();
 
   const sign = (use, { userId, sessionId, generation, serial }, lifetimeMs) =>
     new SignJWT({ sid: sessionId, gen: generation, serial })
-      .setProtectedHeader({ alg: 'HS256' })
+      .setProtectedHeader({ alg: ALGORITHM })
       .setSubject(userId)
       .setAudience(use)
       .setExpirationTime(new Date(now() + lifetimeMs))
       .sign(signingKey);
 
-  // jose verifies on the thread pool, which takes longer than a whole idle sync and queues behind passwords.
-  function verify(token) {
-    const cut = token.lastIndexOf('.');
-    const signed = token.slice(0, cut);
-    const expected = Buffer.from(createHmac('sha256', signingKey).update(signed).digest('base64url'));
-    const given = Buffer.from(token.slice(cut + 1));
-    if (given.length !== expected.length || !timingSafeEqual(given, expected)) return null;
-
-    const { aud, exp, sub, sid, gen, serial } = JSON.parse(Buffer.from(signed.split('.')[1], 'base64url'));
+  async function verify(token) {
+    const { aud, exp, sub, sid, gen, serial } = (await jwtVerify(token, signingKey, VERIFYING)).payload;
     const claims = { use: aud, expiresAt: exp * 1000, userId: sub, sessionId: sid, generation: gen, serial };
     if (verified.size >= MAX_VERIFIED) verified.clear();
     verified.set(token, claims);
@@ -46,8 +50,8 @@ export async function createTokens({ db, key, secret, now }) {
   }
 
   /** The claims of a token that we signed for this use, expired or not, or else null. */
-  function read(use, token) {
-    const claims = verified.get(token) ?? verify(token);
+  async function read(use, token) {
+    const claims = verified.get(token) ?? (await verify(token).catch(unlessRefused));
     return claims?.use === use ? claims : null;
   }
 
