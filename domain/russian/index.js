@@ -3,6 +3,7 @@ import countryNames from 'i18n-iso-countries/langs/ru.json' with { type: 'json' 
 import { countryName, OWN_RUSSIAN_NAMES } from '../countries.js';
 import { DOCUMENT_SPECS, documentExpiry, documentValues } from '../documents/index.js';
 import { lookUp } from '../lookUp.js';
+import { latePayment } from '../payments/index.js';
 
 const OPTIONS = {
   passport: 'Паспорт',
@@ -59,7 +60,13 @@ function nameRows(fields, values) {
 // The months typed on a patent leave out later payments, so its last paid day stands in their place.
 function paidRows(document, payments) {
   const day = document.type === 'patent' && documentExpiry(document, payments);
-  return day ? [{ name: 'paidThrough', label: 'Оплачен по', value: russianDay(day) }] : [];
+  if (!day) return [];
+  const late = latePayment(document, payments);
+  const doubt = late && `${russianDay(late.paidOn)}. Действие патента могло прекратиться`;
+  return [
+    { name: 'paidThrough', label: 'Оплачен по', value: russianDay(day) },
+    { name: 'latePayment', label: 'Платёж после срока', value: doubt },
+  ];
 }
 
 /** The filled fields as `{name, label, value}`, the holder's name first. */

@@ -6,6 +6,7 @@ import { useFacts } from '../../hooks/useFacts';
 import { Page } from '../../templates/Page';
 import { DeadlineList } from '../home/DeadlineList';
 import { Section } from '../path/Section';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { LastDayCard } from './LastDayCard';
 import { TripForm } from './TripForm';
 import { TripList } from './TripList';
@@ -18,6 +19,7 @@ export default function StayScreen() {
   return (
     <Page>
       <LastDayCard stay={stay} hasEntry={Boolean(facts.profile.entryDate)} />
+      {stay.setBy === 'patent' ? <LatePaymentNotice facts={facts} /> : null}
       <Section title={t('stay.days')}>
         {stay.isOnPaper ? <Text tone="muted">{t('stay.notLimited')}</Text> : null}
         {counts.map(({ kind, days, window, daysUsed, daysLeft }) => (

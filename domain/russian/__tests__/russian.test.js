@@ -30,3 +30,12 @@ test('every choice of every paper has a Russian word', () => {
     for (const option of field.options ?? []) assert.match(russianValue(field, option), /[а-я]/i);
   }
 });
+
+test('a patent that was paid after its lapse does not pass as simply paid', () => {
+  const patent = { id: 'patent-1', type: 'patent', fields: { monthsPaid: 1 }, issueDate: '2027-01-31' };
+  const late = { state: 'paid', patentDocumentId: 'patent-1', months: 1, paidOn: '2027-03-05' };
+  assert.deepEqual(lines(patent, [late]).slice(1), [
+    'Оплачен по: 30.03.2027',
+    'Платёж после срока: 05.03.2027. Действие патента могло прекратиться',
+  ]);
+});
