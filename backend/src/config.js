@@ -23,7 +23,7 @@ function sentryOrigin(dsn) {
 }
 
 function assistantModel(env) {
-  const limits = { fallback: ANSWER_TIMEOUT_MS, max: ANSWER_TIMEOUT_MS };
+  const limits = { fallback: ANSWER_TIMEOUT_MS, min: 1, max: ANSWER_TIMEOUT_MS };
   const gateway = readGateway(env, 'ASSISTANT_MODEL', wholeNumber(env, 'ASSISTANT_MODEL_TIMEOUT_MS', limits));
   return gateway && { ...gateway, model: env.ASSISTANT_MODEL_NAME || undefined };
 }
@@ -88,22 +88,33 @@ const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
 
+export const isLoopback = (host) =>
+  host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+
 /** Passwords and passports must not cross a network in the clear. */
 export function assertSafeToListen({ host, tls, proxyCount }) {
-  const isLoopback = host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
-  if (isLoopback || tls || proxyCount > 0) return;
+  if (isLoopback(host) || tls || proxyCount > 0) return;
   throw new OperatorError(
     `HOST=${host} would serve plain HTTP to the network. Set TLS_CERT_FILE and TLS_KEY_FILE, or PROXY_COUNT=1 if your own TLS proxy stands in front.`,
   );
 }
 
+// Trimming these would sign everyone out, or open an empty store, where they were set with a stray space.
+const TAKEN_EXACTLY = ['TOKEN_SECRET', 'DATA_DIR'];
+
+const trimmed = (env) =>
+  Object.fromEntries(
+    Object.entries(env).map(([name, text]) => [name, TAKEN_EXACTLY.includes(name) ? text : text?.trim()]),
+  );
+
 /** Every setting of the server. Demo mode comes from the command line alone, never from the environment. */
-export function readConfig(env, { demo = false } = {}) {
+export function readConfig(typed, { demo = false } = {}) {
+  const env = trimmed(typed);
   if (env.TOKEN_SECRET && env.TOKEN_SECRET.length < MIN_SECRET_LENGTH) {
     throw new OperatorError(`TOKEN_SECRET must have at least ${MIN_SECRET_LENGTH} characters.`);
   }
   // The app waits 15 s for the server, so a gateway must be given up on before that.
-  const gatewayTimeoutMs = wholeNumber(env, 'GATEWAY_TIMEOUT_MS', { fallback: 10_000, max: 14_000 });
+  const gatewayTimeoutMs = wholeNumber(env, 'GATEWAY_TIMEOUT_MS', { fallback: 10_000, min: 1, max: 14_000 });
   return {
     demo,
     host: env.HOST || '127.0.0.1',

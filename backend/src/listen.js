@@ -9,6 +9,9 @@ import { OperatorError } from './errors.js';
 const KEEP_ALIVE_MS = 65_000;
 const IDLE_CHECK_MS = 50;
 
+export const originOf = ({ tls, host, port }) =>
+  `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+
 export async function listen(app, { host, port, tls }) {
   const { createServer } = tls ? https : http;
   const server = createAdaptorServer({ fetch: app.fetch, createServer, serverOptions: { ...tls } });
@@ -20,7 +23,7 @@ export async function listen(app, { host, port, tls }) {
 
   const { address, port: boundPort } = server.address();
   return {
-    url: `${tls ? 'https' : 'http'}://${isIPv6(address) ? `[${address}]` : address}:${boundPort}`,
+    url: originOf({ tls, host: address, port: boundPort }),
     /** Takes no new connections, and resolves when the requests under way are answered. */
     async close() {
       const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);

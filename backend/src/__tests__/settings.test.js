@@ -11,6 +11,9 @@ test('a bad setting is refused by name', () => {
     ['PROXY_COUNT', { PROXY_COUNT: 'yes' }],
     ['TOKEN_SECRET', { TOKEN_SECRET: 'short' }],
     ['REQUESTS_PER_MINUTE', { REQUESTS_PER_MINUTE: '0' }],
+    ['GATEWAY_TIMEOUT_MS', { GATEWAY_TIMEOUT_MS: '0' }],
+    ['ASSISTANT_MODEL_TIMEOUT_MS', { ASSISTANT_MODEL_TIMEOUT_MS: '0' }],
+    ['PAYMENT_GATEWAY_TOKEN', { PAYMENT_GATEWAY_URL: 'https://pay.example', PAYMENT_GATEWAY_TOKEN: 'токен' }],
     ['DATABASE_URL must', { DATABASE_URL: 'mysql://db.example/permits' }],
     ['needs DATA_KEY', { DATABASE_URL: 'postgres://db.example/permits' }],
     ['Set S3_SECRET_ACCESS_KEY', { ...S3, S3_SECRET_ACCESS_KEY: '' }],
@@ -36,4 +39,28 @@ test('the server leaves loopback only with TLS or a declared proxy', () => {
 test('the demo touches no database or bucket that the settings name', () => {
   const { database, bucket } = readConfig({ ...S3, DATABASE_URL: 'postgres://db.example/x' }, { demo: true });
   assert.deepEqual([database, bucket], [null, null]);
+});
+
+test('spaces and the line endings of a Windows file around a setting do not count', () => {
+  const env = {
+    ...S3,
+    HOST: 'localhost',
+    PORT: '8080',
+    PROXY_COUNT: '1',
+    DATABASE_URL: 'postgres://db.example/permits',
+    DATA_KEY: 'a'.repeat(64),
+    ASSISTANT_MODEL_URL: 'http://127.0.0.1:8081/v1',
+    ASSISTANT_MODEL_NAME: 'small',
+    PUBLIC_URL: '',
+  };
+  const padded = Object.fromEntries(Object.entries(env).map(([name, value]) => [name, ` ${value}\r`]));
+  assert.deepEqual(readConfig(padded), readConfig(env));
+});
+
+test('the token secret and the data folder are taken exactly, so that an upgrade finds both', () => {
+  const { tokenSecret, dataDir } = readConfig({
+    TOKEN_SECRET: `${'s'.repeat(32)}\r`,
+    DATA_DIR: '/srv/data ',
+  });
+  assert.deepEqual([tokenSecret.length, dataDir], [33, '/srv/data ']);
 });

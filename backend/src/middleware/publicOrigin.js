@@ -1,4 +1,6 @@
+import { isLoopback } from '../config.js';
 import { ApiError } from '../errors.js';
+import { originOf } from '../listen.js';
 
 /**
  * Sets `c.var.publicOrigin`, the start of every link that the server hands out. It never comes from a header,
@@ -7,11 +9,11 @@ import { ApiError } from '../errors.js';
 export const publicOrigin =
   ({ publicUrl, host, port, proxyCount, tls }) =>
   (c, next) => {
-    const isLocal = proxyCount === 0 && ['127.0.0.1', 'localhost'].includes(host);
+    const isLocal = proxyCount === 0 && isLoopback(host);
     if (!publicUrl && !isLocal) throw new ApiError(409, 'noPublicUrl');
     c.set(
       'publicOrigin',
-      publicUrl ?? `${tls ? 'https' : 'http'}://${host}:${c.env?.incoming?.socket.localPort ?? port}`,
+      publicUrl ?? originOf({ tls, host, port: c.env?.incoming?.socket.localPort ?? port }),
     );
     return next();
   };

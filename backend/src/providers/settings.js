@@ -13,12 +13,15 @@ export function isSafeAddress(text) {
 
 /** What `createGateway` takes, from `<prefix>_URL` and `<prefix>_TOKEN`. Null without an address. */
 export function readGateway(env, prefix, timeoutMs) {
-  const url = env[`${prefix}_URL`]?.trim();
+  const url = env[`${prefix}_URL`];
   if (!url) return null;
   if (!isSafeAddress(url) || /[?#]/.test(url)) {
     throw new OperatorError(
       `${prefix}_URL must start with https:// (http:// only on this machine) and hold no password or query.`,
     );
   }
-  return { url: url.replace(/\/+$/, ''), token: env[`${prefix}_TOKEN`]?.trim() || null, timeoutMs };
+  const token = env[`${prefix}_TOKEN`] || null;
+  // Otherwise every call would fail as if the gateway were down.
+  if (token && /[^ -~]/.test(token)) throw new OperatorError(`${prefix}_TOKEN must be one line of ASCII.`);
+  return { url: url.replace(/\/+$/, ''), token, timeoutMs };
 }
