@@ -13,6 +13,10 @@ const edit = (deviceId, time, base, id = 'insurance-1') => ({
 });
 const resent = (version) => ({ ...version, baseStamp: version.stamp });
 const removal = (version) => ({ ...version, body: null, deleted: true });
+const erasure = (version) => ({
+  ...version,
+  body: { type: 'insurance', fields: {}, trashedAt: '2027-01-06T09:00:00.000Z' },
+});
 
 const FIRST = edit('a', 1);
 const [ON_A, ON_B] = [edit('a', 2, FIRST), edit('b', 3, FIRST)];
@@ -37,6 +41,8 @@ const CASES = {
   'a deletion beats an edit that it had not seen': [[FIRST, ON_A, removal(ON_B)], [ON_A]],
   'both sides of a conflict are repeated': [[FIRST, ON_B, ON_A, ON_A, ON_B], [ON_A]],
   'a version lost before the backup beats a new edit': [[FIRST, RESTORE, ON_A, resent(ON_B)], [ON_A]],
+  'the document is then deleted for good': [[FIRST, ON_A, ON_B, erasure(edit('b', 4, ON_B))], []],
+  'an edit loses to a document that is deleted for good': [[FIRST, erasure(ON_B), ON_A], []],
   'a deletion loses': [[FIRST, removal(ON_A), ON_B], []],
   'both phones type the same': [[FIRST, ON_A, { ...ON_B, body: { ...ON_A.body, updatedAt: 'later' } }], []],
   'phones take turns': [[FIRST, ON_A, AFTER_A], []],

@@ -258,3 +258,19 @@ test("real money is never taken at another year's rate", async (t) => {
   assertRefused(await post('/payments', terms), 409, 'noRate');
   assert.deepEqual(gateway.requests, []);
 });
+
+test('the twenty-first payment of a day is refused, with the wait', async (t) => {
+  const { start, post, terms } = await openPayer(t);
+  for (let count = 0; count < 20; count += 1) await post(`/payments/${(await start(1)).id}/cancel`);
+  const { body } = await post('/payments', await terms(1));
+  assert.deepEqual(body.error, { code: 'tooManyAttempts', retryAfterSeconds: (24 * HOUR_MS) / 1000 });
+});
+
+test('an account that is deleted while the gateway is asked does not fail the follow-up', async (t) => {
+  const { api, gateway, start, post } = await openPayer(t);
+  await start(1);
+  gateway.fault = (response, reply) =>
+    post('/auth/delete-account', WORKER).then(() => response.end(JSON.stringify(reply)));
+  api.clock.time += 60_000;
+  await assert.doesNotReject(api.services.payments.followUp());
+});

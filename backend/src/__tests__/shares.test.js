@@ -119,6 +119,9 @@ test('the link starts with PUBLIC_URL whatever the headers say, and behind a pro
 
   const unnamed = await openWithPolicy(t, { env: { PROXY_COUNT: '1' } });
   assertRefused(await unnamed.post('/shares', request, unnamed.grant), 409, 'noPublicUrl');
+
+  const local = await openWithPolicy(t, { env: { HOST: '::1' } });
+  assert.match((await local.share()).url, /^http:\/\/\[::1\]:3000\/s\//);
 });
 
 test('a share is refused for odd days, unknown documents, missing pages, and past the limit', async (t) => {
@@ -146,4 +149,11 @@ test('the database holds neither the token nor the copies in the clear, and drop
   clock.time += DAY_MS;
   await services.shares.sweep();
   assert.deepEqual(await rowsOf('shares'), []);
+});
+
+test('an image that the store has lost gets the same page as any other refusal', async (t) => {
+  const { share, db, imageId, assertGone } = await openWithPolicy(t);
+  const { token } = await share();
+  await db.deleteFrom('images').execute();
+  await assertGone(`${token}/${imageId}`);
 });

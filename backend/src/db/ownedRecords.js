@@ -58,6 +58,9 @@ export function ownedRecords(db, userId, key) {
         .execute()
         .then((rows) => rows.map(opened)),
 
+    anyDeleted: (kind) =>
+      owned().select('id').where('kind', '=', kind).where('body', 'is', null).limit(1).executeTakeFirst(),
+
     async bodies() {
       const rows = await owned().selectAll().where('body', 'is not', null).execute();
       return rows.map((row) => JSON.parse(opened(row).body));

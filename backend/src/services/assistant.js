@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { anonymous } from '../../../domain/assistant/anonymous.js';
 import { allDates, articleOn, datesOn, rateOn } from '../../../domain/assistant/answer.js';
 import { findTopics } from '../../../domain/assistant/findTopics.js';
@@ -16,7 +15,7 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
 
   /** Saving the question first takes its place in the day's allowance, whatever else is being asked. */
   const saveQuestion = (userId, text) =>
-    serverRecords.change(userId, async ({ list, save, remove }) => {
+    serverRecords.change(userId, async ({ list, add, remove }) => {
       const newestFirst = (await list('chatMessage')).sort((a, b) => b.order - a.order);
       const askedToday = newestFirst.filter(
         ({ role, createdAt }) => role === 'user' && moscowDay(createdAt) === moscowDay(now()),
@@ -25,9 +24,8 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
       for (const { id } of newestFirst.slice(KEPT_MESSAGES - 2)) await remove('chatMessage', id);
 
       // Two on, since the last question may still be waiting for its answer.
-      const [id, order] = [randomUUID(), (newestFirst[0]?.order ?? 0) + 2];
-      await save('chatMessage', id, { role: 'user', text, createdAt: instant(), order });
-      return { id, order };
+      const order = (newestFirst[0]?.order ?? 0) + 2;
+      return add('chatMessage', { role: 'user', text, createdAt: instant(), order });
     });
 
   async function answerTo({ text, language: asked }, facts) {
@@ -58,12 +56,8 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
     const question = await saveQuestion(userId, request.text.trim());
     try {
       const answer = await answerTo(request, await readFacts(userId));
-      const [id, message] = [
-        randomUUID(),
-        { role: 'assistant', ...answer, createdAt: instant(), order: question.order + 1 },
-      ];
-      await serverRecords.change(userId, ({ save }) => save('chatMessage', id, message));
-      return { id, ...message };
+      const message = { role: 'assistant', ...answer, createdAt: instant(), order: question.order + 1 };
+      return await serverRecords.change(userId, ({ add }) => add('chatMessage', message));
     } catch (error) {
       // A question with no answer costs nothing.
       await serverRecords.change(userId, ({ remove }) => remove('chatMessage', question.id));

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { nextCheckTime, resultsOf } from '../../../domain/checks/index.js';
 import { ApiError } from '../errors.js';
 
@@ -7,24 +6,21 @@ const KEPT_OF_EACH_KIND = 5;
 
 export function createChecks({ provider, serverRecords, log, now }) {
   /** The result is an error until the register says otherwise, so a crash leaves nothing reassuring. */
-  function takeTurn(userId, id, { kind, query }) {
-    return serverRecords.change(userId, async ({ list, save, remove }) => {
+  function takeTurn(userId, { kind, query }) {
+    return serverRecords.change(userId, async ({ list, add, remove }) => {
       const earlier = resultsOf(await list(KIND), kind);
       const waitMs = nextCheckTime(earlier[0]) - now();
       if (waitMs > 0)
         throw new ApiError(429, 'checkTooSoon', { retryAfterSeconds: Math.ceil(waitMs / 1000) });
       for (const old of earlier.slice(KEPT_OF_EACH_KIND - 1)) await remove(KIND, old.id);
       const checkedAt = new Date(now()).toISOString();
-      const unanswered = { kind, query, checkedAt, outcome: 'error', source: null, detail: '' };
-      await save(KIND, id, unanswered);
-      return unanswered;
+      return add(KIND, { kind, query, checkedAt, outcome: 'error', source: null, detail: '' });
     });
   }
 
   async function run(userId, request) {
     if (!provider) throw new ApiError(409, 'notConfigured');
-    const id = randomUUID();
-    const unanswered = await takeTurn(userId, id, request);
+    const { id, ...unanswered } = await takeTurn(userId, request);
     const answer = await provider.check(request.kind, request.query).catch((error) => {
       log.error({ err: error }, 'Registers gateway failed');
     });

@@ -49,11 +49,16 @@ export function createImages({ db, key, imageStore, serverRecords, config, now }
     if (!isInserted) await put(userId, id, bytes);
   }
 
-  async function get(userId, id) {
+  async function find(userId, id) {
     const row = IMAGE_ID.test(id) && (await ownedImages(db, userId).find(id));
     const bytes = await open(userId, id, row);
-    if (!bytes) throw new ApiError(404, 'notFound');
-    return { contentType: row.contentType, bytes };
+    return bytes ? { contentType: row.contentType, bytes } : null;
+  }
+
+  async function get(userId, id) {
+    const image = await find(userId, id);
+    if (!image) throw new ApiError(404, 'notFound');
+    return image;
   }
 
   /** Deletes an account's images in one transaction with `alongside(transaction)`. */
@@ -110,5 +115,5 @@ export function createImages({ db, key, imageStore, serverRecords, config, now }
     for (const image of held) await moveOne(image);
   }
 
-  return { put, get, removeAll, sweep, moveToBucket };
+  return { put, find, get, removeAll, sweep, moveToBucket };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
+import { isErased } from '../../../domain/documents/trash.js';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 
 const KIND = 'lostVersion';
@@ -9,10 +10,13 @@ export const MAX_LOST_VERSIONS = { perRecord: 5, perAccount: 50 };
 
 const contentOf = (body) => ({ ...body, updatedAt: undefined });
 
-/** A document's beaten version is worth keeping unless it is a deletion or says the same as the winner. */
+export const isErasure = ({ kind, deleted, body }) => kind === 'document' && !deleted && isErased(body);
+
+/** A document's beaten version is kept unless it is a deletion, was deleted for good, or repeats the winner. */
 export const isWorthKeeping = (loser, winner) =>
   loser.kind === 'document' &&
   !loser.deleted &&
+  ![loser, winner].some(isErasure) &&
   (winner.deleted || !isDeepStrictEqual(contentOf(loser.body), contentOf(winner.body)));
 
 /** Versions that lost a sync conflict, kept as records that the worker can restore from. */
@@ -39,6 +43,13 @@ export function createLostVersions({ db, serverRecords, now }) {
       }
     });
 
+  /** What the worker deletes for good must not live on as a lost version. */
+  const forget = (transaction, userId, recordIds) =>
+    serverRecords.changeWithin(transaction, userId, async ({ list, remove }) => {
+      for (const { id, recordId } of await list(KIND))
+        if (recordIds.includes(recordId)) await remove(KIND, id);
+    });
+
   /** Deletes those that are 30 days old. */
   async function purge() {
     const cutoff = instant(-KEEP_MS);
@@ -55,5 +66,5 @@ export function createLostVersions({ db, serverRecords, now }) {
     });
   }
 
-  return { keep, purge };
+  return { keep, forget, purge };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { ownedRecords, toRow } from '../db/ownedRecords.js';
@@ -26,11 +27,19 @@ export function createServerRecords({ db, key, now }) {
       await records.savePosition({ lastSequence });
     }
 
-    return work({ ...readerOf(records), save, remove: (kind, id) => save(kind, id, null) }, transaction);
+    /** Takes over a removed record's id, or a kind that keeps only its latest would pile up deletion markers. */
+    async function add(kind, body) {
+      const id = (await records.anyDeleted(kind))?.id ?? randomUUID();
+      await save(kind, id, body);
+      return { id, ...body };
+    }
+
+    const remove = (kind, id) => save(kind, id, null);
+    return work({ ...readerOf(records), add, save, remove }, transaction);
   }
 
   /**
-   * Runs `work({get, list, save, remove}, transaction)` while holding the account's lock, which also holds
+   * Runs `work({get, list, add, save, remove}, transaction)` while holding the account's lock, which also holds
    * across servers. It must not wait for the network, or use the database outside `transaction`.
    */
   const change = (userId, work) =>

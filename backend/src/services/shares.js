@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import {
   isActiveShare,
   isKept,
@@ -11,6 +11,7 @@ import { shareLinks } from '../db/shareLinks.js';
 import { ApiError } from '../errors.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const KEPT_ENDED_SHARES = 30;
 const TOKEN_LENGTH = 32;
 // No punctuation: messengers cut it off the end of a link.
 const TOKEN_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
@@ -37,7 +38,7 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
   async function create(userId, request, linkTo) {
     const documentIds = [...new Set(request.documentIds)];
     const copies = await copiesOf(userId, documentIds);
-    const [id, token] = [randomUUID(), newToken()];
+    const token = newToken();
     const expiresAt = instant(now() + request.days * DAY_MS);
     const share = {
       token,
@@ -49,12 +50,18 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
       viewCount: 0,
     };
 
-    return serverRecords.change(userId, async ({ list, save }, transaction) => {
-      const active = (await list('share')).filter((other) => isActiveShare(other, now()));
-      if (active.length >= MAX_ACTIVE_SHARES) throw new ApiError(409, 'tooManyShares');
-      await shareLinks(transaction, key).insert({ userId, id, token, expiresAt, copies });
-      await save('share', id, share);
-      return { id, ...share };
+    return serverRecords.change(userId, async ({ list, add, remove }, transaction) => {
+      const links = shareLinks(transaction, key);
+      const newestFirst = (await list('share')).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+      const ended = newestFirst.filter((other) => !isActiveShare(other, now()));
+      if (newestFirst.length - ended.length >= MAX_ACTIVE_SHARES) throw new ApiError(409, 'tooManyShares');
+      for (const { id } of ended.slice(KEPT_ENDED_SHARES)) {
+        await links.remove(userId, id);
+        await remove('share', id);
+      }
+      const added = await add('share', share);
+      await links.insert({ userId, id: added.id, token, expiresAt, copies });
+      return added;
     });
   }
 
@@ -97,7 +104,7 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
   async function image(token, imageId) {
     const link = await liveLink(token);
     const isShared = link?.copies.some(({ pages }) => pages.some((page) => page.imageId === imageId));
-    return isShared ? images.get(link.userId, imageId) : null;
+    return isShared ? images.find(link.userId, imageId) : null;
   }
 
   /** A backup knows nothing of the links that were revoked after it was made. */

@@ -3,7 +3,7 @@ import { MAX_SYNC_BYTES, MAX_SYNC_CHANGES } from '../../../domain/sync/limits.js
 import { recordProblem } from '../../../domain/sync/records.js';
 import { ownedRecords, toRow } from '../db/ownedRecords.js';
 import { arrivesBeaten, lineageAfter, overwritesUnseen } from './lineage.js';
-import { isWorthKeeping } from './lostVersions.js';
+import { isErasure, isWorthKeeping } from './lostVersions.js';
 
 /** Sign-up is open, so one account must not be able to fill the disk. */
 export const MAX_ACCOUNT_BYTES = 32 * 1024 * 1024;
@@ -33,6 +33,7 @@ function resume(request, { syncEpoch, lastSequence }) {
 async function push(records, changes, { cursor, epoch, lastSequence, maxBytes }) {
   const overQuota = [];
   const losers = [];
+  const erasedIds = [];
   let sequence = lastSequence;
   let freeBytes = changes.length > 0 ? maxBytes - (await records.totalBytes()) : 0;
 
@@ -64,9 +65,10 @@ async function push(records, changes, { cursor, epoch, lastSequence, maxBytes })
     }
     freeBytes -= growth;
     if (stored && overwritesUnseen(stored, change, epoch)) noteConflict(toRecord(stored), change);
+    if (isErasure(change)) erasedIds.push(change.id);
     await records.put({ ...row, lineage, sequence: ++sequence });
   }
-  return { sequence, overQuota, losers };
+  return { sequence, overQuota, losers, erasedIds };
 }
 
 /** One page after `cursor`. Versions that the device has just pushed are not sent back to it. */
@@ -109,7 +111,7 @@ export function createSync({ db, key, lostVersions, maxBytes = MAX_ACCOUNT_BYTES
       const position = await (valid.length > 0 ? records.lockPosition() : records.position());
       const { lastSequence } = position;
       const { cursor, epoch } = resume(request, position);
-      const { sequence, overQuota, losers } = await push(records, valid, {
+      const { sequence, overQuota, losers, erasedIds } = await push(records, valid, {
         cursor,
         epoch,
         lastSequence,
@@ -118,6 +120,7 @@ export function createSync({ db, key, lostVersions, maxBytes = MAX_ACCOUNT_BYTES
       if (sequence !== lastSequence) await records.savePosition({ lastSequence: sequence });
       if (epoch !== position.syncEpoch) await records.savePosition({ syncEpoch: epoch });
       if (losers.length > 0) await lostVersions.keep(transaction, userId, losers);
+      if (erasedIds.length > 0) await lostVersions.forget(transaction, userId, erasedIds);
       return { ...(await pull(records, cursor, valid)), epoch, rejected: [...invalid, ...overQuota] };
     });
   }

@@ -3,7 +3,7 @@ import { moscowDay } from '../../../../domain/calendar/index.js';
 import { allPayments, newestFirst, PENDING_MS } from '../../../../domain/payments/index.js';
 import { haveSameTerms, paymentOffer } from '../../../../domain/payments/offer.js';
 import { paymentWatches } from '../../db/paymentWatches.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, tooManyAttempts } from '../../errors.js';
 import { createSettling } from './settling.js';
 import { isOpen, KIND, savePayment } from './states.js';
 
@@ -60,9 +60,8 @@ export function createPayments(parts) {
       if (open && haveSameTerms(open, terms) && open.createdAt > instant(-REUSE_FOR_MS)) {
         return savePayment(records, { ...open, ...terms, openingUntil });
       }
-      if (payments.filter(({ expiresAt }) => expiresAt > instant()).length >= MAX_PAYMENTS_A_DAY) {
-        throw new ApiError(429, 'tooManyAttempts');
-      }
+      const ends = payments.map(({ expiresAt }) => Date.parse(expiresAt)).filter((end) => end > now());
+      if (ends.length >= MAX_PAYMENTS_A_DAY) throw tooManyAttempts(Math.min(...ends) - now());
       if (open) await savePayment(records, { ...open, state: 'cancelled' });
       const id = randomUUID();
       await paymentWatches(transaction).add(userId, id, now() + OPENING_MS);

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { paymentWatches } from '../../db/paymentWatches.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, unlessAccountIsGone } from '../../errors.js';
 import { provenContentType } from '../imageCheck.js';
 import { changesAfter, isComplete, KIND, savePayment } from './states.js';
 
@@ -69,7 +69,7 @@ export function createSettling({ db, provider, serverRecords, images, log, now }
     let due;
     do {
       due = await watches.due(startedAt, ASKED_AT_ONCE);
-      await Promise.all(due.map(followUpOne));
+      await Promise.all(due.map((watch) => followUpOne(watch).catch(unlessAccountIsGone)));
     } while (due.length === ASKED_AT_ONCE);
   }
 
