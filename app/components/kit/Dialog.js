@@ -9,12 +9,17 @@ import { Flash } from './Flash';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
-/** A sheet over the screen, shown for as long as it is mounted and the app is not locked. */
-export function Dialog({ title, onClose, tall, children }) {
+/**
+ * A sheet over the screen, shown for as long as it is mounted and the app is not locked.
+ *
+ * Told to close while the share sheet is on top of it, iOS closes only that, and the dialog stays for good.
+ * So one that `isCovered` waits under the lock, empty.
+ */
+export function Dialog({ title, onClose, tall, isCovered, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLocked, isAway } = useContext(PrivacyContext);
-  if (isLocked) return null;
+  if (isLocked && !isCovered) return null;
   return (
     <Modal
       transparent
@@ -26,7 +31,7 @@ export function Dialog({ title, onClose, tall, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Stack
           flex={1}
-          opacity={isAway ? 0 : 1}
+          opacity={isAway || isLocked ? 0 : 1}
           backgroundColor="$scrim"
           justifyContent="flex-end"
           alignItems="center"
@@ -50,7 +55,7 @@ export function Dialog({ title, onClose, tall, children }) {
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
-            {children}
+            {isLocked ? null : children}
           </Stack>
         </Stack>
       </KeyboardAvoidingView>

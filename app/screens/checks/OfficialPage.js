@@ -12,7 +12,7 @@ import { usePassText } from '../../hooks/usePassText';
 export function OfficialPage({ kind, query, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [attempt] = useAttempt();
+  const [attempt, busy] = useAttempt();
   const { passText, isCopied } = usePassText();
   const [copied, setCopied] = useState(null);
   const writers = { birthDate: russianDay, passportIssueDate: russianDay, region: format.region };
@@ -22,7 +22,7 @@ export function OfficialPage({ kind, query, onClose }) {
   }
 
   return (
-    <Dialog title={t(`checks.kinds.${kind}`)} onClose={onClose}>
+    <Dialog title={t(`checks.kinds.${kind}`)} isCovered={busy} onClose={onClose}>
       <Scroller>
         <Stack testID="check-official" gap="$sm">
           <Text>{t('checks.officialHint')}</Text>

@@ -9,9 +9,9 @@ export function LinkDialog({ share: { url, expiresAt }, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { passText, isCopied } = usePassText();
-  const [attempt] = useAttempt();
+  const [attempt, busy] = useAttempt();
   return (
-    <Dialog title={t('share.ready')} onClose={onClose}>
+    <Dialog title={t('share.ready')} isCovered={busy} onClose={onClose}>
       <Scroller>
         <Stack gap="$sm" alignItems="center">
           <Stack testID="share-qr" role="img" aria-label={t('share.qrCode')}>

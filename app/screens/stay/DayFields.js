@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/kit';
 
-export function DayFields({ control, names, testID }) {
+export function DayFields({ control, names, testID, ...input }) {
   const { t } = useTranslation();
   return names.map((name) => (
     <Controller
@@ -16,6 +16,7 @@ export function DayFields({ control, names, testID }) {
           value={field.value}
           onChange={field.onChange}
           error={error && t(`stay.errors.${error.message}`)}
+          {...input}
         />
       )}
     />

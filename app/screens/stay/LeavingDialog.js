@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { closeTrip, correctEntry, leavingSchema } from '../../../domain/stay/entries.js';
 import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -8,6 +9,9 @@ import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { DayFields } from './DayFields';
+
+// On iOS the date wheels are a dialog too, and the lock could not close two at once.
+const IN_A_DIALOG = Platform.OS === 'ios' ? { accessory: null } : {};
 
 /** Closes the open trip. Given an `editedProfile` with a later entry, it also allows for a mere correction. */
 export function LeavingDialog({ editedProfile, onClose }) {
@@ -31,7 +35,12 @@ export function LeavingDialog({ editedProfile, onClose }) {
       <Scroller>
         <Stack gap={12}>
           {entryDate ? <Text>{t('stay.leaving.text', { day: format.day(entryDate) })}</Text> : null}
-          <DayFields testID="leaving" control={control} names={['exitDate', 'nextEntryDate']} />
+          <DayFields
+            testID="leaving"
+            control={control}
+            names={['exitDate', 'nextEntryDate']}
+            {...IN_A_DIALOG}
+          />
           <PillButton
             testID="leaving-save"
             label={t('common.save')}

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState, BackHandler, Share } from 'react-native';
+import { AppState, BackHandler, Modal, Share } from 'react-native';
+import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
 import { asErrand } from '../../../services/platform/errands';
 import { passLink } from '../../../services/sharing/passLink';
 import { pressEach } from '../../../testing/insuredWorker';
@@ -23,7 +24,9 @@ async function openWithPin() {
     return { remove: () => listeners.delete(listener) };
   });
   const { services } = await renderApp({ profile, now: '2027-01-06T09:00:00Z' });
-  await act(() => services.session.get().account.lock.setPin('2580'));
+  const { account } = services.session.get();
+  await act(() => account.lock.setPin('2580'));
+  return account;
 }
 
 test('the app switcher sees a cover, and the background locks screens and dialogs but keeps typed text', async () => {
@@ -73,6 +76,19 @@ test('sending a link takes no PIN, though Android answers before it leaves, but 
   expect(isLocked()).toBe(false);
   await become('background');
   expect(isLocked()).toBe(true);
+});
+
+test('a dialog beneath the share sheet is emptied by the lock, and closes only after the sheet', async () => {
+  const { records, lock } = await openWithPin();
+  let closeSheet;
+  jest.spyOn(Share, 'share').mockReturnValue(new Promise((resolve) => (closeSheet = resolve)));
+  await act(() => records.saveAll([sampleRecord('passport')]));
+  await pressEach('tab-More', 'row-Checks', 'check-official-inn', 'check-copy-birthDate');
+  await act(async () => lock.lockNow());
+  expect(screen.queryByTestId('check-official', { includeHiddenElements: true })).toBeNull();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+  await act(async () => closeSheet());
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
 });
 
 test('changing or removing the PIN takes the current one, and a new one is typed twice', async () => {
