@@ -35,7 +35,7 @@ const HIDDEN = { includeHiddenElements: true };
 
 async function press(testId) {
   const button = await screen.findByTestId(testId);
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 test('a double tap confirms once, the page opens in a web view, and only the server closes it as paid', async () => {
