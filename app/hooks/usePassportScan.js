@@ -61,7 +61,7 @@ export function usePassportScan() {
   return {
     ...outcome,
     Stage,
-    scanPhoto: (photo) => scanWith(() => recognizer.read(photo).finally(photo.release)),
+    scanPhoto: (photo) => scanWith(() => recognizer.read(photo).finally(() => photo.release())),
     /** For the demo's own button. A photo is never given to the stand-in. */
     scanSample: () =>
       scanWith(async () => (await import('../../modules/text-reader/standIn.js')).standIn.read()),

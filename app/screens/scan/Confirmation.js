@@ -8,6 +8,7 @@ import { useFacts } from '../../hooks/useFacts';
 import { useScanSaving } from '../../hooks/useScanSaving';
 import { Page } from '../../templates/Page';
 import { useLeaving } from '../documents/useLeaving';
+import { useValueText } from '../documents/useValueText';
 import { fieldList } from '../documents/wording';
 import { Cautions } from './Cautions';
 import { PagePicture } from './PhotoStrip';
@@ -39,6 +40,7 @@ function AttachedPage({ page }) {
 export function Confirmation({ scan, onRetake }) {
   const { t } = useTranslation();
   const facts = useFacts();
+  const valueText = useValueText();
   const { draft, save } = useScanSaving();
   const [attempt, busy] = useAttempt();
   const [typed, setTyped] = useState({});
@@ -76,6 +78,7 @@ export function Confirmation({ scan, onRetake }) {
       <ReviewRow
         row={row}
         page={scan.page}
+        valueText={valueText}
         isWaiting={scan.print === 'reading' && printed.includes(row)}
         typed={typed[row.name]}
         onType={(text) => setTyped((before) => ({ ...before, [row.name]: text }))}
@@ -125,7 +128,8 @@ export function Confirmation({ scan, onRetake }) {
       <Text testID={`scan-print-${scan.print}`} role="status" tone="muted">
         {t(`scan.printed.${scan.print}`)}
       </Text>
-      {printed.map(rowOf)}
+      {/* These lie below the first screenful, so they wait for the second paint. */}
+      {scan.page === undefined ? null : printed.map(rowOf)}
       <AttachedPage page={scan.page} />
       {missing.length > 0 ? (
         <Notice

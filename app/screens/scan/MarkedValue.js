@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/kit';
-import { useValueText } from '../documents/useValueText';
 
 // Where each character of DD.MM.YYYY stands in YYYY-MM-DD. The dots stand nowhere.
 const DAY_FIRST = [8, 9, null, 5, 6, null, 0, 1, 2, 3];
@@ -11,9 +10,8 @@ function charactersOf({ field, value }) {
 }
 
 /** A row's value with its doubtful characters underlined. A date is in digits, as the passport prints it. */
-export function MarkedValue({ row, ...rest }) {
+export function MarkedValue({ row, valueText, ...rest }) {
   const { t } = useTranslation();
-  const valueText = useValueText();
   const { field, value, marked, state } = row;
   const text = { variant: 'large', fontFamily: '$heading', tone: state === 'failed' ? 'danger' : 'text' };
 

@@ -6,7 +6,6 @@ import { fieldLabel } from '../documents/wording';
 import { MarkedValue } from './MarkedValue';
 import { PhotoStrip, STRIP_HEIGHT } from './PhotoStrip';
 import { RowInput } from './RowInput';
-import { useValueText } from '../documents/useValueText';
 
 const LOOKS = {
   sure: { icon: 'check', tone: 'brand' },
@@ -55,15 +54,16 @@ function Source({ row: { name, field, reading }, page }) {
           {t('scan.review.yearFirst')}
         </Text>
       ) : null}
-      {strip && reading.printed ? <PhotoStrip testID={`scan-printed-${name}`} page={page} {...stripOf(reading.printed)} /> : null}
+      {strip && reading.printed ? (
+        <PhotoStrip testID={`scan-printed-${name}`} page={page} {...stripOf(reading.printed)} />
+      ) : null}
     </Row>
   );
 }
 
 /** One field under its piece of the photo. `typed` is the worker's own text for it, if there is any. */
-export function ReviewRow({ row, page, isWaiting, typed, onType, onAccept }) {
+export function ReviewRow({ row, page, valueText, isWaiting, typed, onType, onAccept }) {
   const { t } = useTranslation();
-  const valueText = useValueText();
   const { name, field, value, state, offer, blocks } = row;
   const label = fieldLabel(t, field);
   const [wasTapped, setTapped] = useState(false);
@@ -100,7 +100,7 @@ export function ReviewRow({ row, page, isWaiting, typed, onType, onAccept }) {
       <Row>
         <Stack flex={1} gap="$xs">
           <Source row={row} page={page} />
-          {showsValue ? <MarkedValue testID={`scan-value-${name}`} row={row} /> : null}
+          {showsValue ? <MarkedValue testID={`scan-value-${name}`} row={row} valueText={valueText} /> : null}
         </Stack>
         {isOpen ? null : (
           <IconButton

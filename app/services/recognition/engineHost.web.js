@@ -1,6 +1,9 @@
 import { loadImage, pageOf, pixelsOf, rehearsalPixels } from '../../../modules/text-reader/host/pictures.js';
 import { keepAddOn } from './addOn.web';
 
+// Pixels are handed over, not copied.
+const buffersIn = ({ argument }) => (argument?.data ? [argument.data.buffer] : []);
+
 function start({ receive, onLost }) {
   const starting = import('text-reader-build/workerScript').then(({ default: script }) => {
     const address = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
@@ -13,7 +16,7 @@ function start({ receive, onLost }) {
   starting.catch(onLost);
   const whenStarted = (action) => starting.then(action).catch(onLost);
   return {
-    send: (message) => whenStarted(({ worker }) => worker.postMessage(message)),
+    send: (message) => whenStarted(({ worker }) => worker.postMessage(message, buffersIn(message))),
     stop: () =>
       whenStarted(({ worker, address }) => {
         worker.terminate();

@@ -3,6 +3,8 @@ import { codedError } from '../../utils/codedError.js';
 
 // For one step on a slow phone. Only a host that hangs or was killed unannounced takes this long.
 const PATIENCE_MS = 30_000;
+// The print is far slower to read, and nobody has to wait for it.
+const PRINT_PATIENCE_MS = 120_000;
 
 /**
  * Text recognition on this device. `read(photo)` gives `{lines, confidences, problem}`, and two steps to
@@ -30,28 +32,28 @@ export function createRecognizer(host) {
     isReadingPrint = true;
     try {
       await host.loadAddOn(its);
-      return await its.call('readPrinted');
+      return await its.call('readPrinted', undefined, PRINT_PATIENCE_MS);
     } finally {
       if (its === link) isReadingPrint = false;
     }
   }
 
-  async function readWith(its, picture) {
+  async function readWith(its, photo) {
+    const picture = await host.prepare(photo).catch((cause) => {
+      throw codedError('unreadableImage', { cause });
+    });
     const zone = await host.readZone(its, picture);
     return { ...zone, straightenPage: () => host.straightenPage(its), readPrinted: () => readPrinted(its) };
   }
 
   async function read(photo) {
-    const picture = await host.prepare(photo).catch((cause) => {
-      throw codedError('unreadableImage', { cause });
-    });
     const first = liveLink();
     try {
-      return await readWith(first, picture);
+      return await readWith(first, photo);
     } catch (error) {
       // The system kills a web view when memory is short, as it is just after a photo. A new one may live.
       if (!first.isClosed()) throw error;
-      return readWith(liveLink(), picture);
+      return readWith(liveLink(), photo);
     }
   }
 

@@ -17,11 +17,16 @@ function newPen({ width, height }) {
   return pen;
 }
 
+function pixelsOn(canvas) {
+  const { width, height, data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return { width, height, data };
+}
+
 function pixelsUnder(pen) {
-  const { width, height, data } = pen.getImageData(0, 0, pen.canvas.width, pen.canvas.height);
+  const pixels = pixelsOn(pen.canvas);
   // Safari counts a canvas against the page's memory until it is emptied.
   pen.canvas.width = 0;
-  return { width, height, data };
+  return pixels;
 }
 
 /** The browser turns it upright by its EXIF tag. */
@@ -36,6 +41,7 @@ export function loadImage(src) {
 /** An image or a canvas, shrunk to what the engine takes. */
 export function pixelsOf(picture) {
   const size = limitedSize(picture, MAX_SIDE);
+  if (picture.getContext && size.width === picture.width) return pixelsOn(picture);
   const pen = newPen(size);
   pen.imageSmoothingQuality = 'medium';
   pen.drawImage(picture, 0, 0, size.width, size.height);

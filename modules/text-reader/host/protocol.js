@@ -24,10 +24,10 @@ export function openLink(startHost, patienceMs) {
   let lastId = READY;
   let closedBy = null;
 
-  function replyTo(id) {
+  function replyTo(id, limitMs) {
     let timer;
     const reply = new Promise((resolve, reject) => {
-      timer = setTimeout(() => close(new Error('The reader did not answer')), patienceMs);
+      timer = setTimeout(() => close(new Error('The reader did not answer')), limitMs);
       waiting.set(id, { resolve, reject });
     });
     return reply.finally(() => {
@@ -48,16 +48,16 @@ export function openLink(startHost, patienceMs) {
     waiting.forEach(({ reject }) => reject(reason));
   }
 
-  async function call(method, argument) {
+  async function call(method, argument, limitMs = patienceMs) {
     await ready;
     if (closedBy) throw closedBy;
     lastId += 1;
     host.send({ id: lastId, method, argument });
-    return replyTo(lastId);
+    return replyTo(lastId, limitMs);
   }
 
   // A failed start reaches the caller through `closedBy`.
-  const ready = replyTo(READY).catch(() => {});
+  const ready = replyTo(READY, patienceMs).catch(() => {});
   const host = startHost({ receive, onLost: () => close(new Error('The reader was lost')) });
   return { call, close, isClosed: () => closedBy !== null };
 }
