@@ -4,6 +4,7 @@ export function ProgressBar({ done, total, label }) {
   const percent = total ? Math.floor((done * 100) / total) : 0;
   return (
     <Stack
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}

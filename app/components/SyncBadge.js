@@ -7,13 +7,13 @@ const LOOKS = {
   refused: { icon: 'alert', tone: 'warning' },
 };
 
-export function SyncBadge({ state, label, testID = 'sync-badge' }) {
+export function SyncBadge({ state, label, variant = 'caption', testID = 'sync-badge' }) {
   const { t } = useTranslation();
   const { icon, tone } = LOOKS[state] ?? { icon: 'phone', tone: 'muted' };
   return (
     <Row testID={testID} gap="$xs">
       <Icon name={icon} tone={tone} size={16} />
-      <Text variant="caption" tone={tone}>
+      <Text variant={variant} tone={tone}>
         {label ?? t(`common.sync.${state}`)}
       </Text>
     </Row>

@@ -7,7 +7,14 @@ export function ScreenHeader({ navigation, options }) {
   return (
     <Row backgroundColor="$card" borderBottomWidth={1} borderColor="$line" padding="$xs" paddingRight="$md">
       <IconButton testID="header-back" icon="back" label={t('common.back')} onPress={navigation.goBack} />
-      <Text variant="subheading" level={1} flex={1} {...TAKES_FOCUS}>
+      <Text
+        key={options.title}
+        lang={options.titleLang}
+        variant="subheading"
+        level={1}
+        flex={1}
+        {...TAKES_FOCUS}
+      >
         {options.title}
       </Text>
     </Row>

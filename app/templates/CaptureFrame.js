@@ -12,7 +12,7 @@ function SideButton({ icon, label, tone = 'text', ...rest }) {
   return (
     <Touchable style={styles.side} {...rest}>
       <Icon name={icon} tone={tone} size={28} />
-      <Text variant="caption" tone={tone} textAlign="center">
+      <Text variant="compact" tone={tone} textAlign="center">
         {label}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ export function Viewfinder({ preview, guide, hint, children }) {
     <Stack flexGrow={1} backgroundColor={viewfinder.ground}>
       <Stack padding={12} minHeight={96} justifyContent="center">
         {children ?? (
-          <Text role="status" color={viewfinder.ink} textAlign="center">
+          <Text variant="hint" role="status" color={viewfinder.ink} textAlign="center">
             {hint}
           </Text>
         )}

@@ -17,7 +17,9 @@ export const typeScale = {
   caption: sized(14, 20, 2),
   // These have little room to grow.
   ring: sized(20, 28, 1.2),
-  compact: sized(14, 20, 1.1),
+  hint: sized(16, 23, 1.3),
+  compact: sized(14, 20, 1.3),
+  figure: sized(14, 20, 1.1),
 };
 
 /** With large text, what stood side by side is stacked, and decoration gives up its room. */

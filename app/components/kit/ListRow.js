@@ -6,10 +6,30 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function ListRow({ title, subtitle, subtitleLang, icon, leading, badge, onPress, children, testID }) {
+const RULED_OFF = { borderTopWidth: 1, borderColor: '$line', paddingTop: 12 };
+
+/** `isRuledOff` draws a line above the row, for lists whose rows run to several lines. */
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLang,
+  icon,
+  leading,
+  badge,
+  isRuledOff,
+  onPress,
+  children,
+  testID,
+}) {
   const isRoomy = !isTextLarge();
   const content = (
-    <Row testID={onPress ? undefined : testID} minHeight={CONTROL_HEIGHT} gap={12} paddingVertical="$xs">
+    <Row
+      testID={onPress ? undefined : testID}
+      minHeight={CONTROL_HEIGHT}
+      gap={12}
+      paddingVertical="$xs"
+      {...(isRuledOff && RULED_OFF)}
+    >
       {isRoomy && leading}
       {isRoomy && icon ? (
         <Stack backgroundColor="$brandTint" borderRadius="$true" padding="$sm">

@@ -1,4 +1,5 @@
 export { Badge } from './Badge';
+export { Beside } from './Beside';
 export { Card } from './CardSurface';
 export { CheckRow } from './CheckRow';
 export { ChoiceField } from './ChoiceField';
@@ -13,7 +14,7 @@ export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { PillButton } from './PillButton';
 export { Ring } from './Ring';
-export { TAKES_FOCUS, useAnnouncement } from './screenReader';
+export { inLanguage, TAKES_FOCUS, useAnnouncement } from './screenReader';
 export { Scroller } from './Scroller';
 export { SearchSelect } from './SearchSelect';
 export { Spinner } from './Spinner';

@@ -42,7 +42,7 @@ function OwnFigures({ dates, rate, createdAt }) {
   );
 }
 
-export function Answer({ message }) {
+export function Answer({ message, isNew }) {
   const { t } = useTranslation();
   const go = useGo();
   // A newer server may know chips that this app has no screen for.
@@ -50,7 +50,9 @@ export function Answer({ message }) {
   return (
     <Card testID="answer">
       {message.title ? <Text variant="label">{message.title}</Text> : null}
-      <Text userSelect="text">{message.text}</Text>
+      <Text role={isNew ? 'alert' : undefined} userSelect="text">
+        {message.text}
+      </Text>
       <OwnFigures {...message} />
       <Row flexWrap="wrap" gap="$sm">
         {chips.map((chip) => (

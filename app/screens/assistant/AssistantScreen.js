@@ -29,7 +29,7 @@ function Question({ text }) {
 export function AssistantScreen() {
   const { t, i18n } = useTranslation();
   const chat = useChat();
-  const [{ busy, failure }, setProgress] = useState({});
+  const [{ busy, failure, isAnswered }, setProgress] = useState({});
   const [shownCount, setShownCount] = useState(MESSAGES_A_PAGE);
   const shown = chat.messages.slice(-shownCount);
   const latestQuestion = shown.filter(({ role }) => role === 'user').pop();
@@ -38,7 +38,7 @@ export function AssistantScreen() {
     setProgress({ busy: true });
     try {
       await chat.ask({ text, language: i18n.language });
-      setProgress({});
+      setProgress({ isAnswered: true });
       return true;
     } catch ({ code }) {
       setProgress({ failure: code });
@@ -69,7 +69,8 @@ export function AssistantScreen() {
           />
         ))}
       {shown.map((message) => {
-        if (message.role !== 'user') return <Answer key={message.id} message={message} />;
+        if (message.role !== 'user')
+          return <Answer key={message.id} message={message} isNew={isAnswered && message === shown.at(-1)} />;
         // An answer is read from its beginning, which is just under its question.
         const Frame = message === latestQuestion ? Revealed : Fragment;
         return (

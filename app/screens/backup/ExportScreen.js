@@ -13,6 +13,7 @@ function Outcome({ name, missing }) {
   return (
     <Notice
       testID="export-done"
+      isAlert
       tone={missing > 0 ? 'warning' : 'brand'}
       title={t('backup.export.done', { name })}
       text={missing > 0 ? t('backup.export.leftOut', { number: missing }) : t('backup.export.keep')}

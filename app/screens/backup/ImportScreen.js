@@ -109,7 +109,9 @@ function Result({ summary }) {
   return (
     <Page testID="import-done" footer={footer}>
       <Card tone="brand">
-        <Text variant="subheading">{t('backup.import.done')}</Text>
+        <Text variant="subheading" role="alert">
+          {t('backup.import.done')}
+        </Text>
         <Counts counts={countsOf(summary)} />
       </Card>
       <Remarks summary={summary} />

@@ -19,7 +19,7 @@ function Result({ result, isCurrent, query }) {
   return (
     <Stack
       testID={`check-${isFresh ? 'current' : 'earlier'}-${outcome}`}
-      role={isFresh ? 'status' : undefined}
+
       backgroundColor={`$${tone}Tint`}
       borderRadius="$true"
       padding={12}
@@ -28,7 +28,7 @@ function Result({ result, isCurrent, query }) {
       <Text variant="caption" tone="muted">
         {t(isFresh || outcome === 'error' ? 'checks.checkedAt' : 'checks.earlier', { time })}
       </Text>
-      <Text variant={isFresh ? 'label' : 'body'} tone={tone}>
+      <Text role={isFresh ? 'alert' : undefined} variant={isFresh ? 'label' : 'body'} tone={tone}>
         {t(outcome === 'error' ? 'checks.error' : `checks.outcomes.${kind}.${outcome}`)}
       </Text>
       {detail ? <Text userSelect="text">{detail}</Text> : null}

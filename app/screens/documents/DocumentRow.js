@@ -26,7 +26,7 @@ const Line = ({ tone = 'muted', children }) =>
     </Text>
   ) : null;
 
-export function DocumentRow({ summary, facts: { documents, profile }, onPress, testID }) {
+export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff, onPress, testID }) {
   const { t } = useTranslation();
   const { type, document, status } = summary;
   const paper = document ?? { type };
@@ -44,7 +44,7 @@ export function DocumentRow({ summary, facts: { documents, profile }, onPress, t
       leading={<PaperPicture paper={paper} page={pages[0]} />}
       title={takesIdCard ? t('documents.list.passportOrId') : paperTitle(t, paper)}
       subtitle={details.filter(Boolean).join(' · ')}
-      onPress={onPress}
+      {...{ isRuledOff, onPress }}
     >
       <Row flexWrap="wrap" columnGap="$sm" rowGap={2}>
         <Badge {...statusBadge(t, isEarlier ? 'replaced' : status)} />

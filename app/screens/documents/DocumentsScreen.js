@@ -56,7 +56,7 @@ export default function DocumentsScreen() {
   const [query, setQuery] = useState('');
   const searched = useDeferredValue(query.trim());
   const header = (
-    <Stack gap="$sm">
+    <Stack gap="$sm" paddingTop="$xs">
       <ShowDocumentsButton testID="documents-show" />
       <TextField
         testID="documents-search"

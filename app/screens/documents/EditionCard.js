@@ -24,7 +24,11 @@ export function EditionCard({ type, edition, facts, onSwitch }) {
   const canRenew = document && !isEarlier && !NEVER_RENEWED.includes(type);
   return (
     <Card testID="document-edition">
-      {nameRu ? <Text variant="label">{nameRu}</Text> : null}
+      {nameRu ? (
+        <Text variant="label" lang="ru">
+          {nameRu}
+        </Text>
+      ) : null}
       {summary ? (
         <>
           <Badge {...statusBadge(t, isEarlier ? 'replaced' : summary.status)} />

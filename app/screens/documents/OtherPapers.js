@@ -24,6 +24,7 @@ function KindDialog({ onClose }) {
             testID={`add-${type}`}
             icon={paperIcon({ type })}
             title={paperTitle(t, { type })}
+            subtitleLang="ru"
             subtitle={russianName(t, { type })}
             onPress={() => add(type)}
           />

@@ -12,14 +12,15 @@ export function PaperGroup({ testID, title, summaries, facts, children }) {
   return (
     <Stack testID={testID} gap="$sm">
       <Text variant="subheading">{title}</Text>
-      <Card gap="$md">
-        {summaries.map((summary) => {
+      <Card>
+        {summaries.map((summary, index) => {
           const id = ownId(summary);
           return (
             <DocumentRow
               key={id ?? summary.type}
               testID={`document-${id ?? summary.type}`}
               {...{ summary, facts }}
+              isRuledOff={index > 0}
               onPress={() => go('DocumentEdit', { type: summary.type, id })}
             />
           );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { readiness } from '../../../domain/documents/index.js';
-import { Card, Icon, Ring, Row, Stack, Text } from '../../components/kit';
+import { Beside, Card, Icon, Ring, Row, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { paperTitle } from './wording';
 
@@ -16,25 +16,26 @@ export function ReadinessCard({ facts }) {
       testID="documents-readiness"
       onPress={next && (() => go('DocumentEdit', { type: next.type, focus }))}
     >
-      <Row gap="$md">
-        <Ring testID="documents-ring" percent={percent} tone={tone} label={t('documents.list.readiness')} />
-        <Stack flex={1} gap={2}>
-          <Text variant="label">{t('documents.list.completeOf', { complete, total })}</Text>
-          <Text variant="caption" tone="muted">
-            {next
-              ? t(`documents.list.raise.${next.status}`, { percent: percentWithOneMore })
-              : t('documents.list.allComplete')}
-          </Text>
-          {next ? (
-            <Row gap="$xs">
-              <Text variant="label" tone={tone}>
-                {paperTitle(t, next.document ?? next)}
-              </Text>
-              <Icon name="chevronRight" tone={tone} size={18} />
-            </Row>
-          ) : null}
-        </Stack>
-      </Row>
+      <Beside
+        picture={
+          <Ring testID="documents-ring" percent={percent} tone={tone} label={t('documents.list.readiness')} />
+        }
+      >
+        <Text variant="label">{t('documents.list.completeOf', { complete, total })}</Text>
+        <Text variant="caption" tone="muted">
+          {next
+            ? t(`documents.list.raise.${next.status}`, { percent: percentWithOneMore })
+            : t('documents.list.allComplete')}
+        </Text>
+        {next ? (
+          <Row gap="$xs">
+            <Text variant="label" tone={tone}>
+              {paperTitle(t, next.document ?? next)}
+            </Text>
+            <Icon name="chevronRight" tone={tone} size={18} />
+          </Row>
+        ) : null}
+      </Beside>
     </Card>
   );
 }

@@ -20,7 +20,7 @@ export function LessonsScreen() {
                 <Stack key={point.ru} gap={2}>
                   <Text>{point[language]}</Text>
                   {language === 'ru' ? null : (
-                    <Text variant="caption" tone="link">
+                    <Text variant="caption" tone="link" lang="ru">
                       {point.ru}
                     </Text>
                   )}

@@ -10,10 +10,17 @@ export function PartChart({ part, scores }) {
   return (
     <Stack gap="$xs">
       <Text variant="label">{t(`exam.parts.${part.name}`)}</Text>
-      <Row position="relative" gap={6} alignItems="flex-end">
+      <Row
+        accessible
+        role="img"
+        aria-label={`${scores.join(', ')}. ${t('exam.passMark', part)}`}
+        position="relative"
+        gap={6}
+        alignItems="flex-end"
+      >
         {scores.map((score, index) => (
           <Stack key={index} flex={1} maxWidth={32}>
-            <Text variant="caption" tone="muted" textAlign="center">
+            <Text variant="figure" tone="muted" textAlign="center">
               {score}
             </Text>
             <Stack height={HEIGHT} justifyContent="flex-end" backgroundColor="$line">

@@ -20,6 +20,7 @@ function FormCard({ template, facts }) {
         testID={`form-${template}`}
         icon="form"
         title={t(`forms.names.${template}`)}
+        subtitleLang="ru"
         subtitle={russianBeside(i18n, nameRu)}
         badge={
           missing

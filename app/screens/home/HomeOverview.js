@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { listDeadlines } from '../../../domain/deadlines/index.js';
 import { readiness } from '../../../domain/documents/index.js';
 import { nextStep } from '../../../domain/path/index.js';
-import { Card, EmptyState } from '../../components/kit';
+import { Card, EmptyState, Stack } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
@@ -59,10 +59,10 @@ export default function HomeOverview() {
       title={t('home.greeting')}
       subtitle={`${format.day(facts.today)} · ${t(`common.statuses.${status}`)}`}
       header={
-        <>
+        <Stack gap={12}>
           <LiveSyncBadge />
           <ShowDocumentsButton testID="home-show" />
-        </>
+        </Stack>
       }
     >
       {status === 'patent' ? <LatePaymentNotice facts={facts} /> : null}

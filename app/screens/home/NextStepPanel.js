@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListRow, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
+import { isTextLarge } from '../../theme/typeScale';
 import { STEP_SIGNS } from '../path/signage';
 import { StepBadges } from '../path/StepBadges';
 import { StepDates } from '../path/StepDates';
@@ -26,9 +27,11 @@ export function NextStepPanel({ step }) {
           </Text>
           <StepName kind={step.kind} variant="heading" />
         </Stack>
-        <Stack backgroundColor={`$${tone}Tint`} borderRadius="$true" padding={10}>
-          <Icon name={STEP_SIGNS[step.kind].icon} tone={tone} size={28} />
-        </Stack>
+        {isTextLarge() ? null : (
+          <Stack backgroundColor={`$${tone}Tint`} borderRadius="$true" padding={10}>
+            <Icon name={STEP_SIGNS[step.kind].icon} tone={tone} size={28} />
+          </Stack>
+        )}
       </Row>
       <StepDates step={step} variant="label" />
       <StepBadges step={step} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Ring, Row, Stack, Text } from '../../components/kit';
+import { Beside, Card, Icon, Ring, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 
 const NAMED_DOCUMENTS = 2;
@@ -21,21 +21,23 @@ export function ReadinessPanel({ readiness: { percent, missing }, hasOverdue }) 
   const go = useGo();
   return (
     <Card testID="home-readiness" onPress={() => go('Documents')}>
-      <Row gap={12}>
-        <Ring percent={percent} tone={hasOverdue ? 'danger' : 'brand'} label={t('home.readiness.title')} />
-        <Stack flex={1} gap={2}>
-          <Text variant="label">{t('home.readiness.title')}</Text>
-          {hasOverdue ? (
-            <Text variant="caption" tone="danger">
-              {t('home.readiness.overdueFirst')}
-            </Text>
-          ) : null}
-          <Text variant="caption" tone="muted">
-            {describeMissing(missing, t)}
+      <Beside
+        gap={12}
+        picture={
+          <Ring percent={percent} tone={hasOverdue ? 'danger' : 'brand'} label={t('home.readiness.title')} />
+        }
+        end={<Icon name="chevronRight" tone="muted" size={20} />}
+      >
+        <Text variant="label">{t('home.readiness.title')}</Text>
+        {hasOverdue ? (
+          <Text variant="caption" tone="danger">
+            {t('home.readiness.overdueFirst')}
           </Text>
-        </Stack>
-        <Icon name="chevronRight" tone="muted" size={20} />
-      </Row>
+        ) : null}
+        <Text variant="caption" tone="muted">
+          {describeMissing(missing, t)}
+        </Text>
+      </Beside>
     </Card>
   );
 }

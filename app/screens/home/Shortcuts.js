@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, Stack, Text } from '../../components/kit';
+import { Card, Icon, ListRow, Row, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
+import { isTextLarge } from '../../theme/typeScale';
 
 const toDocument = (type, icon) => ({ name: type, icon, route: ['DocumentEdit', { type }] });
 
@@ -18,6 +19,20 @@ export function Shortcuts({ status }) {
     MAIN_DOCUMENT[status],
     { name: 'assistant', icon: 'chat', route: ['Assistant'] },
   ];
+  if (isTextLarge()) {
+    return (
+      <Card>
+        {shortcuts.map(({ name, route }) => (
+          <ListRow
+            key={name}
+            testID={`quick-${name}`}
+            title={t(`home.actions.${name}`)}
+            onPress={() => go(...route)}
+          />
+        ))}
+      </Card>
+    );
+  }
   return (
     <Row gap="$sm" alignItems="stretch">
       {shortcuts.map(({ name, icon, route }) => (

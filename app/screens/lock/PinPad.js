@@ -75,11 +75,17 @@ export function PinPad({ title, problem, disabled, onComplete }) {
   );
   return (
     <Stack gap={12} width="100%" maxWidth={320} alignSelf="center">
-      <Text testID="pin-title" variant="heading" textAlign="center">
+      <Text testID="pin-title" level={1} variant="heading" textAlign="center">
         {title}
       </Text>
       <Dots filled={typed.length} />
-      <Text testID="pin-problem" aria-live="polite" tone="danger" textAlign="center" minHeight={46}>
+      <Text
+        testID="pin-problem"
+        role={disabled ? 'timer' : 'alert'}
+        tone="danger"
+        textAlign="center"
+        minHeight={46}
+      >
         {typed ? '' : problem}
       </Text>
       <Stack gap="$sm">

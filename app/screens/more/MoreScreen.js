@@ -6,6 +6,7 @@ import { useGo } from '../../hooks/useGo';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Page } from '../../templates/Page';
+import { Section } from '../path/Section';
 
 export default function MoreScreen() {
   const { t } = useTranslation();
@@ -14,36 +15,30 @@ export default function MoreScreen() {
   const { state } = useSyncStatus();
   const { profile, payments } = useFacts();
   const paysPatent = profile.status === 'patent' || payments.length > 0;
+  const row = (route, icon, titleKey) => (
+    <ListRow testID={`row-${route}`} icon={icon} title={t(titleKey)} onPress={() => go(route)} />
+  );
   return (
     <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
-      <Card>
-        {paysPatent ? (
-          <ListRow
-            testID="row-Payment"
-            icon="wallet"
-            title={t('payment.title')}
-            onPress={() => go('Payment')}
-          />
-        ) : null}
-        <ListRow testID="row-Checks" icon="shield" title={t('checks.title')} onPress={() => go('Checks')} />
-        <ListRow
-          testID="row-Assistant"
-          icon="chat"
-          title={t('assistant.title')}
-          onPress={() => go('Assistant')}
-        />
-        <ListRow testID="row-Share" icon="qrCode" title={t('share.title')} onPress={() => go('Share')} />
-        <ListRow testID="row-Forms" icon="form" title={t('forms.title')} onPress={() => go('Forms')} />
-        <ListRow testID="row-Photo" icon="portrait" title={t('photo.title')} onPress={() => go('Photo')} />
-        <ListRow testID="row-Cv" icon="cv" title={t('cv.title')} onPress={() => go('Cv')} />
-        <ListRow testID="row-Stay" icon="calendar" title={t('stay.title')} onPress={() => go('Stay')} />
-        <ListRow
-          testID="row-Settings"
-          icon="settings"
-          title={t('common.settings')}
-          onPress={() => go('Settings')}
-        />
+      <Card paddingVertical="$sm">
+        {row('Assistant', 'chat', 'assistant.title')}
+        {row('Settings', 'settings', 'common.settings')}
       </Card>
+      <Section title={t('common.more.rightToWork')}>
+        <Card paddingVertical="$sm">
+          {paysPatent ? row('Payment', 'wallet', 'payment.title') : null}
+          {row('Checks', 'shield', 'checks.title')}
+          {row('Stay', 'calendar', 'stay.title')}
+        </Card>
+      </Section>
+      <Section title={t('common.more.paperwork')}>
+        <Card paddingVertical="$sm">
+          {row('Share', 'qrCode', 'share.title')}
+          {row('Forms', 'form', 'forms.title')}
+          {row('Photo', 'portrait', 'photo.title')}
+          {row('Cv', 'cv', 'cv.title')}
+        </Card>
+      </Section>
       <Notice text={t('common.privateService')} />
     </Page>
   );

@@ -94,6 +94,7 @@ export function AccountStage({ onChangeLanguage }) {
           {failure && (
             <Notice
               testID="auth-failure"
+              isAlert
               tone={canRetry ? 'warning' : 'danger'}
               text={t(`onboarding.account.failures.${failure}`)}
             />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, PillButton, Row, Stack, Text } from '../../components/kit';
+import { Beside, Card, PillButton, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Page } from '../../templates/Page';
 import { ChangeLanguageButton } from './ChangeLanguageButton';
@@ -33,13 +33,10 @@ export function DisclaimerStage({ onAccept, onChangeLanguage }) {
       <Card>
         <Stack gap="$md">
           {POINTS.map(({ key, icon }) => (
-            <Row key={key} gap="$md" alignItems="flex-start">
-              <Emblem icon={icon} />
-              <Stack flex={1}>
-                <Text variant="label">{t(`onboarding.disclaimer.${key}.title`)}</Text>
-                <Text tone="muted">{t(`onboarding.disclaimer.${key}.text`)}</Text>
-              </Stack>
-            </Row>
+            <Beside key={key} alignItems="flex-start" picture={<Emblem icon={icon} />}>
+              <Text variant="label">{t(`onboarding.disclaimer.${key}.title`)}</Text>
+              <Text tone="muted">{t(`onboarding.disclaimer.${key}.text`)}</Text>
+            </Beside>
           ))}
         </Stack>
       </Card>

@@ -3,6 +3,7 @@ import { Card, Icon, Row, Stack, Text } from '../../components/kit';
 import { LANGUAGES } from '../../config/languages';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Page } from '../../templates/Page';
+import { isTextLarge } from '../../theme/typeScale';
 import { Emblem } from './Emblem';
 
 // All six show at once, each in its own language, for those who can't read the rest yet.
@@ -22,7 +23,7 @@ export function LanguageStage({ current, onChoose }) {
     <Page>
       <Stack alignItems="center" gap="$sm" paddingVertical="$md">
         <Emblem icon="passport" size={80} />
-        <Text variant="heading" textAlign="center">
+        <Text variant="heading" level={1} textAlign="center">
           {t('onboarding.welcome.title')}
         </Text>
         <Text tone="muted" textAlign="center">
@@ -35,7 +36,7 @@ export function LanguageStage({ current, onChoose }) {
       </Row>
       <Row flexWrap="wrap" gap="$sm" alignItems="stretch">
         {LANGUAGES.map(({ code, name }) => (
-          <Stack key={code} flexBasis="45%" flexGrow={1}>
+          <Stack key={code} flexBasis={isTextLarge() ? '100%' : '45%'} flexGrow={1}>
             <Card
               testID={`language-${code}`}
               paddingHorizontal="$xs"
@@ -43,10 +44,10 @@ export function LanguageStage({ current, onChoose }) {
               tone={code === current ? 'brand' : undefined}
               onPress={() => attempt(() => onChoose(code))}
             >
-              <Text variant="subheading" textAlign="center">
+              <Text variant="subheading" role={undefined} lang={code} textAlign="center">
                 {name}
               </Text>
-              <Text variant="caption" tone="muted" textAlign="center">
+              <Text variant="caption" lang={code} tone="muted" textAlign="center">
                 {GREETINGS[code]}
               </Text>
             </Card>

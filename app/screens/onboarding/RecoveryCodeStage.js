@@ -33,7 +33,13 @@ export function RecoveryCodeStage() {
       <Card>
         <Stack alignItems="center" gap="$sm">
           <Emblem icon="key" size={56} />
-          <Text testID="recovery-code" variant="subheading" textAlign="center" userSelect="text">
+          <Text
+            testID="recovery-code"
+            variant="subheading"
+            role={undefined}
+            textAlign="center"
+            userSelect="text"
+          >
             {recoveryCode}
           </Text>
           <Text tone="muted" textAlign="center">

@@ -18,7 +18,7 @@ export function PageTools({ tools, busy }) {
         >
           <Stack alignItems="center" gap={2} paddingVertical="$xs">
             <Icon name={icon} tone={name === 'delete' ? 'danger' : 'brand'} />
-            <Text variant="caption" textAlign="center">
+            <Text variant="compact" textAlign="center">
               {t(`pages.tools.${name}`)}
             </Text>
           </Stack>

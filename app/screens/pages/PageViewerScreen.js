@@ -95,7 +95,7 @@ function Viewer({ page, navigation }) {
       <Stack backgroundColor="$card" padding="$sm" paddingBottom={insets.bottom + 8} gap="$xs">
         {frame ? (
           <>
-            <Text variant="caption" tone="muted" textAlign="center">
+            <Text variant="compact" tone="muted" textAlign="center">
               {t('pages.cropHint')}
             </Text>
             <PillButton testID="crop-save" label={t('common.save')} busy={busy} onPress={crop} />
@@ -112,15 +112,15 @@ function Viewer({ page, navigation }) {
                 onPress={() => open(previous)}
               />
               <Stack flex={1} alignItems="center">
-                <Text testID="viewer-position" variant="label">
+                <Text testID="viewer-position" role="status" variant="hint" fontFamily="$heading">
                   {position}
                 </Text>
                 {isMissing ? (
-                  <Text variant="caption" tone="muted">
+                  <Text variant="compact" tone="muted">
                     {t('pages.notHereYet')}
                   </Text>
                 ) : (
-                  <SyncBadge state={state} />
+                  <SyncBadge state={state} variant="compact" />
                 )}
               </Stack>
               <IconButton

@@ -9,7 +9,9 @@ function Clinic({ clinic: { name, city, addressText, sourceDate } }) {
   const { t } = useTranslation();
   return (
     <ListRow icon="mapPin" title={name}>
-      <Text userSelect="text">{[city, addressText].filter(Boolean).join(', ')}</Text>
+      <Text lang="ru" userSelect="text">
+        {[city, addressText].filter(Boolean).join(', ')}
+      </Text>
       {addressText ? null : (
         <Text variant="caption" tone="muted">
           {t('path.clinics.noAddress')}

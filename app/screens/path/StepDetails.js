@@ -43,6 +43,7 @@ function AboutStep({ step: { kind, documentType, checklist } }) {
         <ListRow
           icon="mapPin"
           title={t(`path.offices.${office}`)}
+          subtitleLang="ru"
           subtitle={russianBeside(i18n, OFFICE_NAMES_RU[office])}
         />
       ) : null}
@@ -63,6 +64,7 @@ function AboutStep({ step: { kind, documentType, checklist } }) {
           testID="step-document"
           icon="documents"
           title={t('path.openDocument', { document: t(`documents.types.${documentType}`) })}
+          subtitleLang="ru"
           subtitle={russianBeside(i18n, DOCUMENT_SPECS[documentType].nameRu)}
           onPress={() => go('DocumentEdit', { type: documentType })}
         />
@@ -78,8 +80,14 @@ function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } 
   return (
     <Section testID="legal-basis" title={t('path.sections.basis')}>
       <Card>
-        <Text userSelect="text">{legalBasis}</Text>
-        {treatyBasis ? <Text userSelect="text">{treatyBasis}</Text> : null}
+        <Text lang="ru" userSelect="text">
+          {legalBasis}
+        </Text>
+        {treatyBasis ? (
+          <Text lang="ru" userSelect="text">
+            {treatyBasis}
+          </Text>
+        ) : null}
         {unconfirmed ? <Notice tone="warning" text={t('path.basis.unconfirmed')} /> : null}
         <Text variant="caption" tone="muted">
           {t('path.basis.checked', { day: format.day(checkedOn) })}

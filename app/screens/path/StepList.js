@@ -1,5 +1,6 @@
 import { Card, Icon, Row, Stack, Text, Touchable } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
+import { isTextLarge } from '../../theme/typeScale';
 import { STEP_SIGNS } from './signage';
 import { StepBadges } from './StepBadges';
 import { StepDates } from './StepDates';
@@ -28,7 +29,7 @@ function Marker({ step, number, isNext }) {
       justifyContent="center"
     >
       {number && !isDone ? (
-        <Text variant="label" tone={tone}>
+        <Text variant="hint" fontFamily="$heading" tone={tone}>
           {number}
         </Text>
       ) : (
@@ -41,10 +42,15 @@ function Marker({ step, number, isNext }) {
 /** `ordered` steps are numbered and joined by a line; the others can be done in any order. */
 export function StepList({ steps, nextKind, ordered, testID }) {
   const go = useGo();
+  const isRoomy = !isTextLarge();
   return (
     <Card testID={testID} gap={0}>
       {steps.map((step, index) => {
         const isLast = index === steps.length - 1;
+        const name = <StepName kind={step.kind} />;
+        const marker = (
+          <Marker step={step} number={ordered ? index + 1 : null} isNext={step.kind === nextKind} />
+        );
         return (
           <Touchable
             key={step.kind}
@@ -52,21 +58,24 @@ export function StepList({ steps, nextKind, ordered, testID }) {
             onPress={() => go('PathStep', { kind: step.kind })}
           >
             <Row alignItems="stretch" gap={12}>
-              <Stack alignItems="center">
-                <Marker step={step} number={ordered ? index + 1 : null} isNext={step.kind === nextKind} />
-                {ordered && !isLast ? (
-                  <Stack
-                    flexGrow={1}
-                    width={2}
-                    backgroundColor={step.state === 'done' ? '$brand' : '$line'}
-                  />
-                ) : null}
-              </Stack>
+              {isRoomy ? (
+                <Stack alignItems="center">
+                  {marker}
+                  {ordered && !isLast ? (
+                    <Stack
+                      flexGrow={1}
+                      width={2}
+                      backgroundColor={step.state === 'done' ? '$brand' : '$line'}
+                    />
+                  ) : null}
+                </Stack>
+              ) : null}
               <Stack flex={1} gap={6} paddingBottom={isLast ? 0 : '$lg'}>
                 <Row justifyContent="space-between" alignItems="flex-start" gap="$xs">
-                  <StepName kind={step.kind} />
+                  {isRoomy ? name : marker}
                   <Icon name="chevronRight" tone="muted" size={20} />
                 </Row>
+                {isRoomy ? null : name}
                 <StepDates step={step} />
                 <StepBadges step={step} />
               </Stack>

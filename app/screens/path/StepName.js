@@ -11,7 +11,7 @@ export function StepName({ kind, variant = 'label' }) {
     <Stack flexShrink={1}>
       <Text variant={variant}>{name}</Text>
       {nameRu === name ? null : (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" lang="ru">
           {nameRu}
         </Text>
       )}

@@ -18,7 +18,7 @@ export function MonthsField({ value, max, onChange, error }) {
       <FieldBox invalid={error}>
         <Row flex={1}>
           {step('fewer', 'minus', value - 1)}
-          <Text testID="months-chosen" variant="large" flex={1} textAlign="center" aria-live="polite">
+          <Text testID="months-chosen" variant="large" flex={1} textAlign="center" role="status">
             {t('payment.monthCount', { count: value })}
           </Text>
           {step('more', 'plus', value + 1)}

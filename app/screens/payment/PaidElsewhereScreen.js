@@ -80,7 +80,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const footer = (
     <>
       {Object.keys(formState.errors).length > 0 ? (
-        <Text variant="caption" tone="danger" textAlign="center">
+        <Text role="alert" variant="caption" tone="danger" textAlign="center">
           {t('common.errors.invalidField')}
         </Text>
       ) : null}

@@ -117,8 +117,8 @@ export function PaymentDetailsScreen({ route, navigation }) {
   };
   return (
     <Page testID="payment-details" footer={footers[state] ?? back(t('common.done'))}>
-      <Card testID={`payment-${state}`} tone={STATE_TONES[state]} role="status">
-        <Text variant="heading" tone={STATE_TONES[state]}>
+      <Card testID={`payment-${state}`} tone={STATE_TONES[state]}>
+        <Text variant="heading" role="status" tone={STATE_TONES[state]}>
           {t(`payment.states.${state}`)}
         </Text>
         <Text>{t(`payment.outcomes.${state}`)}</Text>

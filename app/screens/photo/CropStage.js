@@ -40,7 +40,7 @@ export function CropStage({ picture, busy, onSave, onRetake }) {
       <Stack backgroundColor="$card" paddingHorizontal="$md" paddingBottom={insets.bottom + 8} gap="$xs">
         <Row paddingVertical="$xs">
           {zoomButton('zoomOut', 1 / ZOOM_STEP, crop.zoom === 1)}
-          <Text variant="caption" tone="muted" flex={1} textAlign="center">
+          <Text variant="compact" tone="muted" flex={1} textAlign="center">
             {t('photo.cropHint')}
           </Text>
           {zoomButton('zoomIn', ZOOM_STEP, crop.zoom === MAX_ZOOM)}

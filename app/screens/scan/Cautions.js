@@ -22,6 +22,7 @@ export function Cautions({ scan, review: { cautions, values }, profile, onRetake
         <Notice
           testID={`scan-problem-${scan.problem}`}
           tone="warning"
+          isAlert
           title={t(`scan.problems.${scan.problem}.title`)}
           text={t(`scan.problems.${scan.problem}.text`)}
         >

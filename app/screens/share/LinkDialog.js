@@ -14,7 +14,7 @@ export function LinkDialog({ share: { url, expiresAt }, onClose }) {
     <Dialog title={t('share.ready')} isCovered={busy} onClose={onClose}>
       <Scroller>
         <Stack gap="$sm" alignItems="center">
-          <Stack testID="share-qr" role="img" aria-label={t('share.qrCode')}>
+          <Stack testID="share-qr" accessible role="img" aria-label={t('share.qrCode')}>
             <QRCode value={url} size={240} quietZone={24} />
           </Stack>
           <Text testID="share-url" variant="caption" textAlign="center" userSelect="text" maxWidth="100%">

@@ -2,7 +2,7 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
-import { Concealed, EmptyState, PillButton, Stack, Text } from '../../components/kit';
+import { Concealed, EmptyState, inLanguage, PillButton, Stack, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { useLock } from '../../hooks/useLock';
@@ -45,7 +45,7 @@ function Papers({ tabs, facts, navigation }) {
 
   const shown = tabs.find(({ name }) => name === chosen) ?? tabs[0];
   return (
-    <Stack flex={1} position="relative">
+    <Stack flex={1} position="relative" {...inLanguage('ru')}>
       <Concealed when={Boolean(opened)}>
         <Page
           testID="show-screen"
@@ -66,7 +66,7 @@ function Papers({ tabs, facts, navigation }) {
 
 export default function ShowDocumentsScreen({ navigation }) {
   const facts = useFacts();
-  useLayoutEffect(() => navigation.setOptions({ title: COPY_WORDS.title }), [navigation]);
+  useLayoutEffect(() => navigation.setOptions({ title: COPY_WORDS.title, titleLang: 'ru' }), [navigation]);
   const tabs = tabsOf(facts, useRecords('page'));
   return tabs.length > 0 ? <Papers {...{ tabs, facts, navigation }} /> : <NothingToShow />;
 }

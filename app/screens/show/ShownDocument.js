@@ -8,10 +8,10 @@ import { ShownPages } from './ShownPages';
 function Field({ label, value }) {
   return (
     <Stack>
-      <Text variant="large" tone="muted">
+      <Text variant="large" tone="muted" lang="ru">
         {label}
       </Text>
-      <Text variant="title" role={undefined}>
+      <Text variant="title" role={undefined} lang="ru">
         {value}
       </Text>
     </Stack>
@@ -23,9 +23,11 @@ export function ShownDocument({ document, facts, onOpen }) {
   const rows = russianRows(document, facts);
   return (
     <Stack testID={`shown-${document.type}`} gap="$md">
-      <Text variant="title">{russianName(document)}</Text>
+      <Text variant="title" level={2} lang="ru">
+        {russianName(document)}
+      </Text>
       {status === 'expired' ? (
-        <Notice tone="danger" title={COPY_WORDS.expired} text={COPY_WORDS.lastDay(expiryDate)} />
+        <Notice lang="ru" tone="danger" title={COPY_WORDS.expired} text={COPY_WORDS.lastDay(expiryDate)} />
       ) : null}
       <ShownPages pages={usePages(document.id)} onOpen={onOpen} />
       {rows.length > 0 ? (

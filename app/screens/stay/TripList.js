@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, PillButton } from '../../components/kit';
+import { Card, IconButton, ListRow, PillButton, Row, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
@@ -41,15 +41,15 @@ export function TripList({ facts: { profile, trips } }) {
       ) : null}
       {isLeaving ? <LeavingDialog onClose={() => setLeaving(false)} /> : null}
       {latestFirst.map((trip) => (
-        <ListRow key={trip.id} title={datesOf(trip)}>
-          <PillButton
+        <Row key={trip.id}>
+          <Text flex={1}>{datesOf(trip)}</Text>
+          <IconButton
             testID={`trip-delete-${trip.entryDate}`}
-            variant="ghost"
             icon="trash"
-            label={t('common.delete')}
+            label={`${t('common.delete')}: ${datesOf(trip)}`}
             onPress={() => remove(trip)}
           />
-        </ListRow>
+        </Row>
       ))}
     </Card>
   );

@@ -2,10 +2,10 @@ import { html, raw } from '../../../domain/html.js';
 import { moscowMinute } from '../moscowTime.js';
 
 const STYLE = `
-  body { margin: 0; background: #f5f5f5; color: #1a1a1a; font: 16px/1.45 'Noto Sans', system-ui, sans-serif; }
+  body { margin: 0; background: #f5f5f5; color: #1a1a1a; font: 1rem/1.45 'Noto Sans', system-ui, sans-serif; }
   main { max-width: 760px; margin: auto; padding: 16px; overflow-wrap: anywhere; }
-  h1 { font-size: 24px; margin: 8px 0; }
-  h2 { font-size: 20px; margin: 0 0 8px; break-after: avoid; }
+  h1 { font-size: 1.5rem; margin: 8px 0; }
+  h2 { font-size: 1.25rem; margin: 0 0 8px; break-after: avoid; }
   section, .notice { margin: 16px 0; padding: 16px; border-radius: 16px; background: #fff; }
   .notice { background: #fff7e6; }
   .expired { color: #c62828; font-weight: 600; }

@@ -15,7 +15,7 @@ export function Countdown({ mock }) {
   const minutes = Math.floor(seconds / 60);
   const time = `${minutes}:${String(seconds % 60).padStart(2, '0')}`;
   return (
-    <Stack role="timer" aria-label={t('exam.timeLeft', { time })}>
+    <Stack accessible role="timer" aria-label={t('exam.timeLeft', { time })}>
       <CountdownCircleTimer
         key={minutes}
         duration={MOCK_SECONDS}
@@ -26,7 +26,7 @@ export function Countdown({ mock }) {
         trailColor={colors.line}
       >
         {() => (
-          <Text testID="time-left" variant="compact">
+          <Text testID="time-left" variant="figure">
             {time}
           </Text>
         )}

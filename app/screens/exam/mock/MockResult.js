@@ -1,10 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentEdition } from '../../../../domain/exam/mock.js';
-import { Card, Dialog, Icon, PillButton, Row, Scroller, Stack, Text } from '../../../components/kit';
+import {
+  Card,
+  Dialog,
+  Icon,
+  PillButton,
+  Row,
+  Scroller,
+  Stack,
+  TAKES_FOCUS,
+  Text,
+} from '../../../components/kit';
 import { ITEMS } from '../../../data/exam';
 import { useGo } from '../../../hooks/useGo';
 import { Page } from '../../../templates/Page';
+import { isTextLarge } from '../../../theme/typeScale';
 import { Feedback, Transcript, verdictKey } from '../task/Feedback';
 import { Task } from '../task/Task';
 import { TaskGrid } from './TaskGrid';
@@ -14,16 +25,19 @@ const lookOf = (isGood) => (isGood ? { tone: 'brand', icon: 'check' } : { tone: 
 function PartScore({ part }) {
   const { t } = useTranslation();
   const { tone, icon } = lookOf(part.score >= part.passMark);
+  const score = <Text variant="label" tone={tone} flexShrink={0}>{`${part.score}/${part.tasks}`}</Text>;
+  const isStacked = isTextLarge();
   return (
     <Row testID={`part-${part.name}`} gap={12}>
       <Icon name={icon} tone={tone} />
       <Stack flex={1}>
+        {isStacked ? score : null}
         <Text variant="label">{t(`exam.parts.${part.name}`)}</Text>
         <Text variant="caption" tone="muted">
           {t('exam.passMark', part)}
         </Text>
       </Stack>
-      <Text variant="label" tone={tone} flexShrink={0}>{`${part.score}/${part.tasks}`}</Text>
+      {isStacked ? null : score}
     </Row>
   );
 }
@@ -67,13 +81,15 @@ export function MockResult({ attempt }) {
       }
     >
       <Card testID="mock-result" tone={tone}>
-        <Text variant="heading" tone={tone}>
+        <Text variant="heading" tone={tone} {...TAKES_FOCUS}>
           {t(passed ? 'exam.passed' : 'exam.failed')}
         </Text>
-        <Text variant="label">{t('exam.score', attempt)}</Text>
+        <Text variant="label" role="status">
+          {t('exam.score', attempt)}
+        </Text>
         <Text>{passed ? t('exam.onlyAMock') : t('exam.missed', { parts: missed.join(', ') })}</Text>
       </Card>
-      <Card>
+      <Card gap={12}>
         {parts.map((part) => (
           <PartScore key={part.name} part={part} />
         ))}

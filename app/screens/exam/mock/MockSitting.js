@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { PLAYS_PER_CLIP } from '../../../../domain/exam/blueprint.js';
 import { isAnswered } from '../../../../domain/exam/marking.js';
 import { withTask } from '../../../../domain/exam/mock.js';
-import { Dialog, IconButton, Notice, PillButton, Row, Scroller, Stack, Text } from '../../../components/kit';
+import {
+  Dialog,
+  IconButton,
+  Notice,
+  PillButton,
+  Row,
+  Scroller,
+  Stack,
+  TAKES_FOCUS,
+  Text,
+} from '../../../components/kit';
 import { Page } from '../../../templates/Page';
 import { FlagButton } from '../task/FlagButton';
 import { Task } from '../task/Task';
@@ -60,7 +70,7 @@ export function MockSitting({ mock, store, finish }) {
       <Page key={item.clip ?? item.id} footer={footer}>
         <Row gap={12} marginVertical={-8}>
           <Countdown mock={mock} />
-          <Text testID="mock-position" variant="label" flex={1}>
+          <Text testID="mock-position" role="status" {...TAKES_FOCUS} variant="label" flex={1}>
             {t('exam.taskOf', { number: position + 1, total: tasks.length })}
           </Text>
           <FlagButton flagged={flagged} onChange={(value) => store(withTask(mock, { flagged: value }))} />
@@ -78,11 +88,17 @@ export function MockSitting({ mock, store, finish }) {
       {showsGrid ? (
         <Dialog title={t('exam.allTasks')} onClose={() => setShowsGrid(false)}>
           <Scroller>
-            <TaskGrid cells={tasks.map((task) => cellOf(task, t))} current={position} onPick={moveTo} />
+            <Stack gap={12}>
+              <TaskGrid cells={tasks.map((task) => cellOf(task, t))} current={position} onPick={moveTo} />
+              {unanswered > 0 ? (
+                <Notice
+                  testID="unanswered"
+                  tone="warning"
+                  text={t('exam.unanswered', { tasks: unanswered })}
+                />
+              ) : null}
+            </Stack>
           </Scroller>
-          {unanswered > 0 ? (
-            <Notice testID="unanswered" tone="warning" text={t('exam.unanswered', { tasks: unanswered })} />
-          ) : null}
           <PillButton
             testID="mock-finish"
             variant={unanswered > 0 ? 'danger' : 'primary'}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { estimateReadiness } from '../../../../domain/exam/readiness.js';
-import { Card, PillButton, Ring, Row, Stack, Text } from '../../../components/kit';
+import { Beside, Card, PillButton, Ring, Text } from '../../../components/kit';
 import { useGo } from '../../../hooks/useGo';
 
 // An estimate from a few dozen answers is neither exact nor ever certain.
@@ -12,21 +12,22 @@ export function ReadinessEstimate({ study }) {
   const { chance, weakest } = estimateReadiness(study);
   return (
     <Card testID="exam-readiness">
-      <Row gap="$md">
-        {chance === null ? null : (
-          <Ring
-            percent={roughPercent(chance)}
-            tone={chance < 0.7 ? 'warning' : 'brand'}
-            label={t('exam.ready')}
-          />
-        )}
-        <Stack flex={1}>
-          <Text variant="subheading">{t('exam.ready')}</Text>
-          <Text variant="caption" tone="muted">
-            {t(chance === null ? 'exam.tooEarly' : 'exam.estimate')}
-          </Text>
-        </Stack>
-      </Row>
+      <Beside
+        picture={
+          chance === null ? null : (
+            <Ring
+              percent={roughPercent(chance)}
+              tone={chance < 0.7 ? 'warning' : 'brand'}
+              label={t('exam.ready')}
+            />
+          )
+        }
+      >
+        <Text variant="subheading">{t('exam.ready')}</Text>
+        <Text variant="caption" tone="muted">
+          {t(chance === null ? 'exam.tooEarly' : 'exam.estimate')}
+        </Text>
+      </Beside>
       <Text>{t('exam.studyToday', { part: t(`exam.parts.${weakest}`) })}</Text>
       <PillButton
         testID="practice-today"

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isAnswered, isRight } from '../../../../domain/exam/marking.js';
 import { progressAfter } from '../../../../domain/exam/progress.js';
-import { Card, PillButton, Row, Scroller, Text } from '../../../components/kit';
+import { Card, PillButton, Row, Scroller, Stack, TAKES_FOCUS, Text } from '../../../components/kit';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useRecordWriter } from '../../../hooks/useRecordWriter';
 import { Page } from '../../../templates/Page';
+import { isTextLarge } from '../../../theme/typeScale';
 import { Feedback, Transcript } from '../task/Feedback';
 import { FlagButton } from '../task/FlagButton';
 import { Task } from '../task/Task';
@@ -39,10 +41,11 @@ export function PracticeRound({ round: { id, items, ...about }, onFinished }) {
     if (await attempt(() => save('examAttempt', id, result))) onFinished(result);
   }
 
+  const place = t('exam.taskOf', { number: position + 1, total: items.length });
   const isTyped = item.kind === 'typed';
   const footer = isMarked ? (
     <>
-      <Scroller style={styles.feedback}>
+      <Scroller style={!isTextLarge() && styles.feedback}>
         <Feedback item={item} given={given} right={isRight(item, given)} />
       </Scroller>
       <PillButton testID="practice-next" label={t('common.next')} onPress={next} />
@@ -59,10 +62,13 @@ export function PracticeRound({ round: { id, items, ...about }, onFinished }) {
   );
   return (
     <Page key={item.id} footer={footer}>
-      <Row marginVertical={-12}>
-        <Text variant="label" flex={1}>
-          {t('exam.taskOf', { number: position + 1, total: items.length })}
-        </Text>
+      <Row gap="$sm" marginTop={-8} marginBottom={-4}>
+        <Stack flex={1} gap="$xs">
+          <Text variant="label" role="status" {...TAKES_FOCUS}>
+            {place}
+          </Text>
+          <ProgressBar done={position + Number(Boolean(isMarked))} total={items.length} label={place} />
+        </Stack>
         <FlagButton
           flagged={record?.flagged}
           onChange={(flagged) => attempt(() => save('examProgress', item.id, { ...record, flagged }))}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { buildRound } from '../../../../domain/exam/practice.js';
-import { Card, EmptyState, PillButton, Ring, Text } from '../../../components/kit';
+import { Card, EmptyState, PillButton, Ring, TAKES_FOCUS, Text } from '../../../components/kit';
 import { useGo } from '../../../hooks/useGo';
 import { Page } from '../../../templates/Page';
 import { useStudy } from '../useStudy';
@@ -49,7 +49,7 @@ export function PracticeScreen({ route }) {
     <Page>
       <Card alignItems="center">
         <Ring percent={Math.round((100 * result.score) / result.total)} label={t('exam.score', result)} />
-        <Text testID="round-score" variant="heading">
+        <Text testID="round-score" variant="heading" role="status" {...TAKES_FOCUS}>
           {t('exam.score', result)}
         </Text>
         <Text tone="muted" textAlign="center">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isAnswered, rightAnswers } from '../../../../domain/exam/marking.js';
-import { Stack, Text } from '../../../components/kit';
+import { Icon, Row, Stack, Text, useAnnouncement } from '../../../components/kit';
 import { CLIP_LINES } from '../../../data/exam';
 
 export function verdictKey({ given, right }) {
@@ -10,15 +10,22 @@ export function verdictKey({ given, right }) {
 
 export function Feedback({ item, given, right }) {
   const { t, i18n } = useTranslation();
+  const tone = right ? 'brand' : 'danger';
+  const verdict = t(verdictKey({ given, right }));
+  const correction = right ? '' : t('exam.rightAnswer', { answer: rightAnswers(item)[0] });
+  useAnnouncement(`${verdict}. ${correction}`);
   return (
-    <Stack testID="feedback" role="status" gap="$xs">
-      <Text variant="label" tone={right ? 'brand' : 'danger'}>
-        {t(verdictKey({ given, right }))}
-      </Text>
-      {right ? null : <Text variant="label">{t('exam.rightAnswer', { answer: rightAnswers(item)[0] })}</Text>}
+    <Stack testID="feedback" role="alert" gap="$xs">
+      <Row gap="$xs">
+        <Icon name={right ? 'check' : 'close'} tone={tone} />
+        <Text variant="label" tone={tone}>
+          {verdict}
+        </Text>
+      </Row>
+      {correction ? <Text variant="label">{correction}</Text> : null}
       <Text>{item.explanation?.[i18n.language] ?? t('exam.retired')}</Text>
       {item.article ? (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" lang="ru">
           {item.article}
         </Text>
       ) : null}
@@ -34,7 +41,9 @@ export function Transcript({ clip }) {
     <Stack testID="transcript" gap="$xs">
       <Text variant="label">{t('exam.transcript')}</Text>
       {lines.map(({ text }, index) => (
-        <Text key={index}>{lines.length > 1 ? `— ${text}` : text}</Text>
+        <Text key={index} lang="ru">
+          {lines.length > 1 ? `— ${text}` : text}
+        </Text>
       ))}
     </Stack>
   );

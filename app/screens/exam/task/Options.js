@@ -39,7 +39,11 @@ export function Options({ item, given, isMarked, translations, onAnswer }) {
             >
               {PICTURES[picture] ? <SvgXml xml={PICTURES[picture]} width={108} height={72} /> : null}
               <Stack flex={1}>
-                {hidesName ? null : <Text variant="large">{text}</Text>}
+                {hidesName ? null : (
+                  <Text variant="large" lang="ru">
+                    {text}
+                  </Text>
+                )}
                 {translations?.[id] ? <Text tone="link">{translations[id]}</Text> : null}
               </Stack>
               {/* A tick on an unmarked answer would read as "right". */}

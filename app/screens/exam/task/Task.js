@@ -17,7 +17,7 @@ export function Task({ item, given, isMarked, onAnswer, examRules }) {
   return (
     <Stack testID={`task-${item.id}`} gap={12}>
       <Card>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" lang="ru">
           {RUSSIAN_INSTRUCTIONS[instruction]}
         </Text>
         {isTranslated ? (
@@ -27,11 +27,11 @@ export function Task({ item, given, isMarked, onAnswer, examRules }) {
         ) : null}
         {CLIP_FILES[item.clip] ? <ClipPlayer clip={item.clip} {...examRules} /> : null}
         {item.passage ? (
-          <Text variant="large" backgroundColor="$page" borderRadius="$input" padding={12}>
+          <Text lang="ru" variant="large" backgroundColor="$page" borderRadius="$input" padding={12}>
             {item.passage}
           </Text>
         ) : null}
-        <Text testID="task-prompt" variant="subheading">
+        <Text testID="task-prompt" variant="subheading" lang="ru">
           {item.prompt}
         </Text>
         {translation ? (

@@ -10,14 +10,16 @@ function Key({ sign, ...rest }) {
   return (
     <Touchable {...rest}>
       <Stack
-        width={44}
-        height={44}
+        minWidth={44}
+        minHeight={44}
         alignItems="center"
         justifyContent="center"
         borderRadius="$input"
         backgroundColor="$card"
       >
-        <Text variant="large">{sign}</Text>
+        <Text variant="large" lang="ru">
+          {sign}
+        </Text>
       </Stack>
     </Touchable>
   );
