@@ -1,5 +1,6 @@
 import { TamaguiProvider } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { apiUrl } from './app/config/apiUrl';
 import { AppRoot } from './app/navigation/AppRoot';
@@ -7,7 +8,7 @@ import { LockGate } from './app/navigation/LockGate';
 import { PhoneColumn } from './app/navigation/PhoneColumn';
 import { Startup } from './app/navigation/Startup';
 import { createServices } from './app/services/createServices';
-import { useThemeName } from './app/theme/useColors';
+import { ThemeNameContext } from './app/theme/useColors';
 import { onceSuccessfully } from './app/utils/onceSuccessfully';
 import tamaguiConfig from './tamagui.config';
 
@@ -16,18 +17,21 @@ import tamaguiConfig from './tamagui.config';
 const openConfiguredServices = onceSuccessfully(async () => createServices({ apiUrl: apiUrl() }));
 
 export default function App({ openServices = openConfiguredServices }) {
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={useThemeName()}>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <PhoneColumn>
-          <Startup openServices={openServices}>
-            <LockGate>
-              <AppRoot />
-            </LockGate>
-          </Startup>
-        </PhoneColumn>
-      </SafeAreaProvider>
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+      <ThemeNameContext value={themeName}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <PhoneColumn>
+            <Startup openServices={openServices}>
+              <LockGate>
+                <AppRoot />
+              </LockGate>
+            </Startup>
+          </PhoneColumn>
+        </SafeAreaProvider>
+      </ThemeNameContext>
     </TamaguiProvider>
   );
 }

@@ -8,5 +8,9 @@ config.resolver.extraNodeModules = {
   ...config.resolver.extraNodeModules,
   'text-reader-build': bundleTextReader(),
 };
+// A module runs when it is first used, so that start-up pays only for what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

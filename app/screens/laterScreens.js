@@ -22,3 +22,5 @@ export { default as CvScreen } from './cv/CvScreen';
 export { default as CvPreviewScreen } from './cv/CvPreviewScreen';
 export { AssistantScreen } from './assistant/AssistantScreen';
 export { default as ScanScreen } from './scan/ScanScreen';
+export { default as SettingsScreen } from './settings/SettingsScreen';
+export { default as StepDetails } from './path/StepDetails';

@@ -1,6 +1,10 @@
-import { useDeferredValue } from 'react';
+import { Children, useDeferredValue } from 'react';
 
-/** For content below the fold: it is drawn once the top of the screen is showing, and yields to taps and keys. */
-export function Deferred({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+/**
+ * For content below the fold: all but the first `after` children are drawn once the top of the screen is
+ * showing, and that work yields to taps and keys.
+ */
+export function Deferred({ after = 0, children }) {
+  const isTopShowing = useDeferredValue(true, false);
+  return Children.toArray(children).slice(0, isTopShowing ? undefined : after);
 }

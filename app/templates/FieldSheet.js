@@ -4,6 +4,8 @@ import { Deferred } from './Deferred';
 import { SheetField } from './SheetField';
 import { useLiveValues } from './useLiveValues';
 
+const FIELDS_IN_SIGHT = 3;
+
 const isTickBox = ({ options }) => options?.length === 1;
 
 function progressOf(fields, stateOf, typed) {
@@ -49,21 +51,18 @@ export function FieldSheet({ form, sections, statesOf, focus, describeError, onE
     const { needed, absent, tidied, hint, warning } = statesOf ? statesOf(typed)[field.name] : field;
     return { needed, absent, tidied, hint, warning };
   }
-  const [first, ...rest] = sections.map((section) => (
+  const sheets = sections.map((section) => (
     <SheetSection key={section.name} {...{ form, section, focus, stateOf }}>
-      {section.fields.map((field) => (
-        <SheetField
-          key={field.name}
-          isFocused={field.name === focus}
-          {...{ form, field, stateOf, describeError, onEdit, onTyped }}
-        />
-      ))}
+      <Deferred after={FIELDS_IN_SIGHT}>
+        {section.fields.map((field) => (
+          <SheetField
+            key={field.name}
+            isFocused={field.name === focus}
+            {...{ form, field, stateOf, describeError, onEdit, onTyped }}
+          />
+        ))}
+      </Deferred>
     </SheetSection>
   ));
-  return (
-    <>
-      {first}
-      <Deferred>{rest}</Deferred>
-    </>
-  );
+  return <Deferred after={1}>{sheets}</Deferred>;
 }

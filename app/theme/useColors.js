@@ -1,10 +1,7 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { palette } from './palette';
 
-export function useThemeName() {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** `light` or `dark`. A context, so that one listener follows the system, and not one for every icon. */
+export const ThemeNameContext = createContext('light');
 
-export function useColors() {
-  return palette[useThemeName()];
-}
+export const useColors = () => palette[useContext(ThemeNameContext)];

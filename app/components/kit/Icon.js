@@ -66,6 +66,7 @@ import moveBack from 'lucide-react-native/icons/arrow-left-to-line';
 import moveOn from 'lucide-react-native/icons/arrow-right-to-line';
 import chat from 'lucide-react-native/icons/message-circle-question-mark';
 import qrCode from 'lucide-react-native/icons/qr-code';
+import { memo } from 'react';
 import { useColors } from '../../theme/useColors';
 
 const GLYPHS = {
@@ -140,7 +141,7 @@ const GLYPHS = {
 };
 const KEEP_SIZE = { flexShrink: 0 };
 
-export function Icon({ name, tone, size = 24 }) {
+export const Icon = memo(function Icon({ name, tone, size = 24 }) {
   const Glyph = GLYPHS[name];
   return <Glyph aria-hidden size={size} color={useColors()[tone ?? 'text']} style={KEEP_SIZE} />;
-}
+});

@@ -4,6 +4,7 @@ import { Notice, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useServerAnswer } from '../../hooks/useServerAnswer';
 import { useServerConfig } from '../../hooks/useServerConfig';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { StandInChoice } from '../demo/StandInChoice';
 import { CheckCard } from './CheckCard';
@@ -23,12 +24,14 @@ export function ChecksScreen() {
         <Notice testID="checks-notConfigured" text={t('checks.notConfigured')} />
       )}
       <StandInChoice provider="registers" />
-      {CHECK_KINDS.map((kind) => (
-        <CheckCard key={kind} {...{ kind, facts, hasGateway }} onAsked={askAgain} />
-      ))}
-      <Text variant="caption" tone="muted">
-        {t('common.privateService')}
-      </Text>
+      <Deferred after={2}>
+        {CHECK_KINDS.map((kind) => (
+          <CheckCard key={kind} {...{ kind, facts, hasGateway }} onAsked={askAgain} />
+        ))}
+        <Text variant="caption" tone="muted">
+          {t('common.privateService')}
+        </Text>
+      </Deferred>
     </Page>
   );
 }

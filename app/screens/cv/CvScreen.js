@@ -4,6 +4,7 @@ import { QUESTIONS } from '../../../domain/forms/index.js';
 import { Notice } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { usePaperwork } from '../../hooks/usePaperwork';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { DraftFooter } from '../forms/DraftFooter';
 import { QuestionSheet } from '../forms/QuestionSheet';
@@ -32,7 +33,9 @@ export default function CvScreen() {
     >
       <Notice text={t('cv.intro')} />
       <QuestionSheet questions={ASKED} facts={facts} onChange={keep} />
-      <JobList startingJobs={jobsOf(facts)} onChange={(experience) => keep({ experience })} />
+      <Deferred>
+        <JobList startingJobs={jobsOf(facts)} onChange={(experience) => keep({ experience })} />
+      </Deferred>
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
 import { Notice } from '../../components/kit';
+import { Deferred } from '../../templates/Deferred';
 import { FieldSheet } from '../../templates/FieldSheet';
 import { Page } from '../../templates/Page';
 import { PagesCard } from '../pages/PagesCard';
@@ -62,7 +63,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
         onTyped={spreadSeries}
         describeError={(code) => t(`documents.errors.${code}`)}
       />
-      {document ? <SavedActions {...{ edition, facts }} onDeleted={close} /> : null}
+      <Deferred>{document ? <SavedActions {...{ edition, facts }} onDeleted={close} /> : null}</Deferred>
     </Page>
   );
 }

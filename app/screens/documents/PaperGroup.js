@@ -1,6 +1,7 @@
 import { isOtherPaper, isReplaced } from '../../../domain/documents/index.js';
 import { Card, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
+import { Deferred } from '../../templates/Deferred';
 import { DocumentRow } from './DocumentRow';
 
 /** A titled card of rows, one for each of `summaries`. */
@@ -13,19 +14,21 @@ export function PaperGroup({ testID, title, summaries, facts, children }) {
     <Stack testID={testID} gap="$sm">
       <Text variant="subheading">{title}</Text>
       <Card>
-        {summaries.map((summary, index) => {
-          const id = ownId(summary);
-          return (
-            <DocumentRow
-              key={id ?? summary.type}
-              testID={`document-${id ?? summary.type}`}
-              {...{ summary, facts }}
-              isRuledOff={index > 0}
-              onPress={() => go('DocumentEdit', { type: summary.type, id })}
-            />
-          );
-        })}
-        {children}
+        <Deferred after={3}>
+          {summaries.map((summary, index) => {
+            const id = ownId(summary);
+            return (
+              <DocumentRow
+                key={id ?? summary.type}
+                testID={`document-${id ?? summary.type}`}
+                {...{ summary, facts }}
+                isRuledOff={index > 0}
+                onPress={() => go('DocumentEdit', { type: summary.type, id })}
+              />
+            );
+          })}
+          {children}
+        </Deferred>
       </Card>
     </Stack>
   );

@@ -4,11 +4,12 @@ import { useFormat } from '../../hooks/useFormat';
 import { PLACES } from './places';
 import { fieldLabel, textKeyOf } from './wording';
 
+const LISTS = { country: 'countryOptions', region: 'regionOptions' };
+
 /** A document's specs in the worker's language, as FieldSheet takes them. */
 export function useSheetSections(type) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const lists = { country: format.countryOptions, region: format.regionOptions };
   // Every paper but the passport is printed in Russian, so its caption shows where to look.
   const showsCaptions = type !== 'passport' && i18n.language !== 'ru';
 
@@ -28,7 +29,7 @@ export function useSheetSections(type) {
       label,
       hint: hints.filter(Boolean).join('\n'),
       options:
-        lists[field.input] ??
+        format[LISTS[field.input]] ??
         field.options?.map((value) => ({ value, label: t(`documents.options.${value}`) })),
     };
   }

@@ -6,6 +6,7 @@ import { Card, EmptyState, ListRow, PillButton, Text } from '../../components/ki
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecords } from '../../hooks/useRecords';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { PartChart } from './PartChart';
 
@@ -70,9 +71,11 @@ export function PastAttempts() {
         </Card>
       ) : null}
       <Card>
-        {attempts.slice(0, shown).map((attempt) => (
-          <AttemptRow key={attempt.id} attempt={attempt} />
-        ))}
+        <Deferred after={2}>
+          {attempts.slice(0, shown).map((attempt) => (
+            <AttemptRow key={attempt.id} attempt={attempt} />
+          ))}
+        </Deferred>
       </Card>
       {attempts.length > shown ? (
         <PillButton variant="ghost" label={t('exam.showMore')} onPress={() => setShown(shown + PAGE_SIZE)} />

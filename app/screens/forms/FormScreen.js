@@ -7,6 +7,7 @@ import { usePaperwork } from '../../hooks/usePaperwork';
 import { usePortrait } from '../../hooks/usePortrait';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { ExportFooter } from './ExportFooter';
 import { FormSection } from './FormSection';
@@ -73,10 +74,12 @@ export default withTemplate(function FormScreen({ template }) {
         />
       ))}
       {form.hasPhoto ? <PhotoCard portrait={portrait} /> : null}
-      {form.sections.map((section) => (
-        <FormSection key={section.titleRu} section={section} onOpen={open} />
-      ))}
-      <Notice text={t('forms.notOfficial')} />
+      <Deferred after={1}>
+        {form.sections.map((section) => (
+          <FormSection key={section.titleRu} section={section} onOpen={open} />
+        ))}
+        <Notice text={t('forms.notOfficial')} />
+      </Deferred>
     </Page>
   );
 });

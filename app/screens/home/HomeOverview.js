@@ -7,6 +7,7 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { EntryDatePrompt } from '../path/EntryDatePrompt';
 import { Section } from '../path/Section';
@@ -71,21 +72,23 @@ export default function HomeOverview() {
       {stepIsOverdue ? otherOverdue : null}
       {entryDate ? null : <EntryDatePrompt />}
       <ReadinessPanel readiness={readiness(facts)} hasOverdue={overdue.length > 0} />
-      <ReminderBanner />
-      {entryDate || nearest.length > 0 ? (
-        <Section testID="home-deadlines" title={t('home.deadlines.title')}>
-          {nearest.length > 0 ? (
-            <DeadlineList deadlines={nearest} />
-          ) : (
-            <Card>
-              <EmptyState icon="calendar" text={t('home.deadlines.empty')} />
-            </Card>
-          )}
+      <Deferred>
+        <ReminderBanner />
+        {entryDate || nearest.length > 0 ? (
+          <Section testID="home-deadlines" title={t('home.deadlines.title')}>
+            {nearest.length > 0 ? (
+              <DeadlineList deadlines={nearest} />
+            ) : (
+              <Card>
+                <EmptyState icon="calendar" text={t('home.deadlines.empty')} />
+              </Card>
+            )}
+          </Section>
+        ) : null}
+        <Section title={t('home.actions.title')}>
+          <Shortcuts status={status} />
         </Section>
-      ) : null}
-      <Section title={t('home.actions.title')}>
-        <Shortcuts status={status} />
-      </Section>
+      </Deferred>
     </Page>
   );
 }

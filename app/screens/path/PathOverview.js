@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { buildPath, nextStep } from '../../../domain/path/index.js';
 import { Stack, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { EntryDatePrompt } from './EntryDatePrompt';
 import { Section } from './Section';
@@ -30,11 +31,13 @@ export default function PathOverview() {
     >
       {facts.profile.entryDate ? null : <EntryDatePrompt />}
       <StepList testID="path-steps" steps={steps} nextKind={nextKind} ordered />
-      {duties.length > 0 ? (
-        <Section testID="also-required" title={t('path.alsoRequired')}>
-          <StepList steps={duties} nextKind={nextKind} />
-        </Section>
-      ) : null}
+      <Deferred>
+        {duties.length > 0 ? (
+          <Section testID="also-required" title={t('path.alsoRequired')}>
+            <StepList steps={duties} nextKind={nextKind} />
+          </Section>
+        ) : null}
+      </Deferred>
     </Page>
   );
 }

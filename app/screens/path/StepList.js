@@ -1,6 +1,7 @@
 import { Card, Icon, Row, Stack, Text, Touchable } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { isTextLarge } from '../../theme/typeScale';
+import { Deferred } from '../../templates/Deferred';
 import { STEP_SIGNS } from './signage';
 import { StepBadges } from './StepBadges';
 import { StepDates } from './StepDates';
@@ -45,44 +46,46 @@ export function StepList({ steps, nextKind, ordered, testID }) {
   const isRoomy = !isTextLarge();
   return (
     <Card testID={testID} gap={0}>
-      {steps.map((step, index) => {
-        const isLast = index === steps.length - 1;
-        const name = <StepName kind={step.kind} />;
-        const marker = (
-          <Marker step={step} number={ordered ? index + 1 : null} isNext={step.kind === nextKind} />
-        );
-        return (
-          <Touchable
-            key={step.kind}
-            testID={`step-${step.kind}`}
-            onPress={() => go('PathStep', { kind: step.kind })}
-          >
-            <Row alignItems="stretch" gap={12}>
-              {isRoomy ? (
-                <Stack alignItems="center">
-                  {marker}
-                  {ordered && !isLast ? (
-                    <Stack
-                      flexGrow={1}
-                      width={2}
-                      backgroundColor={step.state === 'done' ? '$brand' : '$line'}
-                    />
-                  ) : null}
+      <Deferred after={3}>
+        {steps.map((step, index) => {
+          const isLast = index === steps.length - 1;
+          const name = <StepName kind={step.kind} />;
+          const marker = (
+            <Marker step={step} number={ordered ? index + 1 : null} isNext={step.kind === nextKind} />
+          );
+          return (
+            <Touchable
+              key={step.kind}
+              testID={`step-${step.kind}`}
+              onPress={() => go('PathStep', { kind: step.kind })}
+            >
+              <Row alignItems="stretch" gap={12}>
+                {isRoomy ? (
+                  <Stack alignItems="center">
+                    {marker}
+                    {ordered && !isLast ? (
+                      <Stack
+                        flexGrow={1}
+                        width={2}
+                        backgroundColor={step.state === 'done' ? '$brand' : '$line'}
+                      />
+                    ) : null}
+                  </Stack>
+                ) : null}
+                <Stack flex={1} gap={6} paddingBottom={isLast ? 0 : '$lg'}>
+                  <Row justifyContent="space-between" alignItems="flex-start" gap="$xs">
+                    {isRoomy ? name : marker}
+                    <Icon name="chevronRight" tone="muted" size={20} />
+                  </Row>
+                  {isRoomy ? null : name}
+                  <StepDates step={step} />
+                  <StepBadges step={step} />
                 </Stack>
-              ) : null}
-              <Stack flex={1} gap={6} paddingBottom={isLast ? 0 : '$lg'}>
-                <Row justifyContent="space-between" alignItems="flex-start" gap="$xs">
-                  {isRoomy ? name : marker}
-                  <Icon name="chevronRight" tone="muted" size={20} />
-                </Row>
-                {isRoomy ? null : name}
-                <StepDates step={step} />
-                <StepBadges step={step} />
-              </Stack>
-            </Row>
-          </Touchable>
-        );
-      })}
+              </Row>
+            </Touchable>
+          );
+        })}
+      </Deferred>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { StandInChoice } from '../demo/StandInChoice';
 import { LapseNotice } from '../path/LapseNotice';
@@ -79,15 +80,17 @@ export function PaymentScreen() {
           onPress={() => go('PaidElsewhere')}
         />
       ) : null}
-      <Section title={t('payment.list')}>
-        <Card>
-          {payments.map((payment) => (
-            <PaymentRow key={payment.id} {...{ payment, patent }} />
-          ))}
-          {payments.length === 0 ? <Text tone="muted">{t('payment.noPayments')}</Text> : null}
-        </Card>
-      </Section>
-      <StandInChoice provider="payment" />
+      <Deferred>
+        <Section title={t('payment.list')}>
+          <Card>
+            {payments.map((payment) => (
+              <PaymentRow key={payment.id} {...{ payment, patent }} />
+            ))}
+            {payments.length === 0 ? <Text tone="muted">{t('payment.noPayments')}</Text> : null}
+          </Card>
+        </Section>
+        <StandInChoice provider="payment" />
+      </Deferred>
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/kit';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { AccountSection } from './AccountSection';
 import { LanguageSection } from './LanguageSection';
@@ -15,12 +16,14 @@ export default function SettingsScreen({ route }) {
       <LanguageSection />
       <ProfileSection startOpen={route.params?.section === 'profile'} />
       <ReminderSection />
-      <ScheduledList />
-      <VaultSection />
-      <AccountSection />
-      <Text variant="caption" tone="muted">
-        {t('common.privateService')}
-      </Text>
+      <Deferred>
+        <ScheduledList />
+        <VaultSection />
+        <AccountSection />
+        <Text variant="caption" tone="muted">
+          {t('common.privateService')}
+        </Text>
+      </Deferred>
     </Page>
   );
 }

@@ -1,5 +1,7 @@
-import SettingsScreen from './SettingsScreen';
+import { later } from '../later';
 
 export default {
-  routes: [{ name: 'Settings', path: 'settings', titleKey: 'settings.title', screen: SettingsScreen }],
+  routes: [
+    { name: 'Settings', path: 'settings', titleKey: 'settings.title', screen: later('SettingsScreen') },
+  ],
 };

@@ -4,6 +4,7 @@ import { SHARE_DAYS } from '../../../domain/shares/index.js';
 import { Card, ChoiceField, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useShares } from '../../hooks/useShares';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { DocumentChecklist } from '../documents/DocumentChecklist';
 import { Section } from '../path/Section';
@@ -38,14 +39,16 @@ export function ShareScreen() {
     <Page testID="share-screen" footer={footer}>
       {shares.active.length > 0 ? (
         <Section title={t('share.active')}>
-          {shares.active.map((share) => (
-            <ActiveShare
-              key={share.id}
-              share={share}
-              onShow={() => show(share)}
-              onRevoke={() => shares.revoke(share.id)}
-            />
-          ))}
+          <Deferred after={3}>
+            {shares.active.map((share) => (
+              <ActiveShare
+                key={share.id}
+                share={share}
+                onShow={() => show(share)}
+                onRevoke={() => shares.revoke(share.id)}
+              />
+            ))}
+          </Deferred>
         </Section>
       ) : null}
       <Section title={t('share.new')}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { staySummary } from '../../../domain/stay/summary.js';
 import { Card, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { DeadlineList } from '../home/DeadlineList';
 import { Section } from '../path/Section';
@@ -29,19 +30,21 @@ export default function StayScreen() {
           </Card>
         ))}
       </Section>
-      <Section title={t('stay.extensions')}>
-        {stay.extensions.length > 0 ? (
-          <DeadlineList deadlines={stay.extensions} />
-        ) : (
-          <Text tone="muted">{t('stay.noExtensions')}</Text>
-        )}
-      </Section>
-      <Section title={t('stay.trips')}>
-        <TripList facts={facts} />
-      </Section>
-      <Section title={t('stay.earlierTrip')}>
-        <TripForm facts={facts} />
-      </Section>
+      <Deferred after={1}>
+        <Section title={t('stay.extensions')}>
+          {stay.extensions.length > 0 ? (
+            <DeadlineList deadlines={stay.extensions} />
+          ) : (
+            <Text tone="muted">{t('stay.noExtensions')}</Text>
+          )}
+        </Section>
+        <Section title={t('stay.trips')}>
+          <TripList facts={facts} />
+        </Section>
+        <Section title={t('stay.earlierTrip')}>
+          <TripForm facts={facts} />
+        </Section>
+      </Deferred>
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { strFromU8 } from 'fflate';
 import { codedError } from '../../utils/codedError.js';
 
 const TIMEOUT_MS = 15_000;
@@ -10,7 +9,7 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 function bodyOf({ data, config }) {
   if (config?.responseType !== 'arraybuffer') return data;
   try {
-    return JSON.parse(strFromU8(new Uint8Array(data)));
+    return JSON.parse(new TextDecoder().decode(data));
   } catch {
     return null;
   }

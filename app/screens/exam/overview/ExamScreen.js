@@ -4,6 +4,7 @@ import { matchingItems, PRACTICE_MODES, scopeScore } from '../../../../domain/ex
 import { Card, FoldingSection, ListRow, Text } from '../../../components/kit';
 import { useFacts } from '../../../hooks/useFacts';
 import { useGo } from '../../../hooks/useGo';
+import { Deferred } from '../../../templates/Deferred';
 import { Page } from '../../../templates/Page';
 import { useStudy } from '../useStudy';
 import { ExamDate } from './ExamDate';
@@ -52,45 +53,51 @@ export function ExamScreen() {
       <ReadinessEstimate study={study} />
       <MockCard study={study} />
       <Text variant="subheading">{t('exam.practice')}</Text>
-      <Card>{TOPICS.map(scopeRow)}</Card>
-      <FoldingSection testID="by-task-type" title={t('exam.byTaskType')}>
-        {LANGUAGE_SKILLS.map(scopeRow)}
-      </FoldingSection>
-      <Card>{PRACTICE_MODES.map(modeRow)}</Card>
-      <Card>
-        <ListRow
-          testID="exam-lessons"
-          icon="exam"
-          title={t('exam.lessons')}
-          onPress={() => go('ExamLessons')}
-        />
-        <ListRow
-          testID="exam-history"
-          icon="calendar"
-          title={t('exam.results')}
-          onPress={() => go('ExamHistory')}
-        />
-        {profile.status === 'patent' ? (
+      <Deferred after={1}>
+        <Card>{TOPICS.map(scopeRow)}</Card>
+        <FoldingSection testID="by-task-type" title={t('exam.byTaskType')}>
+          {LANGUAGE_SKILLS.map(scopeRow)}
+        </FoldingSection>
+        <Card>{PRACTICE_MODES.map(modeRow)}</Card>
+        <Card>
           <ListRow
-            testID="exam-step"
-            icon="path"
-            title={t('exam.openStep')}
-            onPress={() => go('PathStep', { kind: 'exam' })}
+            testID="exam-lessons"
+            icon="exam"
+            title={t('exam.lessons')}
+            onPress={() => go('ExamLessons')}
           />
-        ) : null}
-      </Card>
-      <Card>
-        <ExamDate examDate={study.examDate} />
-      </Card>
-      <FoldingSection title={t('exam.toPass')}>
-        {EXAM_BLUEPRINT.parts.map((part) => (
-          <ListRow key={part.name} title={t(`exam.parts.${part.name}`)} subtitle={t('exam.passMark', part)} />
-        ))}
-      </FoldingSection>
-      <Text
-        variant="caption"
-        tone="muted"
-      >{`${t('exam.unofficial')} ${t('exam.source', EXAM_BLUEPRINT)}`}</Text>
+          <ListRow
+            testID="exam-history"
+            icon="calendar"
+            title={t('exam.results')}
+            onPress={() => go('ExamHistory')}
+          />
+          {profile.status === 'patent' ? (
+            <ListRow
+              testID="exam-step"
+              icon="path"
+              title={t('exam.openStep')}
+              onPress={() => go('PathStep', { kind: 'exam' })}
+            />
+          ) : null}
+        </Card>
+        <Card>
+          <ExamDate examDate={study.examDate} />
+        </Card>
+        <FoldingSection title={t('exam.toPass')}>
+          {EXAM_BLUEPRINT.parts.map((part) => (
+            <ListRow
+              key={part.name}
+              title={t(`exam.parts.${part.name}`)}
+              subtitle={t('exam.passMark', part)}
+            />
+          ))}
+        </FoldingSection>
+        <Text
+          variant="caption"
+          tone="muted"
+        >{`${t('exam.unofficial')} ${t('exam.source', EXAM_BLUEPRINT)}`}</Text>
+      </Deferred>
     </Page>
   );
 }
