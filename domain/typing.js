@@ -1,8 +1,12 @@
-import moment from 'moment';
+import { isDay } from './calendar/index.js';
 
 // The zero of each digit set on our users' keyboards: Devanagari, Arabic, Persian and full-width.
 const ZEROS = [0x966, 0x660, 0x6f0, 0xff10];
-const DAY_FORMATS = ['D.M.YYYY', 'DD.MM.YYYY', 'D.MM.YYYY', 'DD.M.YYYY', 'YYYY.MM.DD', 'DDMMYYYY'];
+const DAY_FORMS = [
+  /^(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})$/,
+  /^(?<year>\d{4})\.(?<month>\d\d)\.(?<day>\d\d)$/,
+  /^(?<day>\d\d)(?<month>\d\d)(?<year>\d{4})$/,
+];
 // Contracts write the month out in Russian, and passports abbreviate it in English.
 const MONTH_STEMS =
   'янв|jan фев|feb мар|mar апр|apr ма[йя]|may июн|jun июл|jul авг|aug сен|sep окт|oct ноя|nov дек|dec'
@@ -24,6 +28,9 @@ export function readDay(text) {
     .split(/[\s.,/\-–«»"]+/)
     .filter(Boolean)
     .map((part, place) => (place === 1 ? monthNumber(part) : part));
-  const day = moment.utc(parts.join('.'), DAY_FORMATS, 'en', true);
-  return day.isValid() && day.year() >= 1900 ? day.format('YYYY-MM-DD') : null;
+  const match = DAY_FORMS.map((form) => form.exec(parts.join('.'))).find(Boolean);
+  if (!match) return null;
+  const { year, month, day } = match.groups;
+  const isoDay = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return Number(year) >= 1900 && isDay(isoDay) ? isoDay : null;
 }

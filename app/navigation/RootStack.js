@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadLaterScreens } from '../screens/later';
 import { useColors } from '../theme/useColors';
@@ -16,7 +16,8 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-export function RootStack() {
+// Memoised, since a new setting or answer from the server would otherwise draw every navigator again.
+export const RootStack = memo(function RootStack() {
   const { t } = useTranslation();
   const { page, card, line, text, brand } = useColors();
   const [isReady, setReady] = useState(false);
@@ -25,9 +26,11 @@ export function RootStack() {
     // Fetched ahead of the first tap. If this fails, the screen that needs it asks again and reports.
     if (isReady) loadLaterScreens().catch(() => {});
   }, [isReady]);
+  // What follows must not hold up the first screen.
+  const onReady = () => startTransition(() => setReady(true));
   const colors = { ...DefaultTheme.colors, background: page, card, border: line, text, primary: brand };
   return (
-    <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={() => setReady(true)}>
+    <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={onReady}>
       <Navigator screenOptions={SCREEN_OPTIONS}>
         <Screen name="Tabs" component={TabBarScreens} options={{ headerShown: false }} />
         {pushedRoutes.map(({ name, screen, titleKey }) => (
@@ -37,4 +40,4 @@ export function RootStack() {
       {isReady && companions.map((Companion, index) => <Companion key={index} />)}
     </NavigationContainer>
   );
-}
+});

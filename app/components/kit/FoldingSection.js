@@ -8,10 +8,12 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `forceOpen` keeps a section's errors in sight. Folded content stays mounted, so fields keep their text. */
+/** `forceOpen` keeps a section's errors in sight. Content is mounted at the first unfolding, and then stays. */
 export function FoldingSection({ title, badge, startOpen = false, forceOpen, children, testID }) {
   const [unfolded, setUnfolded] = useState(startOpen);
+  const [hasUnfolded, setHasUnfolded] = useState(startOpen);
   if (forceOpen && !unfolded) setUnfolded(true);
+  if (unfolded && !hasUnfolded) setHasUnfolded(true);
   return (
     <Card paddingVertical="$xs" gap={0}>
       <Touchable testID={testID} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
@@ -34,7 +36,7 @@ export function FoldingSection({ title, badge, startOpen = false, forceOpen, chi
         </Row>
       </Touchable>
       <Stack display={unfolded ? 'flex' : 'none'} gap="$md" paddingBottom={12}>
-        {children}
+        {hasUnfolded ? children : null}
       </Stack>
     </Card>
   );

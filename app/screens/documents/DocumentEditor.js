@@ -58,12 +58,14 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
       <LostVersions document={document} onRestore={takeValues} />
       {document ? <CrossCheckNotices facts={facts} documentId={id} /> : null}
       <PagesCard type={type} documentId={id} />
-      <FieldSheet
-        {...{ form, sections, statesOf, focus, onEdit }}
-        onTyped={spreadSeries}
-        describeError={(code) => t(`documents.errors.${code}`)}
-      />
-      <Deferred>{document ? <SavedActions {...{ edition, facts }} onDeleted={close} /> : null}</Deferred>
+      <Deferred after={focus ? 1 : 0}>
+        <FieldSheet
+          {...{ form, sections, statesOf, focus, onEdit }}
+          onTyped={spreadSeries}
+          describeError={(code) => t(`documents.errors.${code}`)}
+        />
+        {document ? <SavedActions {...{ edition, facts }} onDeleted={close} /> : null}
+      </Deferred>
     </Page>
   );
 }
