@@ -37,7 +37,7 @@ const MISSING_ON_HERMES = [
   { object: 'Map', property: 'groupBy', message },
 ];
 
-const APP = ['app/**', 'App.js', 'index.js', 'tamagui.config.js'];
+const APP = ['bench/barePage/*.js', 'app/**', 'App.js', 'index.js', 'tamagui.config.js'];
 const TESTS = ['**/__tests__/**', 'app/testing/**'];
 
 export default [
