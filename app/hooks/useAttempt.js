@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFailure, showSuccess } from '../components/kit/Flash';
+import { errorText } from '../i18n/errorText';
 
 /** Runs an action and tells the worker how it went. `attempt` resolves to whether it succeeded. */
 export function useAttempt() {
@@ -14,7 +15,7 @@ export function useAttempt() {
         if (successText) showSuccess(successText);
         return true;
       } catch (error) {
-        showFailure(t([`common.errors.${error.code}`, 'common.errors.unknown']));
+        showFailure(errorText(t, error.code));
         return false;
       } finally {
         setBusy(false);

@@ -4,6 +4,7 @@ import { Card, CheckRow, EmptyState, Notice, PillButton, Text } from '../../comp
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useImport } from '../../hooks/useImport';
+import { errorText } from '../../i18n/errorText';
 import { Page } from '../../templates/Page';
 import { Counts, PhotoProgress } from './Counts';
 
@@ -39,8 +40,8 @@ function Remarks({ summary }) {
 
 function Failure({ code }) {
   const { t } = useTranslation();
-  const keys = [`backup.errors.${code}`, `common.errors.${code}`, 'common.errors.unknown'];
-  return code ? <Notice testID="import-failure" tone="danger" text={t(keys)} /> : null;
+  const text = t(`backup.errors.${code}`, { defaultValue: errorText(t, code) });
+  return code ? <Notice testID="import-failure" tone="danger" text={text} /> : null;
 }
 
 function Preview({ opened, run, choose, isBusy, progress, errorCode }) {

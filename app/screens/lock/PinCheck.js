@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/kit';
 import { useLock } from '../../hooks/useLock';
 import { useSession } from '../../hooks/useSession';
+import { minutesAndSeconds } from '../../utils/minutesAndSeconds';
 import { PasswordDialog } from '../settings/PasswordDialog';
 import { PinPad } from './PinPad';
 
 const secondsToWait = (lock) => Math.ceil(lock.waitLeft() / 1000);
-const asClock = (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 /** Asks for the PIN, or for the password of a worker who has forgotten it. */
 export function PinCheck({ title, onPin, onPassword }) {
@@ -34,7 +34,9 @@ export function PinCheck({ title, onPin, onPassword }) {
       setWrong(secondsToWait(lock) === 0);
     });
 
-  const problem = isWaiting ? t('lock.wait', { time: asClock(seconds) }) : wasWrong && t('lock.wrong');
+  const problem = isWaiting
+    ? t('lock.wait', { time: minutesAndSeconds(seconds) })
+    : wasWrong && t('lock.wrong');
   return (
     <>
       <PinPad title={title} problem={problem || ''} disabled={isWaiting} onComplete={check} />

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { usePageImport } from '../../hooks/usePageImport';
 import { usePages } from '../../hooks/usePages';
+import { errorText } from '../../i18n/errorText';
 import { PageTiles } from './PageTiles';
 
 function DeniedNotice({ denied }) {
@@ -48,13 +49,7 @@ export function PagesCard({ type, documentId }) {
         </Text>
       ) : null}
       {failures.map(({ name, code }, index) => (
-        <Notice
-          key={index}
-          testID="pages-failure"
-          tone="danger"
-          title={name}
-          text={t([`common.errors.${code}`, 'common.errors.unknown'])}
-        />
+        <Notice key={index} testID="pages-failure" tone="danger" title={name} text={errorText(t, code)} />
       ))}
       <DeniedNotice denied={denied} />
       <PillButton

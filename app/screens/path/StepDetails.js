@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
 import { buildPath, stepRecord } from '../../../domain/path/index.js';
-import { Card, EmptyState, ListRow, Notice, PillButton, Stack, Text } from '../../components/kit';
+import { EmptyState, PillButton, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFacts } from '../../hooks/useFacts';
-import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Page } from '../../templates/Page';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
+import { AboutStep } from './AboutStep';
 import { ClinicList } from './ClinicList';
-import { LapseNotice, mayBePaidElsewhere } from './LapseNotice';
-import { PaperworkLinks } from './PaperworkLinks';
-import { Section } from './Section';
-import { OFFICE_NAMES_RU, russianBeside, STEP_SIGNS } from './signage';
+import { LapseNotice } from './LapseNotice';
+import { LegalBasis } from './LegalBasis';
+import { STEP_SIGNS } from './signage';
+import { StepAction } from './StepAction';
 import { StepBadges } from './StepBadges';
 import { StepChecklist } from './StepChecklist';
 import { StepDates } from './StepDates';
@@ -29,105 +28,6 @@ function NotOnPath() {
         <PillButton label={t('path.notOnPath.action')} onPress={() => go('Path')} />
       </EmptyState>
     </Page>
-  );
-}
-
-function AboutStep({ step: { kind, documentType, checklist } }) {
-  const { t, i18n } = useTranslation();
-  const go = useGo();
-  const { office } = STEP_SIGNS[kind];
-  return (
-    <Card>
-      <Text>{t(`path.about.${kind}`)}</Text>
-      {office ? (
-        <ListRow
-          icon="mapPin"
-          title={t(`path.offices.${office}`)}
-          subtitleLang="ru"
-          subtitle={russianBeside(i18n, OFFICE_NAMES_RU[office])}
-        />
-      ) : null}
-      {kind === 'exam' || kind === 'examCertificate' ? (
-        <ListRow testID="step-prepare" icon="exam" title={t('exam.prepare')} onPress={() => go('Exam')} />
-      ) : null}
-      <PaperworkLinks {...{ kind, checklist }} />
-      {kind === 'patent' ? (
-        <ListRow
-          testID="step-payment"
-          icon="wallet"
-          title={t('payment.title')}
-          onPress={() => go('Payment')}
-        />
-      ) : null}
-      {documentType ? (
-        <ListRow
-          testID="step-document"
-          icon="documents"
-          title={t('path.openDocument', { document: t(`documents.types.${documentType}`) })}
-          subtitleLang="ru"
-          subtitle={russianBeside(i18n, DOCUMENT_SPECS[documentType].nameRu)}
-          onPress={() => go('DocumentEdit', { type: documentType })}
-        />
-      ) : null}
-    </Card>
-  );
-}
-
-function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!legalBasis) return null;
-  return (
-    <Section testID="legal-basis" title={t('path.sections.basis')}>
-      <Card>
-        <Text lang="ru" userSelect="text">
-          {legalBasis}
-        </Text>
-        {treatyBasis ? (
-          <Text lang="ru" userSelect="text">
-            {treatyBasis}
-          </Text>
-        ) : null}
-        {unconfirmed ? <Notice tone="warning" text={t('path.basis.unconfirmed')} /> : null}
-        <Text variant="caption" tone="muted">
-          {t('path.basis.checked', { day: format.day(checkedOn) })}
-        </Text>
-      </Card>
-    </Section>
-  );
-}
-
-/** No mark revives a lapsed patent: only a payment that is missing here does, or a new patent. */
-function MainAction({ step: { kind, state, lapsed }, facts, mark }) {
-  const { t } = useTranslation();
-  const go = useGo();
-  if (lapsed && kind === 'patent') {
-    return mayBePaidElsewhere(facts) ? (
-      <PillButton
-        testID="step-paid-elsewhere"
-        icon="receipt"
-        label={t('payment.elsewhere.title')}
-        onPress={() => go('PaidElsewhere')}
-      />
-    ) : (
-      <PillButton
-        testID="step-edit-document"
-        icon="edit"
-        label={t('path.actions.updateDocument')}
-        onPress={() => go('DocumentEdit', { type: 'patent' })}
-      />
-    );
-  }
-  return state === 'done' ? (
-    <PillButton
-      testID="step-undo"
-      variant="outline"
-      icon="undo"
-      label={t('path.actions.undo')}
-      onPress={mark('todo')}
-    />
-  ) : (
-    <PillButton testID="step-done" icon="check" label={t('path.actions.done')} onPress={mark('done')} />
   );
 }
 
@@ -157,7 +57,7 @@ export default function StepDetails({ route }) {
           {state === 'done' && doneBy ? <Text tone="muted">{t(`path.doneBy.${doneBy}`)}</Text> : null}
         </Stack>
       }
-      footer={doneBy === 'document' ? null : <MainAction step={step} facts={facts} mark={mark} />}
+      footer={doneBy === 'document' ? null : <StepAction step={step} facts={facts} mark={mark} />}
     >
       {step.lapsed ? <LapseNotice step={step} facts={facts} /> : null}
       {kind === 'patent' && !step.lapsed ? <LatePaymentNotice facts={facts} /> : null}

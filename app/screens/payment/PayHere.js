@@ -5,6 +5,7 @@ import { knownRate } from '../../../domain/payments/offer.js';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerAnswer } from '../../hooks/useServerAnswer';
+import { errorText } from '../../i18n/errorText';
 import { OfferForm } from './OfferForm';
 
 const CANNOT_PAY_HERE = ['notConfigured', 'noRate'];
@@ -25,8 +26,7 @@ function Obstacle({ code, onRetry }) {
   const { t } = useTranslation();
   if (CANNOT_PAY_HERE.includes(code))
     return <Notice testID={`payment-${code}`} text={t('payment.notHere')} />;
-  const text =
-    code === 'offline' ? t('payment.offline') : t([`common.errors.${code}`, 'common.errors.unknown']);
+  const text = code === 'offline' ? t('payment.offline') : errorText(t, code);
   return (
     <Notice testID="payment-unavailable" tone="warning" text={text}>
       <PillButton testID="payment-retry" variant="outline" label={t('common.retry')} onPress={onRetry} />

@@ -11,7 +11,7 @@ import { PasswordDialog } from './PasswordDialog';
 export function AccountSection() {
   const { t } = useTranslation();
   const { user, signOut, deleteAccount, replaceRecoveryCode } = useSession();
-  const { state, pendingCount } = useSyncStatus();
+  const { state } = useSyncStatus();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
   const [dialog, setDialog] = useState(null);
@@ -19,7 +19,7 @@ export function AccountSection() {
   const erase = (proof) => deleteAccount(proof).then(() => attempt(close, t('settings.deletion.done')));
 
   async function confirmSignOut() {
-    const unsynced = pendingCount > 0 || state === 'refused';
+    const unsynced = state !== 'synced';
     const confirmed = await confirm({
       title: t('settings.signOut.title'),
       message: [unsynced && t('settings.signOut.unsynced'), t('settings.signOut.message')]

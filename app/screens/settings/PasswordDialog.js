@@ -3,11 +3,15 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { Dialog, Notice, PillButton, Scroller, Stack, TextField } from '../../components/kit';
+import { errorText } from '../../i18n/errorText';
 
-const schema = object({ password: string().required('settings.account.passwordRequired') });
+const schema = object({ password: string().required('required') });
 
-const errorKeyOf = ({ code }) =>
-  code === 'wrongCredentials' ? 'settings.account.wrongPassword' : `common.errors.${code}`;
+const OWN_TEXTS = {
+  required: 'settings.account.passwordRequired',
+  wrongCredentials: 'settings.account.wrongPassword',
+};
+const problemText = (t, code) => (OWN_TEXTS[code] ? t(OWN_TEXTS[code]) : errorText(t, code));
 
 /** Asks for the password before a step that whoever holds the phone must not take. */
 export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, onClose, testID }) {
@@ -19,7 +23,7 @@ export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, o
   const { field, fieldState } = useController({ control, name: 'password' });
 
   const submit = handleSubmit((values) =>
-    onSubmit(values).then(onClose, (error) => setError('password', { message: errorKeyOf(error) })),
+    onSubmit(values).then(onClose, (error) => setError('password', { message: error.code })),
   );
 
   return (
@@ -33,7 +37,7 @@ export function PasswordDialog({ title, notice, actionLabel, danger, onSubmit, o
             label={t('settings.account.password')}
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error && t([fieldState.error.message, 'common.errors.unknown'])}
+            error={fieldState.error && problemText(t, fieldState.error.message)}
             testID={`${testID}-password`}
           />
           <PillButton

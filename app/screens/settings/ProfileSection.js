@@ -23,7 +23,13 @@ export function ProfileSection({ startOpen }) {
 
   return (
     <FoldingSection title={t('settings.profile.title')} startOpen={startOpen} testID="settings-profile">
-      <ProfileForm profile={profile} submitLabel={t('common.save')} onSubmit={submit} />
+      {/* The dialog can store another entry date than the typed one, which the form would keep. */}
+      <ProfileForm
+        key={profile.entryDate}
+        profile={profile}
+        submitLabel={t('common.save')}
+        onSubmit={submit}
+      />
       {editedProfile ? <LeavingDialog editedProfile={editedProfile} onClose={() => askAbout(null)} /> : null}
     </FoldingSection>
   );

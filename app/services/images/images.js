@@ -1,11 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
-import { imageIdsOf } from '../../../domain/pages/index.js';
 import { codedError } from '../../utils/codedError.js';
-import { createObservable } from '../../utils/observable.js';
-import { isUnreachable } from '../api/backendClient.js';
-import { createSyncScheduler } from '../sync/syncScheduler.js';
 import { openImageStore } from './imageStore.js';
+import { createImageTransfers } from './imageTransfers.js';
 
 const PAGE = { maxSide: 2000, quality: 0.85 };
 const THUMBNAIL = { maxSide: 240, quality: 0.7 };
@@ -13,39 +10,10 @@ const THUMBNAIL = { maxSide: 240, quality: 0.7 };
 const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { cause }));
 export const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 
-/**
- * One account's images and their transfers. Images never change: an edit makes a new one. So the queue
- * needs no table of its own. What is stored and unsent goes up, and what records name but the phone
- * lacks comes down.
- */
+/** One account's images: stored on this phone, and exchanged with the backend. */
 export async function openImages({ repository, replica, client, renderPicture }) {
   const store = await openImageStore(repository);
-  // Stored a moment ago, with the record that names them still on its way.
-  const awaitingRecord = new Set();
-  // The backend's reason, by image. Forgotten at each launch, when they are offered again.
-  const refusals = new Map();
-  const uploads = new Map();
-  let isStopped = false;
-  let isOutOfSpace = false;
-
-  // A server restored from a backup has a new epoch, and is sent every image again.
-  const currentEpoch = () => String(replica.get().progress.epoch ?? '');
-
-  function stateOf(id) {
-    if (!store.get().has(id)) return 'missing';
-    if (store.get().get(id) === currentEpoch()) return 'synced';
-    return refusals.has(id) ? 'refused' : 'savedOnPhone';
-  }
-
-  function describe() {
-    const ids = [...replica.get().rows.values()].flatMap(({ body }) => imageIdsOf(body));
-    ids.forEach((id) => awaitingRecord.delete(id));
-    return { states: new Map(ids.map((id) => [id, stateOf(id)])), refusals, isOutOfSpace };
-  }
-
-  const status = createObservable(describe());
-  const publish = () => status.set(describe());
-  const idsIn = (state) => [...status.get().states].filter(([, its]) => its === state).map(([id]) => id);
+  const { hold, ...transfers } = createImageTransfers({ store, replica, client, keep });
 
   async function keep(id, bytes, sentEpoch) {
     const thumbnail = await renderPicture(asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
@@ -54,81 +22,9 @@ export async function openImages({ repository, replica, client, renderPicture })
     });
   }
 
-  async function uploadNow(id) {
-    const epoch = currentEpoch();
-    const bytes = await store.bytes(id);
-    try {
-      await client.putBytes(`/images/${id}`, bytes);
-    } catch (error) {
-      if (isUnreachable(error) || ![400, 409, 413, 415].includes(error.status)) throw error;
-      refusals.set(id, error.code);
-      return publish();
-    }
-    await store.markSent(id, epoch);
-  }
-
-  /** A share and the queue may want the same image, and it goes up once. */
-  async function upload(id) {
-    if (stateOf(id) !== 'savedOnPhone') return;
-    if (!uploads.has(id))
-      uploads.set(
-        id,
-        uploadNow(id).finally(() => uploads.delete(id)),
-      );
-    await uploads.get(id);
-  }
-
-  async function download(id) {
-    const epoch = currentEpoch();
-    const bytes = await client.getBytes(`/images/${id}`);
-    isOutOfSpace = false;
-    await keep(id, bytes, epoch).catch((error) => {
-      isOutOfSpace = error.code === 'storageFull';
-      publish();
-      throw error;
-    });
-  }
-
-  async function dropIfUnused(id) {
-    if (!status.get().states.has(id) && !awaitingRecord.has(id)) await store.remove(id);
-  }
-
-  async function run() {
-    const jobs = [
-      ...[...store.get().keys()].map((id) => () => dropIfUnused(id)),
-      ...idsIn('savedOnPhone').map((id) => () => upload(id)),
-      ...idsIn('missing').map((id) => () => download(id)),
-    ];
-    let failure;
-    for (const job of jobs) {
-      if (isStopped) return;
-      try {
-        await job();
-      } catch (error) {
-        if (['offline', 'timeout', 'unauthorized', 'storageFull'].includes(error.code)) throw error;
-        // One image, perhaps still on its way from another phone, must not hold up the rest.
-        failure = error;
-      }
-    }
-    if (failure) throw failure;
-  }
-
-  function stop() {
-    isStopped = true;
-    store.close();
-  }
-
-  // A scheduler of their own, so that a slow photo never delays a record.
-  const transfers = createSyncScheduler({ replica, engine: { run, stop } });
-  store.subscribe(publish);
-  replica.subscribe(() => {
-    publish();
-    transfers.syncSoon();
-  });
-
   /** Stores an image under a given id, byte for byte. A record must then name it. */
   function addAsIs(id, bytes) {
-    awaitingRecord.add(id);
+    hold(id);
     return keep(id, bytes, null);
   }
 
@@ -140,29 +36,17 @@ export async function openImages({ repository, replica, client, renderPicture })
     return { imageId, width, height };
   }
 
-  /** Gives back the space of any of these new images that no record came to name. */
-  function release(ids) {
-    ids.forEach((id) => awaitingRecord.delete(id));
-    transfers.syncSoon();
-  }
-
   /** Stores a picture, and has `saveRecord({imageId, width, height})` name it. If that fails, the picture goes. */
   async function addNamed(uri, edit, saveRecord) {
     const image = await add(uri, edit);
-    await saveRecord(image).finally(() => release([image.imageId]));
+    await saveRecord(image).finally(() => transfers.release([image.imageId]));
   }
 
   return {
-    get: status.get,
-    subscribe: status.subscribe,
-    start: transfers.start,
-    stop: transfers.stop,
-    syncNow: transfers.syncNow,
-    upload,
+    ...transfers,
     add,
     addNamed,
     addAsIs,
-    release,
     has: (id) => store.get().has(id),
     bytes: store.bytes,
     dataUri: async (id) => asDataUri(await store.bytes(id)),

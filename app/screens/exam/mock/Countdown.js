@@ -3,6 +3,7 @@ import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { MOCK_SECONDS } from '../../../../domain/exam/mock.js';
 import { Stack, Text } from '../../../components/kit';
 import { useColors } from '../../../hooks/useColors';
+import { minutesAndSeconds } from '../../../utils/minutesAndSeconds';
 import { useSecondsLeft } from './useRunningMock';
 
 const HURRY_MINUTES = 5;
@@ -13,7 +14,7 @@ export function Countdown({ mock }) {
   const colors = useColors();
   const seconds = useSecondsLeft(mock);
   const minutes = Math.floor(seconds / 60);
-  const time = `${minutes}:${String(seconds % 60).padStart(2, '0')}`;
+  const time = minutesAndSeconds(seconds);
   return (
     <Stack accessible role="timer" aria-label={t('exam.timeLeft', { time })}>
       <CountdownCircleTimer

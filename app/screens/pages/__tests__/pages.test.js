@@ -3,7 +3,10 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
+import english from '../../../i18n/en/common.json';
+import { addPage } from '../../../services/images/addPage';
 import { renderApp } from '../../../testing/renderApp';
+import { serverWriting } from '../../../testing/serverWriting';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -139,6 +142,26 @@ test('a paper that is only photographed can be shown', async () => {
   await press('header-back');
   await press('documents-show');
   expect(await screen.findByTestId('shown-page')).toBeTruthy();
+});
+
+test('the account does not read as synced while a photo is only on this phone', async () => {
+  ImageManipulator.manipulate.mockImplementation(manipulate);
+  const server = serverWriting({});
+  let takesPhotos = false;
+  const adapter = async (request) => {
+    if (!request.url.startsWith('/images/')) return server.adapter(request);
+    if (takesPhotos) return { status: 200, data: {} };
+    throw new Error('Too weak a signal');
+  };
+  const { account } = (await renderApp({ profile, adapter })).services.session.get();
+  await act(async () => {
+    await addPage(account, { type: 'passport', id: 'passport-1' }, { uri: 'file:///400x300', release() {} });
+    await account.sync.syncNow();
+  });
+  expect(screen.getByTestId('sync-badge')).toHaveTextContent(english.sync.savedOnPhone);
+  takesPhotos = true;
+  await act(account.images.syncNow);
+  expect(screen.getByTestId('sync-badge')).toHaveTextContent(english.sync.synced);
 });
 
 test('a long document opens with six pages, and shows the rest on request', async () => {
