@@ -18,6 +18,9 @@ const USAGE = `Usage: npm run admin -- COMMAND
   mark-restored           after restoring by other means, make every device send its records again
 The settings must be the same as the server's.`;
 
+const LATER_PAYMENTS =
+  'Payments made after the backup come back only from a phone that saw them paid. Compare with your payment gateway: see docs/operating.md.';
+
 // npm runs scripts from the project's root, and notes here where the operator was.
 const operatorPath = (file) => resolve(process.env.INIT_CWD ?? '.', file);
 
@@ -61,14 +64,14 @@ It cannot be restored without the key, DATA_KEY or DATA_DIR/data.key. Keep a cop
 
   async 'mark-restored'(services) {
     await markRestored(services);
-    return 'Every device will send its records again at its next sync.';
+    return `Every device will send its records again at its next sync.\n${LATER_PAYMENTS}`;
   },
 };
 
 // These may find no database yet, or one under another key.
 const LOADING_COMMANDS = {
   async 'restore FILE'(config, file, { replace }) {
-    return `Restored. ${await restore(config, file, { mayReplace: replace })} Devices will send their later edits again.`;
+    return `Restored. ${await restore(config, file, { mayReplace: replace })} Devices will send their later edits again.\n${LATER_PAYMENTS}`;
   },
 
   async 'copy-embedded'(config) {

@@ -1,6 +1,5 @@
 // An export from another account. There `passport-1` may be another passport than it is here, and
 // what the server wrote for that account can't be written for this one.
-import { moscowDay } from '../calendar/index.js';
 import { DOCUMENT_TYPES, documentValues } from '../documents/index.js';
 import { isFilled } from '../documents/values.js';
 import { likelyTwin } from '../payments/elsewhere.js';
@@ -8,19 +7,6 @@ import { allPayments } from '../payments/index.js';
 import { countedPayments } from '../patent/index.js';
 
 const recordOf = ({ id, body }) => ({ ...body, id });
-
-/** A paid payment as one that the worker entered, under the same id. Null for any other. */
-export function asPaidElsewhere({ id, body }) {
-  const { state, paidAt, patentDocumentId, patentNumber, patentIssueDate, months, receiptImageId } = body;
-  if (state !== 'paid' || Number.isNaN(Date.parse(paidAt))) return null;
-  const patent = { patentDocumentId, patentNumber, patentIssueDate };
-  const payment = { paidOn: moscowDay(paidAt), months, amongTypedMonths: false };
-  return {
-    kind: 'manualPayment',
-    id,
-    body: { ...patent, ...payment, receiptImageId: receiptImageId ?? null },
-  };
-}
 
 /** By their numbers, or else by there being nothing on which they disagree. */
 function isSamePaper(one, other) {

@@ -1,9 +1,10 @@
 import { isErased } from '../documents/trash.js';
 import { imageIdsOf } from '../pages/index.js';
+import { asPaidElsewhere } from '../payments/index.js';
 import { recordSchemas } from '../sync/kinds.js';
 import { bodyProblem, RECORD_ID_PATTERN } from '../sync/records.js';
 import { STAMP_PATTERN, stampTime } from '../sync/stamps.js';
-import { asPaidElsewhere, combinedBody, paymentsEnteredAgain, placeDocuments } from './anotherAccount.js';
+import { combinedBody, paymentsEnteredAgain, placeDocuments } from './anotherAccount.js';
 import { rowsIn } from './format.js';
 
 const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;

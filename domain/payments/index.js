@@ -12,11 +12,26 @@ const fromWorker = (payment) => ({
   enteredByWorker: true,
 });
 
+/** A paid payment as one that the worker entered, under the same id. Null for any other. */
+export function asPaidElsewhere({ id, body }) {
+  const { state, paidAt, patentDocumentId, patentNumber, patentIssueDate, months, receiptImageId } = body;
+  if (state !== 'paid' || Number.isNaN(Date.parse(paidAt))) return null;
+  const patent = { patentDocumentId, patentNumber, patentIssueDate };
+  const payment = { paidOn: moscowDay(paidAt), months, amongTypedMonths: false };
+  return {
+    kind: 'manualPayment',
+    id,
+    body: { ...patent, ...payment, receiptImageId: receiptImageId ?? null },
+  };
+}
+
 /** Both kinds of record as one list: `facts.payments`. A paid one has its day in `paidOn`. */
-export const allPayments = (patentPayments = [], manualPayments = []) => [
-  ...patentPayments.map(fromServer),
-  ...manualPayments.map(fromWorker),
-];
+export function allPayments(patentPayments = [], manualPayments = []) {
+  // What `asPaidElsewhere` made must not count beside the payment itself, should that come back.
+  const paidIds = new Set(patentPayments.filter(({ state }) => state === 'paid').map(({ id }) => id));
+  const entered = manualPayments.filter(({ id }) => !paidIds.has(id));
+  return [...patentPayments.map(fromServer), ...entered.map(fromWorker)];
+}
 
 const timeOf = ({ paidAt, createdAt }) => paidAt ?? createdAt;
 

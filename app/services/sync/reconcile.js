@@ -1,5 +1,5 @@
-import { recordSchemas } from '../../../domain/sync/kinds.js';
 import { rowKey } from '../records/replica.js';
+import { afterRestore } from './restored.js';
 
 function afterPush(row, sent, rejection) {
   if (row.stamp === sent.stamp) {
@@ -26,13 +26,7 @@ export function reconcileRows({ rows, sent, reply, isServerRestored }) {
   const current = (record) => changed.get(rowKey(record)) ?? rows.get(rowKey(record));
   const put = (row) => changed.set(rowKey(row), row);
 
-  if (isServerRestored) {
-    for (const row of rows.values()) {
-      // A settled version names itself as its base, so that the server sees no conflict in it.
-      const baseStamp = row.state === 'synced' ? row.stamp : row.baseStamp;
-      if (row.kind in recordSchemas) put({ ...row, baseStamp, state: 'dirty' });
-    }
-  }
+  if (isServerRestored) for (const row of rows.values()) put(afterRestore(row));
 
   const rejected = new Map(reply.rejected.map((rejection) => [rowKey(rejection), rejection]));
   for (const record of sent) put(afterPush(current(record), record, rejected.get(rowKey(record))));

@@ -1,5 +1,6 @@
 import { jsonBytes, MAX_SYNC_BYTES, MAX_SYNC_CHANGES } from '../../../domain/sync/limits.js';
 import { reconcileRows } from './reconcile.js';
+import { settleLost } from './restored.js';
 
 // Room for the cursor, the epoch and the commas between records.
 const ENVELOPE_BYTES = 1024;
@@ -59,6 +60,7 @@ export function createSyncEngine({ replica, client, now, onReferenceVersion, onC
       rows: reconcileRows({ rows: latest.rows, sent, reply, isServerRestored }),
       progress: hasMoved ? next : null,
     }));
+    if (!reply.more) await replica.change((latest) => ({ rows: settleLost(latest.rows) }));
     return reply;
   }
 
