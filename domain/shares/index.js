@@ -26,6 +26,7 @@ export function sharedCopy(document, pages, facts) {
   return {
     id: document.id,
     name: russianName(document),
+    lastDay,
     isExpired: Boolean(lastDay) && lastDay < facts.today,
     rows: russianRows(document, facts),
     pages: pagesOf(pages, document.id).map(({ id, imageId, width, height }) => ({

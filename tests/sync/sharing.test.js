@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createShare } from '../../app/services/sharing/shares.js';
 import { sampleRecord } from '../../domain/documents/__tests__/samples.js';
+import { trashPage } from '../../domain/documents/trash.js';
 import { createDevice } from './device.js';
 
 /** A phone with a photographed passport and contract, none of it sent. `calls` is what the server has taken. */
@@ -46,4 +47,12 @@ test('an edit that the server refused is not shared as its older copy', async ()
   const { calls, share } = await unsentPhone({ rejected });
   await assert.rejects(share(), { code: 'notOnServer' });
   assert.ok(!calls.includes('/shares'));
+});
+
+test('nor is a page that the server has refused to put in the trash', async () => {
+  const { phone, share } = await unsentPhone({
+    rejected: [{ kind: 'page', id: 'passport', code: 'accountFull' }],
+  });
+  await phone.records.saveAll(trashPage(phone.records.get('page', 'passport'), phone.records.now()));
+  await assert.rejects(share(), { code: 'notOnServer' });
 });

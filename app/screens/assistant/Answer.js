@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useDeadlineLink } from '../../hooks/useDeadlineLink';
+import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 
 const CHIPS = {
   path: { route: 'Path', textKey: 'common.tabs.Path' },
@@ -15,6 +17,8 @@ const CHIPS = {
   payment: { route: 'Payment', textKey: 'payment.title' },
   checks: { route: 'Checks', textKey: 'checks.title' },
 };
+
+const RESTING_ON_PATENT = ['patent', 'patentPayment', 'patentReissue', 'lastPermittedDay'];
 
 function OwnFigures({ dates, rate, createdAt }) {
   const { t } = useTranslation();
@@ -45,6 +49,10 @@ function OwnFigures({ dates, rate, createdAt }) {
 export function Answer({ message, isNew }) {
   const { t } = useTranslation();
   const go = useGo();
+  const facts = useFacts();
+  const restsOnPatent =
+    facts.profile.status === 'patent' &&
+    message.dates.some(({ subject }) => RESTING_ON_PATENT.includes(subject));
   // A newer server may know chips that this app has no screen for.
   const chips = message.chips.filter((chip) => chip in CHIPS);
   return (
@@ -54,6 +62,7 @@ export function Answer({ message, isNew }) {
         {message.text}
       </Text>
       <OwnFigures {...message} />
+      {restsOnPatent ? <LatePaymentNotice facts={facts} /> : null}
       <Row flexWrap="wrap" gap="$sm">
         {chips.map((chip) => (
           <PillButton

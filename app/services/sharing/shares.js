@@ -11,9 +11,18 @@ export async function createShare({ client, sync, records, images }, request) {
 
   const pages = request.documentIds.flatMap((id) => pagesOf(records.list('page'), id));
   for (const { imageId } of pages) await images.upload(imageId);
+  // Pages in the trash count too, and so do the payments that set a patent's last day.
+  const statesOf = (kind, link) =>
+    records
+      .list(kind)
+      .flatMap((record) =>
+        request.documentIds.includes(record[link]) ? records.stateOf(kind, record.id) : [],
+      );
   const states = [
-    ...request.documentIds.map((id) => records.stateOf('document', id)),
-    ...pages.flatMap(({ id, imageId }) => [records.stateOf('page', id), images.get().states.get(imageId)]),
+    ...statesOf('document', 'id'),
+    ...statesOf('page', 'documentId'),
+    ...statesOf('manualPayment', 'patentDocumentId'),
+    ...pages.map(({ imageId }) => images.get().states.get(imageId)),
   ];
   if (states.includes('refused')) throw codedError('notOnServer');
 

@@ -157,3 +157,14 @@ test('an image that the store has lost gets the same page as any other refusal',
   await db.deleteFrom('images').execute();
   await assertGone(`${token}/${imageId}`);
 });
+
+test('a paper that runs out while its link is open says so from the next day in Moscow', async (t) => {
+  const { share, open, push, clock } = await openWithPolicy(t);
+  const ending = policy('insurance-1', 'Sample', 2);
+  await push({ ...ending, body: { ...ending.body, expiryDate: '2027-01-07' } });
+  const { token } = await share({ days: 7 });
+  clock.time = Date.parse('2027-01-07T23:59:59+03:00');
+  assert.doesNotMatch((await open(token)).text, /истёк/);
+  clock.time += 1000;
+  assert.match((await open(token)).text, /истёк после создания ссылки/);
+});

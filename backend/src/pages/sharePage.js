@@ -1,5 +1,5 @@
 import { html, raw } from '../../../domain/html.js';
-import { moscowMinute } from '../moscowTime.js';
+import { COPY_WORDS } from '../../../domain/russian/copies.js';
 
 const STYLE = `
   body { margin: 0; background: #f5f5f5; color: #1a1a1a; font: 1rem/1.45 'Noto Sans', system-ui, sans-serif; }
@@ -56,6 +56,22 @@ const neutralPreview = (origin) => html`
   <meta property="og:image" content="${origin}/s/preview.png" />
 `;
 
+const moscowMinute = (time) =>
+  new Date(time).toLocaleString('ru-RU', {
+    timeZone: 'Europe/Moscow',
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+
+// The worker may have paid or renewed since, which a copy fixed at its making can't know.
+function expiryNote({ isExpired, lastDay }, today) {
+  if (isExpired) return html`<p class="expired">${COPY_WORDS.expired}</p>`;
+  if (!lastDay || lastDay >= today) return null;
+  return html`<p class="expired">
+    Указанный срок истёк после создания ссылки. Попросите у работника новую.
+  </p>`;
+}
+
 const field = ({ label, value }) =>
   html`<div>
     <dt>${label}</dt>
@@ -65,16 +81,16 @@ const field = ({ label, value }) =>
 const picture = (address, label, { width, height }) =>
   html`<a href="${address}"><img src="${address}" alt="${label}" width="${width}" height="${height}" /></a>`;
 
-const paper = ({ name, isExpired, rows, pages }, token) => html`
+const paper = ({ name, rows, pages, ...term }, token, today) => html`
   <section>
     <h2>${name}</h2>
-    ${isExpired && html`<p class="expired">Срок действия истёк</p>`}
+    ${expiryNote(term, today)}
     <dl>${rows.map(field)}</dl>
     ${pages.map((page, index) => picture(`/s/${token}/${page.imageId}`, `${name}, страница ${index + 1}`, page))}
   </section>
 `;
 
-export const sharePage = ({ token, createdAt, expiresAt, copies }, origin) =>
+export const sharePage = ({ token, createdAt, expiresAt, copies, today }, origin) =>
   frame({
     title: TITLE,
     head: neutralPreview(origin),
@@ -86,7 +102,7 @@ export const sharePage = ({ token, createdAt, expiresAt, copies }, origin) =>
       <p class="notice">
         Эти копии и сведения добавил сам работник. Их никто не проверял, и они не заменяют оригиналы.
       </p>
-      ${copies.map((copy) => paper(copy, token))}
+      ${copies.map((copy) => paper(copy, token, today))}
     `,
   });
 

@@ -1,11 +1,14 @@
 import { moscowDay } from '../../../domain/calendar/index.js';
 import { FACT_KINDS, factsFromRecords } from '../../../domain/facts.js';
 
-/** `readFacts(userId)` gives what the rules read about a worker, as the server has it, on Moscow's day. */
+/** What the rules read about a worker, as the server has it, on Moscow's day at `time`. */
+export async function factsOf(records, tables, time) {
+  const lists = {};
+  for (const kind of FACT_KINDS) lists[kind] = await records.list(kind);
+  return factsFromRecords((kind) => lists[kind], tables, moscowDay(time));
+}
+
 export const createFactReader =
   ({ serverRecords, reference, now }) =>
-  async (userId) => {
-    const lists = {};
-    for (const kind of FACT_KINDS) lists[kind] = await serverRecords.read(userId).list(kind);
-    return factsFromRecords((kind) => lists[kind], await reference.tables(), moscowDay(now()));
-  };
+  async (userId) =>
+    factsOf(serverRecords.read(userId), await reference.tables(), now());

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { moscowDay } from '../../../domain/calendar/index.js';
 import {
   isActiveShare,
   isKept,
@@ -98,7 +99,7 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
     const { createdAt, expiresAt } = isCounted
       ? await amend(link.userId, link.id, ({ viewCount }) => ({ viewCount: viewCount + 1 }))
       : await serverRecords.read(link.userId).get('share', link.id);
-    return { token, createdAt, expiresAt, copies: link.copies };
+    return { token, createdAt, expiresAt, copies: link.copies, today: moscowDay(now()) };
   }
 
   async function image(token, imageId) {

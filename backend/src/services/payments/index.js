@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { moscowDay } from '../../../../domain/calendar/index.js';
-import { allPayments, newestFirst, PENDING_MS } from '../../../../domain/payments/index.js';
+import { newestFirst, PENDING_MS } from '../../../../domain/payments/index.js';
 import { haveSameTerms, paymentOffer } from '../../../../domain/payments/offer.js';
 import { paymentWatches } from '../../db/paymentWatches.js';
 import { ApiError, tooManyAttempts } from '../../errors.js';
+import { factsOf } from '../facts.js';
 import { createSettling } from './settling.js';
 import { isOpen, KIND, savePayment } from './states.js';
 
@@ -22,13 +22,8 @@ export function createPayments(parts) {
     if (!provider) throw new ApiError(409, 'notConfigured');
   }
 
-  async function offerFrom({ list }, tables) {
-    const facts = {
-      documents: await list('document'),
-      payments: allPayments(await list(KIND), await list('manualPayment')),
-      reference: tables,
-      today: moscowDay(now()),
-    };
+  async function offerFrom(records, tables) {
+    const facts = await factsOf(records, tables, now());
     const { obstacle, ...offered } = paymentOffer(facts, { allowOldRate: config.demo });
     if (obstacle) throw new ApiError(409, obstacle);
     return offered;
