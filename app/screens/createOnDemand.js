@@ -1,5 +1,19 @@
 import { useEffect, useState } from 'react';
-import { Spinner } from '../components/kit';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, PillButton, Spinner } from '../components/kit';
+import { Page } from '../templates/Page';
+
+/** On a first visit, the network can go before the browser has kept all of the app. */
+function NotLoaded({ onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Page testID="screen-not-loaded">
+      <EmptyState icon="cloud" text={t('common.errors.offline')}>
+        <PillButton testID="screen-retry" label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </Page>
+  );
+}
 
 /**
  * `onDemand(name)` is a component that shows the export `name` of the module that `importScreens` loads.
@@ -11,15 +25,15 @@ export function createOnDemand(importScreens) {
 
   function onDemand(name, fallback = <Spinner />) {
     return function OnDemand(props) {
-      const [{ screens, error }, setOutcome] = useState({ screens: loaded });
+      const [{ screens, hasFailed }, setOutcome] = useState({ screens: loaded });
       useEffect(() => {
-        if (screens) return;
+        if (screens || hasFailed) return;
         load().then(
           () => setOutcome({ screens: loaded }),
-          (failure) => setOutcome({ error: failure }),
+          () => setOutcome({ hasFailed: true }),
         );
-      }, [screens]);
-      if (error) throw error;
+      }, [screens, hasFailed]);
+      if (hasFailed && fallback) return <NotLoaded onRetry={() => setOutcome({})} />;
       const Screen = screens?.[name];
       return Screen ? <Screen {...props} /> : fallback;
     };

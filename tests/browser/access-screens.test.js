@@ -55,3 +55,20 @@ test('screens pass axe, are translated and fit, also in the dark and with text a
     }
   }
 });
+
+test('a screen that cannot be fetched says so, and opens on another try', async (t) => {
+  const site = await openSite(t);
+  const page = await site.openPage();
+  await page.route('**/screens-*.js', (route) => route.abort());
+  await site.signIn(
+    page,
+    await site.newWorker({ profile: { status: 'eaeu', citizenship: 'KGZ', region: '77' } }),
+  );
+  await page.getByTestId('tab-Exam').click();
+  await page.getByTestId('screen-not-loaded').waitFor();
+  assert.deepEqual(await faultsOn(page, 'en'), []);
+
+  await page.unrouteAll();
+  await page.getByTestId('screen-retry').click();
+  await page.getByTestId('mock-start').waitFor();
+});

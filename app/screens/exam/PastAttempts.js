@@ -42,6 +42,7 @@ function AttemptRow({ attempt }) {
 
 export function PastAttempts() {
   const { t } = useTranslation();
+  const go = useGo();
   const [shown, setShown] = useState(PAGE_SIZE);
   const attempts = [...useRecords('examAttempt')].sort(
     (a, b) => Date.parse(b.finishedAt) - Date.parse(a.finishedAt),
@@ -55,7 +56,9 @@ export function PastAttempts() {
   if (attempts.length === 0)
     return (
       <Page>
-        <EmptyState icon="exam" text={t('exam.noResults')} />
+        <EmptyState icon="exam" text={t('exam.noResults')}>
+          <PillButton label={t('exam.practise')} onPress={() => go('ExamPractice')} />
+        </EmptyState>
       </Page>
     );
   return (

@@ -40,6 +40,7 @@ function Papers({ tabs, facts, navigation }) {
   const [opened, onOpen] = useState(null);
   const close = () => onOpen(null);
   useLockOnLeaving(navigation);
+  useLayoutEffect(() => navigation.setOptions({ title: COPY_WORDS.title, titleLang: 'ru' }), [navigation]);
   usePreventRemove(Boolean(opened), close);
   useLayoutEffect(() => navigation.setOptions({ headerShown: !opened }), [navigation, opened]);
 
@@ -66,7 +67,6 @@ function Papers({ tabs, facts, navigation }) {
 
 export default function ShowDocumentsScreen({ navigation }) {
   const facts = useFacts();
-  useLayoutEffect(() => navigation.setOptions({ title: COPY_WORDS.title, titleLang: 'ru' }), [navigation]);
   const tabs = tabsOf(facts, useRecords('page'));
   return tabs.length > 0 ? <Papers {...{ tabs, facts, navigation }} /> : <NothingToShow />;
 }

@@ -48,7 +48,12 @@ function readScreen() {
 
 /** What keeps someone from using the screen that `page` shows, a line for each fault. */
 export async function faultsOn(page, language) {
-  await page.evaluate(() => document.fonts.ready.then(() => {}));
+  // What lies below the fold is drawn when the browser has time.
+  await page.evaluate(() =>
+    document.fonts.ready.then(
+      () => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 2000 })),
+    ),
+  );
   const screen = await page.evaluate(readScreen);
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await axe.analyze();
