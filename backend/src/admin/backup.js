@@ -95,14 +95,13 @@ async function replaceContent(db, source, tables) {
     });
 }
 
-async function load(config, source, { tables, refusal, afterwards }) {
+async function load(config, source, { tables, refusal }) {
   await loadDataKey(source, config);
   return withDatabase(config.database, async (db) => {
     if (refusal && (await count(db, 'users')) > 0) throw new OperatorError(`Nothing was changed: ${refusal}`);
     await createImageStore({ db, config, now: Date.now }).assertUsable();
     await replaceContent(db, source, await tables(source));
     const services = await createServices({ db, config });
-    await afterwards?.(services);
     await services.images.moveToBucket();
     await services.imageStore.sweep();
     return contentsOf(db);
@@ -135,9 +134,11 @@ export function restore(config, file, { mayReplace }) {
   const refusal = !mayReplace && 'the database holds accounts. Add --replace to overwrite them.';
   return withScratchFile(tmpdir(), async (copy) => {
     await copyOfBackup(file, copy);
-    return withDatabase(copy, (source) =>
-      load(config, source, { tables: tablesToCopy, refusal, afterwards: markRestored }),
-    );
+    return withDatabase(copy, async (source) => {
+      // Before the load, so that a restore which is cut short leaves no revoked link open.
+      await markRestored(await createServices({ db: source, config }));
+      return load(config, source, { tables: tablesToCopy, refusal });
+    });
   });
 }
 
