@@ -112,7 +112,7 @@ test('a full account is explained, the edit is kept, and it can be sent again', 
   await tap(page, 'document-visa');
   await saveDocument(page, { series: '24' });
   await shows(page, 'documents-accountFull', 'Your space on the server is full');
-  await shows(page, 'document-visa', /24 1234567.*Only on this phone/);
+  await shows(page, 'document-visa', /24\s1234567.*Only on this phone/);
 
   await page.unrouteAll({ behavior: 'wait' });
   await tap(page, 'documents-accountFull-retry');

@@ -1,11 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontFamilies } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { typeScale } from '../../theme/typeScale';
-import { announce } from './screenReader';
+import { announce, LiveRegion } from './screenReader';
 
 const { fontSize, lineHeight } = typeScale.body;
 const TEXT = { fontFamily: fontFamilies.regular, fontSize, lineHeight };
@@ -20,7 +19,7 @@ export function Flash({ inDialog }) {
     return () => void openInDialogs.delete(flash);
   }, [inDialog]);
   return (
-    <View role="status" style={styles.over}>
+    <LiveRegion>
       <FlashMessage
         ref={flash}
         canRegisterAsDefault={!inDialog}
@@ -28,7 +27,7 @@ export function Flash({ inDialog }) {
         statusBarHeight={top}
         titleStyle={TEXT}
       />
-    </View>
+    </LiveRegion>
   );
 }
 
@@ -44,5 +43,3 @@ export function showFailure(message) {
   announce(message);
   openInDialogs.forEach((flash) => flash.current?.showMessage(failure));
 }
-
-const styles = StyleSheet.create({ over: { inset: 0, pointerEvents: 'box-none', position: 'absolute' } });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 export const announce = (text) => AccessibilityInfo.announceForAccessibility(text);
@@ -9,6 +9,8 @@ export function useAnnouncement(text) {
     if (text) announce(text);
   }, [text]);
 }
+
+export const LiveRegion = Fragment;
 
 export const inLanguage = (code) => ({ accessibilityLanguage: code });
 

@@ -2,6 +2,16 @@
 export function announce() {}
 export function useAnnouncement() {}
 
+// It has no height, since axe cannot judge the contrast of text that anything overlaps.
+const ALONG_THE_TOP = { position: 'absolute', top: 0, left: 0, right: 0 };
+
+/** For messages that come and go at the top of the screen. */
+export const LiveRegion = ({ children }) => (
+  <div role="status" style={ALONG_THE_TOP}>
+    {children}
+  </div>
+);
+
 export const inLanguage = (code) => ({ lang: code });
 
 export const describedBy = (id, text) => (text ? { 'aria-describedby': id } : {});

@@ -37,7 +37,9 @@ export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff
   const { versions } = useLostVersions(document);
   const isEarlier = Boolean(document) && isReplaced(documents, document);
   const takesIdCard = !document && type === 'passport' && profile.status === 'eaeu';
-  const details = [russianName(t, paper), document && paperDetail(document), pageCount(t, pages)];
+  // A series stays on one line with its number.
+  const detail = document && paperDetail(document)?.replace(/ (?=\d)/g, '\u00a0');
+  const details = [russianName(t, paper), detail, pageCount(t, pages)];
   return (
     <ListRow
       testID={testID}

@@ -46,8 +46,7 @@ function readScreen() {
   };
 }
 
-/** What keeps someone from using the screen that `page` shows, a line for each fault. */
-export async function faultsOn(page, language) {
+async function faultsNow(page, language) {
   // What lies below the fold is drawn when the browser has time.
   await page.evaluate(() =>
     document.fonts.ready.then(
@@ -56,15 +55,25 @@ export async function faultsOn(page, language) {
   );
   const screen = await page.evaluate(readScreen);
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await axe.analyze();
+  const { violations, passes } = await axe.analyze();
   return [
     ...violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes: [{ html, failureSummary }] }) => `${id}: ${failureSummary} ${html}`),
+    ...(passes.some(({ id }) => id === 'color-contrast') ? [] : ['axe could judge no contrast']),
     ...(screen.words.match(RAW_TEXT) ?? []).map((text) => `not a text: ${text}`),
     ...(screen.language === language ? [] : [`marked as ${screen.language}`]),
     ...screen.faults,
   ];
+}
+
+/** What keeps someone from using the screen that `page` shows, a line for each fault. */
+export async function faultsOn(page, language, looks = 3) {
+  const faults = await faultsNow(page, language);
+  if (faults.length === 0 || looks === 1) return faults;
+  // A pressed button and a fading message are pale for a moment.
+  await page.waitForTimeout(600);
+  return faultsOn(page, language, looks - 1);
 }
 
 /** Doubles the browser's own text size, as its settings would. */
