@@ -1,29 +1,30 @@
-import { v4 as uuid } from 'uuid';
-import { nextOrder, pagesOf } from '../../domain/pages/index.js';
+import { currentDocument, nextDocumentId } from '../../domain/documents/index.js';
+import { lastPageEdit } from '../services/images/addPage';
 import { useAccount } from './useAccount';
+import { useDrafts } from './useDrafts';
 import { useLocalValue } from './useLocalValue';
+import { useRecords } from './useRecords';
 
 /** `draft` is what the passport's editor holds unsaved. `save` stores a confirmed passport with its page. */
 export function useScanSaving() {
   const account = useAccount();
-  const [draft, setDraft] = useLocalValue('documentDraft:passport');
+  const documents = useRecords('document');
+  const [drafts, keepDraft] = useDrafts('documentDraft:passport');
   const [, setScannedAt] = useLocalValue('scannedAt:passport');
-
-  async function pageRecord(documentId, { uri }) {
-    const image = await account.images.add(uri);
-    const order = nextOrder(pagesOf(account.records.list('page'), documentId));
-    return { kind: 'page', id: uuid(), body: { documentId, order, ...image } };
-  }
+  // An unsaved correction of a replaced passport has nothing to do with this one.
+  const draftId = [nextDocumentId(documents, 'passport'), currentDocument(documents, 'passport')?.id].find(
+    (id) => drafts[id],
+  );
 
   async function save(document, page) {
+    const { images, records } = account;
     const updatedAt = new Date().toISOString();
-    const pages = page ? [await pageRecord(document.id, page)] : [];
-    await account.records
-      .saveAll([{ kind: 'document', id: document.id, body: { ...document, updatedAt } }, ...pages])
-      .finally(() => account.images.release(pages.map(({ body }) => body.imageId)));
+    const edit = { kind: 'document', id: document.id, body: { ...document, updatedAt } };
+    const saveWithPage = (image) => records.saveAll([edit, lastPageEdit(records, document.id, image)]);
+    await (page ? images.addNamed(page.uri, null, saveWithPage) : records.saveAll([edit]));
     // The draft went into the passport, and an open editor starts afresh. Both hold at once, written or not.
-    await Promise.allSettled([setDraft(null), setScannedAt(updatedAt)]);
+    await Promise.allSettled([keepDraft(draftId, null), setScannedAt(updatedAt)]);
   }
 
-  return { draft: draft?.typed, save };
+  return { draft: drafts[draftId], save };
 }

@@ -9,14 +9,13 @@ export const NEW_PAPER = 'new';
  * The paper that an editor opens on, as `{id, isNew}`. One of the eight that was not asked for by id gets
  * none, and follows whichever edition is in use. A new other paper takes up the id of an unsaved draft.
  */
-export function openingId(documents, { type, askedId, draftId, freshId }) {
+export function openingId(documents, { type, askedId, draftIds, freshId }) {
   if (askedId && askedId !== NEW_PAPER) return { id: askedId };
   if (!isOtherPaper({ type })) return {};
   const current = !askedId && currentDocument(documents, type);
   if (current) return { id: current.id };
-  const isUnsaved =
-    draftId && !isRenewal({ type, id: draftId }) && !documents.some(({ id }) => id === draftId);
-  return { id: isUnsaved ? draftId : freshId, isNew: true };
+  const isUnsaved = (id) => !isRenewal({ type, id }) && !documents.some((document) => document.id === id);
+  return { id: draftIds.find(isUnsaved) ?? freshId, isNew: true };
 }
 
 /**
@@ -46,8 +45,8 @@ export function editsForFirstPage(documents, paper, now) {
   return [{ kind: 'document', id, body: { ...documentFromValues(type, {}), updatedAt: now } }];
 }
 
-/** The id of a renewal of the `opened` paper that was photographed but never saved, if there is one. */
-export function photographedRenewalId({ documents, pages }, opened) {
+/** The id of a renewal of the `opened` paper that was typed or photographed but never saved, if there is one. */
+export function begunRenewalId({ documents, pages, draftIds }, opened) {
   const { nextId } = editionToEdit(documents, opened);
-  return pagesOf(pages, nextId).length > 0 ? nextId : undefined;
+  return draftIds.includes(nextId) || pagesOf(pages, nextId).length > 0 ? nextId : undefined;
 }

@@ -6,12 +6,14 @@ import { russianDay } from '../../../domain/russian/index.js';
 import { Dialog, IconButton, PillButton, Row, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
+import { useHandOver } from '../../hooks/useHandOver';
 import { usePassText } from '../../hooks/usePassText';
 
 /** The state's own page for a check, and the values to put into it, written as its form wants them. */
 export function OfficialPage({ kind, query, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const handOver = useHandOver();
   const [attempt, busy] = useAttempt();
   const { passText, isCopied } = usePassText();
   const [copied, setCopied] = useState(null);
@@ -54,7 +56,7 @@ export function OfficialPage({ kind, query, onClose }) {
               role="link"
               variant={index === 0 ? 'primary' : 'outline'}
               label={t('checks.open', { site: name })}
-              onPress={() => attempt(() => Linking.openURL(url))}
+              onPress={() => attempt(() => handOver(() => Linking.openURL(url)))}
             />
           ))}
           <Text variant="caption" tone="muted">

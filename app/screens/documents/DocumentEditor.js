@@ -28,7 +28,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const renewalPages = useRenewalPages(edition);
   const { keepDraft, afterAsking, close } = useLeaving({
     isDirty: isDirty || renewalPages.areUnsaved,
-    hasDraft: Boolean(draft),
+
     onDraft,
     onDiscard: renewalPages.discard,
   });

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { editionToEdit, openingId, photographedRenewalId } from '../../../domain/documents/opening.js';
-import { useDraft } from '../../hooks/useDraft';
+import { begunRenewalId, editionToEdit, openingId } from '../../../domain/documents/opening.js';
+import { useDrafts } from '../../hooks/useDrafts';
 import { useFacts } from '../../hooks/useFacts';
 import { useRecords } from '../../hooks/useRecords';
 import { DocumentEditor } from './DocumentEditor';
@@ -17,13 +17,12 @@ export function EditionPicker({ type, askedId, focus }) {
   const navigation = useNavigation();
   const facts = useFacts();
   const pages = useRecords('page');
-  const [foundDraft, setDraft] = useDraft(`documentDraft:${type}`);
-  const [draft, setOpenDraft] = useState(foundDraft);
-  const [opened] = useState(() =>
-    openingId(facts.documents, { type, askedId, draftId: draft?.id, freshId: uuid() }),
-  );
-  const [renewalId, setRenewalId] = useState(
-    () => draft?.id ?? photographedRenewalId({ documents: facts.documents, pages }, { type, ...opened }),
+  const [foundDrafts, keepDraft] = useDrafts(`documentDraft:${type}`);
+  const [drafts, setDrafts] = useState(foundDrafts);
+  const draftIds = Object.keys(foundDrafts);
+  const [opened] = useState(() => openingId(facts.documents, { type, askedId, draftIds, freshId: uuid() }));
+  const [renewalId, setRenewalId] = useState(() =>
+    begunRenewalId({ documents: facts.documents, pages, draftIds }, { type, ...opened }),
   );
   const edition = editionToEdit(facts.documents, { type, ...opened, renewalId });
 
@@ -32,15 +31,15 @@ export function EditionPicker({ type, askedId, focus }) {
 
   if (edition.isGone) return <NoSuchDocument isInTrash={edition.isInTrash} />;
   function switchEdition() {
-    setOpenDraft(null);
+    setDrafts({ ...drafts, [edition.id]: null });
     setRenewalId(edition.replaced ? null : edition.nextId);
   }
   return (
     <DocumentEditor
       key={edition.id}
       {...{ type, edition, facts, focus }}
-      draft={draft?.id === edition.id ? draft.typed : null}
-      onDraft={(typed) => setDraft(typed && { id: edition.id, typed })}
+      draft={drafts[edition.id]}
+      onDraft={(typed) => keepDraft(edition.id, typed)}
       onSwitch={switchEdition}
     />
   );

@@ -4,19 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/useConfirm';
 
 /** Keeps the draft in step with the form, and lets nothing throw it away without a question. */
-export function useLeaving({ isDirty, hasDraft, onDraft, onDiscard }) {
+export function useLeaving({ isDirty, onDraft, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   // Once set, a late blur can't bring the draft back, and the way out is not questioned again.
   const isFinished = useRef(false);
-  // Papers of one type share a draft, so an editor that typed nothing must leave it alone.
-  const ownsDraft = useRef(hasDraft);
 
-  // A draft is only a safety net. If the disk is full, saving is what says so.
   function keepDraft(typed) {
-    ownsDraft.current ||= Boolean(typed);
-    if (ownsDraft.current && !isFinished.current) onDraft(typed).catch(() => {});
+    if (!isFinished.current) onDraft?.(typed);
   }
 
   function finish() {

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { elsewhereSchema } from '../../../domain/payments/elsewhere.js';
-import { useDraft } from '../../hooks/useDraft';
+import { useDrafts } from '../../hooks/useDrafts';
 import { useLeaving } from '../documents/useLeaving';
 
 /**
@@ -18,12 +18,10 @@ export function useEntryForm({ patent, entry, others, today }) {
   });
 
   const id = entry?.id ?? patent.id;
-  const [found, setDraft] = useDraft('paymentDraft');
-  const draft = found?.id === id ? found.typed : null;
+  const [{ [id]: draft }, setDraft] = useDrafts('paymentDraft');
   const { keepDraft, close } = useLeaving({
     isDirty: formState.isDirty,
-    hasDraft: Boolean(draft),
-    onDraft: (typed) => setDraft(typed && { id, typed }),
+    onDraft: (typed) => setDraft(id, typed),
   });
   const keep = useRef(keepDraft);
   keep.current = keepDraft;

@@ -11,7 +11,7 @@ import {
   otherPapers,
   readiness,
 } from '../index.js';
-import { editionToEdit, openingId } from '../opening.js';
+import { begunRenewalId, editionToEdit, openingId } from '../opening.js';
 import { COMPLETE_VALUES, paperWith, sampleBody } from './samples.js';
 
 const today = '2027-01-06';
@@ -98,8 +98,12 @@ test('the editor opens the paper in use, a given one, or a further one', () => {
   const type = 'medicalCertificate';
   const documents = [certificate('a'), certificate('a.2'), certificate('t', null, { trashedAt: today })];
   function open(askedId, draftId) {
-    const opened = openingId(documents, { type, askedId, draftId, freshId: 'fresh' });
-    return editionToEdit(documents, { type, ...opened, renewalId: draftId });
+    const draftIds = draftId ? ['a', draftId] : [];
+    const opened = { type, ...openingId(documents, { type, askedId, draftIds, freshId: 'fresh' }) };
+    return editionToEdit(documents, {
+      ...opened,
+      renewalId: begunRenewalId({ documents, pages: [], draftIds }, opened),
+    });
   }
   assert.deepEqual([open().id, ids(open().earlier)], ['a.2', ['a']]);
   assert.equal(open('a').isEarlier, true);

@@ -130,12 +130,24 @@ test('a draft comes back, and only an agreed discard drops it', async () => {
 
   await press('header-back');
   await press('confirm-no');
-  expect(account.localValues.get('documentDraft:visa').typed).toEqual({ number: '765', series: '24' });
+  expect(account.localValues.get('documentDraft:visa')['visa-1']).toEqual({ number: '765', series: '24' });
   await press('header-back');
   await press('confirm-yes');
   await editorCloses();
   await press('document-visa');
   expect(screen.getByTestId('field-number')).toHaveDisplayValue('1234567');
+});
+
+test('editing one paper leaves the draft of another of its type alone', async () => {
+  const receipt = (id) => ({ kind: 'document', id, body: { type: 'receipt', fields: { title: id } } });
+  const { account } = await openDocuments([receipt('a'), receipt('b')]);
+  await act(() => account.localValues.set('documentDraft:receipt', { a: { amount: '8900' } }));
+  await press('document-b');
+  await fill({ amount: '100' });
+  await press('document-save');
+  await editorCloses();
+  await press('document-a');
+  expect(screen.getByTestId('field-amount')).toHaveDisplayValue('8900');
 });
 
 test("another phone's edit of a different field survives an open editor", async () => {
