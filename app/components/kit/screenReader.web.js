@@ -26,4 +26,5 @@ function takeFocus(element) {
 /** For the first text of what has replaced the control that was pressed. A field that has the focus keeps it. */
 export const TAKES_FOCUS = { ref: takeFocus, tabIndex: -1, style: { outlineStyle: 'none' } };
 
-export const SCROLLS_BY_KEYS = { tabIndex: 0 };
+// The padding brings a focused field's error into sight with it.
+export const SCROLLS_BY_KEYS = { tabIndex: 0, style: { scrollPaddingBottom: 72 } };
