@@ -185,7 +185,7 @@ test('other papers are added, checked against the passport, searched and reminde
 
   for (const [query, row] of [
     ['fа 001-2345', 'Passport'],
-    ['снилс', '112-233-445 95'],
+    ['снилс', '112-233-445\\s95'],
     ['DRIVING', 'Driving licence'],
   ]) {
     await page.getByTestId('documents-search').fill(query);
