@@ -55,7 +55,9 @@ test('the HTML that phones load reads a passport through its message protocol, a
   assert.ok(Math.abs(cells[1][43].y - cells[1][0].y) < height / 100, 'the zone is level');
 
   await callWithFile(link, 'loadAddOn', Buffer.from(addOnArchive()).toString('base64'));
-  const { fields } = withPrintedZone(parseMrz(zone.lines, { today }), await link.call('readPrinted'), { today });
+  const { fields } = withPrintedZone(parseMrz(zone.lines, { today }), await link.call('readPrinted'), {
+    today,
+  });
   assert.equal(fields.issueDate.value, truth.fields.issueDate);
   assert.deepEqual(requests, []);
 });
