@@ -1,9 +1,9 @@
 import { currentDocument, documentExpiry, documentStatus } from '../documents/index.js';
 
-/** The worker said that they had their patent or permit, and has not entered Russia again since. */
+/** The worker said that they had their patent or permit, and has not left Russia since. */
 export function isHolder({ status, holdsPermit, holdsPermitForEntry, entryDate }) {
   if (!holdsPermit || status === 'eaeu') return false;
-  return !holdsPermitForEntry || !entryDate || holdsPermitForEntry >= entryDate;
+  return !holdsPermitForEntry || (Boolean(entryDate) && holdsPermitForEntry >= entryDate);
 }
 
 function predatesEntry(document, lastDay, profile) {

@@ -12,10 +12,10 @@ import {
   SearchSelect,
   Stack,
 } from '../../components/kit';
+import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
 import { useReference } from '../../hooks/useReference';
 import { useSettings } from '../../hooks/useSettings';
-import { useToday } from '../../hooks/useToday';
 import { FormField } from './FormField';
 import { formValuesOf, needsPermit, profileBody, profileFormSchema } from './profileValues';
 
@@ -46,10 +46,9 @@ export function ProfileForm({ profile, onSubmit, submitLabel }) {
   const { t } = useTranslation();
   const { countryOptions, regionOptions } = useFormat();
   const [settings] = useSettings();
-  const today = useToday();
+  const facts = useFacts();
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(profileFormSchema),
-    context: { today },
+    resolver: yupResolver(profileFormSchema(facts)),
     // An edit synced from another phone fills the fields that were not touched here.
     values: formValuesOf(profile),
     resetOptions: { keepDirtyValues: true },

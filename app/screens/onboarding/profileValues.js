@@ -1,16 +1,17 @@
 import { boolean, object, string } from 'yup';
-import { isDay } from '../../../domain/calendar/index.js';
+import { earliestDay } from '../../../domain/calendar/index.js';
+import { isHolder } from '../../../domain/path/papers.js';
+import { entrySchema } from '../../../domain/stay/entries.js';
 
-/** Messages are error codes. The form passes `today` as the validation context. */
-export const profileFormSchema = object({
-  status: string().required('chooseOne'),
-  citizenship: string().required('chooseOne'),
-  region: string().required('chooseOne'),
-  entryDate: string()
-    .test('day', 'notADay', (value) => !value || isDay(value))
-    .test('past', 'inFuture', (value, { options }) => !isDay(value) || value <= options.context.today),
-  holdsPermit: boolean(),
-});
+/** Messages are error codes. */
+export const profileFormSchema = (facts) =>
+  object({
+    status: string().required('chooseOne'),
+    citizenship: string().required('chooseOne'),
+    region: string().required('chooseOne'),
+    entryDate: entrySchema(facts),
+    holdsPermit: boolean(),
+  });
 
 /** EAEU citizens work without a patent or a permit. */
 export const needsPermit = (status) => status === 'patent' || status === 'visa';
@@ -21,8 +22,16 @@ export function formValuesOf(profile) {
     citizenship: profile?.citizenship ?? '',
     region: profile?.region ?? '',
     entryDate: profile?.entryDate ?? '',
-    holdsPermit: profile?.holdsPermit ?? false,
+    holdsPermit: isHolder(profile ?? {}),
   };
+}
+
+/** An untouched box stays tied to the entry that it was ticked for, since a patent may not outlive a trip home. */
+function holderAnswer(previous, isTicked, entryDate) {
+  const isKept = Boolean(previous.holdsPermit) && isTicked === isHolder(previous);
+  if (isKept)
+    return { holdsPermit: true, holdsPermitForEntry: earliestDay(previous.holdsPermitForEntry, entryDate) };
+  return { holdsPermit: isTicked, holdsPermitForEntry: isTicked ? entryDate : null };
 }
 
 /** The record body to save: the form's answers over whatever else the profile holds. */
@@ -30,15 +39,11 @@ export function profileBody({ profile, values, settings }) {
   const previous = { ...profile };
   delete previous.id;
   const entryDate = values.entryDate || null;
-  const holdsPermit = needsPermit(values.status) && values.holdsPermit;
-  // The answer stays tied to the entry it was given for, so that a later entry restarts registration.
-  const answeredForEntry = previous.holdsPermit ? previous.holdsPermitForEntry : null;
   return {
     ...previous,
     ...values,
     entryDate,
-    holdsPermit,
-    holdsPermitForEntry: holdsPermit ? (answeredForEntry ?? entryDate) : null,
+    ...holderAnswer(previous, needsPermit(values.status) && values.holdsPermit, entryDate),
     language: settings.language,
     disclaimerAcceptedAt: previous.disclaimerAcceptedAt ?? settings.disclaimerAcceptedAt,
   };

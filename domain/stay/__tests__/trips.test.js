@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listDeadlines } from '../../deadlines/index.js';
 import { defaultReference as reference } from '../../reference/index.js';
+import { correctEntry, entrySchema } from '../entries.js';
 import { newTripSchema } from '../records.js';
 import { staySummary } from '../summary.js';
 
@@ -39,4 +40,30 @@ test('a new trip ends after its entry and by the current entry', () => {
   assert.throws(save('2026-12-31'), /exitBeforeEntry/);
   assert.throws(save('2027-04-02'), /exitAfterCurrentEntry/);
   assert.doesNotThrow(save('2027-04-01'));
+});
+
+test('the entry date cannot move into a closed trip, or be cleared without an exit', () => {
+  const save = (day, known) => () => entrySchema({ ...facts, trips: [january], ...known }).validateSync(day);
+  assert.throws(save('2027-01-29'), /entryBeforeExit/);
+  assert.throws(save(''), /entryCleared/);
+  assert.doesNotThrow(save('2027-01-30'));
+  assert.doesNotThrow(save('', { profile: {} }));
+});
+
+test('an entry date that is corrected back and then forward is still the same entry', () => {
+  const edited = {
+    ...profile,
+    entryDate: '2027-04-03',
+    holdsPermit: true,
+    holdsPermitForEntry: '2027-04-01',
+  };
+  const steps = [
+    { id: 'medical', state: 'done', forEntry: '2027-04-01' },
+    { id: 'registration', state: 'done', forEntry: '2027-01-01' },
+  ];
+  const edits = correctEntry(edited, '2027-03-03', steps);
+  assert.deepEqual(
+    edits.map(({ id, body }) => `${id} ${body.holdsPermitForEntry ?? body.forEntry}`),
+    ['profile 2027-04-03', 'medical 2027-04-03'],
+  );
 });

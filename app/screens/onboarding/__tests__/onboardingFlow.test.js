@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { BackHandler } from 'react-native';
 import { nextStamp } from '../../../../domain/sync/stamps.js';
 import { renderApp } from '../../../testing/renderApp';
-import { profileBody } from '../profileValues';
+import { formValuesOf, profileBody } from '../profileValues';
 
 const GRANT = { accessToken: 'access', refreshToken: 'refresh', user: { id: 'u1', login: 'botir' } };
 const RECOVERY_CODE = 'ABCD-EFGH-JKMN-PQRS';
@@ -170,16 +170,18 @@ test('missing answers and a bad entry date block the profile; an unusual status 
   expect(savedProfile(services)).toMatchObject({ status: 'eaeu', citizenship: 'TJK', entryDate: null });
 });
 
-test('"I already have my patent" stays tied to the entry that it was said for', () => {
-  const profile = { id: 'profile', status: 'patent', holdsPermit: true, holdsPermitForEntry: '2024-03-01' };
-  const values = { status: 'patent', entryDate: '2025-01-03', holdsPermit: true };
-  const settings = { language: 'tg' };
+test('"I already have my patent" shows ticked only while it counts, and can be ticked again after a new entry', () => {
+  const saved = (profile, changes) =>
+    profileBody({ profile, values: { ...formValuesOf(profile), ...changes }, settings: {} });
+  const answerIn = (profile) => [formValuesOf(profile).holdsPermit, profile.holdsPermitForEntry];
+  const holder = saved(null, { status: 'patent', entryDate: '2024-03-01', holdsPermit: true });
+  expect(answerIn(saved(holder, { entryDate: '2024-02-20' }))).toEqual([true, '2024-02-20']);
+  expect(answerIn(saved(holder, { status: 'eaeu' }))).toEqual([false, null]);
+  expect(answerIn({ ...holder, entryDate: null })).toEqual([false, '2024-03-01']);
 
-  expect(profileBody({ profile, values, settings }).holdsPermitForEntry).toBe('2024-03-01');
-  expect(profileBody({ profile, values: { ...values, status: 'eaeu' }, settings })).toMatchObject({
-    holdsPermit: false,
-    holdsPermitForEntry: null,
-  });
+  const back = saved(holder, { entryDate: '2025-01-03' });
+  expect(answerIn(saved(back, { region: '78' }))).toEqual([false, '2024-03-01']);
+  expect(answerIn(saved(back, { holdsPermit: true }))).toEqual([true, '2025-01-03']);
 });
 
 test("Android's Back steps through the stages, and leaves the app only from the first", async () => {
