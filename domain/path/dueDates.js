@@ -1,9 +1,9 @@
-import { addMonths, earliestDay, latestDay } from '../calendar/index.js';
+import { addDays, addMonths, earliestDay, latestDay } from '../calendar/index.js';
 import { currentDocument } from '../documents/index.js';
 import { patentCover } from '../patent/index.js';
 import { ruleFor, termEnd } from '../reference/terms.js';
 import { visaFreeStay } from '../stay/visaFree.js';
-import { dayDone, markInForce, savedMark } from './marks.js';
+import { dayDone, earliestDayDone, markInForce, savedMark } from './marks.js';
 import { paperOfStay } from './papers.js';
 
 /** The day on which the worker began to use the app. What fell due before it happened out of our sight. */
@@ -32,26 +32,39 @@ function contractEnd(facts) {
   return end && end <= facts.today ? end : null;
 }
 
-/** A first exam's day is not known, since a step may be ticked long after. No exam precedes this day. */
-function earliestFirstMedical(facts) {
-  const { entryDate, holdsPermitForEntry } = facts.profile;
-  const patentIssue = facts.profile.status === 'patent' ? issueOf('patent', facts) : null;
-  if (!patentIssue || patentIssue >= entryDate || markInForce('medical', entryDate, facts)) return entryDate;
-  return earliestDay(savedMark('medical', facts)?.forEntry, holdsPermitForEntry, patentIssue);
+// A generous guess at how long before a patent's issue its holder entered, where no record says.
+const ENTRY_TO_PATENT_DAYS = 60;
+
+/** The first exam's day is not known, since a step may be ticked long after. It lies between these two. */
+function firstMedicalSpan(facts) {
+  const { profile, trips = [] } = facts;
+  const { entryDate, holdsPermitForEntry } = profile;
+  const patentIssue = profile.status === 'patent' ? issueOf('patent', facts) : null;
+  if (!patentIssue || patentIssue >= entryDate || markInForce('medical', entryDate, facts)) {
+    const term = ruleFor('medical', facts)?.term;
+    return [entryDate, term ? termEnd(term, entryDate, facts.reference.calendar).day : entryDate];
+  }
+  const entries = [
+    savedMark('medical', facts)?.forEntry,
+    holdsPermitForEntry,
+    ...trips.map((trip) => trip.entryDate),
+  ];
+  const entryForPatent = latestDay(...entries.filter((day) => day <= patentIssue));
+  return [entryForPatent ?? addDays(patentIssue, -ENTRY_TO_PATENT_DAYS), patentIssue];
 }
 
 function medicalAnniversary(facts, term) {
   if (!facts.profile.entryDate) return null;
-  const first = earliestFirstMedical(facts);
+  const [earliest, latest] = firstMedicalSpan(facts);
   const repeat = savedMark('repeatMedical', facts);
-  const lastRepeat = dayDone(repeat);
-  if (lastRepeat && lastRepeat >= first) return addMonths(lastRepeat, 12);
+  if (dayDone(repeat) && dayDone(repeat) >= earliest) return addMonths(earliestDayDone(repeat), 12);
 
-  const anniversary = (years) => addMonths(first, 12 * years);
+  const isSurelyOver = (years) =>
+    termEnd(term, addMonths(latest, 12 * years), facts.reference.calendar).day < firstDayInApp(facts);
   let years = 1;
-  while (termEnd(term, anniversary(years), facts.reference.calendar).day < firstDayInApp(facts)) years += 1;
+  while (isSurelyOver(years)) years += 1;
   const yearBegun = repeat?.forEntry === facts.profile.entryDate && repeat.forDay;
-  return latestDay(yearBegun, anniversary(years));
+  return latestDay(yearBegun, addMonths(earliest, 12 * years));
 }
 
 const START_OF = {

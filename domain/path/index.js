@@ -1,7 +1,7 @@
 import { daysBetween, earliestDay, latestDay } from '../calendar/index.js';
 import { ruleFor } from '../reference/terms.js';
 import { checklistFor } from './checklists.js';
-import { dueUnder } from './dueDates.js';
+import { dueUnder, firstDayInApp } from './dueDates.js';
 import { BEFORE_PATENT, DOCUMENT_OF_KIND, DUTY_KINDS, STEPS_BY_STATUS } from './kinds.js';
 import { dayDone, markInForce } from './marks.js';
 import { isMarkedDone, outcomeOf } from './outcome.js';
@@ -15,11 +15,16 @@ function stateOf({ doneBy, daysLeft, isStarted }) {
   return isStarted ? 'inProgress' : 'todo';
 }
 
-function estimateReasonOf(kind, due, facts) {
+function estimateReasonOf(kind, due) {
   if (due.isEstimate) return 'calendar';
-  return kind === 'repeatMedical' && due.day && !dayDone(markInForce(kind, due.start, facts))
-    ? 'examDay'
-    : null;
+  return kind === 'repeatMedical' && due.day ? 'examDay' : null;
+}
+
+function termDayOf(kind, { day }, facts) {
+  if (!day) return null;
+  // Its estimate errs early, so one that is past on the first day in the app may in truth be still running.
+  if (kind === 'repeatMedical') return latestDay(day, firstDayInApp(facts));
+  return BEFORE_PATENT.includes(kind) ? earliestDay(day, dueUnder('patent', facts).day) : day;
 }
 
 /** The mark as it stands today: a yearly duty that has come round again starts afresh. */
@@ -31,8 +36,7 @@ function currentMark(kind, start, facts) {
 function buildItem(kind, facts) {
   const due = dueUnder(kind, facts);
   const treaty = kind === 'registration' ? dueUnder('registrationTreaty', facts) : null;
-  const application = due.day && BEFORE_PATENT.includes(kind) ? dueUnder('patent', facts).day : null;
-  const termDay = earliestDay(due.day, application);
+  const termDay = termDayOf(kind, due, facts);
   const mark = currentMark(kind, due.start, facts);
   const { doneBy, lapsedOn } = outcomeOf(kind, { mark, fileBy: earliestDay(termDay, treaty?.day) }, facts);
 
@@ -44,7 +48,7 @@ function buildItem(kind, facts) {
   const daysLeft = fileBy ? daysBetween(facts.today, fileBy) : null;
 
   const rule = (kind === 'patent' && lapsedOn && ruleFor('patentPayment', facts)) || due.rule;
-  const estimateReason = lapsedOn ? null : estimateReasonOf(kind, due, facts);
+  const estimateReason = lapsedOn ? null : estimateReasonOf(kind, due);
   const checklist = checklistFor(kind, facts, mark?.checked ?? []);
   const isStarted = mark?.state === 'inProgress' || checklist.some(({ ticked }) => ticked);
   return {

@@ -1,8 +1,12 @@
+import { earliestDay } from '../calendar/index.js';
 import { DOCUMENT_OF_KIND, DUTY_KINDS } from './kinds.js';
 
 export const savedMark = (kind, facts) => facts.steps.find(({ id }) => id === kind);
 
 export const dayDone = (mark) => (mark?.state === 'done' ? (mark.doneOn ?? mark.doneAt?.slice(0, 10)) : null);
+
+/** A duty may be ticked long after it was done, so this is the first day of the term that it was ticked for. */
+export const earliestDayDone = (mark) => earliestDay(dayDone(mark), mark.forDay);
 
 /** An entry date that moves back was corrected, so only a later one is a new entry. */
 function isForThisEntry(mark, { entryDate }) {

@@ -1,7 +1,7 @@
 import { addMonths } from '../calendar/index.js';
 import { firstDayInApp } from './dueDates.js';
 import { BEFORE_PATENT, DOCUMENT_OF_KIND, STEPS_BY_STATUS } from './kinds.js';
-import { dayDone } from './marks.js';
+import { dayDone, earliestDayDone } from './marks.js';
 import { isHolder, paperOfStay } from './papers.js';
 
 // The yearly exam opens again two months before it can be retaken, in time for every reminder.
@@ -13,7 +13,7 @@ const precedesPatent = (kind, profile) => profile.status === 'patent' && BEFORE_
 
 export function isMarkedDone(kind, mark, today) {
   if (mark?.state !== 'done') return false;
-  const doneOn = dayDone(mark);
+  const doneOn = earliestDayDone(mark);
   return kind !== 'repeatMedical' || !doneOn || today < addMonths(doneOn, REPEAT_MEDICAL_REST_MONTHS);
 }
 

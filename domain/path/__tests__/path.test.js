@@ -230,14 +230,32 @@ test('the repeat medical exam comes round each year', () => {
     'repeatMedical',
   );
   const stateAndDay = (facts) => [item(facts, 'repeatMedical').state, item(facts, 'repeatMedical').dueDate];
-  assert.deepEqual(stateAndDay(done), ['done', '2029-02-18']);
+  assert.deepEqual(stateAndDay(done), ['done', '2029-02-01']);
   assert.deepEqual(stateAndDay(mark(done, 'repeatMedical', { state: 'todo' })), ['todo', '2028-02-01']);
   const nextYear = on('2029-01-01', done);
-  assert.deepEqual(stateAndDay(nextYear), ['todo', '2029-02-18']);
+  assert.deepEqual(stateAndDay(nextYear), ['todo', '2029-02-01']);
   assert.deepEqual(stateAndDay(mark(nextYear, 'repeatMedical', { checked: ['passport'] })), [
     'inProgress',
-    '2029-02-18',
+    '2029-02-01',
   ]);
+});
+
+test('a repeat medical exam that is ticked months late does not put off the next', () => {
+  const done = mark(on('2028-07-01', holder('2027-01-03')), 'repeatMedical');
+  const { state, dueDate, isEstimate } = item(on('2028-12-01', done), 'repeatMedical');
+  assert.deepEqual([state, dueDate, isEstimate], ['todo', '2029-02-01', true]);
+});
+
+test('a holder who has been home since took the first medical exam before the patent was issued', () => {
+  const documents = [patent('2026-06-01', 8)];
+  const dueWith = (trips) => item(holder('2026-12-01', {}, { documents, trips }), 'repeatMedical').dueDate;
+  assert.equal(dueWith([{ entryDate: '2026-05-01', exitDate: '2026-11-10' }]), '2027-05-30');
+  assert.equal(dueWith([]), '2027-05-01');
+});
+
+test("a newcomer to the app is spared this year's medical exam only if its term is surely over", () => {
+  assert.equal(item(holder('2025-11-20'), 'repeatMedical').dueDate, '2027-01-06');
+  assert.equal(item(holder('2025-11-01'), 'repeatMedical').dueDate, '2027-11-30');
 });
 
 test('the work permit, which has no date, comes before a duty that is a year away', () => {
