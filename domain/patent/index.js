@@ -23,12 +23,12 @@ export function isPaymentFor(patentDocument, payment) {
   );
 }
 
-/** The payments that add months to this patent. Pending is not paid. */
+/** Pending is not paid, and months that are counted already are not counted again. */
+export const addsMonths = ({ state, amongTypedMonths, isRepeat }) =>
+  state === 'paid' && !amongTypedMonths && !isRepeat;
+
 export const countedPayments = (patentDocument, payments) =>
-  payments.filter(
-    (payment) =>
-      payment.state === 'paid' && !payment.amongTypedMonths && isPaymentFor(patentDocument, payment),
-  );
+  payments.filter((payment) => addsMonths(payment) && isPaymentFor(patentDocument, payment));
 
 /** The months typed on the document, paid in the app and recorded as paid elsewhere, and their `total`. */
 export function paidMonths(patentDocument, payments = []) {

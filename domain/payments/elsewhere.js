@@ -1,4 +1,4 @@
-import { daysBetween, isDay } from '../calendar/index.js';
+import { daysBetween, isDay, moscowDay } from '../calendar/index.js';
 import {
   countedPayments,
   isPaymentFor,
@@ -6,6 +6,7 @@ import {
   paidMonths,
   patentNumberOf,
 } from '../patent/index.js';
+import { paidInAppOn } from './index.js';
 import { recordSchemas } from './records.js';
 
 const TWIN_WITHIN_DAYS = 14;
@@ -13,13 +14,21 @@ const TWIN_WITHIN_DAYS = 14;
 /** One record for a patent and a day, so that two offline phones cannot count one payment twice. */
 export const manualPaymentId = (patent, paidOn) => `${patent.id}:${patent.issueDate}:${paidOn}`;
 
-export const manualPaymentBody = (patent, { paidOn, months, amongTypedMonths, receiptImageId }) => ({
+const sameDayInApp = (patent, others, paidOn) => paidInAppOn(others, { patentDocumentId: patent.id, paidOn });
+
+/** `others` are the payments that the worker has said this one is not. */
+export const manualPaymentBody = (
+  patent,
+  { paidOn, months, amongTypedMonths, receiptImageId },
+  others = [],
+) => ({
   patentDocumentId: patent.id,
   patentNumber: patentNumberOf(patent),
   patentIssueDate: patent.issueDate,
   paidOn,
   months,
   amongTypedMonths,
+  besidesAppPayment: Boolean(sameDayInApp(patent, others, paidOn)),
   receiptImageId,
 });
 
@@ -27,12 +36,18 @@ const isRecordOf = (patent, paidOn, payment) =>
   payment.id === manualPaymentId(patent, paidOn) ||
   (payment.enteredByWorker && payment.paidOn === paidOn && isPaymentFor(patent, payment));
 
-/** A listed payment that the one being entered may well be: a pending one, or one paid about that day. */
-export const likelyTwin = (patent, others, paidOn) =>
-  others.find(({ state }) => state === 'pending') ??
-  countedPayments(patent, others).find(
-    (other) => Math.abs(daysBetween(other.paidOn, paidOn)) <= TWIN_WITHIN_DAYS,
+/** A listed payment that the one being entered may well be: a pending one, or one made about that day. */
+export function likelyTwin(patent, others, paidOn) {
+  const isNear = (day) => Math.abs(daysBetween(day, paidOn)) <= TWIN_WITHIN_DAYS;
+  return (
+    sameDayInApp(patent, others, paidOn) ??
+    others.find(
+      ({ state, unanswered, createdAt }) =>
+        state === 'pending' || (unanswered && isNear(moscowDay(createdAt))),
+    ) ??
+    countedPayments(patent, others).find((other) => isNear(other.paidOn))
   );
+}
 
 /** The rules for what the worker enters. `others` are all payments but the one being corrected. */
 export function elsewhereSchema({ patent, others, today }) {

@@ -5,11 +5,12 @@ import { countedPayments, paidMonths, paidThrough } from '../patent/index.js';
 export const PENDING_MS = 24 * 60 * 60 * 1000;
 
 const fromServer = (payment) => ({ ...payment, paidOn: payment.paidAt && moscowDay(payment.paidAt) });
-const fromWorker = (payment) => ({
+const fromWorker = (payment, inApp) => ({
   ...payment,
   state: 'paid',
   paidAt: payment.paidOn,
   enteredByWorker: true,
+  isRepeat: !payment.besidesAppPayment && Boolean(paidInAppOn(inApp, payment)),
 });
 
 /** A paid payment as one that the worker entered, under the same id. Null for any other. */
@@ -17,7 +18,7 @@ export function asPaidElsewhere({ id, body }) {
   const { state, paidAt, patentDocumentId, patentNumber, patentIssueDate, months, receiptImageId } = body;
   if (state !== 'paid' || Number.isNaN(Date.parse(paidAt))) return null;
   const patent = { patentDocumentId, patentNumber, patentIssueDate };
-  const payment = { paidOn: moscowDay(paidAt), months, amongTypedMonths: false };
+  const payment = { paidOn: moscowDay(paidAt), months, amongTypedMonths: false, besidesAppPayment: true };
   return {
     kind: 'manualPayment',
     id,
@@ -25,12 +26,26 @@ export function asPaidElsewhere({ id, body }) {
   };
 }
 
-/** Both kinds of record as one list: `facts.payments`. A paid one has its day in `paidOn`. */
+/** The payment that the gateway confirmed for this patent on this day, if any. */
+export const paidInAppOn = (payments, { patentDocumentId, paidOn }) =>
+  payments.find(
+    (its) =>
+      its.state === 'paid' &&
+      !its.enteredByWorker &&
+      its.patentDocumentId === patentDocumentId &&
+      its.paidOn === paidOn,
+  );
+
+/**
+ * Both kinds of record as one list: `facts.payments`. A paid one has its day in `paidOn`. The gateway's word can
+ * come after the worker has entered the same payment, and that entry then `isRepeat`.
+ */
 export function allPayments(patentPayments = [], manualPayments = []) {
-  // What `asPaidElsewhere` made must not count beside the payment itself, should that come back.
-  const paidIds = new Set(patentPayments.filter(({ state }) => state === 'paid').map(({ id }) => id));
+  const inApp = patentPayments.map(fromServer);
+  // What `asPaidElsewhere` made must not be listed beside the payment itself, should that come back.
+  const paidIds = new Set(inApp.filter(({ state }) => state === 'paid').map(({ id }) => id));
   const entered = manualPayments.filter(({ id }) => !paidIds.has(id));
-  return [...patentPayments.map(fromServer), ...entered.map(fromWorker)];
+  return [...inApp, ...entered.map((payment) => fromWorker(payment, inApp))];
 }
 
 const timeOf = ({ paidAt, createdAt }) => paidAt ?? createdAt;

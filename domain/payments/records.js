@@ -13,6 +13,8 @@ const manualPayment = object({
   paidOn: day,
   months: number().required('required').integer().min(1).max(MAX_PATENT_MONTHS),
   amongTypedMonths: boolean().required('required'),
+  // It is known not to be the payment that was made in the app on the same day.
+  besidesAppPayment: boolean(),
   receiptImageId: string().nullable().matches(IMAGE_ID),
 });
 

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_PATENT_MONTHS, paidMonths, paidThrough } from '../../../domain/patent/index.js';
+import { addsMonths, MAX_PATENT_MONTHS, paidMonths, paidThrough } from '../../../domain/patent/index.js';
 import { likelyTwin, manualPaymentBody, manualPaymentId } from '../../../domain/payments/elsewhere.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, ChoiceField, DateField, EmptyState, Notice, PillButton, Text } from '../../components/kit';
@@ -41,8 +41,8 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const dayAfter = (count) => format.day(paidThrough(patent.issueDate, Math.min(count, MAX_PATENT_MONTHS)));
 
   function isAnother(values) {
-    const addsMonths = !values.amongTypedMonths && (!entry || entry.amongTypedMonths);
-    const twin = addsMonths && likelyTwin(patent, others, values.paidOn);
+    const isCounted = entry && addsMonths(entry) && entry.paidOn === values.paidOn;
+    const twin = !values.amongTypedMonths && !isCounted && likelyTwin(patent, others, values.paidOn);
     if (!twin) return true;
     const listed = [summaryOf(t, format, twin), dateOf(format, twin), t(`payment.states.${stateOf(twin)}`)];
     return confirm({
@@ -56,7 +56,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const save = handleSubmit(async (values) => {
     if (!(await isAnother(values))) return;
     const id = manualPaymentId(patent, values.paidOn);
-    const edits = [{ kind: 'manualPayment', id, body: manualPaymentBody(patent, values) }];
+    const edits = [{ kind: 'manualPayment', id, body: manualPaymentBody(patent, values, others) }];
     if (entry && entry.id !== id) edits.push({ kind: 'manualPayment', id: entry.id, body: null });
     if (await attempt(() => writer.saveAll(edits), t('payment.elsewhere.saved'))) close();
   });

@@ -20,7 +20,8 @@ export function stateOf({ state, enteredByWorker, unanswered }) {
 export function uncountedText(t, payment, patent) {
   if (payment.state !== 'paid') return null;
   if (!patent || !isPaymentFor(patent, payment)) return t('payment.uncounted.otherPatent');
-  return payment.amongTypedMonths ? t('payment.uncounted.amongTyped') : null;
+  if (payment.amongTypedMonths) return t('payment.uncounted.amongTyped');
+  return payment.isRepeat ? t('payment.uncounted.repeat') : null;
 }
 
 export function summaryOf(t, format, { months, amountMinor }) {

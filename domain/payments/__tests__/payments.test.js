@@ -133,6 +133,24 @@ test('an entry that would count months twice, or past twelve, is refused with th
   assert.equal(likelyTwin(patent, others, '2027-03-20'), undefined);
 });
 
+test('a payment that the worker enters while the gateway is silent counts once when "paid" comes', () => {
+  const createdAt = '2027-02-20T09:00:00Z';
+  const silent = inApp(null, 1, { id: 'one', state: 'cancelled', unanswered: true, createdAt });
+  const confirmed = inApp(createdAt, 1, { id: 'one' });
+  const throughAfterEntering = (known) => {
+    const entered = manualPaymentBody(patent, entry('2027-02-20', 1), allPayments([known]));
+    return patentCover(patent, allPayments([confirmed], [entered])).paidThrough;
+  };
+  assert.equal(likelyTwin(patent, allPayments([silent]), '2027-02-21').id, 'one');
+  assert.equal(likelyTwin(patent, allPayments([silent]), '2027-03-21'), undefined);
+  assert.equal(throughAfterEntering(silent), '2027-03-30');
+  assert.equal(
+    throughAfterEntering(confirmed),
+    '2027-04-29',
+    'the worker saw it paid, and said that this is another',
+  );
+});
+
 test('the latest receipts are of both kinds, newest first', () => {
   const payments = allPayments(
     [inApp('2027-02-20T09:00:00Z', 1, { receiptImageId: 'a' }), inApp('2027-05-20T09:00:00Z', 1)],
