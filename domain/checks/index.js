@@ -90,6 +90,15 @@ export const checkRequestSchema = object({
 export const resultsOf = (results, kind) =>
   results.filter((result) => result.kind === kind).sort((a, b) => (a.checkedAt < b.checkedAt ? 1 : -1));
 
+/** What kind of news a result is. An error says nothing either way. */
+export const meaningOf = ({ kind, outcome }) => CHECKS[kind].meanings[outcome] ?? 'unsure';
+
+/** Of one kind's results, newest first, the bad news that no good news has followed. */
+export function standingBadNews(results) {
+  const verdict = results.find((result) => meaningOf(result) !== 'unsure');
+  return verdict && meaningOf(verdict) === 'bad' ? verdict : null;
+}
+
 /** When the next check of this result's kind is allowed, in milliseconds. */
 export const nextCheckTime = (result) => (result ? Date.parse(result.checkedAt) + CHECK_EVERY_MS : 0);
 

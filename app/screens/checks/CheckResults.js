@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CHECKS, isAbout } from '../../../domain/checks/index.js';
+import { isAbout, meaningOf, standingBadNews } from '../../../domain/checks/index.js';
 import { PillButton, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -10,7 +10,7 @@ function Result({ result, isCurrent, query }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, outcome, checkedAt, source, detail } = result;
-  const meaning = CHECKS[kind].meanings[outcome] ?? 'unsure';
+  const meaning = meaningOf(result);
   const isSameQuery = isAbout(result, query);
   const isFresh = isCurrent && isSameQuery;
   // Good news goes grey with age. Bad news stands until a check says otherwise.
@@ -19,7 +19,6 @@ function Result({ result, isCurrent, query }) {
   return (
     <Stack
       testID={`check-${isFresh ? 'current' : 'earlier'}-${outcome}`}
-
       backgroundColor={`$${tone}Tint`}
       borderRadius="$true"
       padding={12}
@@ -46,11 +45,8 @@ function Result({ result, isCurrent, query }) {
 export function CheckResults({ results, current, query }) {
   const { t } = useTranslation();
   const [isUnfolded, setUnfolded] = useState(false);
-  const lastAnswer = results.find(({ outcome }) => outcome !== 'error');
-  const isBad = lastAnswer && CHECKS[lastAnswer.kind].meanings[lastAnswer.outcome] === 'bad';
-  const shown = results.filter(
-    (result, index) => isUnfolded || index === 0 || (isBad && result === lastAnswer),
-  );
+  const badNews = standingBadNews(results);
+  const shown = results.filter((result, index) => isUnfolded || index === 0 || result === badNews);
   return (
     <>
       {shown.map((result) => (

@@ -69,6 +69,20 @@ test('an earlier "clear" never answers for a strange reply, and five results of 
   assert.equal((await stored()).length, 5);
 });
 
+test('bad news outlasts any number of answers that say nothing, until a "clear"', async (t) => {
+  const { api, gateway, check, stored } = await openChecker(t);
+  async function keepsFoundAfter(...outcomes) {
+    for (const outcome of outcomes) {
+      gateway.override = { outcome };
+      await check(LISTED);
+      api.clock.time += CHECK_EVERY_MS;
+    }
+    return (await stored()).some(({ outcome }) => outcome === 'found');
+  }
+  assert.equal(await keepsFoundAfter('found', 'notFound', ...Array(5).fill('strange')), true);
+  assert.equal(await keepsFoundAfter('clear', 'clear'), false);
+});
+
 test('a query with a gap or a stray value is refused, and costs no turn', async (t) => {
   const { api, gateway, check } = await openChecker(t);
   const withQuery = (more) => check({ ...LISTED, query: { ...LISTED.query, ...more } });

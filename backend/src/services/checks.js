@@ -1,4 +1,4 @@
-import { nextCheckTime, resultsOf } from '../../../domain/checks/index.js';
+import { nextCheckTime, resultsOf, standingBadNews } from '../../../domain/checks/index.js';
 import { ApiError } from '../errors.js';
 
 const KIND = 'checkResult';
@@ -12,7 +12,9 @@ export function createChecks({ provider, serverRecords, log, now }) {
       const waitMs = nextCheckTime(earlier[0]) - now();
       if (waitMs > 0)
         throw new ApiError(429, 'checkTooSoon', { retryAfterSeconds: Math.ceil(waitMs / 1000) });
-      for (const old of earlier.slice(KEPT_OF_EACH_KIND - 1)) await remove(KIND, old.id);
+      const badNews = standingBadNews(earlier);
+      const dropped = earlier.slice(KEPT_OF_EACH_KIND - 1).filter((old) => old !== badNews);
+      for (const { id } of dropped) await remove(KIND, id);
       const checkedAt = new Date(now()).toISOString();
       return add(KIND, { kind, query, checkedAt, outcome: 'error', source: null, detail: '' });
     });
