@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { ANSWER_TIMEOUT_MS } from '../../domain/assistant/index.js';
+import { sendEdits } from '../services/sendEdits';
 import { useAccount } from './useAccount';
 import { useRecords } from './useRecords';
 
@@ -12,8 +13,7 @@ export function useChat() {
   const messages = useMemo(() => [...stored].sort((a, b) => a.order - b.order), [stored]);
 
   async function ask(question) {
-    // The answer gives the worker's dates as the server has them, so it must have the latest edits.
-    await account.sync.syncNow();
+    await sendEdits(account);
     await account.client.post('/assistant/messages', question, { timeout: ANSWER_TIMEOUT_MS + TRAVEL_MS });
     await account.sync.syncNow();
   }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { onForeground } from '../services/platform/onForeground';
 import { onOnline } from '../services/platform/onOnline';
+import { sendEdits } from '../services/sendEdits';
 import { useAccount } from './useAccount';
 
 /**
@@ -18,8 +19,7 @@ export function useServerAnswer(path, subject) {
     function ask() {
       const mine = ++latest;
       const keep = (result) => mine === latest && setOutcome({ ...result, subject, turn });
-      account.sync
-        .syncNow()
+      sendEdits(account)
         .then(() => account.client.get(path))
         .then(
           (answer) => keep({ answer }),

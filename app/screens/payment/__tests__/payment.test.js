@@ -73,6 +73,16 @@ test('a double tap confirms once, the page opens in a web view, and only the ser
   expect(screen.getByTestId('payment-now-through')).toHaveTextContent('Paid through 30 March 2027');
 });
 
+test("no amount is offered from the server's copy while this phone's patent has not reached it", async () => {
+  const server = serverWriting({ '/payments/offer': () => offer });
+  const adapter = (request) =>
+    request.url === '/sync' ? Promise.reject(new Error('lost')) : server.adapter(request);
+  await renderApp({ profile, records, adapter, now: '2027-02-20T12:00:00' });
+  await press('quick-pay');
+  expect(await screen.findByTestId('payment-unavailable')).toHaveTextContent(/Paying needs a network/);
+  expect(screen.queryByTestId('payment-confirm')).toBeNull();
+});
+
 test('recording a payment next to one made in the app asks whether it is the same', async () => {
   const server = serverWriting({ '/payments/offer': () => offer });
   server.write('patentPayment', paid);
