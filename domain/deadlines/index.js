@@ -12,7 +12,13 @@ const STAY_SET_BY = { patent: 'patent', eaeu: 'contract' };
 const stepDeadlines = (items) =>
   items
     .filter(({ state, fileBy, lapsed }) => state !== 'done' && fileBy && !lapsed)
-    .map(({ kind, fileBy }) => ({ source: 'step', refId: kind, subject: kind, dueDate: fileBy }));
+    .map(({ kind, fileBy, isEstimate }) => ({
+      source: 'step',
+      refId: kind,
+      subject: kind,
+      dueDate: fileBy,
+      isEstimate,
+    }));
 
 function expiryDeadline(document, dueDate) {
   return {
@@ -40,8 +46,8 @@ function documentDeadlines(type, facts) {
   if (!expiryDate) return [];
   const expiry = expiryDeadline(document, expiryDate);
   const subject = EXTENSION_OF[type];
-  const extendBy = subject && status !== 'expired' ? dueUnder(subject, facts).day : null;
-  return extendBy ? [{ ...expiry, source: 'stay', subject, dueDate: extendBy }, expiry] : [expiry];
+  const { day, isEstimate } = subject && status !== 'expired' ? dueUnder(subject, facts) : {};
+  return day ? [{ ...expiry, source: 'stay', subject, dueDate: day, isEstimate }, expiry] : [expiry];
 }
 
 const otherPaperDeadlines = ({ documents }) =>

@@ -81,15 +81,16 @@ export function buildPath(facts) {
   };
 }
 
+/** How soon a step needs the worker, in days. Work on a lapsed patent is illegal today, which outranks all. */
+export const urgencyOf = ({ kind, lapsed, daysLeft }) =>
+  kind === 'patent' && lapsed ? -Infinity : (daysLeft ?? UNDATED_STEP_DAYS);
+
 /** The most urgent open step or dated duty. Of two due on one day, the earlier on the path leads. */
 export function nextStep(facts) {
   const { steps, duties } = buildPath(facts);
-  // Work on a lapsed patent is illegal today, which outranks anything that is merely older.
-  const urgency = ({ kind, lapsed, daysLeft }) =>
-    kind === 'patent' && lapsed ? -Infinity : (daysLeft ?? UNDATED_STEP_DAYS);
   return [...steps, ...duties.filter(({ fileBy }) => fileBy)]
     .filter(({ state }) => state !== 'done')
-    .reduce((best, item) => (best && urgency(best) <= urgency(item) ? best : item), null);
+    .reduce((best, item) => (best && urgencyOf(best) <= urgencyOf(item) ? best : item), null);
 }
 
 /** The step record to save after a change of state or of the ticked ids. What is left out is kept. */

@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
 import { isDay, latestDay } from '../calendar/index.js';
 import { daySchema } from '../calendar/schemas.js';
+import { currentDocument } from '../documents/index.js';
 
 const edit = (kind, { id, ...body }) => ({ kind, id, body });
 const profileEdit = (profile) => edit('user', { ...profile, id: PROFILE_ID });
@@ -50,4 +51,10 @@ export function correctEntry(profile, mistaken, steps) {
       .filter(({ forEntry }) => isForThisEntry(forEntry))
       .map((step) => edit('step', { ...step, forEntry: entryDate })),
   ];
+}
+
+/** The migration card's entry date, where it is neither the profile's nor that of a closed trip. */
+export function unlistedEntry({ profile, trips, documents }) {
+  const onCard = currentDocument(documents, 'migrationCard')?.fields.entryDate;
+  return onCard && [profile, ...trips].every(({ entryDate }) => entryDate !== onCard) ? onCard : null;
 }

@@ -7,7 +7,7 @@ const PAPER_OF = { patent: 'patent', eaeu: 'contract', visa: 'visa' };
 const EXTENSIONS = ['visaExtension', 'permitExtension', 'patentPayment', 'patentReissue'];
 
 /** How a patent, contract or visa sets the stay, or null while the visa-free days do. */
-function stayOnPaper(facts) {
+export function stayOnPaper(facts) {
   const setBy = PAPER_OF[facts.profile.status];
   const paper = paperOfStay(setBy, facts);
   if (paper?.lastDay) {

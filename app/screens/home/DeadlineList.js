@@ -4,6 +4,7 @@ import { useDeadlineLink } from '../../hooks/useDeadlineLink';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { urgencyTone } from '../path/urgency';
+import { PayByLine } from '../payment/PayByLine';
 
 export function DeadlineList({ deadlines }) {
   const { t } = useTranslation();
@@ -28,8 +29,11 @@ export function DeadlineList({ deadlines }) {
                 <Badge label={format.daysLeft(deadline.daysLeft)} tone={urgencyTone(deadline.daysLeft)} />
               </Row>
               {deadline.payBy && deadline.daysLeft >= 0 ? (
+                <PayByLine day={deadline.payBy} variant="caption" />
+              ) : null}
+              {deadline.isEstimate ? (
                 <Text variant="caption" tone="muted">
-                  {t('home.deadlines.payEarly', { day: format.day(deadline.payBy) })}
+                  {t('home.deadlines.estimate')}
                 </Text>
               ) : null}
             </Stack>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { listDeadlines } from '../../../domain/deadlines/index.js';
 import { readiness } from '../../../domain/documents/index.js';
-import { nextStep } from '../../../domain/path/index.js';
+import { nextStep, urgencyOf } from '../../../domain/path/index.js';
 import { Card, EmptyState, Stack } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useFacts } from '../../hooks/useFacts';
@@ -15,11 +15,13 @@ import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
 import { DeadlineList } from './DeadlineList';
+import { MissingFacts } from './MissingFacts';
 import { NextStepPanel } from './NextStepPanel';
 import { ReadinessPanel } from './ReadinessPanel';
 import { Shortcuts } from './Shortcuts';
 
 const NEAREST_COUNT = 3;
+const DISTANT_STEP_DAYS = 30;
 
 function isAbout(step, { source, subject, documentType }) {
   if (!step) return false;
@@ -41,6 +43,21 @@ function Overdue({ deadlines }) {
   );
 }
 
+function Nearest({ deadlines }) {
+  const { t } = useTranslation();
+  return (
+    <Section testID="home-deadlines" title={t('home.deadlines.title')}>
+      {deadlines.length > 0 ? (
+        <DeadlineList deadlines={deadlines} />
+      ) : (
+        <Card>
+          <EmptyState icon="calendar" text={t('home.deadlines.empty')} />
+        </Card>
+      )}
+    </Section>
+  );
+}
+
 export default function HomeOverview() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -54,6 +71,13 @@ export default function HomeOverview() {
   // Whatever is overdue comes first, and an overdue next step is not listed a second time.
   const stepIsOverdue = step?.state === 'overdue';
   const otherOverdue = <Overdue deadlines={overdue.filter((deadline) => !isAbout(step, deadline))} />;
+
+  // A small phone shows one card at a time, and a calm step months away must not hide today's payment.
+  const daysToStep = step ? urgencyOf(step) : Infinity;
+  const isDeadlineSooner = nearest[0]?.daysLeft < daysToStep;
+  const isStepDistant = daysToStep > DISTANT_STEP_DAYS;
+  const nearestList = entryDate || nearest.length > 0 ? <Nearest deadlines={nearest} /> : null;
+  const missingFacts = entryDate ? <MissingFacts facts={facts} /> : <EntryDatePrompt />;
   return (
     <Page
       testID="home"
@@ -68,23 +92,15 @@ export default function HomeOverview() {
     >
       {status === 'patent' ? <LatePaymentNotice facts={facts} /> : null}
       {stepIsOverdue ? null : otherOverdue}
+      {isStepDistant ? missingFacts : null}
+      {isDeadlineSooner ? nearestList : null}
       {entryDate || stepIsOverdue ? <NextStepPanel step={step} /> : null}
       {stepIsOverdue ? otherOverdue : null}
-      {entryDate ? null : <EntryDatePrompt />}
+      {isStepDistant ? null : missingFacts}
       <ReadinessPanel readiness={readiness(facts)} hasOverdue={overdue.length > 0} />
       <Deferred>
         <ReminderBanner />
-        {entryDate || nearest.length > 0 ? (
-          <Section testID="home-deadlines" title={t('home.deadlines.title')}>
-            {nearest.length > 0 ? (
-              <DeadlineList deadlines={nearest} />
-            ) : (
-              <Card>
-                <EmptyState icon="calendar" text={t('home.deadlines.empty')} />
-              </Card>
-            )}
-          </Section>
-        ) : null}
+        {isDeadlineSooner ? null : nearestList}
         <Section title={t('home.actions.title')}>
           <Shortcuts status={status} />
         </Section>

@@ -5,6 +5,7 @@ import { Card, ListRow, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { Figure } from './Figure';
+import { PayByLine } from './PayByLine';
 
 /** The paid-through day with the sum behind it, so that a month counted twice can be seen. */
 export function CoverCard({ patent, cover, facts: { payments, today } }) {
@@ -20,11 +21,7 @@ export function CoverCard({ patent, cover, facts: { payments, today } }) {
       <Text testID="payment-paid-through" variant="subheading" tone={isLapsed ? 'danger' : 'text'}>
         {t(`documents.expiry.${isLapsed ? 'ended' : 'paidThrough'}`, { day: format.day(cover.paidThrough) })}
       </Text>
-      {isLapsed || isPending || cover.monthsLeft === 0 ? null : (
-        <Text tone={payBy < today ? 'warning' : 'text'}>
-          {payBy < today ? t('payment.payNow') : t('payment.payBy', { day: format.day(payBy) })}
-        </Text>
-      )}
+      {isLapsed || isPending || cover.monthsLeft === 0 ? null : <PayByLine day={payBy} />}
       <Stack
         testID="payment-parts"
         borderTopWidth={1}

@@ -51,6 +51,31 @@ describe('Home', () => {
     expect(await see('deadline-document-insurance', '1 day overdue')).toBeOnTheScreen();
     expect(await see('home-readiness', 'Deal with what is overdue first.')).toBeOnTheScreen();
   });
+
+  test('puts a payment that is due today above a step that is weeks away', async () => {
+    await open({ entryDate: '2026-11-20', holdsPermit: true, records: [patent('2026-12-15', 1)] });
+    expect(idsLike(/^(home-deadlines|next-step|home-add-dates)$/)).toEqual(['home-deadlines', 'next-step']);
+    expect(await see('deadline-patentPayment-patentPayment', /^Pay today/)).toBeOnTheScreen();
+  });
+
+  test("asks a holder for the patent's dates, without which no payment is reminded", async () => {
+    await open({ entryDate: '2026-11-20', holdsPermit: true });
+    expect(idsLike(/^(next-step|home-add-dates)$/)).toEqual(['home-add-dates', 'next-step']);
+    expect(await see('deadline-step-repeatMedical', 'The date is an estimate')).toBeOnTheScreen();
+    await press('home-add-dates');
+    expect(await screen.findByTestId('field-monthsPaid')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2027-01-13', 1],
+    ['2027-01-01', 1],
+    ['2027-01-11', 0],
+    ['2026-05-01', 0],
+  ])('questions a migration card of %s only if no trip began that day', async (entryDate, notices) => {
+    const trip = { kind: 'trip', id: 'may', body: { entryDate: '2026-05-01', exitDate: '2026-05-20' } };
+    await open({ records: [trip, documentRecord('migrationCard', { fields: { entryDate } })] });
+    expect(screen.queryAllByTestId('home-other-entry')).toHaveLength(notices);
+  });
 });
 
 describe('Path', () => {
