@@ -3,10 +3,10 @@ import { DOCUMENT_TYPES, documentSummary, otherPapers } from '../documents/index
 import { PAY_EARLY_DAYS, patentCover } from '../patent/index.js';
 import { dueUnder, visaFreeEnd } from '../path/dueDates.js';
 import { buildPath } from '../path/index.js';
+import { STAY_PAPER_OF_STATUS } from '../path/kinds.js';
 import { paperOfStay } from '../path/papers.js';
 
 const EXTENSION_OF = { visa: 'visaExtension', workPermit: 'permitExtension' };
-const STAY_SET_BY = { patent: 'patent', eaeu: 'contract' };
 
 // A lapsed step's day is its document's, which has a deadline of its own.
 const stepDeadlines = (items) =>
@@ -57,7 +57,7 @@ const otherPaperDeadlines = ({ documents }) =>
 
 /** Only while the visa-free days are what the worker stays on. */
 function stayDeadlines(steps, facts) {
-  const step = steps.find(({ kind }) => kind === STAY_SET_BY[facts.profile.status]);
+  const step = steps.find(({ kind }) => kind === STAY_PAPER_OF_STATUS[facts.profile.status]);
   if (!step || step.state === 'done' || step.lapsed) return [];
   const paper = paperOfStay(step.kind, facts);
   const isPaidFor = paper?.lastDay && paper.lastDay >= facts.today;

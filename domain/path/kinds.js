@@ -4,6 +4,9 @@ export const STEPS_BY_STATUS = {
   eaeu: ['registration', 'contract'],
 };
 
+/** The document that sets the stay in place of the visa-free days. */
+export const STAY_PAPER_OF_STATUS = { patent: 'patent', visa: 'visa', eaeu: 'contract' };
+
 /** "Also required", in order. A worker gets those that have a rule for them and are not among their steps. */
 export const DUTY_KINDS = [
   'medical',

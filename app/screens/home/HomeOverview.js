@@ -90,7 +90,7 @@ export default function HomeOverview() {
         </Stack>
       }
     >
-      {status === 'patent' ? <LatePaymentNotice facts={facts} /> : null}
+      <LatePaymentNotice facts={facts} />
       {stepIsOverdue ? null : otherOverdue}
       {isStepDistant ? missingFacts : null}
       {isDeadlineSooner ? nearestList : null}

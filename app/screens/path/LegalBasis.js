@@ -3,7 +3,7 @@ import { Card, Notice, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { Section } from './Section';
 
-export function LegalBasis({ step: { legalBasis, treatyBasis, checkedOn, unconfirmed } }) {
+export function LegalBasis({ legalBasis, treatyBasis, checkedOn, unconfirmed }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!legalBasis) return null;

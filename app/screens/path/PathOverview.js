@@ -4,6 +4,7 @@ import { Stack, Text } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { EntryDatePrompt } from './EntryDatePrompt';
 import { Section } from './Section';
 import { StepList } from './StepList';
@@ -29,6 +30,7 @@ export default function PathOverview() {
         </Stack>
       }
     >
+      <LatePaymentNotice facts={facts} />
       {facts.profile.entryDate ? null : <EntryDatePrompt />}
       <StepList testID="path-steps" steps={steps} nextKind={nextKind} ordered />
       <Deferred>

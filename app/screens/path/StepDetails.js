@@ -86,7 +86,7 @@ export default function StepDetails({ route }) {
       {STEP_SIGNS[kind].office === 'clinic' ? (
         <ClinicList reference={facts.reference} region={facts.profile.region} />
       ) : null}
-      <LegalBasis step={step} />
+      <LegalBasis {...step} />
     </Page>
   );
 }

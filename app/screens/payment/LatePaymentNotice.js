@@ -5,11 +5,11 @@ import { Notice } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 
 /** Money paid after a lapse moves the paid-through day, but may not bring the patent back. */
-export function LatePaymentNotice({ facts: { documents, payments } }) {
+export function LatePaymentNotice({ facts: { profile, documents, payments } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const patent = currentDocument(documents, 'patent');
-  const late = patent?.issueDate && latePayment(patent, payments);
+  const late = profile.status === 'patent' && patent?.issueDate && latePayment(patent, payments);
   if (!late) return null;
   return (
     <Notice

@@ -47,9 +47,19 @@ export function PaymentScreen() {
   const pending = payments.find(({ state }) => state === 'pending');
   const unsettled = pending ?? (payments[0]?.unanswered ? payments[0] : null);
   const isLapsed = Boolean(cover) && cover.paidThrough < facts.today;
+  const footer = cover && (
+    <PillButton
+      testID="payment-elsewhere"
+      variant="outline"
+      icon="receipt"
+      label={t('payment.elsewhere.title')}
+      onPress={() => go('PaidElsewhere')}
+    />
+  );
 
   return (
-    <Page testID="payment-screen">
+    <Page testID="payment-screen" footer={footer}>
+      {isLapsed ? null : <LatePaymentNotice facts={facts} />}
       {obstacle === 'patentIncomplete' ? (
         <EmptyState icon="briefcase" text={t('common.errors.patentIncomplete')}>
           <PillButton
@@ -61,25 +71,12 @@ export function PaymentScreen() {
       ) : (
         <CoverCard {...{ patent, cover, facts }} />
       )}
-      {isLapsed ? (
-        <LapseNotice step={{ kind: 'patent' }} facts={facts} />
-      ) : (
-        <LatePaymentNotice facts={facts} />
-      )}
+      {isLapsed ? <LapseNotice step={{ kind: 'patent' }} facts={facts} /> : null}
       {unsettled ? <Unsettled payment={unsettled} /> : null}
       {obstacle === 'patentFullyPaid' ? (
         <Notice testID="payment-full" text={t('common.errors.patentFullyPaid')} />
       ) : null}
       {obstacle || pending ? null : <PayHere {...{ patent, cover, facts, isLapsed }} />}
-      {cover ? (
-        <PillButton
-          testID="payment-elsewhere"
-          variant="outline"
-          icon="receipt"
-          label={t('payment.elsewhere.title')}
-          onPress={() => go('PaidElsewhere')}
-        />
-      ) : null}
       <Deferred>
         <Section title={t('payment.list')}>
           <Card>

@@ -24,7 +24,7 @@ export function LastDayCard({ stay, hasEntry }) {
         <PillButton
           testID="stay-open-paper"
           variant="outline"
-          label={t(`documents.types.${setBy}`)}
+          label={t('path.openDocument', { document: t(`documents.types.${setBy}`) })}
           onPress={() => go('DocumentEdit', { type: setBy })}
         />
       ) : null}

@@ -6,6 +6,7 @@ import { useFacts } from '../../hooks/useFacts';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { DeadlineList } from '../home/DeadlineList';
+import { LegalBasis } from '../path/LegalBasis';
 import { Section } from '../path/Section';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { LastDayCard } from './LastDayCard';
@@ -19,8 +20,8 @@ export default function StayScreen() {
   const counts = stay.usage.filter(({ kind }) => kind !== 'unbroken');
   return (
     <Page>
-      <LastDayCard stay={stay} hasEntry={Boolean(facts.profile.entryDate)} />
       {stay.setBy === 'patent' ? <LatePaymentNotice facts={facts} /> : null}
+      <LastDayCard stay={stay} hasEntry={Boolean(facts.profile.entryDate)} />
       <Section title={t('stay.days')}>
         {stay.isOnPaper ? <Text tone="muted">{t('stay.notLimited')}</Text> : null}
         {counts.map(({ kind, days, window, daysUsed, daysLeft }) => (
@@ -44,6 +45,7 @@ export default function StayScreen() {
         <Section title={t('stay.earlierTrip')}>
           <TripForm facts={facts} />
         </Section>
+        <LegalBasis {...stay.rule} />
       </Deferred>
     </Page>
   );

@@ -33,6 +33,28 @@ test('a paid patent, a contract or a valid visa sets the stay after the visa-fre
   assert.deepEqual(stayWith('eaeu', 'contract', { expiryDate }), ['contract', expiryDate, 'within']);
   const fields = { employerName: 'Stroy', trade: 'Welder', startDate: '2027-04-20' };
   assert.deepEqual(stayWith('eaeu', 'contract', { fields }), ['contract', null, 'openEnded']);
+  assert.deepEqual(stayWith('eaeu', 'contract', {}), ['calendarYear', '2027-06-29', 'overstay']);
+});
+
+test('a contract that has ended leaves the visa-free days, as on the Path, and the day for a new one', () => {
+  const stayOn = (today, expiryDate) => {
+    const documents = [{ id: 'contract-1', type: 'contract', fields: {}, expiryDate }];
+    const courier = { ...profile, status: 'eaeu', citizenship: 'KGZ' };
+    const stay = staySummary({ ...facts, profile: courier, documents, today });
+    return [stay.lastPermittedDay, stay.standing, stay.extensions[0].dueDate, stay.rule.legalBasis];
+  };
+  assert.deepEqual(stayOn('2027-05-05', '2027-05-01'), [
+    '2027-06-29',
+    'within',
+    '2027-05-15',
+    'Федеральный закон № 260-ФЗ',
+  ]);
+  assert.deepEqual(stayOn('2027-08-05', '2027-08-01'), [
+    '2027-08-01',
+    'paperEnded',
+    '2027-08-15',
+    'п. 5 ст. 97 Договора о ЕАЭС',
+  ]);
 });
 
 test('a new trip ends after its entry and by the current entry', () => {

@@ -133,13 +133,15 @@ test('a payment made elsewhere that was half entered comes back after a restart,
   expect(localValues.get('paymentDraft')).toBeUndefined();
 });
 
-test('the stay calculator and the assistant warn of a late payment beside the day that rests on it', async () => {
+test('the Path, the stay calculator and the assistant warn of a late payment beside the day that rests on it', async () => {
   const server = serverWriting({});
   server.write('patentPayment', { ...paid, paidAt: '2027-03-04T09:00:00.000Z' });
   const dates = [{ source: 'stay', subject: 'lastPermittedDay', dueDate: '2027-03-30' }];
   const answer = { role: 'assistant', text: 'An article', order: 1, createdAt: paid.createdAt };
   server.write('chatMessage', { id: 'answer', ...answer, dates, chips: ['stay'] });
   await renderApp({ profile, records, adapter: server.adapter, now: '2027-03-05T12:00:00' });
+  await press('tab-Path');
+  await within(await screen.findByTestId('path')).findByTestId('payment-late');
   await press('tab-More');
   await press('row-Assistant');
   expect(within(await screen.findByTestId('answer')).getByTestId('payment-late')).toBeTruthy();
