@@ -5,6 +5,8 @@ import { documentExpiry, requiredTypes } from './status.js';
 import { documentValues } from './values.js';
 
 const PASSPORT_WARNING_MONTHS = 6;
+// Further off than this, 2072 is likelier to be a slip for 2027, and no reminder would ever come.
+const LIKELY_TERM_MONTHS = 60;
 
 const disagree = (one, other) => Boolean(one && other && one !== other);
 
@@ -18,28 +20,47 @@ const beforePatent = (kind, type) => ({
   fails: (values, { patentEnd, today }) => Boolean(patentEnd) && endsBefore(values, patentEnd, today),
 });
 
-const otherRegion = (type) => ({
-  kind: 'otherRegion',
+const againstProfile = (kind, type, field) => ({
+  kind,
   type,
-  field: 'region',
-  fails: ({ region }, { profile }) => disagree(region, profile.region),
+  field,
+  isAboutProfile: true,
+  fails: (values, { profile }) => disagree(values[field], profile[field]),
 });
 
+const endsTooLate = (type) => ({
+  kind: 'unlikelyYear',
+  type,
+  field: 'expiryDate',
+  fails: ({ expiryDate }, { today }) => expiryDate > addMonths(today, LIKELY_TERM_MONTHS),
+});
+
+/** The days for putting a new passport in the patent run from its issue, which the passport can be saved without. */
+function lacksIssueForPatent({ number, issueDate }, { passports: [, replaced], patent }) {
+  if (issueDate || !patent || patent.fields.passportNumber === number) return false;
+  return disagree(number, replaced?.fields.number);
+}
+
 const CHECKS = [
-  otherRegion('patent'),
-  otherRegion('workPermit'),
+  // The editor refuses such a day, but an earlier app or an imported file may have stored one.
+  {
+    kind: 'unlikelyYear',
+    type: 'patent',
+    field: 'issueDate',
+    fails: ({ issueDate }, { today }) => issueDate > today,
+  },
+  ...['visa', 'registration', 'workPermit', 'insurance'].map(endsTooLate),
+  { kind: 'passportIssueNeeded', type: 'passport', field: 'issueDate', fails: lacksIssueForPatent },
+  againstProfile('otherEntryDate', 'migrationCard', 'entryDate'),
+  againstProfile('otherRegion', 'patent', 'region'),
+  againstProfile('otherRegion', 'workPermit', 'region'),
   {
     kind: 'purposeNotWork',
     type: 'migrationCard',
     field: 'purpose',
     fails: ({ purpose }) => disagree(purpose, 'work'),
   },
-  {
-    kind: 'otherCitizenship',
-    type: 'passport',
-    field: 'citizenship',
-    fails: ({ citizenship }, { profile }) => disagree(citizenship, profile.citizenship),
-  },
+  againstProfile('otherCitizenship', 'passport', 'citizenship'),
   beforePatent('registrationEndsFirst', 'registration'),
   beforePatent('insuranceEndsFirst', 'insurance'),
   {
@@ -51,17 +72,18 @@ const CHECKS = [
 ];
 
 /**
- * Where the papers that the worker needs disagree with each other or with the profile, gravest first.
+ * Where the papers that the worker needs disagree with each other or with the profile.
  * Each finding names the paper (`type`, `id`), the `field` at fault and its `value`.
  */
 export function crossChecks({ profile, documents, payments, today }) {
   const needed = requiredTypes(profile);
   const current = (type) => (needed.includes(type) ? currentDocument(documents, type) : null);
-  const context = { profile, today, patentEnd: documentExpiry(current('patent'), payments) };
-  const findings = CHECKS.flatMap(({ kind, type, field, fails }) => {
-    const paper = current(type);
+  const [patent, passports] = [current('patent'), documentEditions(documents, 'passport')];
+  const context = { profile, today, patent, passports, patentEnd: documentExpiry(patent, payments) };
+  const findings = CHECKS.flatMap(({ fails, ...check }) => {
+    const paper = current(check.type);
     const values = documentValues(paper);
-    return fails(values, context) ? [{ kind, type, id: paper.id, field, value: values[field] }] : [];
+    return fails(values, context) ? [{ ...check, id: paper.id, value: values[check.field] }] : [];
   });
 
   // The translation leads, because officials take the Russian spelling of a name from it.
@@ -69,5 +91,5 @@ export function crossChecks({ profile, documents, payments, today }) {
   const papers = [currentDocument(documents, 'translation'), ...needed.map(current), ...others].filter(
     (paper) => paper && (documentExpiry(paper, payments) ?? today) >= today,
   );
-  return [...holderFindings(documentEditions(documents, 'passport'), papers), ...findings];
+  return [...holderFindings(passports, papers), ...findings];
 }

@@ -8,7 +8,7 @@ export {
   nextEditionId,
   otherPapers,
 } from './editions.js';
-export { DOCUMENT_SPECS, DOCUMENT_TYPES, OTHER_TYPES, PAPER_TYPES } from './specs.js';
+export { DOCUMENT_SPECS, DOCUMENT_TYPES, fieldSpec, OTHER_TYPES, PAPER_TYPES } from './specs.js';
 export {
   documentExpiry,
   documentStatus,

@@ -1,5 +1,5 @@
 import { readValue } from './reading.js';
-import { DOCUMENT_SPECS } from './specs.js';
+import { fieldSpec } from './specs.js';
 
 const CAPTIONS = /серия|номер|seriya(si)?|raqami?|series|number|\b(no|n)\b\.?|[:,/]/gi;
 const NAMES = ['series', 'number'];
@@ -9,9 +9,7 @@ const NAMES = ['series', 'number'];
  * `{series, number}` when the `typed` text of one field is a usual series and a usual number, or else null.
  */
 export function splitSeries(type, typed) {
-  const [series, number] = NAMES.map((name) =>
-    DOCUMENT_SPECS[type].fields.find((field) => field.name === name),
-  );
+  const [series, number] = NAMES.map((name) => fieldSpec(type, name));
   if (!series) return null;
 
   function splitOf(field) {

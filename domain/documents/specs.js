@@ -136,3 +136,5 @@ export const DOCUMENT_TYPES = Object.keys(MAIN_SPECS);
 export const OTHER_TYPES = Object.keys(OTHER_SPECS);
 export const PAPER_TYPES = Object.keys(DOCUMENT_SPECS);
 export const MAX_TEXT_LENGTH = 300;
+
+export const fieldSpec = (type, name) => DOCUMENT_SPECS[type].fields.find((field) => field.name === name);

@@ -15,7 +15,7 @@ const DATE_SHAPE = /^(\d{1,2}\D+\d{1,2}\D+\d{4}|\d{4}\D+\d{1,2}\D+\d{1,2}|\d{8})
 function dateProblem(field, values, today) {
   const day = values[field.name];
   if (!isDay(day)) return DATE_SHAPE.test(day) ? 'impossibleDate' : 'unreadableDate';
-  if (field.name === 'birthDate' && day > today) return 'bornInFuture';
+  if (field.past && day > today) return 'inFuture';
   const later = field.notBefore?.find((name) => isDay(values[name]) && day < values[name]);
   return later ? `before.${later}` : null;
 }
@@ -66,11 +66,10 @@ function usualFormat({ name, usual }, { citizenship, kind }) {
 }
 
 /** A code for what is unusual about a field of the read `values`, or null. It never blocks saving. */
-export function fieldWarning(field, values, { profile, today }) {
+export function fieldWarning(field, values, { profile }) {
   const value = values[field.name];
   if (!isFilled(value)) return null;
   if (field.name === 'kind' && needsPassportInstead(values, profile)) return 'needsPassport';
-  if (field.past && isDay(value) && value > today) return 'inFuture';
   const [alphabet, wrongAlphabet] = ALPHABETS[field.input] ?? [];
   if (alphabet && !alphabet.test(value)) return wrongAlphabet;
   return usualFormat(field, values)?.test(value) === false ? 'unusualFormat' : null;

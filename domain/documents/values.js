@@ -40,7 +40,8 @@ export function startingValues(type, { citizenship, region, entryDate }, replace
     .flatMap(({ fields }) => fields.map(({ name }) => [name, earlier[name]]));
   const known = {
     passport: { kind: earlier.kind ?? 'passport', citizenship, ...Object.fromEntries(aboutHolder) },
-    migrationCard: { entryDate },
+    // A new card comes from a new entry, which the profile may not have heard of.
+    migrationCard: replaced && !(entryDate > earlier.entryDate) ? {} : { entryDate },
     workPermit: { region },
     patent: { region },
   };

@@ -161,8 +161,9 @@ test('other papers are added, checked against the passport, searched and reminde
   await page.getByText('its check digits do not match').waitFor();
   await saveDocument(page, { number: '112 233 445-95', holderName: 'namunayev botir' });
 
-  await shows(page, 'check-nameDiffers', /NAMUNAYEV BOTIR.*Passport: NAMUNAEV BOTIR/);
-  await tap(page, 'check-nameDiffers-open');
+  await tap(page, 'check-nameDiffers');
+  await shows(page, 'finding-nameDiffers', /NAMUNAYEV BOTIR.*Passport: NAMUNAEV BOTIR/);
+  await tap(page, 'finding-nameDiffers-field');
   await page.waitForFunction(() => document.activeElement.dataset.testid === 'field-holderName');
   await saveDocument(page, { holderName: 'Botir Namunaev' });
   assert.equal(await page.getByTestId('check-nameDiffers').count(), 0);

@@ -1,71 +1,55 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { crossChecks } from '../../../domain/documents/crossChecks.js';
-import { Notice, PillButton } from '../../components/kit';
-import { useFormat } from '../../hooks/useFormat';
+import { fieldSpec } from '../../../domain/documents/index.js';
+import { Notice, PillButton, Stack } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { paperTitle } from './wording';
+import { useValueText } from './useValueText';
+import { fieldLabel, paperTitle } from './wording';
 
-// More than this would push the papers themselves off the screen.
-const SHOWN_AT_FIRST = 2;
-
-function Finding({ finding: { kind, type, id, field, value, expected, rival }, document, isInEditor }) {
+function Finding({ finding, document, onField }) {
+  const { kind, type, field, value, expected, rival, isAboutProfile } = finding;
   const { t } = useTranslation();
-  const format = useFormat();
+  const valueText = useValueText();
   const go = useGo();
-  const formats = { expiryDate: format.day, region: format.region, citizenship: format.country };
-  const paper = paperTitle(t, document);
+  const spec = fieldSpec(type, field);
   const words = {
-    paper,
     expected,
-    value: formats[field]?.(value) ?? value,
+    paper: paperTitle(t, document),
+    value: value && valueText(spec, value),
     rival: rival && paperTitle(t, rival),
   };
   return (
     <Notice
-      testID={`${isInEditor ? 'finding' : 'check'}-${kind}`}
+      testID={`finding-${kind}`}
       tone="warning"
       title={t(`documents.checks.${kind}.title`)}
       text={t(`documents.checks.${kind}.text`, words)}
     >
-      {isInEditor ? null : (
+      <Stack>
         <PillButton
-          testID={`check-${kind}-open`}
+          testID={`finding-${kind}-field`}
           variant="ghost"
           icon="edit"
-          label={paper}
-          onPress={() => go('DocumentEdit', { type, id, focus: field })}
+          label={fieldLabel(t, spec)}
+          onPress={() => onField(field)}
         />
-      )}
+        {isAboutProfile ? (
+          <PillButton
+            testID={`finding-${kind}-profile`}
+            variant="ghost"
+            icon="settings"
+            label={t('common.settings')}
+            onPress={() => go('Settings', { section: 'profile' })}
+          />
+        ) : null}
+      </Stack>
     </Notice>
   );
 }
 
-/** What the cross-checks found in all papers, or only in `documentId`. */
-export function CrossCheckNotices({ facts, documentId }) {
-  const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(Boolean(documentId));
-  const findings = crossChecks(facts).filter(({ id }) => !documentId || id === documentId);
-  const shown = showsAll ? findings : findings.slice(0, SHOWN_AT_FIRST);
-  return (
-    <>
-      {shown.map((finding) => (
-        <Finding
-          key={`${finding.kind} ${finding.id}`}
-          finding={finding}
-          document={facts.documents.find(({ id }) => id === finding.id)}
-          isInEditor={Boolean(documentId)}
-        />
-      ))}
-      {shown.length < findings.length ? (
-        <PillButton
-          testID="checks-more"
-          variant="ghost"
-          icon="alert"
-          label={t('documents.list.moreChecks', { number: findings.length - shown.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      ) : null}
-    </>
-  );
+/** What the cross-checks found in one document, with what to do about it. */
+export function CrossCheckNotices({ facts, document, onField }) {
+  return crossChecks(facts)
+    .filter(({ id }) => id === document.id)
+    .map((finding) => <Finding key={finding.kind} {...{ finding, document, onField }} />);
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
 import { Notice } from '../../components/kit';
@@ -28,10 +29,12 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const renewalPages = useRenewalPages(edition);
   const { keepDraft, afterAsking, close } = useLeaving({
     isDirty: isDirty || renewalPages.areUnsaved,
-
     onDraft,
     onDiscard: renewalPages.discard,
   });
+  // The sheet is drawn anew for each jump to a field. The form keeps what was typed.
+  const [jumps, setJumps] = useState([]);
+  const onField = (name) => setJumps([name, ...jumps]);
   const onEdit = () => keepDraft(changes());
 
   function takeValues(values) {
@@ -56,11 +59,13 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
       ) : null}
       <AccountFullNotice testID="document-accountFull" />
       <LostVersions document={document} onRestore={takeValues} />
-      {document ? <CrossCheckNotices facts={facts} documentId={id} /> : null}
+      {document ? <CrossCheckNotices {...{ facts, document, onField }} /> : null}
       <PagesCard type={type} documentId={id} />
       <Deferred after={focus ? 1 : 0}>
         <FieldSheet
-          {...{ form, sections, statesOf, focus, onEdit }}
+          key={jumps.length}
+          {...{ form, sections, statesOf, onEdit }}
+          focus={jumps[0] ?? focus}
           onTyped={spreadSeries}
           describeError={(code) => t(`documents.errors.${code}`)}
         />

@@ -8,7 +8,7 @@ import { Page } from '../../templates/Page';
 import { TransferNotice } from '../pages/TransferNotice';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
 import { AccountFullNotice } from './AccountFullNotice';
-import { CrossCheckNotices } from './CrossCheckNotices';
+import { CrossCheckList } from './CrossCheckList';
 import { ListFooter } from './ListFooter';
 import { OtherPapers } from './OtherPapers';
 import { PaperGroup } from './PaperGroup';
@@ -31,7 +31,7 @@ function Overview({ facts }) {
       <AccountFullNotice testID="documents-accountFull" />
       <TransferNotice />
       <ReadinessCard facts={facts} />
-      <CrossCheckNotices facts={facts} />
+      <CrossCheckList facts={facts} />
       {group('required', required)}
       <Deferred>
         <OtherPapers facts={facts} />

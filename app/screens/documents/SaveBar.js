@@ -8,7 +8,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { recordedMonthsText } from './recordedMonths';
+import { monthsQuestion } from './patentMonths';
 import { fieldList } from './wording';
 
 /** The editor's footer: saves the form, or says why it did not. */
@@ -23,18 +23,11 @@ export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, 
   const [triedEmpty, setTriedEmpty] = useState(false);
   const { errors, submitCount } = useFormState({ control: form.control });
 
-  async function agreesToRaisedMonths(values) {
-    const isRaised = values.monthsPaid > (stored.monthsPaid ?? 0);
-    const message = isRaised && recordedMonthsText({ t, format }, document, values, facts.payments);
-    return (
-      !message || confirm({ title: t('documents.months.confirm'), message, confirmLabel: t('common.save') })
-    );
-  }
-
   const save = form.handleSubmit(async (values) => {
     if (!changes() && document) return onSaved();
     if (!changes() && !hasPages) return setTriedEmpty(true);
-    if (!(await agreesToRaisedMonths(values))) return;
+    const question = monthsQuestion({ t, format }, document, values, facts.payments);
+    if (question && !(await confirm({ ...question, confirmLabel: t('common.save') }))) return;
     const edited = documentFromValues(type, { ...stored, ...values });
     const body = { ...document, ...edited, updatedAt: new Date().toISOString() };
     if (await attempt(() => writer.save('document', id, body), t('documents.edit.saved'))) onSaved();

@@ -61,3 +61,8 @@ export const PLACES = {
   receipt: { issueDate: 'top', number: 'top' },
   other: { number: 'top' },
 };
+
+export const ON_BACK_OF_ID_CARD = ['issueDate', 'authority', 'birthPlace'];
+
+/** The worker supplies these, so there is no Russian caption to look for. */
+export const NOT_PRINTED = ['monthsPaid', 'title'];

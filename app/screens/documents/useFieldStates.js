@@ -8,20 +8,25 @@ import {
   readValue,
 } from '../../../domain/documents/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { recordedMonthsText } from './recordedMonths';
+import { monthsHint } from './patentMonths';
+import { ON_BACK_OF_ID_CARD } from './places';
 
 /** FieldSheet's `statesOf` for a document: what the typed values mean for each field. */
-export function useFieldStates(type, { profile, payments, today }, document) {
+export function useFieldStates(type, { profile, payments }, document) {
   const { t } = useTranslation();
   const format = useFormat();
   return useMemo(() => {
+    function hintOf({ name, input }, values) {
+      if (input === 'months') return monthsHint({ t, format }, document, values, payments);
+      return values.kind === 'idCard' && ON_BACK_OF_ID_CARD.includes(name) && t('documents.places.back');
+    }
     function stateOf(field, values) {
-      const warning = fieldWarning(field, values, { profile, today });
+      const warning = fieldWarning(field, values, { profile });
       return {
         needed: isNeeded(field, values),
         absent: isAbsent(field, values),
         tidied: String(values[field.name]),
-        hint: field.input === 'months' && recordedMonthsText({ t, format }, document, values, payments),
+        hint: hintOf(field, values),
         warning: warning && t(`documents.warnings.${warning}`),
       };
     }
@@ -39,5 +44,5 @@ export function useFieldStates(type, { profile, payments, today }, document) {
       }
       return last.states;
     };
-  }, [type, profile, payments, today, document, t, format]);
+  }, [type, profile, payments, document, t, format]);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { PLACES } from './places';
+import { NOT_PRINTED, PLACES } from './places';
 import { fieldLabel, textKeyOf } from './wording';
 
 const LISTS = { country: 'countryOptions', region: 'regionOptions' };
@@ -18,7 +18,7 @@ export function useSheetSections(type) {
     const hintKey = `documents.hints.${textKeyOf(field)}`;
     const place = PLACES[type][field.name];
     const whereToLook = [
-      showsCaptions && field.labelRu !== label && `«${field.labelRu}»`,
+      showsCaptions && !NOT_PRINTED.includes(field.name) && field.labelRu !== label && `«${field.labelRu}»`,
       place && t(`documents.places.${place}`),
     ];
     const hints = [whereToLook.filter(Boolean).join(' · '), i18n.exists(hintKey) && t(hintKey)];

@@ -101,7 +101,10 @@ test('a passport number on another paper is the current one, an old one, or wron
   assert.deepEqual(found({ patent: { passportNumber: 'FA0012346' } }), ['passportNumberDiffers']);
 
   const old = { passportNumber: 'FA0012345' };
-  const renewed = { id: 'passport-2', ...sampleBody('passport', { number: 'FB7654321' }) };
+  const renewed = {
+    id: 'passport-2',
+    ...sampleBody('passport', { number: 'FB7654321', issueDate: '2027-01-05' }),
+  };
   const documents = [...papers({ patent: old, migrationCard: old }), renewed];
   assert.deepEqual(found({}, { documents }), ['oldPassport']);
 });
@@ -114,4 +117,27 @@ test('an expired or trashed paper is compared with nothing', () => {
     paperWith('fingerprintCard', 'b', wrong, { trashedAt: '2027-01-05T00:00:00Z' }),
   ];
   assert.deepEqual(found({}, { documents }), []);
+});
+
+test('a migration card must bear the entry day that the deadlines are counted from', () => {
+  const entering = (entryDate) => found({}, { profile: { ...profile, entryDate } });
+  assert.deepEqual(entering('2026-11-20'), []);
+  assert.deepEqual(entering('2026-11-28'), ['otherEntryDate']);
+});
+
+test('a year that would silence every reminder is pointed out', () => {
+  assert.deepEqual(found({ registration: { expiryDate: '2072-03-01' } }), ['unlikelyYear']);
+  assert.deepEqual(found({ registration: { expiryDate: '2030-03-01' } }), []);
+  assert.equal(found({ patent: { issueDate: '2027-12-10' } })[0], 'unlikelyYear');
+});
+
+test('a patent holder’s new passport needs its date of issue, unless the patent names it already', () => {
+  const renewing = (passport, patent, facts) => {
+    const renewed = { id: 'passport-2', ...sampleBody('passport', { number: 'FB7654321', ...passport }) };
+    return found({}, { documents: [...papers({ patent }), renewed], ...facts });
+  };
+  assert.deepEqual(renewing(), ['passportIssueNeeded']);
+  assert.deepEqual(renewing({ issueDate: '2027-01-05' }), []);
+  assert.deepEqual(renewing({}, { passportNumber: 'FB7654321' }), []);
+  assert.deepEqual(renewing({}, {}, { profile: { ...profile, status: 'eaeu' } }), []);
 });

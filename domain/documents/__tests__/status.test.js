@@ -121,3 +121,9 @@ test('the record schema takes every sample and names a field that the rules coul
   };
   for (const [path, body] of Object.entries(faults)) assert.throws(() => check(body), { path });
 });
+
+test('a new migration card does not start with the old one’s entry date', () => {
+  const renewing = (entryDate) => startingValues('migrationCard', { entryDate }, paper('migrationCard'));
+  assert.deepEqual(renewing('2026-11-20'), {});
+  assert.deepEqual(renewing('2027-01-03'), { entryDate: '2027-01-03' });
+});

@@ -56,7 +56,9 @@ test('a malformed value blocks and names its cause', () => {
     ['visa', { expiryDate: '6.1.27' }, { expiryDate: 'unreadableDate' }],
     ['visa', { validFrom: '2.1.2027', expiryDate: '1.1.2027' }, { expiryDate: 'before.validFrom' }],
     ['insurance', { issueDate: '2.1.2027', expiryDate: '31.12.2026' }, { expiryDate: 'before.issueDate' }],
-    ['passport', { birthDate: '7.1.2027' }, { birthDate: 'bornInFuture' }],
+    ['passport', { birthDate: '7.1.2027' }, { birthDate: 'inFuture' }],
+    ['patent', { issueDate: '10.12.2027', monthsPaid: '1' }, { issueDate: 'inFuture' }],
+    ['migrationCard', { entryDate: '7.1.2027' }, { entryDate: 'inFuture' }],
     ['passport', { citizenship: 'UZB', personalNumber: '3200590123456' }, { personalNumber: 'pinflLength' }],
     [
       'passport',
@@ -96,7 +98,6 @@ test('an unusual value only warns', () => {
     ['passport', { surnameCyrillic: 'Karimov' }, 'notCyrillic'],
     ['migrationCard', { series: 'рб' }, null],
     ['patent', { number: '26001234б6' }, 'notDigits'],
-    ['patent', { issueDate: '7.1.2027' }, 'inFuture'],
   ];
   for (const [type, typed, expected] of cases) {
     const field = DOCUMENT_SPECS[type].fields.find(({ name }) => name === Object.keys(typed)[0]);

@@ -57,8 +57,8 @@ test('an empty vault says what to add', async () => {
 test('a cross-check says what to do and opens the paper', async () => {
   await open([sampleRecord('patent'), sampleRecord('registration', { expiryDate: '2027-02-01' })]);
   await press('tab-Documents');
-  expect((await inside('check-registrationEndsFirst')).getByText(/Ask your host/)).toBeTruthy();
-  await press('check-registrationEndsFirst-open');
+  await press('check-registrationEndsFirst');
+  expect((await inside('finding-registrationEndsFirst')).getByText(/Ask your host/)).toBeTruthy();
   expect(await screen.findByTestId('field-address')).toBeTruthy();
 });
 
