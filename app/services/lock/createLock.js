@@ -16,7 +16,8 @@ export function createLock({ localValues, isRestored }) {
   const stored = () => localValues.get(KEY);
   const hasPin = Boolean(stored());
   const state = createObservable({ hasPin, isLocked: hasPin && Boolean(isRestored) });
-  const store = (spent) => localValues.set(KEY, { ...stored(), ...spent });
+  // A wait that is noted while the PIN is being removed must not bring back a PIN that nothing opens.
+  const store = async (spent) => stored() && localValues.set(KEY, { ...stored(), ...spent });
   let limit = createGuessLimit({ stored: stored(), store });
   let errand = null;
 

@@ -68,3 +68,12 @@ test('on a full disk, where a restart forgets wrong PINs, the first one starts t
   jest.advanceTimersByTime(30_000);
   await expect(lock.prove('2580')).resolves.toBeUndefined();
 });
+
+test('a PIN that is removed during a wait stays removed', async () => {
+  const phone = await phoneWithPin();
+  const lock = phone.launch();
+  for (let guess = 0; guess < 5; guess += 1) await guessWrong(lock);
+  jest.advanceTimersByTime(10_000);
+  await Promise.all([lock.setPin(null), lock.noteWait()]);
+  expect(phone.launch().get()).toEqual({ hasPin: false, isLocked: false });
+});
