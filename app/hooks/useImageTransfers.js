@@ -9,6 +9,7 @@ export function useImageTransfers() {
   return {
     total: states.length,
     missing: count('missing'),
+    notOnServer: states.filter(([id, state]) => state === 'missing' && status.notOnServer.has(id)).length,
     unsent: count('savedOnPhone'),
     isHere: (id) => Boolean(images?.has(id)),
     isOutOfSpace: Boolean(status?.isOutOfSpace),

@@ -1,3 +1,4 @@
+import { urgentImageIds } from '../../domain/documents/atHand.js';
 import { purgeEdits } from '../../domain/documents/trash.js';
 import { createAccountRepository } from '../database/accountRepository.js';
 import { openImages } from './images/images.js';
@@ -28,15 +29,20 @@ export async function openAccount({
   const sync = createSyncScheduler({ replica, engine });
   const records = createRecords({ replica, deviceId, now, onEdit: sync.syncSoon });
   const localValues = createLocalValues(repository, loaded.localValues);
-  const images = await openImages({ repository: repository.images, replica, client, renderPicture });
+  const vault = () => ({ documents: records.list('document'), pages: records.list('page') });
+  const urgentIds = () => urgentImageIds(vault());
+  const images = await openImages({
+    repository: repository.images,
+    replica,
+    client,
+    renderPicture,
+    urgentIds,
+  });
 
   // Only straight after a sync: a phone that is behind could erase what another has restored, and its own
   // clock may be wrong.
   async function purgeTrash() {
-    const edits = purgeEdits(
-      { documents: records.list('document'), pages: records.list('page') },
-      records.now(),
-    );
+    const edits = purgeEdits(vault(), records.now());
     if (edits.length > 0) await records.saveAll(edits);
   }
 

@@ -8,7 +8,14 @@ export {
   nextEditionId,
   otherPapers,
 } from './editions.js';
-export { DOCUMENT_SPECS, DOCUMENT_TYPES, fieldSpec, OTHER_TYPES, PAPER_TYPES } from './specs.js';
+export {
+  DOCUMENT_SPECS,
+  DOCUMENT_TYPES,
+  fieldSpec,
+  officialName,
+  OTHER_TYPES,
+  PAPER_TYPES,
+} from './specs.js';
 export {
   documentExpiry,
   documentStatus,

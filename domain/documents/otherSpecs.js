@@ -49,6 +49,10 @@ export const OTHER_SPECS = {
   }),
   receipt: paper('Квитанция', {
     details: [
+      optional('paidFor', 'choice', 'Назначение', {
+        options: ['patent'],
+        optionsRu: { patent: 'Оплата патента' },
+      }),
       title(optional),
       required('issueDate', 'date', 'Дата платежа', { past: true, textKey: 'paidOn' }),
       optional('amount', 'text', 'Сумма'),

@@ -1,3 +1,4 @@
+import { lookUp } from '../lookUp.js';
 import { issued, issuedTo, optional, orNoExpiry, paper, required, validUntil } from './fieldSpecs.js';
 import { OTHER_SPECS } from './otherSpecs.js';
 
@@ -138,3 +139,9 @@ export const PAPER_TYPES = Object.keys(DOCUMENT_SPECS);
 export const MAX_TEXT_LENGTH = 300;
 
 export const fieldSpec = (type, name) => DOCUMENT_SPECS[type].fields.find((field) => field.name === name);
+
+const KIND_NAMES_RU = { idCard: 'ID-карта', civil: 'Гражданско-правовой договор' };
+
+/** What an official calls a paper (`{type, fields?}`). */
+export const officialName = ({ type, fields }) =>
+  lookUp(KIND_NAMES_RU, fields?.kind) ?? DOCUMENT_SPECS[type].nameRu;

@@ -1,7 +1,7 @@
 // How documents are worded for an official or an employer, whatever language the worker reads.
 import countryNames from 'i18n-iso-countries/langs/ru.json' with { type: 'json' };
 import { countryName, OWN_RUSSIAN_NAMES } from '../countries.js';
-import { DOCUMENT_SPECS, documentExpiry, documentValues } from '../documents/index.js';
+import { DOCUMENT_SPECS, documentExpiry, documentValues, officialName } from '../documents/index.js';
 import { lookUp } from '../lookUp.js';
 import { latePayment } from '../payments/index.js';
 
@@ -28,10 +28,7 @@ export const russianDay = (day) => String(day).split('-').reverse().join('.');
 
 export const russianCountry = (code) => lookUp(OWN_RUSSIAN_NAMES, code) ?? countryName(code, countryNames);
 
-export function russianName({ type, fields }) {
-  if (fields.kind === 'idCard') return OPTIONS.idCard;
-  return fields.title || DOCUMENT_SPECS[type].nameRu;
-}
+export const russianName = (document) => document.fields.title || officialName(document);
 
 const FORMATS = {
   date: russianDay,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { tap, visible } from './support/documents.js';
 import {
   addPhotos,
   bytesOfPage,
@@ -75,7 +76,14 @@ test('pages are swiped, pinched, rotated, cropped, moved and deleted', async (t)
   await isAt('Page 1 of 1');
   await shownBytes(page, 500);
 
-  await goBack(page);
+  // The trash holds the deleted half, and then the photo as it was before the crop.
+  await tap(page, 'header-back', 'header-back', 'documents-trash');
+  await visible(page, /-restore$/)
+    .nth(1)
+    .click();
+  await tap(page, 'header-back', 'document-passport');
+  assert.equal(await redCorner(await bytesOfPage(page, 2, 800)), 'topRight');
+
   await page.getByTestId('document-delete').click();
   await page.getByTestId('confirm-yes').click();
   await page.getByTestId('document-editor').waitFor({ state: 'detached' });

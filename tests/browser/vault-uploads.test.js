@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { shows, tap, uploadedPage } from './support/documents.js';
 import {
   IMAGE_CALLS,
   addPhotos,
@@ -9,6 +11,7 @@ import {
   openVault,
   photos,
   reaches,
+  sheet,
 } from './support/vault.js';
 
 test('uploads outlast a killed server, lost replies and a restart, and a new phone gets the same bytes', async (t) => {
@@ -52,4 +55,33 @@ test('uploads outlast a killed server, lost replies and a restart, and a new pho
     );
   }
   assert.equal(await newPhone.getByTestId('page-4').count(), 0);
+});
+
+test('a new phone gets each paper’s first page first, and is told of a photo that the lost one never sent', async (t) => {
+  const { site, worker } = await openVault(t);
+  const jpeg = await sheet(300, 400).jpeg().toBuffer();
+  const pageOf = (documentId, order) => uploadedPage(site, worker, { documentId, order, jpeg });
+  const contract = await Promise.all([1, 2, 3].map((order) => pageOf('contract-1', order)));
+  const wanted = [await pageOf('passport-1', 1), await pageOf('visa-1', 1), ...contract];
+  const neverSent = {
+    kind: 'page',
+    id: 'never-sent',
+    body: { ...contract[0].body, order: 4, imageId: randomUUID() },
+  };
+  await site.seed(worker, [...wanted.toReversed(), neverSent]);
+
+  const page = await site.openPage();
+  const asked = new Set();
+  page.on(
+    'request',
+    (request) => request.url().includes('/api/images/') && asked.add(request.url().split('/').pop()),
+  );
+  await site.signIn(page, worker);
+  await tap(page, 'tab-Documents');
+  await shows(page, 'pages-notOnServer', 'has not sent: 1');
+  assert.equal(await page.getByTestId('pages-restoring').count(), 0);
+  assert.deepEqual(
+    [...asked],
+    [...wanted, neverSent].map(({ body }) => body.imageId),
+  );
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentsPrintout } from '../../../domain/backup/printout.js';
+import { papersAtHand } from '../../../domain/documents/atHand.js';
 import { isReplaced } from '../../../domain/documents/index.js';
 import { pagesOf } from '../../../domain/pages/index.js';
 import { Card, CheckRow, Notice, PillButton, Text } from '../../components/kit';
@@ -27,7 +28,8 @@ export default function DocumentsPdfScreen({ route }) {
   const [attempt, busy] = useAttempt();
   const [ids, setIds] = useState([route.params?.id].filter(Boolean));
 
-  const kept = (id) => facts.documents.find((document) => document.id === id && !document.trashedAt);
+  const papers = [...facts.documents, ...papersAtHand({ ...facts, pages: allPages })];
+  const kept = (id) => papers.find((document) => document.id === id && !document.trashedAt);
   const documents = ids.map(kept).filter(Boolean);
   const pages = documents.flatMap(({ id }) => pagesOf(allPages, id));
   const missing = pages.filter(({ imageId }) => !isHere(imageId)).length;
@@ -75,7 +77,7 @@ export default function DocumentsPdfScreen({ route }) {
           />
         </Card>
       ) : (
-        <DocumentChecklist testID="pdf" value={ids} onChange={setIds} />
+        <DocumentChecklist testID="pdf" pages={allPages} value={ids} onChange={setIds} />
       )}
     </Page>
   );

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { currentDocument, DOCUMENT_TYPES, otherPapers } from '../../../domain/documents/index.js';
+import { papersAtHand } from '../../../domain/documents/atHand.js';
+import { otherPapers } from '../../../domain/documents/index.js';
 import { Card, CheckRow, EmptyState, PillButton } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { useRecords } from '../../hooks/useRecords';
 import { paperDetail, paperTitle } from './wording';
 
-/** Picks among the documents in use and the other papers. `value` is a list of their ids. */
-export function DocumentChecklist({ value, onChange, testID }) {
+/**
+ * Picks among the documents in use and the other papers. `value` is a list of their ids. Given `pages`, it
+ * also offers those that are only photographed.
+ */
+export function DocumentChecklist({ value, onChange, pages = [], testID }) {
   const { t } = useTranslation();
   const go = useGo();
   const documents = useRecords('document');
-  const offered = [
-    ...DOCUMENT_TYPES.map((type) => currentDocument(documents, type)).filter(Boolean),
-    ...otherPapers(documents),
-  ];
+  const offered = [...papersAtHand({ documents, pages }), ...otherPapers(documents)];
   if (offered.length === 0) {
     return (
       <EmptyState testID={`${testID}-empty`} icon="documents" text={t('documents.show.empty')}>

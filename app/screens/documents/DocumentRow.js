@@ -28,11 +28,12 @@ const Line = ({ tone = 'muted', children }) =>
 
 export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff, onPress, testID }) {
   const { t } = useTranslation();
-  const { type, document, status } = summary;
+  const { type, document } = summary;
   const paper = document ?? { type };
   // Pages can be photographed before anything is typed.
   const id = document?.id ?? nextDocumentId(documents, type);
   const pages = usePages(id);
+  const status = !document && pages.length > 0 ? 'partial' : summary.status;
   const delivery = useDelivery(id, pages);
   const { versions } = useLostVersions(document);
   const isEarlier = Boolean(document) && isReplaced(documents, document);

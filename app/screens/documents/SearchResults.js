@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import {
-  DOCUMENT_SPECS,
   DOCUMENT_TYPES,
   documentSummary,
+  officialName,
   otherPapers,
   paperSummary,
 } from '../../../domain/documents/index.js';
@@ -25,7 +25,7 @@ function allSummaries(facts) {
 export function SearchResults({ query, facts }) {
   const { t } = useTranslation();
   function textsOf({ type, document }) {
-    const { nameRu } = DOCUMENT_SPECS[type];
+    const nameRu = officialName(document ?? { type });
     const names = [t(`documents.types.${type}`), nameRu, toLatin(nameRu)];
     return document ? [...names, paperTitle(t, document), ...searchableValues(document)] : names;
   }

@@ -1,4 +1,5 @@
-import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
+import { fieldSpec, officialName } from '../../../domain/documents/index.js';
+import { lookUp } from '../../../domain/lookUp.js';
 import { masked } from '../../components/kit/masks';
 
 const STATUS_TONES = {
@@ -17,21 +18,21 @@ export const statusBadge = (t, status) => ({
   tone: STATUS_TONES[status],
 });
 
-const isIdCard = ({ fields }) => fields?.kind === 'idCard';
+const KIND_TITLES = { idCard: 'documents.options.idCard', civil: 'documents.civilContract' };
 
-/** What the worker calls a paper (`{type, fields?}`): its own title, "ID card", or its type. */
+/** What the worker calls a paper (`{type, fields?}`): its own title, its kind or its type. */
 export const paperTitle = (t, paper) =>
-  paper.fields?.title || t(isIdCard(paper) ? 'documents.options.idCard' : `documents.types.${paper.type}`);
+  paper.fields?.title || t(lookUp(KIND_TITLES, paper.fields?.kind) ?? `documents.types.${paper.type}`);
 
 /** The name that an official will use, unless the worker already reads that very word. */
 export function russianName(t, paper) {
-  const nameRu = isIdCard(paper) ? 'ID-карта' : DOCUMENT_SPECS[paper.type].nameRu;
-  return paper.type === 'other' || nameRu === paperTitle(t, paper) ? null : nameRu;
+  const nameRu = officialName(paper);
+  return paper.type === 'other' || paperTitle(t, paper).includes(nameRu) ? null : nameRu;
 }
 
 /** What tells a document from another of its kind. */
 export function paperDetail({ type, fields: { series, number, employerName, amount } }) {
-  const { masks } = DOCUMENT_SPECS[type].fields.find(({ name }) => name === 'number') ?? {};
+  const { masks } = fieldSpec(type, 'number') ?? {};
   return [series, number && masked(number, masks)].filter(Boolean).join(' ') || employerName || amount;
 }
 

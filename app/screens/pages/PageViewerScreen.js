@@ -2,16 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WHOLE_PICTURE } from '../../../domain/pages/geometry.js';
-import { movePage } from '../../../domain/pages/index.js';
 import { EmptyState, IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useImages } from '../../hooks/useImages';
 import { useImageState } from '../../hooks/useImageState';
+import { usePageEdits } from '../../hooks/usePageEdits';
 import { usePages } from '../../hooks/usePages';
 import { useRecord } from '../../hooks/useRecord';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useTrash } from '../../hooks/useTrash';
 import { Page } from '../../templates/Page';
 import { CropFrame } from './CropFrame';
@@ -21,12 +19,11 @@ import { ZoomablePage } from './ZoomablePage';
 function Viewer({ page, navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const images = useImages();
-  const writer = useRecordWriter();
   const { trashPages } = useTrash();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
   const pages = usePages(page.documentId);
+  const { rotate, crop, move } = usePageEdits(page, pages);
   const state = useImageState(page.imageId) ?? 'missing';
   const [box, setBox] = useState(null);
   const [frame, setFrame] = useState(null);
@@ -36,20 +33,9 @@ function Viewer({ page, navigation }) {
   const [previous, next] = [pages[index - 1], pages[index + 1]];
   const open = (other) => other && navigation.setParams({ pageId: other.id });
 
-  const redraw = (edit) =>
-    attempt(async () => {
-      const uri = await images.dataUri(page.imageId);
-      await images.addNamed(uri, edit, (image) => writer.save('page', page.id, { ...page, ...image }));
-    });
-
-  async function crop() {
-    if (frame === WHOLE_PICTURE || (await redraw({ frame }))) setFrame(null);
+  async function saveCrop() {
+    if (frame === WHOLE_PICTURE || (await attempt(() => crop(frame), t('pages.cropped')))) setFrame(null);
   }
-
-  const move = (step) =>
-    attempt(() =>
-      writer.saveAll(movePage(pages, page.id, step).map((body) => ({ kind: 'page', id: body.id, body }))),
-    );
 
   async function remove() {
     const question = {
@@ -66,10 +52,10 @@ function Viewer({ page, navigation }) {
 
   const isMissing = state === 'missing';
   const tools = [
-    { name: 'rotate', icon: 'rotate', disabled: isMissing, onPress: () => redraw({ rotate: 90 }) },
+    { name: 'rotate', icon: 'rotate', disabled: isMissing, onPress: () => attempt(rotate) },
     { name: 'crop', icon: 'crop', disabled: isMissing, onPress: () => setFrame(WHOLE_PICTURE) },
-    { name: 'earlier', icon: 'moveBack', disabled: !previous, onPress: () => move(-1) },
-    { name: 'later', icon: 'moveOn', disabled: !next, onPress: () => move(1) },
+    { name: 'earlier', icon: 'moveBack', disabled: !previous, onPress: () => attempt(() => move(-1)) },
+    { name: 'later', icon: 'moveOn', disabled: !next, onPress: () => attempt(() => move(1)) },
     { name: 'delete', icon: 'trash', onPress: remove },
   ];
 
@@ -98,7 +84,7 @@ function Viewer({ page, navigation }) {
             <Text variant="compact" tone="muted" textAlign="center">
               {t('pages.cropHint')}
             </Text>
-            <PillButton testID="crop-save" label={t('common.save')} busy={busy} onPress={crop} />
+            <PillButton testID="crop-save" label={t('common.save')} busy={busy} onPress={saveCrop} />
             <PillButton variant="ghost" label={t('common.cancel')} onPress={() => setFrame(null)} />
           </>
         ) : (

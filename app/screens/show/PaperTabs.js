@@ -1,10 +1,5 @@
-import {
-  currentDocument,
-  DOCUMENT_TYPES,
-  nextDocumentId,
-  paperSummary,
-} from '../../../domain/documents/index.js';
-import { pagesOf } from '../../../domain/pages/index.js';
+import { papersAtHand } from '../../../domain/documents/atHand.js';
+import { currentDocument, paperSummary } from '../../../domain/documents/index.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName } from '../../../domain/russian/index.js';
 import { Icon, Row, Text, Touchable } from '../../components/kit';
@@ -23,23 +18,16 @@ const SHORT_NAMES = {
   fingerprintCard: 'Дактилоскопия',
 };
 
-/** One of the eight can be photographed before anything is typed, and its pages are what an official wants. */
-function onlyPhotographed(type, documents, pages) {
-  const id = DOCUMENT_TYPES.includes(type) && nextDocumentId(documents, type);
-  return pagesOf(pages, id).length > 0 ? { id, type, fields: {} } : null;
-}
-
 /** Each has a `document`, or else `receipts`, which follow the patent. */
 export function tabsOf(facts, pages) {
-  const tabs = [...DOCUMENT_TYPES, ...OTHERS_SHOWN]
-    .map((type) => currentDocument(facts.documents, type) ?? onlyPhotographed(type, facts.documents, pages))
-    .filter(Boolean)
-    .map((document) => ({
-      name: document.type,
-      label: SHORT_NAMES[document.type] ?? russianName(document),
-      isExpired: paperSummary(document, facts).status === 'expired',
-      document,
-    }));
+  const { documents } = facts;
+  const others = OTHERS_SHOWN.flatMap((type) => currentDocument(documents, type) ?? []);
+  const tabs = [...papersAtHand({ documents, pages }), ...others].map((document) => ({
+    name: document.type,
+    label: SHORT_NAMES[document.type] ?? russianName(document),
+    isExpired: paperSummary(document, facts).status === 'expired',
+    document,
+  }));
   const receipts = receiptsToShow(facts);
   if (receipts.length === 0) return tabs;
   const afterPatent = tabs.findIndex(({ name }) => name === 'patent') + 1 || tabs.length;

@@ -10,10 +10,11 @@ const LATEST = 3;
 // A payment does not record its image's size. The image is fitted inside this shape.
 const RECEIPT_SHAPE = { width: 3, height: 4 };
 
-/** The latest payments that have a receipt, and the latest receipts kept as papers, newest first. */
+/** The latest payments that have a receipt, and the latest papers marked as patent receipts, newest first. */
 export function receiptsToShow(facts) {
   const payments = latestReceipts(facts, LATEST).map((payment) => ({ payment, day: payment.paidOn }));
   const papers = otherPapers(facts.documents, 'receipt')
+    .filter(({ fields }) => fields.paidFor === 'patent')
     .slice(0, LATEST)
     .map((document) => ({ document, day: document.issueDate ?? '' }));
   return [...payments, ...papers].sort((a, b) => b.day.localeCompare(a.day));

@@ -8,11 +8,13 @@ import { createSyncScheduler } from '../sync/syncScheduler.js';
  * queue needs no table of its own. What is stored and unsent goes up, what records name but the phone lacks
  * comes down through `keep`, and what no record names is dropped.
  */
-export function createImageTransfers({ store, replica, client, keep }) {
+export function createImageTransfers({ store, replica, client, keep, urgentIds }) {
   // Stored a moment ago, with the record that names them still on its way.
   const awaitingRecord = new Set();
   // The backend's reason, by image. Forgotten at each launch, when they are offered again.
   const refusals = new Map();
+  // The phone that took these has not sent them, and a lost one never will.
+  const notOnServer = new Set();
   const uploads = new Map();
   let isStopped = false;
   let isOutOfSpace = false;
@@ -29,7 +31,7 @@ export function createImageTransfers({ store, replica, client, keep }) {
   function describe() {
     const ids = [...replica.get().rows.values()].flatMap(({ body }) => imageIdsOf(body));
     ids.forEach((id) => awaitingRecord.delete(id));
-    return { states: new Map(ids.map((id) => [id, stateOf(id)])), refusals, isOutOfSpace };
+    return { states: new Map(ids.map((id) => [id, stateOf(id)])), refusals, notOnServer, isOutOfSpace };
   }
 
   const status = createObservable(describe());
@@ -62,7 +64,14 @@ export function createImageTransfers({ store, replica, client, keep }) {
 
   async function download(id) {
     const epoch = currentEpoch();
-    const bytes = await client.getBytes(`/images/${id}`);
+    const bytes = await client.getBytes(`/images/${id}`).catch((error) => {
+      if (error.code === 'notFound' && !notOnServer.has(id)) {
+        notOnServer.add(id);
+        publish();
+      }
+      throw error;
+    });
+    notOnServer.delete(id);
     isOutOfSpace = false;
     await keep(id, bytes, epoch).catch((error) => {
       isOutOfSpace = error.code === 'storageFull';
@@ -75,11 +84,17 @@ export function createImageTransfers({ store, replica, client, keep }) {
     if (!status.get().states.has(id) && !awaitingRecord.has(id)) await store.remove(id);
   }
 
+  /** On a weak signal a new phone must not spend its first hour on a contract or on the trash. */
+  function missingByUrgency() {
+    const missing = idsIn('missing');
+    return [...new Set([...urgentIds().filter((id) => missing.includes(id)), ...missing])];
+  }
+
   async function run() {
     const jobs = [
       ...[...store.get().keys()].map((id) => () => dropIfUnused(id)),
       ...idsIn('savedOnPhone').map((id) => () => upload(id)),
-      ...idsIn('missing').map((id) => () => download(id)),
+      ...missingByUrgency().map((id) => () => download(id)),
     ];
     let failure;
     for (const job of jobs) {

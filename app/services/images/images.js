@@ -11,9 +11,9 @@ const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { c
 export const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 
 /** One account's images: stored on this phone, and exchanged with the backend. */
-export async function openImages({ repository, replica, client, renderPicture }) {
+export async function openImages({ repository, replica, client, renderPicture, urgentIds }) {
   const store = await openImageStore(repository);
-  const { hold, ...transfers } = createImageTransfers({ store, replica, client, keep });
+  const { hold, ...transfers } = createImageTransfers({ store, replica, client, keep, urgentIds });
 
   async function keep(id, bytes, sentEpoch) {
     const thumbnail = await renderPicture(asDataUri(bytes), THUMBNAIL).catch(asUnreadable);

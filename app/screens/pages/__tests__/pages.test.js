@@ -134,11 +134,15 @@ test('a renewal that is only photographed comes back after a restart, and is not
   expect(records.list('page')).toMatchObject([{ documentId: 'passport-2', trashedAt: expect.any(String) }]);
 });
 
-test('a paper that is only photographed can be shown', async () => {
+test('a paper that is only photographed counts as begun, and can be printed and shown', async () => {
   const { press } = await openPassport();
   picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///400x300' }] });
   await press('pages-gallery');
   await screen.findByTestId('page-1');
+  await press('header-back');
+  expect(screen.getByTestId('document-passport')).toHaveTextContent(/Partly filled/);
+  for (const testId of ['documents-pdf', 'pdf-passport-1']) await press(testId);
+  expect(screen.getByTestId('pdf-make')).toBeEnabled();
   await press('header-back');
   await press('documents-show');
   expect(await screen.findByTestId('shown-page')).toBeTruthy();

@@ -79,7 +79,8 @@ test('the latest three receipts stand beside the patent, private papers stay out
   const { services } = await open([
     sampleRecord('patent'),
     ...[1, 2, 3, 4].map(payment),
-    recordOf(paperWith('receipt', 'bank', { issueDate: '2026-12-09' })),
+    recordOf(paperWith('receipt', 'bank', { issueDate: '2026-12-09', paidFor: 'patent' })),
+    recordOf(paperWith('receipt', 'private', { issueDate: '2027-01-05', title: 'Clinic' })),
     recordOf(paperWith('medicalCertificate', 'clinic', {})),
   ]);
   await act(() => services.session.get().account.lock.setPin('2580'));
@@ -90,6 +91,7 @@ test('the latest three receipts stand beside the patent, private papers stay out
     [4, 3, 2].map((day) => `Оплата от 0${day}.01.2027 за 1 мес.`),
   );
   expect(shown.getByTestId('shown-receipt')).toBeTruthy();
+  expect(shown.queryAllByText('Clinic')).toEqual([]);
   expect(screen.queryByTestId('show-medicalCertificate')).toBeNull();
 
   await userEvent.press(shown.getAllByTestId('shown-page')[0]);
