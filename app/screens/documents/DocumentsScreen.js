@@ -57,7 +57,7 @@ export default function DocumentsScreen() {
   const searched = useDeferredValue(query.trim());
   const header = (
     <Stack gap="$sm" paddingTop="$xs">
-      <ShowDocumentsButton testID="documents-show" />
+      <ShowDocumentsButton testID="documents-show" variant="primary" />
       <TextField
         testID="documents-search"
         aria-label={t('documents.list.search')}

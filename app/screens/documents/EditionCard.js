@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { paperSummary } from '../../../domain/documents/index.js';
-import { Badge, Card, PillButton, Text } from '../../components/kit';
+import { Card, Icon, Row, Stack, Text } from '../../components/kit';
+import { useGo } from '../../hooks/useGo';
 import { ScanButton } from '../scan/ScanButton';
-import { ExpiryLine } from './ExpiryLine';
-import { russianName, statusBadge } from './wording';
+import { ActionTiles } from './ActionTiles';
+import { endsSoon, ExpiryLine } from './ExpiryLine';
+import { paperIcon } from './PaperPicture';
+import { paperDetail, russianName, statusBadge } from './wording';
 
 // These are issued once, or never replace one another.
 const NEVER_RENEWED = ['inn', 'snils', 'receipt'];
@@ -14,42 +17,63 @@ function guidanceKey({ document, replaced, isEarlier }, status) {
   return !document || status === 'partial' ? 'intro' : null;
 }
 
-/** The head of the editor: how this paper stands, and the way to or from its renewal. */
+function useActions({ type, edition: { document, replaced, isEarlier }, isAboutPayment, onSwitch }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const isInUse = document && !isEarlier;
+  const action = (name, icon, key, onPress) => ({ testID: `document-${name}`, icon, label: t(key), onPress });
+  return [
+    isInUse && type === 'passport' && action('scan', 'scan', 'scan.open', () => go('Scan')),
+    isAboutPayment && action('pay', 'wallet', 'payment.title', () => go('Payment')),
+    isInUse && !NEVER_RENEWED.includes(type) && action('renew', 'plus', 'documents.edit.renew', onSwitch),
+    replaced && action('keepOld', 'undo', 'documents.edit.keepOld', onSwitch),
+  ].filter(Boolean);
+}
+
+/** The head of the editor: how this paper stands, tinted by urgency, and what can be done about it. */
 export function EditionCard({ type, edition, facts, onSwitch }) {
   const { t } = useTranslation();
-  const { document, replaced, isEarlier } = edition;
+  const { document, isEarlier } = edition;
   const summary = document && paperSummary(document, facts);
-  const nameRu = russianName(t, document ?? { type });
-  const guidance = guidanceKey(edition, summary?.status);
-  const canRenew = document && !isEarlier && !NEVER_RENEWED.includes(type);
+  const badge = summary && statusBadge(t, isEarlier ? 'replaced' : summary.status);
+  const tone = badge?.tone === 'brand' && endsSoon(summary, facts.today) ? 'warning' : badge?.tone;
+  const nameRu = russianName(t, document ?? edition.replaced ?? { type });
+  const detail = document && paperDetail(document);
+
+  const mayBePatentReceipt = type === 'receipt' && facts.profile.status === 'patent';
+  const isAboutPayment = mayBePatentReceipt || (document?.type === 'patent' && !isEarlier);
+  const guidance = mayBePatentReceipt ? 'receipt' : guidanceKey(edition, summary?.status);
+  const actions = useActions({ type, edition, isAboutPayment, onSwitch });
   return (
-    <Card testID="document-edition">
-      {nameRu ? (
-        <Text variant="label" lang="ru">
-          {nameRu}
-        </Text>
-      ) : null}
-      {summary ? (
-        <>
-          <Badge {...statusBadge(t, isEarlier ? 'replaced' : summary.status)} />
-          <ExpiryLine summary={summary} isQuiet={isEarlier} />
-        </>
-      ) : null}
-      {guidance ? (
-        <Text variant="caption" tone="muted">
-          {t(`documents.edit.${guidance}`)}
-        </Text>
-      ) : null}
-      {type === 'passport' && !isEarlier ? <ScanButton isFirst={!document} /> : null}
-      {canRenew || replaced ? (
-        <PillButton
-          testID={replaced ? 'document-keepOld' : 'document-renew'}
-          variant="outline"
-          icon={replaced ? 'undo' : 'plus'}
-          label={t(replaced ? 'documents.edit.keepOld' : 'documents.edit.renew')}
-          onPress={onSwitch}
-        />
-      ) : null}
+    <Card testID="document-edition" tone={tone} gap={12}>
+      <Stack gap={2}>
+        {badge ? (
+          <Row gap="$sm" marginBottom="$xs">
+            <Icon name={paperIcon(document)} tone={tone} />
+            <Text variant="label" tone={tone}>
+              {badge.label}
+            </Text>
+          </Row>
+        ) : null}
+        {nameRu ? (
+          <Text variant={detail ? 'body' : 'label'} lang="ru">
+            {nameRu}
+          </Text>
+        ) : null}
+        {detail ? (
+          <Text variant="heading" role={undefined}>
+            {detail}
+          </Text>
+        ) : null}
+        {summary ? <ExpiryLine summary={summary} isQuiet={isEarlier} /> : null}
+        {guidance ? (
+          <Text variant="caption" tone="muted">
+            {t(`documents.edit.${guidance}`)}
+          </Text>
+        ) : null}
+      </Stack>
+      {type === 'passport' && !document ? <ScanButton isFirst /> : null}
+      <ActionTiles actions={actions} fill={tone && '$card'} />
     </Card>
   );
 }

@@ -6,6 +6,9 @@ import { useToday } from '../../hooks/useToday';
 
 const SOON_DAYS = 30;
 
+export const endsSoon = ({ expiryDate }, today) =>
+  Boolean(expiryDate) && daysBetween(today, expiryDate) <= SOON_DAYS;
+
 /** When a paper ends. `isQuiet` is for a replaced one, whose end is no cause for alarm. */
 export function ExpiryLine({ summary: { type, document, expiryDate }, isQuiet }) {
   const { t } = useTranslation();

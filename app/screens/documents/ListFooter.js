@@ -1,25 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../components/kit';
+import { Card, ListRow } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { useTrash } from '../../hooks/useTrash';
-import { PdfButton } from '../backup/PdfButton';
+import { PinRow } from '../lock/PinRow';
 
 /** What can be done with the vault as a whole. */
 export function ListFooter() {
   const { t } = useTranslation();
   const go = useGo();
   const { length } = useTrash().items;
-  const title = t('documents.trash.title');
+  const trash = t('documents.trash.title');
+  const row = (name, icon, title, route) => (
+    <ListRow testID={`documents-${name}`} {...{ icon, title }} onPress={() => go(route)} />
+  );
   return (
-    <>
-      <PdfButton />
-      <PillButton
-        testID="documents-trash"
-        variant="ghost"
-        icon="trash"
-        label={length > 0 ? `${title} (${length})` : title}
-        onPress={() => go('Trash')}
-      />
-    </>
+    <Card paddingVertical="$sm">
+      {row('pdf', 'download', t('backup.pdf.title'), 'DocumentsPdf')}
+      {row('share', 'qrCode', t('share.title'), 'Share')}
+      <PinRow testID="documents-pin" />
+      {row('trash', 'trash', length > 0 ? `${trash} (${length})` : trash, 'Trash')}
+    </Card>
   );
 }

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useGo } from '../../hooks/useGo';
 import { useTrash } from '../../hooks/useTrash';
-import { PdfButton } from '../backup/PdfButton';
 import { EarlierDocuments } from './EarlierDocuments';
 
 /** The end of the editor, once its document is saved. */
 export function SavedActions({ edition: { document, earlier }, facts, onDeleted }) {
   const { t } = useTranslation();
   const { trashDocument } = useTrash();
+  const go = useGo();
   const confirm = useConfirm();
   const [attempt] = useAttempt();
 
@@ -26,8 +27,14 @@ export function SavedActions({ edition: { document, earlier }, facts, onDeleted 
 
   return (
     <>
-      <PdfButton documentId={document.id} />
       <EarlierDocuments documents={earlier} facts={facts} />
+      <PillButton
+        testID="document-pdf"
+        variant="outline"
+        icon="download"
+        label={t('backup.pdf.title')}
+        onPress={() => go('DocumentsPdf', { id: document.id })}
+      />
       <PillButton
         testID="document-delete"
         variant="danger"

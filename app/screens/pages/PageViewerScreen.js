@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WHOLE_PICTURE } from '../../../domain/pages/geometry.js';
@@ -12,7 +12,9 @@ import { usePages } from '../../hooks/usePages';
 import { useRecord } from '../../hooks/useRecord';
 import { useTrash } from '../../hooks/useTrash';
 import { Page } from '../../templates/Page';
+import { paperTitle } from '../documents/wording';
 import { CropFrame } from './CropFrame';
+import { PageStage } from './PageStage';
 import { PageTools } from './PageTools';
 import { ZoomablePage } from './ZoomablePage';
 
@@ -25,8 +27,11 @@ function Viewer({ page, navigation }) {
   const pages = usePages(page.documentId);
   const { rotate, crop, move } = usePageEdits(page, pages);
   const state = useImageState(page.imageId) ?? 'missing';
-  const [box, setBox] = useState(null);
   const [frame, setFrame] = useState(null);
+
+  const document = useRecord('document', page.documentId);
+  const title = document ? paperTitle(t, document) : t('pages.title');
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const index = pages.findIndex(({ id }) => id === page.id);
   const position = t('pages.position', { number: index + 1, total: pages.length });
@@ -61,23 +66,20 @@ function Viewer({ page, navigation }) {
 
   return (
     <Stack flex={1}>
-      <Stack
-        flex={1}
-        overflow="hidden"
-        alignItems="center"
-        justifyContent="center"
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setBox(nativeEvent.layout)}
-      >
-        {box && frame ? <CropFrame {...{ page, box, frame }} onChange={setFrame} /> : null}
-        {box && !frame ? (
-          <ZoomablePage
-            key={page.imageId}
-            {...{ page, box }}
-            label={position}
-            onSwipe={(step) => open(pages[index + step])}
-          />
-        ) : null}
-      </Stack>
+      <PageStage>
+        {(box) =>
+          frame ? (
+            <CropFrame {...{ page, box, frame }} onChange={setFrame} />
+          ) : (
+            <ZoomablePage
+              key={page.imageId}
+              {...{ page, box }}
+              label={position}
+              onSwipe={(step) => open(pages[index + step])}
+            />
+          )
+        }
+      </PageStage>
       <Stack backgroundColor="$card" padding="$sm" paddingBottom={insets.bottom + 8} gap="$xs">
         {frame ? (
           <>

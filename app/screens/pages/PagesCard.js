@@ -4,11 +4,14 @@ import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { usePageImport } from '../../hooks/usePageImport';
 import { usePages } from '../../hooks/usePages';
 import { errorText } from '../../i18n/errorText';
+import { ActionTiles } from '../documents/ActionTiles';
 import { PageTiles } from './PageTiles';
+
+const SOURCE_ICONS = { camera: 'camera', gallery: 'image' };
 
 function DeniedNotice({ denied }) {
   const { t } = useTranslation();
-  const sources = ['camera', 'gallery'].filter((source) => denied[source]);
+  const sources = Object.keys(SOURCE_ICONS).filter((source) => denied[source]);
   if (sources.length === 0) return null;
   return (
     <Notice
@@ -33,6 +36,12 @@ export function PagesCard({ type, documentId }) {
   const { t } = useTranslation();
   const pages = usePages(documentId);
   const { addFrom, progress, failures, denied } = usePageImport({ type, id: documentId });
+  const sources = Object.entries(SOURCE_ICONS).map(([source, icon]) => ({
+    icon,
+    testID: `pages-${source}`,
+    label: t(`pages.${source}`),
+    onPress: () => addFrom(source),
+  }));
   return (
     <Card testID="pages">
       <Text variant="subheading">{t('pages.title')}</Text>
@@ -52,22 +61,7 @@ export function PagesCard({ type, documentId }) {
         <Notice key={index} testID="pages-failure" tone="danger" title={name} text={errorText(t, code)} />
       ))}
       <DeniedNotice denied={denied} />
-      <PillButton
-        testID="pages-camera"
-        variant="outline"
-        icon="camera"
-        label={t('pages.camera')}
-        disabled={Boolean(progress)}
-        onPress={() => addFrom('camera')}
-      />
-      <PillButton
-        testID="pages-gallery"
-        variant="ghost"
-        icon="image"
-        label={t('pages.gallery')}
-        disabled={Boolean(progress)}
-        onPress={() => addFrom('gallery')}
-      />
+      <ActionTiles actions={sources} disabled={Boolean(progress)} />
     </Card>
   );
 }

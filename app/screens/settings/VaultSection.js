@@ -1,22 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { useLock } from '../../hooks/useLock';
+import { PinRow } from '../lock/PinRow';
 
 export function VaultSection() {
   const { t } = useTranslation();
   const go = useGo();
-  const { hasPin } = useLock();
   return (
     <Card>
       <Text variant="subheading">{t('lock.section')}</Text>
-      <ListRow
-        testID="settings-pin"
-        icon="lock"
-        title={t('lock.title')}
-        subtitle={t(hasPin ? 'lock.isOn' : 'lock.isOff')}
-        onPress={() => go('Pin')}
-      />
+      <PinRow testID="settings-pin" />
       <ListRow
         testID="settings-export"
         icon="download"

@@ -3,25 +3,21 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
+import { PageStage } from '../pages/PageStage';
 import { ZoomablePage } from '../pages/ZoomablePage';
 
 /** The viewer without its tools, over the whole screen. */
 export function FullScreenPages({ pages, index: first, onClose }) {
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
-  const [box, setBox] = useState(null);
   const turn = (step) => pages[index + step] && setIndex(index + step);
   const turnButton = (step, icon, label) => (
     <IconButton {...{ icon, label }} disabled={!pages[index + step]} onPress={() => turn(step)} />
   );
   return (
     <Stack testID="shown-viewer" style={StyleSheet.absoluteFill} backgroundColor="$page">
-      <Stack
-        flex={1}
-        overflow="hidden"
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setBox(nativeEvent.layout)}
-      >
-        {box ? (
+      <PageStage>
+        {(box) => (
           <ZoomablePage
             key={index}
             page={pages[index]}
@@ -29,8 +25,8 @@ export function FullScreenPages({ pages, index: first, onClose }) {
             label={COPY_WORDS.page(index + 1)}
             onSwipe={turn}
           />
-        ) : null}
-      </Stack>
+        )}
+      </PageStage>
       <Row
         backgroundColor="$card"
         padding="$sm"

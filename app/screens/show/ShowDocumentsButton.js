@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 
-export function ShowDocumentsButton({ testID }) {
+export function ShowDocumentsButton({ testID, variant = 'outline' }) {
   const { t } = useTranslation();
   const go = useGo();
   return (
     <PillButton
       testID={testID}
-      variant="outline"
+      variant={variant}
       icon="eye"
       label={t('documents.show.open')}
       onPress={() => go('ShowDocuments')}
