@@ -11,10 +11,13 @@ export function withAnswers(facts, { drafts, cv }) {
 export const answerOf = (name, facts) => facts.answers[name] || QUESTIONS[name].known?.(facts)?.trim() || '';
 
 /** A code for why a read answer cannot be printed, or null. An empty one has no problem. */
-export function answerProblem(question, value, today) {
+export function answerProblem(question, value, { today, profile }) {
   const problem = fieldProblem(question, { [question.name]: value }, today);
-  // A draft can be months old.
-  return problem ?? (question.ahead && value && value < today ? 'passed' : null);
+  if (problem || !value) return problem;
+  // A draft can be half typed, or months old.
+  if (question.input === 'phone' && !question.usual.test(value)) return 'notPhone';
+  if (question.sinceEntry && value < profile.entryDate) return 'before.entryDate';
+  return question.ahead && value < today ? 'passed' : null;
 }
 
 function cvEdit(fields, { cv }, now) {

@@ -1,8 +1,9 @@
 /**
  * What the forms and the CV need and no document holds. Each question is a field spec (see
- * documents/fieldSpecs.js) with two more properties:
+ * documents/fieldSpecs.js) with more properties:
  * - `home`: the one record that keeps its answer, so that it is asked once however many forms print it.
  * - `known(facts)`: what the profile or a document already says. It stands until the worker types otherwise.
+ * - `ahead`, `sinceEntry`: the date cannot precede today, or the worker's last entry.
  */
 import { CV_ID } from '../cv/records.js';
 import { optional, required } from '../documents/fieldSpecs.js';
@@ -30,6 +31,14 @@ function nameInPassport(facts) {
     .join(' ');
 }
 
+const lettersOf = (name = '') => name.toLowerCase().replace(/[\s"'«»“”.,-]/g, '');
+
+// The address of stay comes from the registration, so its host must too.
+function hostOnPapers(facts) {
+  const host = lettersOf(valuesOf('registration', facts).host);
+  return !host || host === lettersOf(valuesOf('contract', facts).employerName) ? 'employer' : 'someoneElse';
+}
+
 const BY_HOME = {
   [SHARED_DRAFT]: [
     phone('phone', 'Телефон'),
@@ -45,7 +54,7 @@ const BY_HOME = {
   arrival: [
     // Asked only of those who enter without a migration card.
     { ...fieldOf('migrationCard', 'purpose'), known: () => 'work' },
-    { ...fieldOf('migrationCard', 'entryDate'), known: ({ profile }) => profile.entryDate },
+    { ...fieldOf('migrationCard', 'entryDate'), sinceEntry: true, known: ({ profile }) => profile.entryDate },
     // A notification comes before its registration, and may name a new address and a longer stay.
     required('stayUntil', 'date', 'Заявленный срок пребывания до', {
       ahead: true,
@@ -56,7 +65,7 @@ const BY_HOME = {
       'hostKind',
       'Принимает',
       { employer: 'Работодатель', someoneElse: 'Другое лицо или организация' },
-      { known: () => 'employer' },
+      { known: hostOnPapers },
     ),
     required('hostName', 'text', 'Наименование или ФИО', { known: from('registration', 'host') }),
     optional('hostInn', 'digits', 'ИНН', { check: 'inn' }),

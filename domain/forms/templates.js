@@ -4,8 +4,9 @@
  * A row is either the field `name` of the `paper` in use, or a question (see questions.js).
  * - `needs(values)`: whether the form cannot go without it, given the paper's values.
  * - `known(facts)`: what stands in while the paper lacks the value.
+ * - `sinceEntry`: a date before the last entry shows that the paper belongs to an earlier stay.
  * - `when(facts)`: rows and sections that apply only to some workers.
- * A section is titled by its `name`, or else by its `paper`.
+ * A section is titled by its `name`, or else by its `paper`. A form with a `status` is for those workers alone.
  */
 import { currentDocument, requiredTypes } from '../documents/index.js';
 import { answerOf } from './answers.js';
@@ -26,7 +27,14 @@ const NAME_PARTS = {
   givenNames: { labelRu: 'Имя', needs: ({ surname, givenNames }) => Boolean(givenNames || !surname) },
   patronymic: { labelRu: 'Отчество', needs: ({ patronymic }) => Boolean(patronymic) },
 };
-const inCyrillic = (part) => need('passport', `${part}Cyrillic`, NAME_PARTS[part]);
+// A visa may call a surname what the passport calls a given name.
+const isOnlyNameSpelt = ({ surname, givenNames, surnameCyrillic, givenNamesCyrillic }) =>
+  !surname !== !givenNames && Boolean(surnameCyrillic || givenNamesCyrillic);
+const inCyrillic = (part) =>
+  need('passport', `${part}Cyrillic`, {
+    ...NAME_PARTS[part],
+    needs: (values) => NAME_PARTS[part].needs(values) && (part === 'patronymic' || !isOnlyNameSpelt(values)),
+  });
 const inLatin = (part) =>
   need('passport', part, { ...NAME_PARTS[part], labelRu: `${NAME_PARTS[part].labelRu} латиницей` });
 const cyrillicName = Object.keys(NAME_PARTS).map(inCyrillic);
@@ -56,6 +64,7 @@ const migrationCard = (...lastRows) => ({
 });
 const entryOnCard = need('migrationCard', 'entryDate', {
   when: hasCard,
+  sinceEntry: true,
   known: ({ profile }) => profile.entryDate,
 });
 const employer = (more) => [
@@ -118,6 +127,7 @@ export const FORMS = {
     ],
   },
   patent: {
+    status: 'patent',
     nameRu: 'Заявление об оформлении патента',
     titleRu: 'Заявление об оформлении патента',
     filedByRu: 'Подаёт сам иностранный гражданин.',
@@ -143,7 +153,7 @@ export const FORMS = {
         titleRu: 'Учёт по месту пребывания',
         rows: [
           need('registration', 'address', { known: ({ answers }) => answers.stayAddress }),
-          need('registration', 'issueDate', { labelRu: 'Дата постановки на учёт' }),
+          need('registration', 'issueDate', { labelRu: 'Дата постановки на учёт', sinceEntry: true }),
           need('registration', 'expiryDate'),
         ],
       },
@@ -168,6 +178,7 @@ export const FORMS = {
     ],
   },
   workPermit: {
+    status: 'visa',
     nameRu: 'Заявление о выдаче разрешения на работу',
     titleRu: 'Заявление о выдаче иностранному гражданину разрешения на работу',
     filedByRu: 'Подаёт работодатель.',

@@ -53,7 +53,9 @@ export default function CvPreviewScreen({ navigation }) {
         />
       }
     >
-      {rows.length > 0 ? <GapList gaps={[{ rows }]} onOpen={() => navigation.popTo('Cv')} /> : null}
+      {rows.length > 0 ? (
+        <GapList places={[{ rows }]} onOpen={({ id }) => navigation.popTo('Cv', { focus: id })} />
+      ) : null}
       <CvPaper cv={cv} />
       {i18n.language === 'ru' ? null : (
         <Card>

@@ -13,7 +13,7 @@ import { JobList } from './JobList';
 
 const ASKED = CV_QUESTIONS.map((name) => QUESTIONS[name]);
 
-export default function CvScreen() {
+export default function CvScreen({ route }) {
   const { t } = useTranslation();
   const go = useGo();
   const facts = usePaperwork();
@@ -32,7 +32,7 @@ export default function CvScreen() {
       }
     >
       <Notice text={t('cv.intro')} />
-      <QuestionSheet questions={ASKED} facts={facts} onChange={keep} />
+      <QuestionSheet questions={ASKED} facts={facts} focus={route.params?.focus} onChange={keep} />
       <Deferred>
         <JobList startingJobs={jobsOf(facts)} onChange={(experience) => keep({ experience })} />
       </Deferred>

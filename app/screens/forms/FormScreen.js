@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { currentDocument } from '../../../domain/documents/index.js';
 import { draftEdit, fillForm, formPrintout } from '../../../domain/forms/index.js';
 import { Card, ListRow, Notice, Text } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
@@ -40,11 +41,15 @@ export default withTemplate(function FormScreen({ template }) {
   const print = usePrinter();
   const writer = useRecordWriter();
   const form = fillForm(template, facts);
+  const isBlocked = form.gaps.length > 0;
+  const toPutRight = isBlocked ? 'gaps' : 'notRussian';
 
-  const open = ({ paper, field }) =>
-    paper
-      ? go('DocumentEdit', { type: paper, focus: field.name })
-      : go('FormAnswers', { template, focus: field.name });
+  function open({ paper, field, gap }) {
+    if (!paper) return go('FormAnswers', { template, focus: field.name });
+    // A paper is scanned or renewed at the top of its editor.
+    const needsNewPaper = gap === 'earlierStay' || !currentDocument(facts.documents, paper);
+    return go('DocumentEdit', { type: paper, ...(!needsNewPaper && { focus: field.name }) });
+  }
 
   async function exportPdf() {
     const photoUri = form.hasPhoto && portrait.isHere ? await portrait.dataUri() : null;
@@ -61,9 +66,9 @@ export default withTemplate(function FormScreen({ template }) {
           <Text tone="muted">{t(`forms.filedBy.${template}`)}</Text>
         </>
       }
-      footer={<ExportFooter blocker={form.gaps.length > 0 && t('forms.blocked')} onExport={exportPdf} />}
+      footer={<ExportFooter blocker={isBlocked && t('forms.blocked')} onExport={exportPdf} />}
     >
-      <GapList gaps={form.gaps} onOpen={open} />
+      <GapList name={toPutRight} places={form[toPutRight]} onOpen={open} />
       {form.expiredPapers.map((paper) => (
         <Notice
           key={paper}

@@ -7,12 +7,19 @@ import { usePaperwork } from '../../hooks/usePaperwork';
 import { Page } from '../../templates/Page';
 import { russianBeside } from '../path/signage';
 
+function badgeOf(t, { status, gaps, notRussian, expiredPapers }, profile) {
+  if (status && status !== profile.status) return { label: t('forms.otherStatus') };
+  const missing = gaps.flatMap(({ rows }) => rows).length;
+  if (missing) return { tone: 'warning', label: t('forms.toFill', { missing }) };
+  if (notRussian.length + expiredPapers.length > 0) return { tone: 'warning', label: t('forms.toCheck') };
+  return { tone: 'brand', label: t('forms.ready') };
+}
+
 function FormCard({ template, facts }) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const { nameRu, gaps } = fillForm(template, facts);
-  const missing = gaps.flatMap(({ rows }) => rows).length;
+  const form = fillForm(template, facts);
   const generatedAt = facts.drafts.find(({ id }) => id === template)?.generatedAt;
   return (
     <Card>
@@ -21,12 +28,8 @@ function FormCard({ template, facts }) {
         icon="form"
         title={t(`forms.names.${template}`)}
         subtitleLang="ru"
-        subtitle={russianBeside(i18n, nameRu)}
-        badge={
-          missing
-            ? { tone: 'warning', label: t('forms.toFill', { missing }) }
-            : { tone: 'brand', label: t('forms.ready') }
-        }
+        subtitle={russianBeside(i18n, form.nameRu)}
+        badge={badgeOf(t, form, facts.profile)}
         onPress={() => go('Form', { template })}
       >
         <Text variant="caption">{t(`forms.filedBy.${template}`)}</Text>

@@ -9,9 +9,9 @@ import { problemText, questionLabel } from './wording';
 
 const byName = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
 
-function checkAnswers(typed, { today }) {
+function checkAnswers(typed, facts) {
   const errors = Object.entries(typed).flatMap(([name, text]) => {
-    const message = answerProblem(QUESTIONS[name], readValue(QUESTIONS[name], text), today);
+    const message = answerProblem(QUESTIONS[name], readValue(QUESTIONS[name], text), facts);
     return message ? [[name, { type: 'answer', message }]] : [];
   });
   return { values: typed, errors: Object.fromEntries(errors) };

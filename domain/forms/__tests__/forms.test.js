@@ -27,11 +27,63 @@ test('the employer is the host, so missing employer data is listed, until anothe
   assert.deepEqual(gapsOf('arrival', { papers, drafts: { shared, arrival } }), ['hostAddress', 'hostPhone']);
 });
 
+test('gaps follow each editor from its top, and the contract comes before the trade that it gives', () => {
+  const { papers } = withPassport({ surnameCyrillic: null, issueDate: null });
+  const gaps = gapsOf('arrival', { papers: { ...papers, contract: null } });
+  assert.deepEqual(
+    [gaps[0], gaps[1], gaps.at(-1)],
+    ['passport.issueDate', 'passport.surnameCyrillic', 'trade'],
+  );
+});
+
 test('case 1: a holder with one name is not blocked', () => {
   for (const part of ['surname', 'givenNames']) {
     const worker = withPassport({ [part]: null, [`${part}Cyrillic`]: null });
     for (const template of FORM_NAMES) assert.deepEqual(gapsOf(template, worker), []);
   }
+});
+
+test('an only name is spelt once, in whichever box the visa puts it', () => {
+  const onlyName = { surname: null, givenNamesCyrillic: null };
+  assert.deepEqual(gapsOf('arrival', withPassport({ ...onlyName, surnameCyrillic: 'ФАРИД' })), []);
+  assert.deepEqual(gapsOf('arrival', withPassport({ ...onlyName, surnameCyrillic: null })), [
+    'passport.givenNamesCyrillic',
+  ]);
+});
+
+test('a landlord named in the registration stays the host of its address', () => {
+  const hostedBy = (host) => ({ papers: { registration: { ...PAPERS.registration, host } } });
+  assert.equal(textOf('arrival', 'hostName', hostedBy('Иванова А. А.')), 'Иванова А. А.');
+  assert.equal(textOf('arrival', 'contract.employerName', hostedBy('Иванова А. А.')), undefined);
+  assert.equal(textOf('arrival', 'hostKind', hostedBy('ооо "пример"')), 'Работодатель');
+});
+
+test('after a new entry, the card, registration and typed entry date of the earlier stay block a form', () => {
+  const profile = { entryDate: '2027-01-06' };
+  assert.deepEqual(gapsOf('arrival', { profile }), ['migrationCard.entryDate']);
+  assert.deepEqual(gapsOf('patent', { profile }), ['migrationCard.entryDate', 'registration.issueDate']);
+  assert.deepEqual(gapsOf('patent', { profile: { entryDate: null } }), []);
+  const belarusian = {
+    profile: { ...profile, status: 'eaeu', citizenship: 'BLR' },
+    papers: { migrationCard: null },
+    drafts: { arrival: { entryDate: '2026-06-01', stayUntil: '2027-04-02' } },
+  };
+  assert.deepEqual(gapsOf('arrival', belarusian), ['entryDate']);
+});
+
+test('words that an official cannot read are pointed out, and a Latin brand in a Russian name is not', () => {
+  const { papers } = withPassport({ surnameCyrillic: 'JURAEV', birthPlace: 'KHUJAND' });
+  const contract = { ...PAPERS.contract, trade: 'वेल्डर', employerName: 'ООО «Example Building»' };
+  const { notRussian } = fillForm('arrival', factsOf({ papers: { ...papers, contract } }));
+  assert.deepEqual(
+    notRussian.flatMap(({ rows }) => rows.map(({ id }) => id)),
+    ['passport.birthPlace', 'passport.surnameCyrillic', 'trade'],
+  );
+});
+
+test('half a phone number blocks a form, and a foreign one does not', () => {
+  const gapsWith = (phone) => gapsOf('arrival', { drafts: { shared: { phone } } });
+  assert.deepEqual([gapsWith('+7900'), gapsWith('+919800000001')], [['phone'], []]);
 });
 
 test('each Latin part of the name needs its Cyrillic spelling, which is never made up', () => {
