@@ -20,11 +20,11 @@ export const RUSSIAN_WORDING = {
   },
 };
 
-/** The jobs that the worker listed. Until there is such a list, it is the job in their contract. */
+/** The jobs that the worker listed. Until there is such a list, it is their contract's, once it has begun. */
 export function jobsOf(facts) {
   if (facts.answers.experience) return facts.answers.experience;
   const { employerName, trade = '', startDate, expiryDate } = valuesOf('contract', facts);
-  if (!employerName) return [];
+  if (!employerName || startDate > facts.today) return [];
   const end = expiryDate < facts.today ? russianDay(expiryDate) : '…';
   return [{ trade, employer: employerName, period: startDate ? `${russianDay(startDate)} – ${end}` : '' }];
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { factsOf, PAPERS } from '../../forms/__tests__/worker.js';
-import { buildCv, cvGaps, RUSSIAN_WORDING } from '../index.js';
+import { buildCv, cvGaps, jobsOf, RUSSIAN_WORDING } from '../index.js';
 
 const cvOf = (worker) => buildCv(factsOf(worker), RUSSIAN_WORDING);
 
@@ -20,6 +20,13 @@ test('an untouched CV is filled from the profile, the papers and the phone given
 test('a name that is only partly in Cyrillic is given whole in Latin', () => {
   const passport = { ...PAPERS.passport, givenNamesCyrillic: null };
   assert.equal(cvOf({ papers: { passport } }).name, 'JURAEV FARID');
+});
+
+test('a contract that starts tomorrow is not yet experience', () => {
+  assert.deepEqual(
+    jobsOf(factsOf({ papers: { contract: { ...PAPERS.contract, startDate: '2027-01-07' } } })),
+    [],
+  );
 });
 
 test('blank jobs are left out, and a job that was removed stays removed', () => {
