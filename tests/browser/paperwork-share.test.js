@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { sampleRecord } from '../../domain/documents/__tests__/samples.js';
+import { uploadedPage } from './support/documents.js';
 import { openSite } from './support/index.js';
-
-const MARKUP = '<img src=x onerror=alert(1)>';
+import { HOSTILE_NAME, openPaperwork } from './support/paperwork.js';
+import { addPhotos, photos, sheet } from './support/vault.js';
 
 async function decodeQr(screenshot) {
   const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
@@ -15,7 +17,7 @@ async function decodeQr(screenshot) {
 test('acceptance 9: a 1-day link opens the documents with no account, until it is revoked (case 13)', async (t) => {
   const site = await openSite(t);
   const passport = sampleRecord('passport');
-  passport.body.fields.authority = MARKUP;
+  passport.body.fields.authority = HOSTILE_NAME;
   const worker = await site.newWorker({
     profile: { status: 'patent', citizenship: 'UZB', region: '77' },
     records: [passport, sampleRecord('insurance')],
@@ -26,14 +28,7 @@ test('acceptance 9: a 1-day link opens the documents with no account, until it i
   await page.getByTestId('document-passport').click();
 
   await page.context().setOffline(true);
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByTestId('pages-gallery').click(),
-  ]);
-  const buffer = await sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  await chooser.setFiles({ name: 'page.jpg', mimeType: 'image/jpeg', buffer });
+  await addPhotos(page, await photos(900));
   await page.getByTestId('document-editor').locator('img').first().waitFor();
   await page.getByTestId('header-back').click();
   await page.getByTestId('tab-More').click();
@@ -50,7 +45,7 @@ test('acceptance 9: a 1-day link opens the documents with no account, until it i
 
   const employer = await site.openPage({ language: null, javaScriptEnabled: false });
   await employer.goto(url);
-  await employer.getByText(MARKUP).waitFor();
+  await employer.getByText(HOSTILE_NAME).waitFor();
   assert.deepEqual(await employer.getByRole('heading', { level: 2 }).allTextContents(), ['Паспорт']);
   const imageUrl = new URL(await employer.getByRole('img').getAttribute('src'), url);
   assert.equal((await sharp(await (await fetch(imageUrl)).arrayBuffer()).metadata()).width, 900);
@@ -63,4 +58,31 @@ test('acceptance 9: a 1-day link opens the documents with no account, until it i
   await employer.reload();
   await employer.getByText('No longer available').waitFor();
   assert.equal((await fetch(imageUrl)).status, 404);
+});
+
+test('printed, each document takes one sheet with its fields, its photo and the caution', async (t) => {
+  const site = await openSite(t);
+  const { worker, page, shown, press } = await openPaperwork(site);
+  const photographed = async (documentId, ...size) =>
+    uploadedPage(site, worker, {
+      documentId,
+      order: 1,
+      jpeg: await sheet(...size)
+        .jpeg()
+        .toBuffer(),
+    });
+  await site.seed(worker, [
+    await photographed('passport-1', 2000, 1500),
+    await photographed('contract-1', 1414, 2000),
+  ]);
+  await press('tab-More', 'row-Share', 'share-passport-1', 'share-contract-1', 'share-create');
+  await page.goto(await shown('share-url').textContent());
+
+  const input = await page.pdf({ format: 'A4', margin: { top: '10mm', bottom: '10mm' } });
+  const sheets = String(execFileSync('pdftotext', ['-', '-'], { input }))
+    .trim()
+    .split('\f');
+  assert.equal(sheets.length, 2);
+  assert.match(sheets[0], /добавил сам работник[^]*400000123[^]*Паспорт, страница 1/);
+  assert.match(sheets[1], /добавил сам работник[^]*7700000425[^]*договор, страница 1/);
 });

@@ -13,13 +13,18 @@ const STYLE = `
   dl div { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 8px 0; border-top: 1px solid #ededed; break-inside: avoid; }
   dt { flex: 0 1 220px; color: #555; }
   dd { flex: 1 1 240px; margin: 0; font-weight: 600; }
-  img { display: block; max-width: 100%; height: auto; margin-top: 16px; break-inside: avoid; }
+  figure { margin: 16px 0 0; break-inside: avoid; }
+  figcaption { color: #555; font-size: 0.875em; }
+  figure a { display: block; }
+  img { display: block; max-width: 100%; height: auto; }
+  .on-paper { display: none; }
   @media print {
-    body { background: none; font-size: 11pt; }
+    body { background: none; font-size: 10pt; }
     section, .notice { padding: 0; background: none; }
     section + section { break-before: page; }
     dl div { padding: 2px 0; }
-    img { width: auto; max-height: 150mm; }
+    img { width: auto; max-width: 150mm; max-height: 190mm; }
+    section + section .on-paper { display: block; margin: 0 0 8px; }
   }
 `;
 
@@ -47,6 +52,8 @@ const frame = ({ title, head, content }) =>
 
 const TITLE = 'Копии документов';
 const DESCRIPTION = 'Откройте ссылку, чтобы посмотреть документы.';
+const UNVERIFIED =
+  'Эти копии и сведения добавил сам работник. Их никто не проверял, и они не заменяют оригиналы.';
 
 // Without these, a messenger builds its preview from the page's own text and first image.
 const neutralPreview = (origin) => html`
@@ -79,11 +86,17 @@ const field = ({ label, value }) =>
   </div>`;
 
 const picture = (address, label, { width, height }) =>
-  html`<a href="${address}"><img src="${address}" alt="${label}" width="${width}" height="${height}" /></a>`;
+  html`<figure>
+    <figcaption>${label}</figcaption>
+    <a href="${address}"
+      ><img src="${address}" alt="Копия: ${label}" width="${width}" height="${height}"
+    /></a>
+  </figure>`;
 
 const paper = ({ name, rows, pages, ...term }, token, today) => html`
   <section>
     <h2>${name}</h2>
+    <p class="on-paper">${UNVERIFIED}</p>
     ${expiryNote(term, today)}
     <dl>${rows.map(field)}</dl>
     ${pages.map((page, index) => picture(`/s/${token}/${page.imageId}`, `${name}, страница ${index + 1}`, page))}
@@ -99,9 +112,7 @@ export const sharePage = ({ token, createdAt, expiresAt, copies, today }, origin
         Данные на ${moscowMinute(createdAt)}. <strong>Ссылка действует до ${moscowMinute(expiresAt)}</strong>,
         время московское.
       </p>
-      <p class="notice">
-        Эти копии и сведения добавил сам работник. Их никто не проверял, и они не заменяют оригиналы.
-      </p>
+      <p class="notice">${UNVERIFIED}</p>
       ${copies.map((copy) => paper(copy, token, today))}
     `,
   });
