@@ -1,7 +1,7 @@
-import { fromByteArray } from 'base64-js';
 import decodeJpeg from 'jpeg-js/lib/decoder';
 import { judgeBackground } from '../../domain/photo/background.js';
 import { PHOTO_ID } from '../../domain/photo/records.js';
+import { asDataUri } from '../services/images/images';
 import { renderPicture } from '../services/images/renderPicture';
 import { codedError } from '../utils/codedError';
 import { useAccount } from './useAccount';
@@ -17,7 +17,7 @@ const FOR_JUDGING = { maxSide: 64, quality: 0.92 };
 async function openPicture(photo) {
   try {
     const { bytes, width, height } = await renderPicture(photo.uri, FOR_CROPPING);
-    return { uri: `data:image/jpeg;base64,${fromByteArray(bytes)}`, width, height };
+    return { uri: asDataUri(bytes), width, height };
   } catch (cause) {
     throw codedError('unreadableImage', { cause });
   } finally {

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { cameraShowing } from './support/camera.js';
 import { openSite } from './support/index.js';
 import { openPaperwork } from './support/paperwork.js';
 
@@ -40,17 +38,7 @@ function assertLengths(runs, wanted) {
 }
 
 test('a front camera shot becomes four unmirrored 30×40 mm copies, and goes on the patent application', async (t) => {
-  const folder = mkdtempSync(join(tmpdir(), 'camera-'));
-  t.after(() => rmSync(folder, { recursive: true }));
-  const feed = join(folder, 'feed.mjpeg');
-  writeFileSync(feed, await portrait('#d0d0d0'));
-  const site = await openSite(t, {
-    browserArgs: [
-      '--use-fake-ui-for-media-stream',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${feed}`,
-    ],
-  });
+  const site = await openSite(t, { browserArgs: cameraShowing(t, await portrait('#d0d0d0')) });
   const { page, shown, press, exportPdf } = await openPaperwork(site);
   await press('tab-Path', 'step-patent', 'step-photo', 'photo-new', 'capture-shutter', 'photo-save');
   await shown('background-white').waitFor();
