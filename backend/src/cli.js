@@ -4,11 +4,11 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { backUp, copyEmbedded, markRestored, restore } from './admin/backup.js';
 import { readConfig } from './config.js';
-import { isPostgresUrl, withDatabase } from './db/database.js';
+import { databaseExists, isPostgresUrl, withDatabase } from './db/database.js';
 import { OperatorError, runProgram } from './errors.js';
 import { createServices } from './services/index.js';
 
-const USAGE = `Usage: npm run admin -- COMMAND
+const USAGE = `Usage: work-permit-assistant admin COMMAND (in a checkout: npm run admin -- COMMAND)
   reference export FILE   write the reference tables in force to a new file
   reference import FILE   check FILE and put it in force
   reference reset         go back to the tables that came with this release
@@ -79,11 +79,13 @@ const LOADING_COMMANDS = {
   },
 };
 
-function withServices(config, work) {
-  // A mistyped DATA_DIR would otherwise take the change into a database that no server reads.
-  if (!isPostgresUrl(config.database) && !existsSync(config.database)) {
+async function withServices(config, work) {
+  // A mistyped setting would otherwise back up, or change, a database that no server reads.
+  if (!(await databaseExists(config.database))) {
     throw new OperatorError(
-      `There is no database at ${config.database}. Start the server once, or set DATA_DIR.`,
+      isPostgresUrl(config.database)
+        ? 'No server has used the database in DATABASE_URL. Start the server once, or correct the setting.'
+        : `There is no database at ${config.database}. Start the server once, or set DATA_DIR.`,
     );
   }
   return withDatabase(config.database, async (db) => work({ db, ...(await createServices({ db, config })) }));

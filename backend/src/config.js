@@ -1,11 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
 import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { ANSWER_TIMEOUT_MS } from '../../domain/assistant/index.js';
 import { isPostgresUrl } from './db/database.js';
 import { OperatorError } from './errors.js';
-import { readGateway } from './providers/settings.js';
+import { isSafeAddress, readGateway } from './providers/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -30,9 +30,11 @@ function assistantModel(env) {
 
 function publicUrl(text) {
   if (!text) return null;
-  const url = URL.canParse(text) && new URL(text);
-  if (url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`) return url.origin;
-  throw new OperatorError('PUBLIC_URL must be a web address with no path, such as https://permits.example.');
+  const url = isSafeAddress(text) && new URL(text);
+  if (url && url.href === `${url.origin}/`) return url.origin;
+  throw new OperatorError(
+    'PUBLIC_URL must start with https:// (http:// only on this machine) and have no path, such as https://permits.example.',
+  );
 }
 
 /** The values of settings that only work together, or null when none is set. */
@@ -88,8 +90,16 @@ const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
 
-export const isLoopback = (host) =>
-  host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+const isLoopback = (host) => host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+
+/** Without PUBLIC_URL, only a server that is used on its own machine knows the address for its links. */
+export const knowsOwnAddress = ({ publicUrl, proxyCount, host }) =>
+  Boolean(publicUrl) || (proxyCount === 0 && isLoopback(host));
+
+export function assertWebAppIsThere({ webDir }) {
+  if (webDir && !existsSync(join(webDir, 'index.html')))
+    throw new OperatorError(`WEB_DIR must hold the built web app, but ${webDir} has no index.html.`);
+}
 
 /** Passwords and passports must not cross a network in the clear. */
 export function assertSafeToListen({ host, tls, proxyCount }) {

@@ -1,7 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { assertNoneLeftBehind } from './admin/backup.js';
 import { createApp } from './app.js';
-import { assertSafeToListen, readConfig } from './config.js';
+import { assertSafeToListen, assertWebAppIsThere, knowsOwnAddress, readConfig } from './config.js';
 import { isPostgresUrl, withDatabase } from './db/database.js';
 import { runProgram } from './errors.js';
 import { createScheduler } from './jobs/scheduler.js';
@@ -26,8 +27,10 @@ async function serve(db, config) {
     process.exit(1);
   });
 
+  await assertNoneLeftBehind(db, config);
   const services = await createServices({ db, config, log });
   await services.imageStore.assertUsable();
+  if (!knowsOwnAddress(config)) log.warn('Workers cannot make share links until PUBLIC_URL is set.');
   if (await services.reference.hidesNewerBundle()) {
     log.warn('This release has newer reference tables than the imported ones. See docs/operating.md.');
   }
@@ -46,6 +49,7 @@ await runProgram(async () => {
   const { values } = parseArgs({ options: { demo: { type: 'boolean' } } });
   const config = readConfig(process.env, values);
   assertSafeToListen(config);
+  assertWebAppIsThere(config);
   await withDatabase(config.database, (db) => serve(db, config));
   // What outlasted the grace was never acknowledged, and devices will send it again.
   process.exit(0);

@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { assertNoneLeftBehind } from '../admin/backup.js';
+import { readConfig } from '../config.js';
+import { withDatabase } from '../db/database.js';
 import { ON_POSTGRES, temporaryFolder, temporaryStorage } from './storage.js';
 import { admin, assertRefused, openBackend, photoOf, policy, WORKER } from './support.js';
 
@@ -62,8 +65,7 @@ test('a restore overwrites only when told to, and an account that it loses is no
   const [file, junk] = ['backup.sqlite', 'junk'].map((name) => join(env.DATA_DIR, name));
   await admin(env, 'backup', file);
   const newcomer = await api.signUp(NEWCOMER);
-  if (!env.DATABASE_URL)
-    assert.match((await admin(env, 'restore', file, '--replace')).stderr, /Stop it first/);
+  assert.match((await admin(env, 'restore', file, '--replace')).stderr, /Stop it first/);
   await api.db.destroy();
 
   writeFileSync(junk, readFileSync(file).subarray(0, 20_000));
@@ -87,8 +89,13 @@ test(
     const env = { ...(await temporaryStorage(t)), ...embedded, DATA_KEY: keyOf(embedded) };
     assert.match((await admin(env, 'copy-embedded')).stderr, /Stop it first/);
     await api.db.destroy();
+    assert.match((await admin(env, 'backup', 'empty.sqlite')).stderr, /No server has used/);
+    const checkAtStart = () =>
+      withDatabase(env.DATABASE_URL, (db) => assertNoneLeftBehind(db, readConfig(env)));
+    await assert.rejects(checkAtStart(), /copy-embedded/);
     assert.match((await admin(env, 'copy-embedded')).stdout, /Accounts: 1, images: 10/);
     assert.match((await admin(env, 'copy-embedded')).stderr, /already holds accounts/);
+    await checkAtStart();
 
     const moved = await openBackend(t, { env });
     await assertWhole(moved);

@@ -20,7 +20,8 @@ const USES = {
   share: {
     times: 35,
     everyMs: 24 * HOUR_MS,
-    use: ({ shares }, userId) => shares.create(userId, { documentIds: ['insurance-1'], days: 1 }, String),
+    use: ({ shares }, userId) =>
+      shares.create(userId, { documentIds: ['insurance-1'], days: 1 }, 'https://permits.example'),
   },
 };
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertSafeToListen, readConfig } from '../config.js';
+import { assertSafeToListen, assertWebAppIsThere, readConfig } from '../config.js';
 
 const S3 = { S3_URL: 'https://s3.example/permits', S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'secret' };
 
@@ -14,6 +14,8 @@ test('a bad setting is refused by name', () => {
     ['GATEWAY_TIMEOUT_MS', { GATEWAY_TIMEOUT_MS: '0' }],
     ['ASSISTANT_MODEL_TIMEOUT_MS', { ASSISTANT_MODEL_TIMEOUT_MS: '0' }],
     ['PAYMENT_GATEWAY_TOKEN', { PAYMENT_GATEWAY_URL: 'https://pay.example', PAYMENT_GATEWAY_TOKEN: 'токен' }],
+    ['PUBLIC_URL', { PUBLIC_URL: 'http://permits.example' }],
+    ['PUBLIC_URL', { PUBLIC_URL: 'https://permits.example/app' }],
     ['DATABASE_URL must', { DATABASE_URL: 'mysql://db.example/permits' }],
     ['needs DATA_KEY', { DATABASE_URL: 'postgres://db.example/permits' }],
     ['Set S3_SECRET_ACCESS_KEY', { ...S3, S3_SECRET_ACCESS_KEY: '' }],
@@ -23,6 +25,7 @@ test('a bad setting is refused by name', () => {
   ]) {
     assert.throws(() => readConfig(env), new RegExp(name));
   }
+  assert.throws(() => assertWebAppIsThere(readConfig({ WEB_DIR: 'docs' })), /WEB_DIR/);
 });
 
 test('the server leaves loopback only with TLS or a declared proxy', () => {

@@ -4,9 +4,8 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { isPostgresUrl, withDatabase } from '../db/database.js';
+import { isInUse, isPostgresUrl, withDatabase } from '../db/database.js';
 import { loadDataKey } from '../db/dataKey.js';
-import { isInUse } from '../db/sqlite.js';
 import { OperatorError } from '../errors.js';
 import { createImageStore } from '../services/imageStore.js';
 import { createServices } from '../services/index.js';
@@ -75,10 +74,10 @@ export async function backUp({ db, imageStore }, file) {
   return contents;
 }
 
-function assertStopped(database) {
-  if (!isPostgresUrl(database) && existsSync(database) && isInUse(database)) {
-    throw new OperatorError(`Nothing was changed: a server is using ${database}. Stop it first.`);
-  }
+async function assertStopped(database) {
+  if (!(await isInUse(database))) return;
+  const name = isPostgresUrl(database) ? 'the database in DATABASE_URL' : database;
+  throw new OperatorError(`Nothing was changed: a server is using ${name}. Stop it first.`);
 }
 
 /** Replaces the database's content with that of `source`, all or nothing. */
@@ -96,6 +95,7 @@ async function replaceContent(db, source, tables) {
 }
 
 async function load(config, source, { tables, refusal }) {
+  await assertStopped(config.database);
   await loadDataKey(source, config);
   return withDatabase(config.database, async (db) => {
     if (refusal && (await count(db, 'users')) > 0) throw new OperatorError(`Nothing was changed: ${refusal}`);
@@ -130,7 +130,6 @@ async function copyOfBackup(file, copy) {
 
 /** A backup from an earlier release is migrated, so the work is done on a copy. */
 export function restore(config, file, { mayReplace }) {
-  assertStopped(config.database);
   const refusal = !mayReplace && 'the database holds accounts. Add --replace to overwrite them.';
   return withScratchFile(tmpdir(), async (copy) => {
     await copyOfBackup(file, copy);
@@ -143,12 +142,21 @@ export function restore(config, file, { mayReplace }) {
 }
 
 /** Copies the SQLite store in DATA_DIR to PostgreSQL. Sessions and cursors hold, so devices notice nothing. */
-export function copyEmbedded(config) {
+export async function copyEmbedded(config) {
   if (!isPostgresUrl(config.database))
     throw new OperatorError('Set DATABASE_URL to the database to copy to.');
   if (!existsSync(config.databaseFile))
     throw new OperatorError(`There is no database at ${config.databaseFile}. Set DATA_DIR.`);
-  assertStopped(config.databaseFile);
+  await assertStopped(config.databaseFile);
   const refusal = 'the database in DATABASE_URL already holds accounts.';
   return withDatabase(config.databaseFile, (source) => load(config, source, { tables: tablesOf, refusal }));
+}
+
+/** Serving an empty PostgreSQL would sign every worker out, and the first sign-up would rule the copy out. */
+export async function assertNoneLeftBehind(db, { database, databaseFile }) {
+  if (!isPostgresUrl(database) || !existsSync(databaseFile) || (await count(db, 'users')) > 0) return;
+  if ((await withDatabase(databaseFile, (embedded) => count(embedded, 'users'))) === 0) return;
+  throw new OperatorError(
+    `${databaseFile} holds accounts, and the database in DATABASE_URL none. Run the admin command copy-embedded, or set another DATA_DIR to start afresh.`,
+  );
 }

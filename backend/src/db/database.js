@@ -1,14 +1,22 @@
 import { CamelCasePlugin, Kysely, sql, SqliteAdapter } from 'kysely';
 import { migrate } from './migrate.js';
-import { postgresDialect } from './postgres.js';
-import { sqliteDialect } from './sqlite.js';
+import * as postgres from './postgres.js';
+import * as sqlite from './sqlite.js';
 
 export const isPostgresUrl = (location) => /^postgres(ql)?:\/\//.test(location);
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
+const engineOf = (location) => (isPostgresUrl(location) ? postgres : sqlite);
+
+/** Whether a server has ever been started on it. */
+export const databaseExists = async (location) => engineOf(location).exists(location);
+
+/** Whether a server or another command has it open. */
+export const isInUse = async (location) => engineOf(location).isInUse(location);
+
 /** The migrated database at `location`: a PostgreSQL address, an SQLite file, or null for one in memory. */
 export async function openDatabase(location) {
-  const dialect = isPostgresUrl(location) ? await postgresDialect(location) : sqliteDialect(location);
+  const dialect = await engineOf(location).openDialect(location);
   const db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
   try {
     await migrate(db.withoutPlugins());

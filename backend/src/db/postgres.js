@@ -21,19 +21,49 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A lost connection fails the query that was using it, and the pool opens another. Unheard, it ends the process.
 const reportedByItsQuery = () => {};
 
-export async function postgresDialect(connectionString) {
+function openPool(connectionString) {
   const pool = new pg.Pool({
     connectionString,
     types,
+    application_name: 'work-permit-assistant',
+    // An idle server keeps one connection, by which `isInUse` sees it.
+    min: 1,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STUCK_TRANSACTION_MS,
   });
-  pool.on('error', reportedByItsQuery).on('connect', (client) => client.on('error', reportedByItsQuery));
+  return pool
+    .on('error', reportedByItsQuery)
+    .on('connect', (client) => client.on('error', reportedByItsQuery));
+}
+
+async function firstQuery(pool, query) {
   try {
-    await pool.query(DEFINE_BLOB);
+    return await pool.query(query);
   } catch (error) {
     await pool.end();
     throw new OperatorError(`The database in DATABASE_URL cannot be used: ${error.message || error.code}`);
   }
+}
+
+export async function openDialect(connectionString) {
+  const pool = openPool(connectionString);
+  await firstQuery(pool, DEFINE_BLOB);
   return new PostgresDialect({ pool });
 }
+
+async function findsRow(connectionString, query) {
+  const pool = openPool(connectionString);
+  const { rowCount } = await firstQuery(pool, query);
+  await pool.end();
+  return rowCount > 0;
+}
+
+export const exists = (connectionString) =>
+  findsRow(connectionString, "select where to_regclass('kysely_migration') is not null");
+
+export const isInUse = (connectionString) =>
+  findsRow(
+    connectionString,
+    `select from pg_stat_activity where datname = current_database()
+      and application_name = current_setting('application_name') and pid <> pg_backend_pid()`,
+  );

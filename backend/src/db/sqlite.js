@@ -48,7 +48,7 @@ function createPrivately(file) {
   closeSync(openSync(file, 'a', 0o600));
 }
 
-export function sqliteDialect(file) {
+export function openDialect(file) {
   if (file && !existsSync(file)) createPrivately(file);
   const database = new Sqlite(file ?? ':memory:');
   database.pragma('journal_mode = WAL');
@@ -61,8 +61,10 @@ export function sqliteDialect(file) {
   return new Dialect({ database });
 }
 
-/** Whether another process has the file open, as a running server does. */
+export const exists = existsSync;
+
 export function isInUse(file) {
+  if (!exists(file)) return false;
   const database = new Sqlite(file, { timeout: 0 });
   try {
     database.exec('pragma locking_mode = exclusive; begin exclusive; commit');

@@ -1,14 +1,21 @@
 import { Hono } from 'hono';
 import { shareRequestSchema } from '../../../domain/shares/index.js';
+import { knowsOwnAddress } from '../config.js';
+import { ApiError } from '../errors.js';
+import { originOf } from '../listen.js';
 import { jsonBody } from '../middleware/jsonBody.js';
 import { signedIn } from '../middleware/signedIn.js';
-import { publicOrigin } from '../middleware/publicOrigin.js';
+
+// Never from a header, which a client can write.
+function publicOrigin(c, config) {
+  if (!knowsOwnAddress(config)) throw new ApiError(409, 'noPublicUrl');
+  return config.publicUrl ?? originOf({ ...config, port: c.env?.incoming?.socket.localPort ?? config.port });
+}
 
 export function shareRoutes({ sessions, shares }, config) {
   return new Hono()
-    .post('/', signedIn(sessions), jsonBody(shareRequestSchema), publicOrigin(config), async (c) => {
-      const linkTo = (token) => `${c.var.publicOrigin}/s/${token}`;
-      return c.json(await shares.create(c.var.user.id, c.var.body, linkTo));
+    .post('/', signedIn(sessions), jsonBody(shareRequestSchema), async (c) => {
+      return c.json(await shares.create(c.var.user.id, c.var.body, publicOrigin(c, config)));
     })
     .post('/:id/revoke', signedIn(sessions), async (c) =>
       c.json(await shares.revoke(c.var.user.id, c.req.param('id'))),

@@ -36,14 +36,14 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
     return copies;
   }
 
-  async function create(userId, request, linkTo) {
+  async function create(userId, request, origin) {
     const documentIds = [...new Set(request.documentIds)];
     const copies = await copiesOf(userId, documentIds);
     const token = newToken();
     const expiresAt = instant(now() + request.days * DAY_MS);
     const share = {
       token,
-      url: linkTo(token),
+      url: `${origin}/s/${token}`,
       documentIds,
       createdAt: instant(),
       expiresAt,
