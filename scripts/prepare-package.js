@@ -1,4 +1,7 @@
 // npm runs this before packing, and when installing from git, so that the package holds the built web app.
-import { buildWeb } from './lib/prepare.js';
+import { existsSync } from 'node:fs';
+import { buildWeb, installDependencies } from './lib/prepare.js';
 
+// Only `npm pack` in a fresh clone gets here with nothing installed.
+if (!existsSync('node_modules')) installDependencies();
 buildWeb();
