@@ -30,15 +30,21 @@ test('a sideways 48-megapixel photo comes out upright, small and without its loc
     .jpeg()
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '55/1 45/1 0/1' } });
+  const [whole] = await photos(600);
   await openPassport(page);
   await addPhotos(page, [
     { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Not a photo') },
+    { ...whole, name: 'cut.jpg', buffer: whole.buffer.subarray(0, whole.buffer.length / 2) },
     await fileOf(sideways),
     await fileOf(sheet(500, 700).png(), 'page.png'),
     await fileOf(sheet(600, 700).webp(), 'page.webp'),
   ]);
   await reaches(page, 3, 'synced');
-  assert.match(await page.getByTestId('pages-failure').innerText(), /notes\.txt\s+This file cannot be read/);
+  const failures = await page.getByTestId('pages-failure').allInnerTexts();
+  assert.deepEqual(
+    failures.map((text) => text.split(/\s+This file cannot be read/)[0]),
+    ['notes.txt', 'cut.jpg'],
+  );
 
   const bytes = await bytesOfPage(page, 1, 1500);
   const { height, exif } = await sharp(bytes).metadata();

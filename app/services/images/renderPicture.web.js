@@ -2,8 +2,8 @@ import { limitedSize, pixelsInFrame, WHOLE_PICTURE } from '../../../domain/pages
 
 /** One canvas pass. The manipulator's web build would encode a full-size PNG and resize in JavaScript. */
 export async function renderPicture(uri, { maxSide, quality, rotate = 0, frame = WHOLE_PICTURE }) {
-  const image = new Image();
-  await new Promise((onload, onerror) => Object.assign(image, { onload, onerror, src: uri }));
+  // Unlike an <img>, this refuses a photo whose download was cut short.
+  const image = await createImageBitmap(await (await fetch(uri)).blob());
   const area = pixelsInFrame(frame, image);
   const { width, height } = limitedSize(area, maxSide);
   const size = rotate % 180 === 0 ? { width, height } : { width: height, height: width };
@@ -27,6 +27,7 @@ export async function renderPicture(uri, { maxSide, quality, rotate = 0, frame =
     width,
     height,
   );
+  image.close();
 
   const blob = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
   return { bytes: new Uint8Array(await blob.arrayBuffer()), ...size };
