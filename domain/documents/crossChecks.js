@@ -1,4 +1,5 @@
 import { addMonths } from '../calendar/index.js';
+import { paperOfStay } from '../path/papers.js';
 import { currentDocument, documentEditions, otherPapers } from './editions.js';
 import { holderFindings } from './holderChecks.js';
 import { documentExpiry, requiredTypes } from './status.js';
@@ -61,6 +62,12 @@ const CHECKS = [
     fails: ({ purpose }) => disagree(purpose, 'work'),
   },
   againstProfile('otherCitizenship', 'passport', 'citizenship'),
+  {
+    kind: 'registrationOfEarlierStay',
+    type: 'registration',
+    field: 'issueDate',
+    fails: ({ expiryDate }, facts) => expiryDate >= facts.today && !paperOfStay('registration', facts),
+  },
   beforePatent('registrationEndsFirst', 'registration'),
   beforePatent('insuranceEndsFirst', 'insurance'),
   {
@@ -75,11 +82,12 @@ const CHECKS = [
  * Where the papers that the worker needs disagree with each other or with the profile.
  * Each finding names the paper (`type`, `id`), the `field` at fault and its `value`.
  */
-export function crossChecks({ profile, documents, payments, today }) {
+export function crossChecks(facts) {
+  const { profile, documents, payments, today } = facts;
   const needed = requiredTypes(profile);
   const current = (type) => (needed.includes(type) ? currentDocument(documents, type) : null);
   const [patent, passports] = [current('patent'), documentEditions(documents, 'passport')];
-  const context = { profile, today, patent, passports, patentEnd: documentExpiry(patent, payments) };
+  const context = { ...facts, patent, passports, patentEnd: documentExpiry(patent, payments) };
   const findings = CHECKS.flatMap(({ fails, ...check }) => {
     const paper = current(check.type);
     const values = documentValues(paper);

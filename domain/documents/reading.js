@@ -13,6 +13,8 @@ const toCyrillic = swapLetters(LATIN_TWINS, CYRILLIC_TWINS);
 // Marks that come along with text pasted from a messenger. Joiners stay: Devanagari needs them.
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const NUMBER_SIGN = /№|#|\bN(?:O\.|[º°])/g;
+// Only where digits alone belong: before a passport's number, N is part of it.
+const CAPTION = /^(NO?|ИНН|INN|СНИЛС|НОМЕР):?(?=\d)/;
 const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
 const APOSTROPHES = /['`´‘’ʻʼʹ′]/g;
 
@@ -47,7 +49,7 @@ export const isCyrillic = (text) => text.split(/[Ѐ-ӿ]/).length > text.split(/[
 const READERS = {
   date: (text) => readDay(text) ?? text,
   months: (text) => (/^\d+$/.test(text) ? Number(text) : text),
-  digits: code,
+  digits: (text) => code(text).replace(CAPTION, ''),
   latinCode: (text) => toLatin(code(text)),
   cyrillicCode: (text) => toCyrillic(code(text)),
   freeCode,

@@ -42,8 +42,10 @@ export function startingValues(type, { citizenship, region, entryDate }, replace
     passport: { kind: earlier.kind ?? 'passport', citizenship, ...Object.fromEntries(aboutHolder) },
     // A new card comes from a new entry, which the profile may not have heard of.
     migrationCard: replaced && !(entryDate > earlier.entryDate) ? {} : { entryDate },
-    workPermit: { region },
-    patent: { region },
+    registration: { address: earlier.address, host: earlier.host },
+    workPermit: { region, trade: earlier.trade },
+    patent: { region, trade: earlier.trade },
+    insurance: { insurer: earlier.insurer },
   };
   return filledOnly(known[type] ?? { title: earlier.title });
 }

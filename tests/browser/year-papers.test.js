@@ -67,10 +67,8 @@ test('in Tajik: a patent holder replaces a passport, and then the patent', async
 
   await turnTo('2027-02-05');
   await sees('documents-readiness', /83%.*Бақайдгирӣ/);
-  await enter('documents-readiness document-renew', {
-    address: 'Москва, ул. Примерная, 1',
-    expiryDate: '4.11.2027',
-  });
+  await enter('documents-readiness document-renew', { expiryDate: '4.11.2027' });
+  await shows(page, 'documents-ring', '100%');
 
   await turnTo('2027-04-13');
   await tap(page, 'document-passport', 'document-renew');

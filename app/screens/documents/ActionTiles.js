@@ -18,7 +18,7 @@ export function ActionTiles({ actions, fill = '$brandTint', disabled }) {
             rowGap={2}
             columnGap="$sm"
             paddingVertical={12}
-            paddingHorizontal={2}
+            paddingHorizontal={6}
             borderRadius="$true"
             backgroundColor={fill}
           >

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
 import { Notice } from '../../components/kit';
 import { Deferred } from '../../templates/Deferred';
 import { FieldSheet } from '../../templates/FieldSheet';
 import { Page } from '../../templates/Page';
 import { PagesCard } from '../pages/PagesCard';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { AccountFullNotice } from './AccountFullNotice';
-import { CrossCheckNotices } from './CrossCheckNotices';
 import { EditionCard } from './EditionCard';
+import { Finding } from './Finding';
 import { LostVersions } from './LostVersions';
 import { SaveBar } from './SaveBar';
 import { SavedActions } from './SavedActions';
@@ -24,6 +26,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const { id, document, replaced } = edition;
   const stored = document ? documentValues(document) : startingValues(type, facts.profile, replaced);
   const { form, changes, fill, isDirty } = useDocumentForm({ type, stored, draft, today: facts.today });
+  const findings = crossChecks(facts).filter((finding) => finding.id === id);
   const sections = useSheetSections(type);
   const statesOf = useFieldStates(type, facts, document);
   const renewalPages = useRenewalPages(edition);
@@ -53,13 +56,20 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
       testID="document-editor"
       footer={<SaveBar {...{ type, edition, facts, stored, form, changes, isDirty }} onSaved={close} />}
     >
-      <EditionCard {...{ type, edition, facts }} onSwitch={() => afterAsking(onSwitch)} />
+      {document?.type === 'patent' && !edition.isEarlier ? <LatePaymentNotice facts={facts} /> : null}
+      <EditionCard
+        {...{ type, edition, facts }}
+        hasFindings={findings.length > 0}
+        onSwitch={() => afterAsking(onSwitch)}
+      />
       {draft && isDirty ? (
         <Notice testID="document-draft" tone="warning" text={t('documents.edit.draftRestored')} />
       ) : null}
       <AccountFullNotice testID="document-accountFull" />
       <LostVersions document={document} onRestore={takeValues} />
-      {document ? <CrossCheckNotices {...{ facts, document, onField }} /> : null}
+      {findings.map((finding) => (
+        <Finding key={finding.kind} {...{ finding, document, onField }} />
+      ))}
       <PagesCard type={type} documentId={id} />
       <Deferred after={focus ? 1 : 0}>
         <FieldSheet

@@ -12,7 +12,7 @@ import { useLostVersions } from '../../hooks/useLostVersions';
 import { usePages } from '../../hooks/usePages';
 import { ExpiryLine } from './ExpiryLine';
 import { PaperPicture } from './PaperPicture';
-import { fieldList, pageCount, paperDetail, paperTitle, russianName, statusBadge } from './wording';
+import { fieldList, pageCount, paperDetail, placeTitle, russianName, statusBadge } from './wording';
 
 function whyPartial(t, { document, emptyFields }, profile) {
   if (needsPassportInstead(documentValues(document), profile)) return t('documents.warnings.needsPassport');
@@ -37,7 +37,6 @@ export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff
   const delivery = useDelivery(id, pages);
   const { versions } = useLostVersions(document);
   const isEarlier = Boolean(document) && isReplaced(documents, document);
-  const takesIdCard = !document && type === 'passport' && profile.status === 'eaeu';
   // A series stays on one line with its number.
   const detail = document && paperDetail(document)?.replace(/ (?=\d)/g, '\u00a0');
   const details = [russianName(t, paper), detail, pageCount(t, pages)];
@@ -45,7 +44,7 @@ export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff
     <ListRow
       testID={testID}
       leading={<PaperPicture paper={paper} page={pages[0]} />}
-      title={takesIdCard ? t('documents.list.passportOrId') : paperTitle(t, paper)}
+      title={placeTitle(t, summary, profile)}
       subtitle={details.filter(Boolean).join(' · ')}
       {...{ isRuledOff, onPress }}
     >

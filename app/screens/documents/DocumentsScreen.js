@@ -6,6 +6,7 @@ import { useFacts } from '../../hooks/useFacts';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { TransferNotice } from '../pages/TransferNotice';
+import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
 import { AccountFullNotice } from './AccountFullNotice';
 import { CrossCheckList } from './CrossCheckList';
@@ -30,6 +31,7 @@ function Overview({ facts }) {
     <>
       <AccountFullNotice testID="documents-accountFull" />
       <TransferNotice />
+      <LatePaymentNotice facts={facts} />
       <ReadinessCard facts={facts} />
       <CrossCheckList facts={facts} />
       {group('required', required)}

@@ -31,12 +31,13 @@ function useActions({ type, edition: { document, replaced, isEarlier }, isAboutP
 }
 
 /** The head of the editor: how this paper stands, tinted by urgency, and what can be done about it. */
-export function EditionCard({ type, edition, facts, onSwitch }) {
+export function EditionCard({ type, edition, facts, hasFindings, onSwitch }) {
   const { t } = useTranslation();
   const { document, isEarlier } = edition;
   const summary = document && paperSummary(document, facts);
   const badge = summary && statusBadge(t, isEarlier ? 'replaced' : summary.status);
-  const tone = badge?.tone === 'brand' && endsSoon(summary, facts.today) ? 'warning' : badge?.tone;
+  const needsCare = badge?.tone === 'brand' && (hasFindings || endsSoon(summary, facts.today));
+  const tone = needsCare ? 'warning' : badge?.tone;
   const nameRu = russianName(t, document ?? edition.replaced ?? { type });
   const detail = document && paperDetail(document);
 

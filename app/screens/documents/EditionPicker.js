@@ -9,7 +9,7 @@ import { useFacts } from '../../hooks/useFacts';
 import { useRecords } from '../../hooks/useRecords';
 import { DocumentEditor } from './DocumentEditor';
 import { NoSuchDocument } from './NoSuchDocument';
-import { paperTitle } from './wording';
+import { placeTitle } from './wording';
 
 /** Chooses the record to edit: the paper that was asked for, or its next edition while it is being renewed. */
 export function EditionPicker({ type, askedId, focus }) {
@@ -26,7 +26,7 @@ export function EditionPicker({ type, askedId, focus }) {
   );
   const edition = editionToEdit(facts.documents, { type, ...opened, renewalId });
 
-  const title = paperTitle(t, edition.document ?? edition.replaced ?? { type });
+  const title = placeTitle(t, { type, document: edition.document ?? edition.replaced }, facts.profile);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (edition.isGone) return <NoSuchDocument isInTrash={edition.isInTrash} />;

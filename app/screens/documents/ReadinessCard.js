@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { readiness } from '../../../domain/documents/index.js';
 import { Beside, Card, Icon, Ring, Row, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { paperTitle } from './wording';
+import { placeTitle } from './wording';
 
 export function ReadinessCard({ facts }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ReadinessCard({ facts }) {
         {next ? (
           <Row gap="$xs">
             <Text variant="label" tone={tone}>
-              {paperTitle(t, next.document ?? next)}
+              {placeTitle(t, next, facts.profile)}
             </Text>
             <Icon name="chevronRight" tone={tone} size={18} />
           </Row>

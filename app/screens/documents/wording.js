@@ -24,6 +24,12 @@ const KIND_TITLES = { idCard: 'documents.options.idCard', civil: 'documents.civi
 export const paperTitle = (t, paper) =>
   paper.fields?.title || t(lookUp(KIND_TITLES, paper.fields?.kind) ?? `documents.types.${paper.type}`);
 
+/** The same for a paper that may be yet to add, which for an EAEU worker can be an ID card. */
+export function placeTitle(t, { type, document }, profile) {
+  const takesIdCard = !document && type === 'passport' && profile.status === 'eaeu';
+  return takesIdCard ? t('documents.list.passportOrId') : paperTitle(t, document ?? { type });
+}
+
 /** The name that an official will use, unless the worker already reads that very word. */
 export function russianName(t, paper) {
   const nameRu = officialName(paper);

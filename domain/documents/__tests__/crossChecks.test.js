@@ -141,3 +141,10 @@ test('a patent holder’s new passport needs its date of issue, unless the paten
   assert.deepEqual(renewing({}, { passportNumber: 'FB7654321' }), []);
   assert.deepEqual(renewing({}, {}, { profile: { ...profile, status: 'eaeu' } }), []);
 });
+
+test('a registration does not outlive a trip home', () => {
+  const issued = (issueDate) =>
+    found({ registration: { issueDate } }, { profile: { ...profile, entryDate: '2026-11-20' } });
+  assert.deepEqual(issued('2026-09-01'), ['registrationOfEarlierStay']);
+  assert.deepEqual(issued('2026-11-20'), []);
+});

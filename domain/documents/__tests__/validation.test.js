@@ -40,6 +40,8 @@ test('values are read as people type and paste them', () => {
     ['patent', 'monthsPaid', ' ३ ', 3],
     ['migrationCard', 'series', '46 26', '4626'],
     ['migrationCard', 'number', '№0123456', '0123456'],
+    ['migrationCard', 'number', 'N 0123456', '0123456'],
+    ['contract', 'employerInn', 'инн: 7707083893', '7707083893'],
     ['insurance', 'number', '№ дмс-12/345', 'ДМС-12/345'],
     ['contract', 'employerPhone', '+7 (900) 000-00-00', '+79000000000'],
     ['contract', 'employerName', " <b>O'zbek</b>\n№1 ", "<b>O'zbek</b> №1"],

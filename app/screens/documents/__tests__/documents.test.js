@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { sampleBody, sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
 import { DOCUMENT_SPECS } from '../../../../domain/documents/index.js';
+import { manualPaymentBody } from '../../../../domain/payments/elsewhere.js';
 import english from '../../../i18n/en/documents.json';
 import { renderApp } from '../../../testing/renderApp';
 import { PLACES } from '../places';
@@ -27,8 +28,8 @@ async function fill(values) {
   }
 }
 
-async function openDocuments(records) {
-  const { services } = await renderApp({ profile, records, now: '2027-01-06T09:00:00Z' });
+async function openDocuments(records, worker = profile) {
+  const { services } = await renderApp({ profile: worker, records, now: '2027-01-06T09:00:00Z' });
   await press('tab-Documents');
   const { account } = services.session.get();
   return { account, stored: () => account.records.list('document') };
@@ -277,4 +278,17 @@ test('next year’s patent typed over the old one is not taken as paid without a
   expect(stored()[0].issueDate).toBe('2026-01-05');
   await fill({ monthsPaid: '1' });
   expect(screen.getByText(/Paid through 4 February 2027/)).toBeOnTheScreen();
+});
+
+test('a patent that was paid after it lapsed is not simply shown as paid', async () => {
+  const patent = sampleRecord('patent', { issueDate: '2026-12-01', monthsPaid: 1 });
+  const late = { paidOn: '2027-01-03', months: 1, amongTypedMonths: false };
+  const body = manualPaymentBody({ ...patent.body, id: patent.id }, late);
+  await openDocuments([patent, { kind: 'manualPayment', id: 'late', body }], {
+    ...profile,
+    status: 'patent',
+  });
+  expect(within(screen.getByTestId('documents-screen')).getByText('The patent may have ended')).toBeTruthy();
+  await press('document-patent');
+  expect(within(screen.getByTestId('document-editor')).getByText('The patent may have ended')).toBeTruthy();
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { fieldSpec } from '../../../domain/documents/index.js';
 import { Notice, PillButton, Stack } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { useValueText } from './useValueText';
 import { fieldLabel, paperTitle } from './wording';
 
-function Finding({ finding, document, onField }) {
+/** What a cross-check found in `document`, and the ways to put it right. */
+export function Finding({ finding, document, onField }) {
   const { kind, type, field, value, expected, rival, isAboutProfile } = finding;
   const { t } = useTranslation();
   const valueText = useValueText();
@@ -45,11 +45,4 @@ function Finding({ finding, document, onField }) {
       </Stack>
     </Notice>
   );
-}
-
-/** What the cross-checks found in one document, with what to do about it. */
-export function CrossCheckNotices({ facts, document, onField }) {
-  return crossChecks(facts)
-    .filter(({ id }) => id === document.id)
-    .map((finding) => <Finding key={finding.kind} {...{ finding, document, onField }} />);
 }
