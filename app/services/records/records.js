@@ -59,14 +59,19 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     onEdit();
   }
 
+  /** Never before the last sync: a flat battery can reset the clock, and the trash is purged by this time. */
+  function serverNow() {
+    const { clockOffset, heardAt } = replica.get().progress;
+    return new Date(Math.max(now() + clockOffset, heardAt)).toISOString();
+  }
+
   async function resendRefused() {
     await replica.change(requeueRejected);
     onEdit();
   }
 
   return {
-    /** The time by the server's clock, as far as this phone knows it. */
-    now: () => new Date(now() + replica.get().progress.clockOffset).toISOString(),
+    now: serverNow,
     stateOf: (kind, id) => ROW_STATES[replica.get().rows.get(rowKey({ kind, id }))?.state],
     hasRefusal: (code) =>
       [...replica.get().rows.values()].some(({ state, refusal }) => state === 'rejected' && refusal === code),

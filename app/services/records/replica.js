@@ -2,7 +2,7 @@ import { codedError } from '../../utils/codedError.js';
 import { createObservable } from '../../utils/observable.js';
 import { createSerialQueue } from '../../utils/serialQueue.js';
 
-const NO_PROGRESS = { cursor: 0, epoch: null, clockOffset: 0, firstSyncDone: false };
+const NO_PROGRESS = { cursor: 0, epoch: null, clockOffset: 0, heardAt: 0, firstSyncDone: false };
 
 export const rowKey = ({ kind, id }) => `${kind}/${id}`;
 

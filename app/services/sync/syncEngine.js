@@ -4,6 +4,7 @@ import { settleLost } from './restored.js';
 
 // Room for the cursor, the epoch and the commas between records.
 const ENVELOPE_BYTES = 1024;
+const HOUR_MS = 60 * 60 * 1000;
 
 const rowsIn = (state, rows) => [...rows.values()].filter((row) => row.state === state);
 
@@ -52,6 +53,8 @@ export function createSyncEngine({ replica, client, now, onReferenceVersion, onC
         receivedAt: now(),
         serverTime: reply.serverTime,
       }),
+      // In whole hours, so that an idle sync rarely has anything to store.
+      heardAt: reply.serverTime - (reply.serverTime % HOUR_MS),
       firstSyncDone: progress.firstSyncDone || !reply.more,
     };
     const hasMoved = Object.keys(next).some((key) => next[key] !== progress[key]);
