@@ -6,8 +6,8 @@ import { documentStatus, PAPER_TYPES } from '../documents/index.js';
 import { imageIdsOf, pagesOf } from '../pages/index.js';
 import { buildPath } from '../path/index.js';
 
-export const FORMAT = 'work-permit-assistant-export';
-export const FORMAT_VERSION = 1;
+const FORMAT = 'work-permit-assistant-export';
+const FORMAT_VERSION = 1;
 export const DATA_FILE = 'data.json';
 
 const entityOf = (kind) => kind.replace(/^./, (letter) => letter.toUpperCase());

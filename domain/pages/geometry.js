@@ -4,7 +4,7 @@ export const WHOLE_PICTURE = { left: 0, top: 0, right: 1, bottom: 1 };
 
 export const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
-export const scaledSize = ({ width, height }, scale) => ({
+const scaledSize = ({ width, height }, scale) => ({
   width: Math.max(1, Math.round(width * scale)),
   height: Math.max(1, Math.round(height * scale)),
 });
