@@ -46,3 +46,11 @@ export function withoutDeleted(copies, { documents, pages }) {
     .filter(({ id }) => documentIds.has(id))
     .map((copy) => ({ ...copy, pages: copy.pages.filter(({ id }) => pageIds.has(id)) }));
 }
+
+/** Whether the worker has since withdrawn a payment or corrected a date, so that the copy promises too much. */
+export function isCutShort({ id, lastDay }, { documents, payments }) {
+  const document = documents.find((each) => each.id === id);
+  const lastDayNow = documentExpiry(document, payments);
+  // A patent with no last day is unpaid, where another paper has no end.
+  return Boolean(lastDay) && (lastDayNow ? lastDayNow < lastDay : document?.type === 'patent');
+}

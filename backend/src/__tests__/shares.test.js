@@ -168,3 +168,19 @@ test('a paper that runs out while its link is open says so from the next day in 
   clock.time += 1000;
   assert.match((await open(token)).text, /истёк после создания ссылки/);
 });
+
+test('a patent stops passing as paid once the worker takes a month back', async (t) => {
+  const { share, open, push } = await openWithPolicy(t);
+  const paidFor = (monthsPaid, time) =>
+    push({
+      ...policy('patent-1', '', time),
+      body: { type: 'patent', issueDate: '2026-12-10', fields: { monthsPaid } },
+    });
+  await paidFor(2, 1);
+  const { token } = await share({ documentIds: ['patent-1'] });
+  await paidFor(3, 2);
+  assert.match((await open(token)).text, /09\.02\.2027/);
+  assert.doesNotMatch((await open(token)).text, /исправил/);
+  await paidFor(1, 3);
+  assert.match((await open(token)).text, /исправил этот срок на более ранний/);
+});

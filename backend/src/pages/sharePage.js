@@ -71,12 +71,13 @@ const moscowMinute = (time) =>
   });
 
 // The worker may have paid or renewed since, which a copy fixed at its making can't know.
-function expiryNote({ isExpired, lastDay }, today) {
-  if (isExpired) return html`<p class="expired">${COPY_WORDS.expired}</p>`;
+function expiryNote({ isExpired, isCutShort, lastDay }, today) {
+  const note = (text) => html`<p class="expired">${text}</p>`;
+  if (isExpired) return note(COPY_WORDS.expired);
+  if (isCutShort)
+    return note('После создания ссылки работник исправил этот срок на более ранний. Попросите новую.');
   if (!lastDay || lastDay >= today) return null;
-  return html`<p class="expired">
-    Указанный срок истёк после создания ссылки. Попросите у работника новую.
-  </p>`;
+  return note('Указанный срок истёк после создания ссылки. Попросите у работника новую.');
 }
 
 const field = ({ label, value }) =>

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { moscowDay } from '../../../domain/calendar/index.js';
 import {
   isActiveShare,
+  isCutShort,
   isKept,
   MAX_ACTIVE_SHARES,
   sharedCopy,
@@ -99,7 +99,9 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
     const { createdAt, expiresAt } = isCounted
       ? await amend(link.userId, link.id, ({ viewCount }) => ({ viewCount: viewCount + 1 }))
       : await serverRecords.read(link.userId).get('share', link.id);
-    return { token, createdAt, expiresAt, copies: link.copies, today: moscowDay(now()) };
+    const facts = await readFacts(link.userId);
+    const copies = link.copies.map((copy) => ({ ...copy, isCutShort: isCutShort(copy, facts) }));
+    return { token, createdAt, expiresAt, copies, today: facts.today };
   }
 
   async function image(token, imageId) {

@@ -6,7 +6,7 @@ import { arrivesBeaten, lineageAfter, overwritesUnseen } from './lineage.js';
 import { isErasure, isWorthKeeping } from './lostVersions.js';
 
 /** Sign-up is open, so one account must not be able to fill the disk. */
-export const MAX_ACCOUNT_BYTES = 32 * 1024 * 1024;
+const MAX_ACCOUNT_BYTES = 32 * 1024 * 1024;
 
 const textOrNull = (value) => (typeof value === 'string' ? value : null);
 const rejection = (record, problem) => ({
