@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentDocument } from '../../../domain/documents/index.js';
 import { draftEdit, fillForm, formPrintout } from '../../../domain/forms/index.js';
@@ -51,10 +52,16 @@ export default withTemplate(function FormScreen({ template }) {
     return go('DocumentEdit', { type: paper, ...(!needsNewPaper && { focus: field.name }) });
   }
 
+  // Answers can be typed or synced while the share sheet is open.
+  const latestFacts = useRef(facts);
+  latestFacts.current = facts;
+
   async function exportPdf() {
     const photoUri = form.hasPhoto && portrait.isHere ? await portrait.dataUri() : null;
     await print(formPrintout(form, photoUri));
-    await writer.saveAll([draftEdit(template, { generatedAt: new Date().toISOString() }, facts)]);
+    await writer.saveAll([
+      draftEdit(template, { generatedAt: new Date().toISOString() }, latestFacts.current),
+    ]);
   }
 
   return (

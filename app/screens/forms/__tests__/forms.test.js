@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PROFILE, recordsOf, TODAY } from '../../../../domain/forms/__tests__/worker.js';
 import { pressEach } from '../../../testing/insuredWorker';
-import { sharedPdfs } from '../../../testing/printingMock';
+import { sharedPdfs, sharing } from '../../../testing/printingMock';
 import { renderApp } from '../../../testing/renderApp';
 
 async function openWithNoAnswers() {
@@ -41,4 +41,19 @@ test('a draft that could not be saved says so, and is saved whole at the next tr
   await pressEach('cv-next');
   await screen.findByTestId('cv-paper');
   expect(records.get('cv', 'cv').fields).toEqual({ languages: 'русский' });
+});
+
+test('an answer that arrives while the share sheet is open is not undone by the PDF', async () => {
+  const records = await openWithNoAnswers();
+  const answer = (template, values) => act(() => records.save('formDraft', template, { template, values }));
+  await answer('shared', { phone: '+79000000001' });
+  let closeSheet;
+  sharing.shareAsync.mockImplementationOnce(() => new Promise((resolve) => (closeSheet = resolve)));
+  await pressEach('tab-More', 'row-Forms', 'form-arrival', 'export-pdf');
+  await waitFor(() => expect(closeSheet).toBeDefined());
+
+  await answer('arrival', { stayAddress: 'Тверь' });
+  closeSheet();
+  await waitFor(() => expect(records.get('formDraft', 'arrival').generatedAt).toBeTruthy());
+  expect(records.get('formDraft', 'arrival').values).toEqual({ stayAddress: 'Тверь' });
 });
