@@ -6,8 +6,6 @@ import { buildPath } from '../path/index.js';
 import { STAY_PAPER_OF_STATUS } from '../path/kinds.js';
 import { paperOfStay } from '../path/papers.js';
 
-const EXTENSION_OF = { visa: 'visaExtension', workPermit: 'permitExtension' };
-
 // A lapsed step's day is its document's, which has a deadline of its own.
 const stepDeadlines = (items) =>
   items
@@ -42,12 +40,8 @@ function patentDeadlines(facts) {
 }
 
 function documentDeadlines(type, facts) {
-  const { document, expiryDate, status } = documentSummary(type, facts);
-  if (!expiryDate) return [];
-  const expiry = expiryDeadline(document, expiryDate);
-  const subject = EXTENSION_OF[type];
-  const { day, isEstimate } = subject && status !== 'expired' ? dueUnder(subject, facts) : {};
-  return day ? [{ ...expiry, source: 'stay', subject, dueDate: day, isEstimate }, expiry] : [expiry];
+  const { document, expiryDate } = documentSummary(type, facts);
+  return expiryDate ? [expiryDeadline(document, expiryDate)] : [];
 }
 
 const otherPaperDeadlines = ({ documents }) =>

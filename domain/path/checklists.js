@@ -14,6 +14,8 @@ const CHECKLISTS = {
   workPermit: ['passport', 'passportTranslation', 'photo', 'medicalCertificates', 'contract', 'application'],
   contract: [...IDENTITY, 'registration', 'insurance'],
   examCertificate: AT_THE_OFFICE,
+  visaExtension: [],
+  permitExtension: [],
   employmentNotice: ['passport', 'contract'],
   patentReissue: [...AT_THE_OFFICE, 'contract', ...FOR_A_PATENT],
   repeatMedical: AT_THE_OFFICE,

@@ -5,7 +5,7 @@ import { paperOfStay } from '../path/papers.js';
 import { ruleFor } from '../reference/terms.js';
 import { visaFreeStay } from './visaFree.js';
 
-const RULE_OF_PAPER = { patent: 'patentPayment', contract: 'contract', visa: 'visaExtension' };
+const RULE_OF_PAPER = { patent: 'patentPayment', contract: 'contract' };
 const EXTENSIONS = ['visaExtension', 'permitExtension', 'patentPayment', 'patentReissue', 'newContract'];
 
 /** How a patent, contract or visa sets the stay, or null while the visa-free days do. */

@@ -9,6 +9,8 @@ export const STEP_SIGNS = {
   workPermit: { icon: 'briefcase', nameRu: 'Разрешение на работу', office: 'employer' },
   contract: { icon: 'contract', nameRu: 'Трудовой договор', office: 'employer' },
   examCertificate: { icon: 'exam', nameRu: 'Сертификат о владении русским языком', office: 'migration' },
+  visaExtension: { icon: 'visa', nameRu: 'Продление визы', office: 'employer' },
+  permitExtension: { icon: 'briefcase', nameRu: 'Продление разрешения на работу', office: 'employer' },
   employmentNotice: { icon: 'contract', nameRu: 'Уведомление о трудовой деятельности', office: 'migration' },
   patentReissue: { icon: 'briefcase', nameRu: 'Переоформление патента', office: 'migration' },
   repeatMedical: { icon: 'medical', nameRu: 'Повторное медицинское освидетельствование', office: 'clinic' },

@@ -11,6 +11,8 @@ const UNDATED_REASONS = {
   workPermit: 'noTerm',
   amina: 'noTerm',
   examCertificate: 'needsPermit',
+  visaExtension: 'needsVisa',
+  permitExtension: 'needsPermit',
   employmentNotice: 'needsPatent',
   patentReissue: 'needsPatent',
   patentAmendment: 'ifNewPassport',

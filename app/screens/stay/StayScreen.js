@@ -27,7 +27,10 @@ export default function StayScreen() {
         {counts.map(({ kind, days, window, daysUsed, daysLeft }) => (
           <Card key={kind} gap="$xs" testID={`stay-${kind}`}>
             <Text variant="label">{t(`stay.used.${kind}`, { used: daysUsed, window })}</Text>
-            <Text>{t(`stay.left.${kind}`, { left: daysLeft, days })}</Text>
+            {/* A new year's fresh days would read as time left after a visa or patent ends. */}
+            {stay.isOnPaper && kind === 'calendarYear' ? null : (
+              <Text>{t(`stay.left.${kind}`, { left: daysLeft, days })}</Text>
+            )}
           </Card>
         ))}
       </Section>

@@ -65,7 +65,7 @@ test('each status has its steps and further duties', () => {
   ]);
   assert.deepEqual(lists(VISA), [
     'registration medical fingerprinting workPermit',
-    'examCertificate repeatMedical',
+    'examCertificate visaExtension permitExtension repeatMedical',
   ]);
   assert.deepEqual(lists({ ...EAEU, region: '78' }), [
     'registration contract',
@@ -222,6 +222,16 @@ test('a renewed patent needs its own notice of employment, and a new entry does 
     today: '2028-01-26',
   };
   assert.equal(item(renewed, 'employmentNotice').state, 'todo');
+});
+
+test('an extension that was filed is no longer overdue, and comes back with the next permit', () => {
+  const late = worker(VISA, { documents: [permit], today: '2027-11-01' });
+  const filed = mark(late, 'permitExtension');
+  const renewed = { ...filed, documents: [permit, paper('workPermit', { expiryDate: '2029-01-03' }, 2)] };
+  assert.deepEqual(
+    [late, filed, renewed].map((facts) => item(facts, 'permitExtension').state),
+    ['overdue', 'done', 'todo'],
+  );
 });
 
 test('the repeat medical exam comes round each year', () => {
