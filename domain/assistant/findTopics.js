@@ -6,9 +6,12 @@ import { TOPICS } from './topics.js';
 const CUES_PER_STRANGE_WORD = 3;
 
 /** The topics that fit a question, best first. None when it is about something that the guide lacks. */
-export function findTopics(question, language) {
+export function findTopics(question, language, status) {
   const { cues, strangeWords } = readQuestion(question, language);
-  if (cues.has('elsewhere')) return [];
+  if (status === 'eaeu' && cues.has('jobEnded')) cues.add('eaeuCountry');
+  // The guide knows what follows a lost job only in the EAEU. "Until your visa ends" could be false comfort.
+  const isUncovered = cues.has('jobEnded') && !cues.has('eaeuCountry') && !cues.has('wages');
+  if (cues.has('elsewhere') || isUncovered) return [];
   const isUnderstood = cues.size >= strangeWords * CUES_PER_STRANGE_WORD;
   const ids = [...CLEAR_MEANINGS, ...(isUnderstood ? LIKELY_MEANINGS : [])]
     .filter(([, needs]) => needs.split(' ').every((choice) => choice.split('|').some((cue) => cues.has(cue))))

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Card, PillButton, Row, Stack, Text } from '../../components/kit';
+import { daysBetween, moscowDay } from '../../../domain/calendar/index.js';
+import { Badge, Card, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useDeadlineLink } from '../../hooks/useDeadlineLink';
 import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
@@ -20,18 +21,30 @@ const CHIPS = {
 
 const RESTING_ON_PATENT = ['patent', 'patentPayment', 'patentReissue', 'lastPermittedDay'];
 
+/** An old answer is read as of its own day, since the worker may have acted on it. */
+function OwnDate({ date, createdAt }) {
+  const format = useFormat();
+  const { titleOf } = useDeadlineLink();
+  const daysLeft = daysBetween(moscowDay(createdAt), date.dueDate);
+  return (
+    <>
+      <Text variant="label">{`${titleOf(date)}: ${format.day(date.dueDate)}`}</Text>
+      {daysLeft < 0 ? <Badge tone="danger" label={format.daysLeft(daysLeft)} /> : null}
+    </>
+  );
+}
+
 function OwnFigures({ dates, rate, createdAt }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { titleOf } = useDeadlineLink();
   if (dates.length === 0 && !rate) return null;
   return (
-    <Stack testID="answer-figures" backgroundColor="$brandTint" borderRadius="$true" padding={12} gap="$xs">
+    <Stack testID="answer-figures" backgroundColor="$mutedTint" borderRadius="$true" padding={12} gap="$xs">
       <Text variant="caption" tone="muted">
         {t('assistant.asOf', { time: format.minute(createdAt) })}
       </Text>
       {dates.map((date, index) => (
-        <Text key={index} variant="label">{`${titleOf(date)}: ${format.day(date.dueDate)}`}</Text>
+        <OwnDate key={index} {...{ date, createdAt }} />
       ))}
       {rate ? (
         <Text>
@@ -50,19 +63,17 @@ export function Answer({ message, isNew }) {
   const { t } = useTranslation();
   const go = useGo();
   const facts = useFacts();
-  const restsOnPatent =
-    facts.profile.status === 'patent' &&
-    message.dates.some(({ subject }) => RESTING_ON_PATENT.includes(subject));
+  const restsOnPatent = message.dates.some(({ subject }) => RESTING_ON_PATENT.includes(subject));
   // A newer server may know chips that this app has no screen for.
   const chips = message.chips.filter((chip) => chip in CHIPS);
   return (
     <Card testID="answer">
       {message.title ? <Text variant="label">{message.title}</Text> : null}
+      {restsOnPatent ? <LatePaymentNotice facts={facts} /> : null}
+      <OwnFigures {...message} />
       <Text role={isNew ? 'alert' : undefined} userSelect="text">
         {message.text}
       </Text>
-      <OwnFigures {...message} />
-      {restsOnPatent ? <LatePaymentNotice facts={facts} /> : null}
       <Row flexWrap="wrap" gap="$sm">
         {chips.map((chip) => (
           <PillButton

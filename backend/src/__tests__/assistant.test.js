@@ -95,6 +95,13 @@ test('a model gets the articles and dates, no name or number, and does not choos
   assert.doesNotMatch(JSON.stringify(sent), /namunaev|0012345|misolov/i);
 });
 
+test('a model is not asked about a subject that the guide lacks', async (t) => {
+  const { gateway, ask } = await withModel(t);
+  gateway.override = completion('Yes, you may.');
+  const { body } = await ask('May I drive a car on my Uzbek licence?');
+  assert.deepEqual([body.title, gateway.requests], ["I don't know the answer to that", []]);
+});
+
 test('a model that is slow, wrong, empty, cut short or down is "unavailable", and costs no question', async (t) => {
   const { gateway, ask, history } = await withModel(t);
   const assertUnavailable = async () => assertRefused(await ask('visa'), 503, 'assistantUnavailable');

@@ -29,7 +29,10 @@ const instructions = ({ language, articles, today, status, dates }) =>
     'Use only the articles and dates below. If they do not answer the question, say that you do not know, and advise asking the migration office or a lawyer.',
     'Never work out a date or an amount yourself, and never say that the worker is legal, paid up or clear.',
     `Today is ${today}. The worker's status: ${status ?? 'unknown'}.`,
-    ...dates.map(({ source, subject, dueDate }) => `Deadline, ${source} ${subject}: ${dueDate}`),
+    ...dates.map(
+      ({ source, subject, dueDate }) =>
+        `${dueDate < today ? 'Missed deadline' : 'Deadline'}, ${source} ${subject}: ${dueDate}`,
+    ),
     ...articles.map(({ title, text }) => `\n${title}\n${text}`),
   ].join('\n');
 
@@ -38,6 +41,8 @@ export function createAssistantModel({ model, ...settings }) {
   const gateway = createGateway(settings);
   return {
     async answer({ question, ...context }) {
+      // With no article it could only answer from its own memory of the law.
+      if (context.articles.length === 0) return null;
       const messages = [
         { role: 'system', content: instructions(context) },
         { role: 'user', content: question },

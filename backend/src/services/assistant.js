@@ -30,7 +30,7 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
 
   async function answerTo({ text, language: asked }, facts) {
     const language = asked ?? facts.profile.language ?? 'ru';
-    const topics = findTopics(text, language);
+    const topics = findTopics(text, language, facts.profile.status);
     const [topic = UNKNOWN] = topics;
     const dates = datesOn(topic, facts);
     const modelText = await model?.answer({

@@ -42,3 +42,9 @@ test('everyday words choose an article only when the rest of the question is und
 test('the subject is found at the end of a very long question', () => {
   assert.equal(topicOf(`${'бла '.repeat(490)}где сдать отпечатки`, 'ru'), 'fingerprinting');
 });
+
+test('a lost job gets an answer only where the guide has one', () => {
+  const topicsFor = (status) => findTopics('I was fired, how many days can I stay?', 'en', status);
+  assert.equal(topicsFor('eaeu')[0].id, 'eaeu');
+  assert.deepEqual(topicsFor('visa'), []);
+});
