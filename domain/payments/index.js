@@ -54,17 +54,8 @@ export const newestFirst = (payments) => [...payments].sort((a, b) => (timeOf(a)
 
 /** The newest paid payments that have a receipt image. */
 export function latestReceipts({ payments }, count) {
-  return newestFirst(payments.filter(({ state, receiptImageId }) => state === 'paid' && receiptImageId))
-    .slice(0, count)
-    .map(({ id, receiptImageId, paidAt, paidOn, months, amountMinor = null, enteredByWorker = false }) => ({
-      id,
-      receiptImageId,
-      paidAt,
-      paidOn,
-      months,
-      amountMinor,
-      enteredByWorker,
-    }));
+  const hasReceipt = ({ state, receiptImageId, isRepeat }) => state === 'paid' && receiptImageId && !isRepeat;
+  return newestFirst(payments.filter(hasReceipt)).slice(0, count);
 }
 
 /** The first counted payment that was made after the months before it had run out, or null. */

@@ -76,7 +76,6 @@ export function assessStay({ trips, today, limits }) {
   return {
     lastPermittedDay,
     setBy: (setting.find(({ cautionOnly }) => !cautionOnly) ?? setting[0])?.kind ?? null,
-    isInRussia,
     standing: passed.length > 0 ? passedAs : 'within',
     usage,
   };

@@ -15,6 +15,7 @@ export function ChecksScreen() {
   const lastKnown = useServerConfig();
   const { answer, error, askAgain } = useServerAnswer('/config');
   const hasGateway = (answer ?? lastKnown).providers?.registers !== false;
+  const kinds = CHECK_KINDS.filter((kind) => kind !== 'patentValidity' || facts.profile.status === 'patent');
   return (
     <Page testID="checks-screen">
       {error ? <Notice testID="checks-offline" tone="warning" text={t('checks.offline')} /> : null}
@@ -25,7 +26,7 @@ export function ChecksScreen() {
       )}
       <StandInChoice provider="registers" />
       <Deferred after={2}>
-        {CHECK_KINDS.map((kind) => (
+        {kinds.map((kind) => (
           <CheckCard key={kind} {...{ kind, facts, hasGateway }} onAsked={askAgain} />
         ))}
         <Text variant="caption" tone="muted">

@@ -8,10 +8,25 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { useHandOver } from '../../hooks/useHandOver';
 import { usePassText } from '../../hooks/usePassText';
+import { russianBeside } from '../path/signage';
+
+// The official forms are in Russian, and the worker has to find each value's box.
+const CAPTIONS_RU = {
+  surname: 'Фамилия',
+  givenNames: 'Имя',
+  patronymic: 'Отчество',
+  birthDate: 'Дата рождения',
+  passportNumber: 'Номер паспорта',
+  passportIssueDate: 'Дата выдачи',
+  patentSeries: 'Серия патента',
+  patentNumber: 'Номер патента',
+  patentBlank: 'Серия и номер бланка',
+  region: 'Регион',
+};
 
 /** The state's own page for a check, and the values to put into it, written as its form wants them. */
 export function OfficialPage({ kind, query, onClose }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const handOver = useHandOver();
   const [attempt, busy] = useAttempt();
@@ -30,12 +45,18 @@ export function OfficialPage({ kind, query, onClose }) {
           <Text>{t('checks.officialHint')}</Text>
           {Object.entries(query).map(([name, value]) => {
             const [label, text] = [t(`checks.values.${name}`), writers[name]?.(value) ?? value];
+            const captionRu = russianBeside(i18n, CAPTIONS_RU[name]);
             return (
               <Row key={name}>
                 <Stack flex={1}>
                   <Text variant="caption" tone="muted">
                     {label}
                   </Text>
+                  {captionRu ? (
+                    <Text variant="caption" tone="muted" lang="ru">
+                      {captionRu}
+                    </Text>
+                  ) : null}
                   <Text variant="large" userSelect="text">
                     {text}
                   </Text>

@@ -74,7 +74,9 @@ export default function HomeOverview() {
 
   // A small phone shows one card at a time, and a calm step months away must not hide today's payment.
   const daysToStep = step ? urgencyOf(step) : Infinity;
-  const isDeadlineSooner = nearest[0]?.daysLeft < daysToStep;
+  const isDeadlineSooner = deadlines.some(
+    ({ source, daysLeft }) => source !== 'step' && daysLeft >= 0 && daysLeft <= daysToStep,
+  );
   const isStepDistant = daysToStep > DISTANT_STEP_DAYS;
   const nearestList = entryDate || nearest.length > 0 ? <Nearest deadlines={nearest} /> : null;
   const missingFacts = entryDate ? <MissingFacts facts={facts} /> : <EntryDatePrompt />;

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { yearOf } from '../../../domain/calendar/index.js';
 import { knownRate } from '../../../domain/payments/offer.js';
-import { Card, Notice, PillButton, Text } from '../../components/kit';
+import { Card, Notice, PillButton, Spinner, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerAnswer } from '../../hooks/useServerAnswer';
 import { errorText } from '../../i18n/errorText';
@@ -45,7 +44,11 @@ export function PayHere({ patent, cover, facts: { reference, today }, isLapsed }
       <RateLine rate={offer?.rate ?? knownRate(reference, patent.fields.region, today)} today={today} />
       {offer ? <OfferForm {...{ offer, isLapsed }} onOutdated={askAgain} /> : null}
       {error ? <Obstacle code={error.code} onRetry={askAgain} /> : null}
-      {offer || error ? null : <ActivityIndicator aria-label={t('payment.loading')} />}
+      {offer || error ? null : (
+        <Stack height={48}>
+          <Spinner />
+        </Stack>
+      )}
       <Text variant="caption" tone="muted">
         {t('payment.stateBudget')}
       </Text>

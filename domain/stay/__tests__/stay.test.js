@@ -54,7 +54,7 @@ test('passing only the 180-day limit is a caution, and passing the law is an ove
 
 test('with no open trip, the day is for an entry today', () => {
   const result = assess('2027-02-01/2027-04-01', '2027-10-01');
-  assert.deepEqual([result.isInRussia, result.lastPermittedDay], [false, '2027-10-30']);
+  assert.deepEqual([result.standing, result.lastPermittedDay], ['within', '2027-10-30']);
 });
 
 /** Marks each day in Russia in an array, and counts the marks. */

@@ -37,3 +37,19 @@ test('a "clear" turns into history after ten minutes, and an error hides it but 
   await checkAndWait('error');
   expect(screen.getByTestId('check-earlier-found')).toBeTruthy();
 });
+
+test('a visa worker is not asked for a patent, and the values to copy carry their Russian captions', async () => {
+  await renderApp({
+    profile: { ...profile, status: 'visa', citizenship: 'IND' },
+    records,
+    now: '2027-02-20T12:00:00',
+  });
+  fireEvent.press(screen.getByTestId('tab-More'));
+  fireEvent.press(await screen.findByTestId('row-Checks'));
+  const official = await screen.findByTestId('check-official-inn');
+  expect(screen.queryByTestId('check-patentValidity')).toBeNull();
+  fireEvent.press(official);
+  expect(await screen.findByTestId('check-official')).toHaveTextContent(
+    /Date of birth\s*Дата рождения\s*12\.04\.1994/,
+  );
+});
