@@ -18,10 +18,12 @@ export function useEntryForm({ patent, entry, others, today }) {
   });
 
   const id = entry?.id ?? patent.id;
-  const [{ [id]: draft }, setDraft] = useDrafts('paymentDraft');
+  const [{ [id]: kept }, setDraft] = useDrafts('paymentDraft');
+  // An older draft's date would make today's late payment look as if it were in time.
+  const draft = kept?.day === today ? kept.typed : null;
   const { keepDraft, close } = useLeaving({
     isDirty: formState.isDirty,
-    onDraft: (typed) => setDraft(id, typed),
+    onDraft: (typed) => setDraft(id, typed && { day: today, typed }),
   });
   const keep = useRef(keepDraft);
   keep.current = keepDraft;

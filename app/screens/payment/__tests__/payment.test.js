@@ -133,6 +133,16 @@ test('a payment made elsewhere that was half entered comes back after a restart,
   expect(localValues.get('paymentDraft')).toBeUndefined();
 });
 
+test('a draft of an earlier day does not lend its date to a late payment', async () => {
+  await renderApp({ profile, records, now: '2027-02-20T12:00:00' });
+  for (const testId of ['quick-pay', 'payment-elsewhere', 'months-more']) await press(testId);
+  screen.unmount();
+
+  await renderApp({ now: '2027-03-05T12:00:00' });
+  for (const testId of ['quick-pay', 'payment-elsewhere']) await press(testId);
+  expect(await screen.findByTestId('elsewhere-paidOn')).toHaveDisplayValue('05.03.2027');
+});
+
 test('the Path, the stay calculator and the assistant warn of a late payment beside the day that rests on it', async () => {
   const server = serverWriting({});
   server.write('patentPayment', { ...paid, paidAt: '2027-03-04T09:00:00.000Z' });
