@@ -1,3 +1,4 @@
+import { blobReading } from './blobReading.js';
 import { createImageRepository } from './imageRepository.js';
 import { OWNED_TABLES } from './migrations.js';
 
@@ -14,7 +15,7 @@ const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, state })
  * All that one account keeps on this phone. A row is `{kind, id, body, stamp, baseStamp, state}`,
  * with a null body once deleted.
  */
-export function createAccountRepository(database, owner) {
+export function createAccountRepository(database, owner, blobs = blobReading) {
   // The one place where the owner is enforced: it is bound as the first parameter of every statement.
   const asOwner = (work) =>
     database.transaction((sql) =>
@@ -25,13 +26,15 @@ export function createAccountRepository(database, owner) {
     );
 
   return {
-    images: createImageRepository(asOwner),
+    images: createImageRepository(asOwner, blobs),
 
     load: () =>
       asOwner(async ({ all }) => {
-        const rows = await all('SELECT * FROM records WHERE owner = ?');
-        const values = await all('SELECT key, value FROM local_values WHERE owner = ?');
-        const [progress] = await all('SELECT value FROM sync_progress WHERE owner = ?');
+        const [rows, values, [progress]] = await Promise.all([
+          all('SELECT * FROM records WHERE owner = ?'),
+          all('SELECT key, value FROM local_values WHERE owner = ?'),
+          all('SELECT value FROM sync_progress WHERE owner = ?'),
+        ]);
         return {
           rows: rows.map(rowFromColumns),
           localValues: Object.fromEntries(values.map(({ key, value }) => [key, JSON.parse(value)])),

@@ -1,9 +1,12 @@
 /** One account's images. They are BLOBs, so they depend on no file path and no cache. */
-export function createImageRepository(asOwner) {
+export function createImageRepository(asOwner, { select, toBytes }) {
   const readColumn = (column) => (id) =>
     asOwner(async ({ all }) => {
-      const [row] = await all(`SELECT ${column} FROM images WHERE owner = ? AND id = ?`, id);
-      return row?.[column] ?? null;
+      const [row] = await all(
+        `SELECT ${select(column)} AS content FROM images WHERE owner = ? AND id = ?`,
+        id,
+      );
+      return row ? toBytes(row.content) : null;
     });
 
   return {

@@ -17,9 +17,10 @@ export async function openAccount({
   isNew,
   onReferenceVersion,
   renderPicture,
+  blobReading,
   now = Date.now,
 }) {
-  const repository = createAccountRepository(database, user.id);
+  const repository = createAccountRepository(database, user.id, blobReading);
   const loaded = await repository.load();
   const replica = createReplica(repository, loaded);
   // An account made a moment ago has nothing to wait for.

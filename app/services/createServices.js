@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { blobReading } from '../database/blobReading';
 import { createDatabase } from '../database/database';
 import { openConnection } from '../database/openConnection';
 import { openAccount } from './account';
@@ -46,7 +47,14 @@ export async function createServices({ apiUrl, adapter }) {
     secrets: keychain,
     async openAccount({ isRestored, ...entry }) {
       const onReferenceVersion = reference.refreshTo;
-      const account = await openAccount({ ...entry, database, deviceId, renderPicture, onReferenceVersion });
+      const account = await openAccount({
+        ...entry,
+        database,
+        deviceId,
+        renderPicture,
+        blobReading,
+        onReferenceVersion,
+      });
       return { ...account, lock: createLock({ localValues: account.localValues, isRestored }) };
     },
   });
