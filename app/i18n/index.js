@@ -22,8 +22,8 @@ i18next.use(initReactI18next).init({
 
 export async function switchLanguage(language) {
   const { default: texts, countries } = await LOADERS[language]();
-  i18next.addResourceBundle(language, 'translation', texts);
-  i18next.addResourceBundle(language, 'countries', countries);
+  for (const [namespace, bundle] of Object.entries({ translation: texts, countries }))
+    i18next.addResourceBundle(language, namespace, bundle, false, false, { skipCopy: true });
   await i18next.changeLanguage(language);
   markLanguage(language);
 }

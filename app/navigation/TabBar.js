@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import { Icon, Row, Touchable } from '../components/kit';
 import { TABS } from '../config/tabs';
-import { useGo } from '../hooks/useGo';
 import { fontFamilies } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
 
-const Tab = memo(function Tab({ name, isOpen }) {
+const Tab = memo(function Tab({ name, isOpen, navigate }) {
   const { t } = useTranslation();
-  const go = useGo();
   const tone = isOpen ? 'brand' : 'muted';
   const color = useColors()[tone];
   return (
@@ -18,7 +16,7 @@ const Tab = memo(function Tab({ name, isOpen }) {
       role="tab"
       aria-selected={isOpen}
       style={styles.tab}
-      onPress={() => go(name)}
+      onPress={() => navigate(name)}
     >
       <Icon name={TABS[name]} tone={tone} />
       {/* Five labels have no room to grow. */}
@@ -30,7 +28,7 @@ const Tab = memo(function Tab({ name, isOpen }) {
 });
 
 /** Our own bar, because the stock one draws all five tabs, each with two icons, again at every tap. */
-export function TabBar({ state, insets }) {
+export function TabBar({ state, insets, navigation }) {
   return (
     <Row
       role="tablist"
@@ -40,7 +38,7 @@ export function TabBar({ state, insets }) {
       paddingBottom={insets.bottom}
     >
       {state.routeNames.map((name, index) => (
-        <Tab key={name} name={name} isOpen={index === state.index} />
+        <Tab key={name} name={name} isOpen={index === state.index} navigate={navigation.navigate} />
       ))}
     </Row>
   );

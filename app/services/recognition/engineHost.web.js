@@ -30,7 +30,8 @@ export const createEngineHost = () => ({
   Stage: () => null,
   start,
   prepare: async (photo) => pixelsOf(photo.canvas ?? (await loadImage(photo.uri))),
-  rehearse: (link) => link.call('readZone', rehearsalPixels()),
+  // The drawing waits for the Worker, so that it does not hold up the camera's screen.
+  rehearse: (link) => link.ready.then(() => link.call('readZone', rehearsalPixels())),
   readZone: (link, pixels) => link.call('readZone', pixels),
   straightenPage: async (link) => pageOf(await link.call('straightenPage')),
   async loadAddOn(link) {

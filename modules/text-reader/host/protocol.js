@@ -59,5 +59,5 @@ export function openLink(startHost, patienceMs) {
   // A failed start reaches the caller through `closedBy`.
   const ready = replyTo(READY, patienceMs).catch(() => {});
   const host = startHost({ receive, onLost: () => close(new Error('The reader was lost')) });
-  return { call, close, isClosed: () => closedBy !== null };
+  return { ready, call, close, isClosed: () => closedBy !== null };
 }

@@ -53,7 +53,7 @@ export function ExamScreen() {
       <ReadinessEstimate study={study} />
       <MockCard study={study} />
       <Text variant="subheading">{t('exam.practice')}</Text>
-      <Deferred after={1}>
+      <Deferred>
         <Card>{TOPICS.map(scopeRow)}</Card>
         <FoldingSection testID="by-task-type" title={t('exam.byTaskType')}>
           {LANGUAGE_SKILLS.map(scopeRow)}
