@@ -1,7 +1,8 @@
 // Reads passport photos with the app's own engine and parser, and prints one JSON line for each.
 // Usage: npm run --silent scan -- [--mrz-only] IMAGE...
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { scanPhoto } from './lib/scanPhoto.js';
+import { installDependencies } from './lib/prepare.js';
 
 const USAGE = 'Usage: npm run --silent scan -- [--mrz-only] IMAGE...';
 
@@ -20,9 +21,13 @@ function readArguments() {
 }
 
 const { files, mrzOnly } = readArguments();
+installDependencies();
+const { scanPhoto } = await import('./lib/scanPhoto.js');
+// npm runs this in the project's root, wherever the command was typed.
+const typedIn = process.env.INIT_CWD ?? '.';
 for (const file of files) {
   try {
-    const { mrz, mrzMs, fields, problem } = await scanPhoto(file, { mrzOnly });
+    const { mrz, mrzMs, fields, problem } = await scanPhoto(resolve(typedIn, file), { mrzOnly });
     const verdicts = Object.entries(fields).map(([name, { value, state }]) => [name, { value, state }]);
     console.log(JSON.stringify({ file, mrz, mrzMs, fields: Object.fromEntries(verdicts), problem }));
   } catch (error) {
