@@ -6,6 +6,7 @@ import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFacts } from '../../hooks/useFacts';
 import { useScanSaving } from '../../hooks/useScanSaving';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { useLeaving } from '../documents/useLeaving';
 import { useValueText } from '../documents/useValueText';
@@ -15,6 +16,8 @@ import { PagePicture } from './PhotoStrip';
 import { RescanQuestion } from './RescanQuestion';
 import { ReviewRow } from './ReviewRow';
 import { ScrolledTo } from './ScrolledTo';
+
+const ROWS_IN_SIGHT = 4;
 
 function readinessWith(document, facts) {
   const documents = [...facts.documents.filter(({ id }) => id !== document.id), document];
@@ -123,29 +126,30 @@ export function Confirmation({ scan, onRetake }) {
           {t(review.isRescan ? 'scan.rescan.matches' : 'scan.review.intro')}
         </Text>
       )}
-      {zone.map(rowOf)}
-      <Text variant="subheading">{t('scan.printed.title')}</Text>
-      <Text testID={`scan-print-${scan.print}`} role="status" tone="muted">
-        {t(`scan.printed.${scan.print}`)}
-      </Text>
-      {/* These lie below the first screenful, so they wait for the second paint. */}
-      {scan.page === undefined ? null : printed.map(rowOf)}
-      <AttachedPage page={scan.page} />
-      {missing.length > 0 ? (
-        <Notice
-          testID="scan-missing"
-          tone="warning"
-          text={t('documents.list.toFill', { fields: fieldList(t, missing) })}
+      <Deferred after={ROWS_IN_SIGHT}>
+        {zone.map(rowOf)}
+        <Text variant="subheading">{t('scan.printed.title')}</Text>
+        <Text testID={`scan-print-${scan.print}`} role="status" tone="muted">
+          {t(`scan.printed.${scan.print}`)}
+        </Text>
+        {printed.map(rowOf)}
+        <AttachedPage page={scan.page} />
+        {missing.length > 0 ? (
+          <Notice
+            testID="scan-missing"
+            tone="warning"
+            text={t('documents.list.toFill', { fields: fieldList(t, missing) })}
+          />
+        ) : null}
+        <PillButton
+          testID="scan-retake"
+          variant="outline"
+          icon="camera"
+          label={t('scan.review.retake')}
+          disabled={busy}
+          onPress={retake}
         />
-      ) : null}
-      <PillButton
-        testID="scan-retake"
-        variant="outline"
-        icon="camera"
-        label={t('scan.review.retake')}
-        disabled={busy}
-        onPress={retake}
-      />
+      </Deferred>
     </Page>
   );
 }

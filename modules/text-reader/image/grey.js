@@ -3,10 +3,12 @@
 /** Transparent pixels count as white paper. */
 export function toGrey({ width, height, data }) {
   const grey = new Uint8Array(width * height);
-  for (let pixel = 0, at = 0; pixel < grey.length; pixel += 1, at += 4) {
-    const light = (data[at] * 77 + data[at + 1] * 150 + data[at + 2] * 29) >> 8;
-    const alpha = data[at + 3];
-    grey[pixel] = alpha === 255 ? light : 255 - ((255 - light) * alpha) / 255;
+  const words = new DataView(data.buffer, data.byteOffset);
+  for (let pixel = 0; pixel < grey.length; pixel += 1) {
+    const rgba = words.getInt32(pixel << 2, true);
+    const light = ((rgba & 255) * 77 + ((rgba >> 8) & 255) * 150 + ((rgba >> 16) & 255) * 29) >> 8;
+    const alpha = rgba >>> 24;
+    grey[pixel] = alpha === 255 ? light : (255 - ((255 - light) * alpha) / 255) | 0;
   }
   return { width, height, data: grey };
 }
