@@ -84,6 +84,15 @@ test('each account has its own quota and sees only its own images', async (t) =>
   assert.deepEqual(await bytesOf(await download(ID)), large);
 });
 
+test('an image that no record names gives its room back, up to twice the quota in all', async (t) => {
+  const { upload, services } = await openWithWorker(t, { env: { IMAGE_QUOTA_MB: '1' } });
+  const large = await noise(500).png().toBuffer();
+  for (const outcome of ['stored', 'stored', 'quotaExceeded']) {
+    assert.equal(await upload(randomUUID(), large), outcome);
+    await services.images.sweep();
+  }
+});
+
 test('images and records are sealed on disk, and the server starts only with their key', async (t) => {
   const DATA_DIR = temporaryFolder(t);
   const { upload, sync, grant } = await openWithWorker(t, { env: { DATA_DIR } });

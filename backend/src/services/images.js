@@ -11,7 +11,11 @@ const KEEP_UNUSED_MS = 30 * 24 * 60 * 60 * 1000;
 const SMALLEST_CHARGE = 32 * 1024;
 
 const placeOf = (userId, id) => `image ${userId} ${id}`;
-const chargeFor = (bytes) => Math.max(bytes, SMALLEST_CHARGE);
+const chargeFor = (images) => images.reduce((sum, { bytes }) => sum + Math.max(bytes, SMALLEST_CHARGE), 0);
+
+/** Deleted pages free their room before their images go, but only up to as much again. */
+const fitsQuota = (images, quota) =>
+  chargeFor(images.filter(({ unusedSince }) => !unusedSince)) <= quota && chargeFor(images) <= 2 * quota;
 
 export function createImages({ db, key, imageStore, serverRecords, config, now }) {
   const whileLocked = (userId, work) =>
@@ -28,8 +32,8 @@ export function createImages({ db, key, imageStore, serverRecords, config, now }
       if ((await images.find(image.id))?.objectKey !== before?.objectKey) return false;
       // A row whose object is missing, as after restoring the database alone, is mended by a new upload.
       if (before) await imageStore.release(transaction, await images.remove(image.id));
-      const used = (await images.list()).reduce((sum, { bytes }) => sum + chargeFor(bytes), 0);
-      if (used + chargeFor(image.bytes) > config.imageQuotaBytes) throw new ApiError(413, 'quotaExceeded');
+      if (!fitsQuota([...(await images.list()), image], config.imageQuotaBytes))
+        throw new ApiError(413, 'quotaExceeded');
       await imageStore.adopt(transaction, image);
       await images.insert(image);
       return true;
