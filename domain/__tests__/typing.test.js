@@ -15,12 +15,26 @@ test('a date reads the same however it is typed', () => {
     '6,01,2027',
     '«06» января 2027 года',
     '06 JAN 2027',
+    '06 ЯНВ/JAN 2027',
+    '06.01.2027 Г.',
+    '06\u201101\u20112027',
+    '6-yanvar 2027',
+    '६ जनवरी २०२७',
   ];
   for (const text of spellings) assert.equal(readDay(text), '2027-01-06', text);
 });
 
 test('an impossible, unfinished or ambiguous date is not guessed', () => {
-  for (const text of ['31.02.2027', '06.01.27', '06.01.202', '01/13/2027', '6012027', '', 'soon']) {
+  for (const text of [
+    '31.02.2027',
+    '06.01.27',
+    '06.01.202',
+    '01/13/2027',
+    '6012027',
+    '06 ЯНВ/FEB 2027',
+    '',
+    'soon',
+  ]) {
     assert.equal(readDay(text), null, text);
   }
 });
