@@ -18,6 +18,7 @@ export function useSession() {
     signOut,
     deleteAccount,
     replaceRecoveryCode: session.replaceRecoveryCode,
+    signOutOthers: session.signOutOthers,
     provePassword: session.provePassword,
     dismissRecoveryCode,
   };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { tap } from './support/documents.js';
 import { openSite } from './support/index.js';
 import {
   changeInsurer,
@@ -101,4 +102,21 @@ test('a recovery code sets a new password once, and is replaced by a new code', 
   await recover(other, worker);
   await other.getByText('The login or recovery code is wrong.').waitFor();
   await site.signIn(other, { ...worker, password: NEW_PASSWORD });
+});
+
+test('a new phone signs a stolen one out, and stays signed in itself', async (t) => {
+  const { site, worker, page: stolen } = await signedInPhone(t);
+  const page = await site.openPage();
+  await site.signIn(page, worker);
+  await tap(page, 'tab-More', 'row-Settings', 'settings-other-phones');
+  await page.getByTestId('other-phones-password').fill(worker.password);
+  await tap(page, 'other-phones-submit');
+  await page.getByText('Other phones can no longer reach your account.').waitFor();
+
+  await stolen.reload();
+  await stolen.getByTestId('auth-submit').waitFor();
+  await tap(page, 'header-back');
+  await changeInsurer(page, 'Second insurer');
+  await waitForSyncState(page, 'Synced');
+  assert.equal(await insurerOnAnotherPhone(site, worker), 'Second insurer');
 });

@@ -10,13 +10,13 @@ import { PasswordDialog } from './PasswordDialog';
 
 export function AccountSection() {
   const { t } = useTranslation();
-  const { user, signOut, deleteAccount, replaceRecoveryCode } = useSession();
+  const { user, signOut, signOutOthers, deleteAccount, replaceRecoveryCode } = useSession();
   const { state } = useSyncStatus();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
-  const erase = (proof) => deleteAccount(proof).then(() => attempt(close, t('settings.deletion.done')));
+  const saying = (doneKey, action) => (proof) => action(proof).then(() => attempt(close, t(doneKey)));
 
   async function confirmSignOut() {
     const unsynced = state !== 'synced';
@@ -46,6 +46,13 @@ export function AccountSection() {
       />
       <PillButton
         variant="outline"
+        icon="phone"
+        label={t('settings.otherPhones.title')}
+        onPress={() => setDialog('otherPhones')}
+        testID="settings-other-phones"
+      />
+      <PillButton
+        variant="outline"
         icon="logOut"
         label={t('settings.signOut.action')}
         busy={busy}
@@ -69,6 +76,16 @@ export function AccountSection() {
           onClose={close}
         />
       )}
+      {dialog === 'otherPhones' && (
+        <PasswordDialog
+          testID="other-phones"
+          title={t('settings.otherPhones.title')}
+          notice={{ text: t('settings.otherPhones.explanation') }}
+          actionLabel={t('common.next')}
+          onSubmit={saying('settings.otherPhones.done', signOutOthers)}
+          onClose={close}
+        />
+      )}
       {dialog === 'deletion' && (
         <PasswordDialog
           danger
@@ -76,7 +93,7 @@ export function AccountSection() {
           title={t('settings.deletion.title')}
           notice={{ title: t('settings.deletion.warning'), text: t('settings.deletion.explanation') }}
           actionLabel={t('settings.deletion.action')}
-          onSubmit={erase}
+          onSubmit={saying('settings.deletion.done', deleteAccount)}
           onClose={close}
         />
       )}

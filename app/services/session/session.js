@@ -165,6 +165,7 @@ export async function createSession({ backend, secrets, openAccount }) {
     deleteAccount,
     replaceRecoveryCode,
     provePassword,
+    signOutOthers: ({ password }) => get().account.client.post('/auth/sign-out-others', { password }),
     signUp: async ({ login, password }) =>
       adopt(await backend.post('/auth/sign-up', { login, password }), { password, isNew: true }),
     recover: async ({ login, recoveryCode, password }) =>

@@ -175,3 +175,18 @@ test('a new recovery code takes the password, and retires the old code', async (
   const { user } = await api.succeed('/auth/recover', { ...WORKER, recoveryCode });
   assert.equal(user.id, grant.user.id);
 });
+
+test('signing other phones out takes the password, and spares this one and other accounts', async (t) => {
+  const api = await openBackend(t);
+  const stolen = await api.signUp();
+  const neighbour = await api.signUp({ ...WORKER, login: 'Another Worker' });
+  const grant = await api.succeed('/auth/sign-in', WORKER);
+  assertRefused(await api.post('/auth/sign-out-others', WRONG, stolen), 403, 'wrongCredentials', 'password');
+  const { cursor, epoch } = await api.sync(stolen);
+
+  await api.succeed('/auth/sign-out-others', WORKER, grant);
+  const syncOf = (phone) => api.post('/sync', { cursor, epoch, changes: [] }, phone);
+  assertRefused(await syncOf(stolen), 401, 'unauthorized');
+  assertRefused(await api.post('/auth/refresh', { refreshToken: stolen.refreshToken }), 401, 'unauthorized');
+  for (const phone of [grant, neighbour]) assert.equal((await syncOf(phone)).status, 200);
+});

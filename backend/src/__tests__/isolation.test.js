@@ -42,6 +42,7 @@ const TRIES = {
   'POST /api/auth/recover': { status: 401, body: { ...WORKER, recoveryCode: 'AAAA-AAAA-AAAA-AAAA' } },
   'POST /api/auth/refresh': ({ grant }) => ({ status: 401, body: { refreshToken: grant.user.id } }),
   'POST /api/auth/sign-out': { status: 200 },
+  'POST /api/auth/sign-out-others': { status: 403, body: WORKER },
   'POST /api/auth/recovery-code': { status: 403, body: WORKER },
   'POST /api/auth/delete-account': { status: 403, body: WORKER },
   'POST /api/sync': { status: 200, body: { changes: [policy('insurance-1', 'Overwritten', 9)] } },

@@ -25,6 +25,10 @@ export function authRoutes({ accounts, sessions }) {
       await sessions.end(c.var.sessionId);
       return c.json({});
     })
+    .post('/sign-out-others', signedIn(sessions), jsonBody(passwordProofSchema), async (c) => {
+      await accounts.signOutOthers(c.var, c.var.body, c.var.address);
+      return c.json({});
+    })
     .post('/recovery-code', signedIn(sessions), jsonBody(passwordProofSchema), async (c) =>
       c.json(await accounts.replaceRecoveryCode(c.var.user, c.var.body, c.var.address)),
     )

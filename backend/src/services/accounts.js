@@ -99,6 +99,12 @@ export function createAccounts({ db, sessions, images, throttle, now }) {
     return { recoveryCode };
   }
 
+  /** It takes the password, so that whoever holds a stolen phone cannot do the same to its owner. */
+  async function signOutOthers({ user, sessionId }, { password }, address) {
+    await provePassword(user, password, address);
+    await sessions.endOthers(user.id, sessionId);
+  }
+
   /** Every table that names the account loses its rows with the user's. */
   async function remove(user, { password }, address) {
     const { loginKey } = await provePassword(user, password, address);
@@ -113,5 +119,5 @@ export function createAccounts({ db, sessions, images, throttle, now }) {
     await eraseDeletedRows(db);
   }
 
-  return { signUp, signIn, recover, replaceRecoveryCode, remove };
+  return { signUp, signIn, recover, replaceRecoveryCode, signOutOthers, remove };
 }

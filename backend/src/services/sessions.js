@@ -86,7 +86,10 @@ export function createSessions({ db, tokens, now }) {
   const endAll = (userId, transaction) =>
     transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
 
+  const endOthers = (userId, sessionId) =>
+    db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', sessionId).execute();
+
   const sweep = () => db.deleteFrom('sessions').where('expiresAt', '<', instant()).execute();
 
-  return { start, authenticate, refresh, end, endAll, sweep };
+  return { start, authenticate, refresh, end, endAll, endOthers, sweep };
 }
