@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fontFamilies } from '../../theme/metrics';
+import { CONTROL_HEIGHT, fontFamilies } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { typeScale } from '../../theme/typeScale';
 import { announce, LiveRegion } from './screenReader';
@@ -24,7 +24,9 @@ export function Flash({ inDialog }) {
         ref={flash}
         canRegisterAsDefault={!inDialog}
         position="top"
-        statusBarHeight={top}
+        floating
+        // Below the header, so that Back stays in reach.
+        statusBarHeight={top + CONTROL_HEIGHT}
         titleStyle={TEXT}
       />
     </LiveRegion>
