@@ -32,7 +32,12 @@ export const recordSchemas = {
   }),
   // Its id is the item's.
   examProgress: object({
-    card: object({ due: instant.required(), last_review: instant.required() }).optional(),
+    card: object({
+      due: instant.required(),
+      last_review: instant.required(),
+      stability: number(),
+      difficulty: number(),
+    }).optional(),
     seen: count,
     lastRight: boolean(),
     firstRight: boolean(),

@@ -73,7 +73,7 @@ export function EditionCard({ type, edition, facts, hasFindings, onSwitch }) {
           </Text>
         ) : null}
       </Stack>
-      {type === 'passport' && !document ? <ScanButton isFirst /> : null}
+      {type === 'passport' && !document ? <ScanButton /> : null}
       <ActionTiles actions={actions} fill={tone && '$card'} />
     </Card>
   );
