@@ -1,14 +1,43 @@
 // A grey image is {width, height, data} with one byte a pixel. Pixel (0, 0) covers 0..1 on both axes.
 
-/** Transparent pixels count as white paper. */
+const EVEN_BYTES = 0x00ff00ff;
+
+/** Each argument holds two channels, in its even bytes. Transparent pixels count as white paper. */
+function lightOf(redBlue, greenAlpha) {
+  const light = ((redBlue & 255) * 77 + (greenAlpha & 255) * 150 + ((redBlue >> 16) & 255) * 29) >> 8;
+  const alpha = (greenAlpha >> 16) & 255;
+  return alpha === 255 ? light : (255 - ((255 - light) * alpha) / 255) | 0;
+}
+
+const wordsOf = ({ buffer, byteOffset, length }) => new Int32Array(buffer, byteOffset, length / 4);
+
 export function toGrey({ width, height, data }) {
+  const words = wordsOf(data);
   const grey = new Uint8Array(width * height);
-  const words = new DataView(data.buffer, data.byteOffset);
-  for (let pixel = 0; pixel < grey.length; pixel += 1) {
-    const rgba = words.getInt32(pixel << 2, true);
-    const light = ((rgba & 255) * 77 + ((rgba >> 8) & 255) * 150 + ((rgba >> 16) & 255) * 29) >> 8;
-    const alpha = rgba >>> 24;
-    grey[pixel] = alpha === 255 ? light : (255 - ((255 - light) * alpha) / 255) | 0;
+  for (let at = 0; at < grey.length; at += 1) grey[at] = lightOf(words[at], words[at] >> 8);
+  return { width, height, data: grey };
+}
+
+const meanOfEvenBytes = (a, b, c, d) =>
+  ((a & EVEN_BYTES) + (b & EVEN_BYTES) + (c & EVEN_BYTES) + (d & EVEN_BYTES) + 0x00020002) >> 2;
+
+/** `halve(toGrey(pixels))` in one pass. */
+export function toHalfGrey({ width: fullWidth, height: fullHeight, data }) {
+  const words = wordsOf(data);
+  const width = fullWidth >> 1;
+  const height = fullHeight >> 1;
+  const grey = new Uint8Array(width * height);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0, at = 2 * y * fullWidth; x < width; x += 1, at += 2) {
+      const a = words[at];
+      const b = words[at + 1];
+      const c = words[at + fullWidth];
+      const d = words[at + fullWidth + 1];
+      grey[y * width + x] = lightOf(
+        meanOfEvenBytes(a, b, c, d),
+        meanOfEvenBytes(a >> 8, b >> 8, c >> 8, d >> 8),
+      );
+    }
   }
   return { width, height, data: grey };
 }

@@ -1,13 +1,29 @@
-import { halve, toGrey } from './grey.js';
+import { halve, toGrey, toHalfGrey } from './grey.js';
 
 const SMALLEST_SIDE = 40;
 
-/** The photo in grey at full, half, quarter size and so on: `[{grey, scale}]`. */
+class Level {
+  constructor({ width, height }, scale, draw) {
+    this.width = Math.floor(width * scale);
+    this.height = Math.floor(height * scale);
+    this.scale = scale;
+    this.draw = draw;
+    this.drawn = null;
+  }
+
+  /** Drawn when first needed, since most photos are never looked at in full size. */
+  get grey() {
+    return (this.drawn ??= this.draw());
+  }
+}
+
+/** The photo in grey at full, half, quarter size and so on. */
 export function buildPyramid(pixels) {
-  const levels = [{ grey: toGrey(pixels), scale: 1 }];
-  for (let [last] = levels; Math.min(last.grey.width, last.grey.height) >= 2 * SMALLEST_SIDE;) {
-    last = { grey: halve(last.grey), scale: last.scale / 2 };
-    levels.push(last);
+  const levels = [new Level(pixels, 1, () => toGrey(pixels))];
+  for (const level of levels) {
+    if (Math.min(level.width, level.height) < 2 * SMALLEST_SIDE) break;
+    const drawHalf = () => (level.scale === 1 ? toHalfGrey(pixels) : halve(level.grey));
+    levels.push(new Level(pixels, level.scale / 2, drawHalf));
   }
   return levels;
 }

@@ -59,9 +59,12 @@ function markInk(grey, depth) {
   const thresholds = findThresholds(grey, columns, depth);
   const ink = new Uint8Array(data.length);
   for (let y = 1; y < height - 1; y += 1) {
-    const firstBlock = ((y / BLOCK) | 0) * columns;
-    for (let x = 1; x < width - 1; x += 1) {
-      ink[y * width + x] = +(data[y * width + x] < thresholds[firstBlock + ((x / BLOCK) | 0)]);
+    const rowEnd = (y + 1) * width - 1;
+    let block = ((y / BLOCK) | 0) * columns;
+    for (let at = y * width + 1, blockEnd = y * width + BLOCK; at < rowEnd; blockEnd += BLOCK) {
+      const threshold = thresholds[block++];
+      // The sign bit, since a branch here is mispredicted at every edge.
+      for (const end = Math.min(blockEnd, rowEnd); at < end; at += 1) ink[at] = (data[at] - threshold) >>> 31;
     }
   }
   return ink;

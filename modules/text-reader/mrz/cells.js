@@ -13,19 +13,24 @@ const REACH = { place: 3, height: 7 };
 // A clear character this many pitches off the line is believed: the type is not evenly spaced.
 const UNEVEN = 0.14;
 const CERTAIN = 0.995;
-const ORIGIN = { x: 0, y: 0 };
 
 /** The straight line that best fits a vector of the sights near a column: its value there, and its slope. */
 function fitNear(sights, column, reach, vectorOf) {
-  let [total, offsets, squares, values, products] = [0, 0, 0, ORIGIN, ORIGIN];
+  let [total, offsets, squares] = [0, 0, 0];
+  const values = { x: 0, y: 0 };
+  const products = { x: 0, y: 0 };
   for (const sight of sights) {
     const offset = sight.column - column;
-    const weight = (sight.presence * (1.01 - sight.damaged)) / (1 + (offset / reach) ** 4);
+    const remoteness = (offset * offset) / (reach * reach);
+    const weight = (sight.presence * (1.01 - sight.damaged)) / (1 + remoteness * remoteness);
+    const { x, y } = vectorOf(sight);
     total += weight;
     offsets += weight * offset;
     squares += weight * offset * offset;
-    values = plus(values, vectorOf(sight), weight);
-    products = plus(products, vectorOf(sight), weight * offset);
+    values.x += weight * x;
+    values.y += weight * y;
+    products.x += weight * offset * x;
+    products.y += weight * offset * y;
   }
   const slope = scaled(plus(products, values, -offsets / total), 1 / (squares - offsets ** 2 / total));
   return { value: scaled(plus(values, slope, -offsets), 1 / total), slope };

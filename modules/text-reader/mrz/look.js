@@ -52,6 +52,6 @@ export function look(pyramid, frame, network = FIRST) {
 }
 
 export function isInside(pyramid, { x, y }) {
-  const { width, height } = pyramid[0].grey;
+  const { width, height } = pyramid[0];
   return x >= 0 && y >= 0 && x <= width && y <= height;
 }

@@ -97,7 +97,7 @@ export function explainFailure(pyramid, rows) {
   const problem = likeliest && likenessToZone(likeliest) >= 2 && explainRow(pyramid, likeliest);
   if (problem) return problem;
 
-  const { width, height } = pyramid[0].grey;
+  const { width, height } = pyramid[0];
   const { grey } = levelFor(pyramid, Math.max(width, height), OVERVIEW_SIDE);
   if (quantile(grey.data, 0.95) < DARK) return 'dark';
   return isBlurred(grey) ? 'blurred' : 'noZone';

@@ -8,7 +8,7 @@ const LARGEST_SIDE_FOR_SPOTS = 1100;
 const INK_DEPTHS = [0.25, 0.5];
 const CHAINS_PER_SEARCH = 10;
 
-const sideOf = ({ grey }) => Math.max(grey.width, grey.height);
+const sideOf = ({ width, height }) => Math.max(width, height);
 const remoteness = (level) => Math.abs(Math.log(sideOf(level) / FIRST_SIDE));
 
 /** Likely starts of a row, found lazily and the cheapest first. */
