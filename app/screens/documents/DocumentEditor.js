@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
@@ -26,7 +26,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const { id, document, replaced } = edition;
   const stored = document ? documentValues(document) : startingValues(type, facts.profile, replaced);
   const { form, changes, fill, isDirty } = useDocumentForm({ type, stored, draft, today: facts.today });
-  const findings = crossChecks(facts).filter((finding) => finding.id === id);
+  const findings = useMemo(() => crossChecks(facts).filter((finding) => finding.id === id), [facts, id]);
   const sections = useSheetSections(type);
   const statesOf = useFieldStates(type, facts, document);
   const renewalPages = useRenewalPages(edition);

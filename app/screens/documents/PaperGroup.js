@@ -14,7 +14,7 @@ export function PaperGroup({ testID, title, summaries, facts, children }) {
     <Stack testID={testID} gap="$sm">
       <Text variant="subheading">{title}</Text>
       <Card>
-        <Deferred after={3}>
+        <Deferred after={2}>
           {summaries.map((summary, index) => {
             const id = ownId(summary);
             return (

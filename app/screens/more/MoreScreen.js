@@ -5,6 +5,7 @@ import { useFacts } from '../../hooks/useFacts';
 import { useGo } from '../../hooks/useGo';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { Section } from '../path/Section';
 
@@ -31,15 +32,17 @@ export default function MoreScreen() {
           {row('Stay', 'calendar', 'stay.title')}
         </Card>
       </Section>
-      <Section title={t('common.more.paperwork')}>
-        <Card paddingVertical="$sm">
-          {row('Share', 'qrCode', 'share.title')}
-          {row('Forms', 'form', 'forms.title')}
-          {row('Photo', 'portrait', 'photo.title')}
-          {row('Cv', 'cv', 'cv.title')}
-        </Card>
-      </Section>
-      <Notice text={t('common.privateService')} />
+      <Deferred>
+        <Section title={t('common.more.paperwork')}>
+          <Card paddingVertical="$sm">
+            {row('Share', 'qrCode', 'share.title')}
+            {row('Forms', 'form', 'forms.title')}
+            {row('Photo', 'portrait', 'photo.title')}
+            {row('Cv', 'cv', 'cv.title')}
+          </Card>
+        </Section>
+        <Notice text={t('common.privateService')} />
+      </Deferred>
     </Page>
   );
 }

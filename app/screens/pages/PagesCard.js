@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
@@ -32,7 +33,7 @@ function DeniedNotice({ denied }) {
   );
 }
 
-export function PagesCard({ type, documentId }) {
+export const PagesCard = memo(function PagesCard({ type, documentId }) {
   const { t } = useTranslation();
   const pages = usePages(documentId);
   const { addFrom, progress, failures, denied } = usePageImport({ type, id: documentId });
@@ -64,4 +65,4 @@ export function PagesCard({ type, documentId }) {
       <ActionTiles actions={sources} disabled={Boolean(progress)} />
     </Card>
   );
-}
+});

@@ -3,7 +3,10 @@ import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName, russianRows } from '../../../domain/russian/index.js';
 import { Card, Notice, Stack, Text } from '../../components/kit';
 import { usePages } from '../../hooks/usePages';
+import { Deferred } from '../../templates/Deferred';
 import { ShownPages } from './ShownPages';
+
+const FIELDS_IN_SIGHT = 3;
 
 function Field({ label, value }) {
   return (
@@ -32,9 +35,11 @@ export function ShownDocument({ document, facts, onOpen }) {
       <ShownPages pages={usePages(document.id)} onOpen={onOpen} />
       {rows.length > 0 ? (
         <Card gap="$md">
-          {rows.map(({ name, label, value }) => (
-            <Field key={name} label={label} value={value} />
-          ))}
+          <Deferred after={FIELDS_IN_SIGHT}>
+            {rows.map(({ name, label, value }) => (
+              <Field key={name} label={label} value={value} />
+            ))}
+          </Deferred>{' '}
         </Card>
       ) : null}
     </Stack>

@@ -1,13 +1,13 @@
 import { pagesOf } from '../../../domain/pages/index.js';
 import { codedError } from '../../utils/codedError.js';
+import { sendEdits } from '../sendEdits.js';
 
 /**
  * The server builds a share from its own copy, so edits and the shared pages go up first. Other images can
  * take an hour on a weak signal, and are left to the queue.
  */
 export async function createShare({ client, sync, records, images }, request) {
-  await sync.syncNow();
-  if (sync.get().state === 'savedOnPhone') throw codedError('offline');
+  await sendEdits({ sync });
 
   const pages = request.documentIds.flatMap((id) => pagesOf(records.list('page'), id));
   for (const { imageId } of pages) await images.upload(imageId);
