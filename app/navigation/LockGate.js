@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { ConfirmProvider } from '../components/ConfirmProvider';
-import { Concealed, Icon, PrivacyContext, Stack } from '../components/kit';
+import { Concealed, Flash, Icon, PrivacyContext, Stack } from '../components/kit';
 import { useLock } from '../hooks/useLock';
 import { LockScreen } from '../screens/lock/LockScreen';
 import { forgetAddress } from './forgetAddress';
@@ -38,13 +38,17 @@ export function LockGate({ children }) {
   return (
     <Stack flex={1} position="relative">
       <PrivacyContext value={privacy}>
-        <Concealed when={isLocked}>{hasOpened ? children : null}</Concealed>
+        <Concealed when={isLocked}>
+          {hasOpened ? children : null}
+          <Flash />
+        </Concealed>
       </PrivacyContext>
       {isLocked ? (
         <Cover>
           <ConfirmProvider>
             <LockScreen />
           </ConfirmProvider>
+          <Flash isOverApp />{' '}
         </Cover>
       ) : null}
       {isAway && !isLocked ? (

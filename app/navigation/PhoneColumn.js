@@ -1,5 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Flash, Stack } from '../components/kit';
+import { Stack } from '../components/kit';
 import { COLUMN_WIDTH } from '../theme/metrics';
 
 /** Keeps the app phone-wide on a wide screen, and below the status bar. */
@@ -18,7 +18,6 @@ export function PhoneColumn({ children }) {
         <Stack role="main" flex={1} backgroundColor="$page">
           {children}
         </Stack>
-        <Flash />
       </Stack>
     </Stack>
   );

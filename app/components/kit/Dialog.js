@@ -59,7 +59,7 @@ export function Dialog({ title, onClose, tall, isCovered, children }) {
           </Stack>
         </Stack>
       </KeyboardAvoidingView>
-      <Flash inDialog />
+      <Flash isOverApp />
     </Modal>
   );
 }

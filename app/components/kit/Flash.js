@@ -8,25 +8,25 @@ import { announce, LiveRegion } from './screenReader';
 
 const { fontSize, lineHeight } = typeScale.body;
 const TEXT = { fontFamily: fontFamilies.regular, fontSize, lineHeight };
-const openInDialogs = new Set();
+const overApp = new Set();
 
-/** Where messages appear. A dialog is a window above the app's own, so it needs one too. */
-export function Flash({ inDialog }) {
+/** Where messages appear. A dialog or the lock covers the app's own, so each has one for failures. */
+export function Flash({ isOverApp }) {
   const { top } = useSafeAreaInsets();
   const flash = useRef(null);
   useEffect(() => {
-    if (inDialog) openInDialogs.add(flash);
-    return () => void openInDialogs.delete(flash);
-  }, [inDialog]);
+    if (isOverApp) overApp.add(flash);
+    return () => void overApp.delete(flash);
+  }, [isOverApp]);
   return (
     <LiveRegion>
       <FlashMessage
         ref={flash}
-        canRegisterAsDefault={!inDialog}
+        canRegisterAsDefault={!isOverApp}
         position="top"
         floating
         // Below the header, so that Back stays in reach.
-        statusBarHeight={top + CONTROL_HEIGHT}
+        statusBarHeight={Math.max(top, CONTROL_HEIGHT)}
         titleStyle={TEXT}
       />
     </LiveRegion>
@@ -43,5 +43,5 @@ export function showFailure(message) {
   const failure = { message, backgroundColor: palette.light.danger, duration: 6000 };
   showMessage(failure);
   announce(message);
-  openInDialogs.forEach((flash) => flash.current?.showMessage(failure));
+  overApp.forEach((flash) => flash.current?.showMessage(failure));
 }
