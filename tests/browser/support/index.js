@@ -27,6 +27,7 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
   const { url } = server;
   const browser = await launchChromium(browserArgs);
   const pageErrors = [];
+  const laterScreensOf = new Map();
 
   test.after(async () => {
     await browser.close();
@@ -80,6 +81,10 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
     if (now) await context.clock.install({ time: new Date(now) });
     const page = await context.newPage();
     page.on('pageerror', (error) => pageErrors.push(error.message));
+    const arrival = new Promise((resolve) =>
+      page.on('requestfinished', (request) => request.url().includes('/laterScreens-') && resolve()),
+    );
+    laterScreensOf.set(page, arrival);
     await page.goto(url);
     return page;
   }
@@ -90,6 +95,8 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
     await page.getByTestId('auth-password').fill(password);
     await page.getByTestId('auth-submit').click();
     await page.getByTestId('tab-Home').waitFor();
+    // With the service worker blocked, a test that cuts the network at once would lack most screens.
+    await laterScreensOf.get(page);
   }
 
   async function restart() {
