@@ -3,6 +3,12 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
+const AFTER_EXPORT = [
+  'scripts/hint-compilation.js',
+  'scripts/make-installable.js',
+  'scripts/make-offline.js',
+  'scripts/compress-web.js',
+];
 const WEB_SOURCES = [
   'app',
   'assets',
@@ -15,9 +21,7 @@ const WEB_SOURCES = [
   'babel.config.cjs',
   'metro.config.cjs',
   'package-lock.json',
-  'scripts/make-installable.js',
-  'scripts/compress-web.js',
-  'scripts/make-offline.js',
+  ...AFTER_EXPORT,
 ];
 
 export function filesUnder(path) {
@@ -60,9 +64,7 @@ export function buildWeb() {
   whenStale({ stampFile: 'dist/.built', sources, settings }, () => {
     console.log('Building the web app...');
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist']);
-    run('node', ['scripts/make-installable.js']);
-    run('node', ['scripts/make-offline.js']);
-    run('node', ['scripts/compress-web.js']);
+    for (const script of AFTER_EXPORT) run('node', [script]);
   });
   return join(ROOT, 'dist');
 }
