@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { apiUrl } from './app/config/apiUrl';
 import { AppRoot } from './app/navigation/AppRoot';
+import { DemoBanner } from './app/navigation/DemoBanner';
 import { LockGate } from './app/navigation/LockGate';
 import { PhoneColumn } from './app/navigation/PhoneColumn';
 import { Startup } from './app/navigation/Startup';
@@ -25,6 +26,7 @@ export default function App({ openServices = openConfiguredServices }) {
           <StatusBar style="auto" />
           <PhoneColumn>
             <Startup openServices={openServices}>
+              <DemoBanner />
               <LockGate>
                 <AppRoot />
               </LockGate>

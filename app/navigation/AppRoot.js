@@ -2,10 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROFILE_ID } from '../../domain/accounts/records.js';
 import { ConfirmProvider } from '../components/ConfirmProvider';
-import { Stack, Text } from '../components/kit';
 import { useAttempt } from '../hooks/useAttempt';
 import { useRecord } from '../hooks/useRecord';
-import { useServerConfig } from '../hooks/useServerConfig';
 import { useSession } from '../hooks/useSession';
 import { useSettings } from '../hooks/useSettings';
 import { switchLanguage } from '../i18n';
@@ -13,11 +11,10 @@ import OnboardingFlow from '../screens/onboarding/OnboardingFlow';
 import { RootStack } from './RootStack';
 
 export function AppRoot() {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const [{ language }] = useSettings();
   const { user, recoveryCode } = useSession();
   const profile = useRecord('user', PROFILE_ID);
-  const { demo } = useServerConfig();
   const [attempt] = useAttempt();
 
   useEffect(() => {
@@ -25,21 +22,5 @@ export function AppRoot() {
   }, [language, i18n, attempt]);
 
   const isOnboarded = user && profile?.status && !recoveryCode;
-  return (
-    <ConfirmProvider>
-      {demo ? (
-        <Stack
-          testID="demo-banner"
-          backgroundColor="$warningTint"
-          paddingHorizontal="$md"
-          paddingVertical="$xs"
-        >
-          <Text variant="compact" tone="warning" textAlign="center">
-            {t('common.demo')}
-          </Text>
-        </Stack>
-      ) : null}
-      {isOnboarded ? <RootStack key={user.id} /> : <OnboardingFlow />}
-    </ConfirmProvider>
-  );
+  return <ConfirmProvider>{isOnboarded ? <RootStack key={user.id} /> : <OnboardingFlow />}</ConfirmProvider>;
 }
