@@ -1,10 +1,10 @@
 import { object, string } from 'yup';
 import { asciiDigits } from '../typing.js';
 
-export const MIN_LOGIN_LENGTH = 3;
-export const MAX_LOGIN_LENGTH = 254;
+const MIN_LOGIN_LENGTH = 3;
+const MAX_LOGIN_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 
 // Keyboards and contact lists add invisible direction marks and joiners to what they paste.
 const SPACING = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;

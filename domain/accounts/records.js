@@ -3,7 +3,7 @@ import { daySchema, instantSchema } from '../calendar/schemas.js';
 
 export const PROFILE_ID = 'profile';
 export const LANGUAGE_CODES = ['ru', 'uz', 'tg', 'ky', 'hi', 'en'];
-export const WORKER_STATUSES = ['visa', 'patent', 'eaeu'];
+const WORKER_STATUSES = ['visa', 'patent', 'eaeu'];
 
 const optionalText = () => string().nullable();
 const optionalDay = () => daySchema.nullable().min(1, 'invalidDate');

@@ -1,7 +1,6 @@
 export {
   currentDocument,
   documentEditions,
-  editionsOf,
   isOtherPaper,
   isReplaced,
   nextDocumentId,

@@ -14,7 +14,7 @@ export function isRight(item, given) {
   return item.accepted.some((word) => normalizeTyped(word) === normalizeTyped(given));
 }
 
-export const answerText = (item, given) =>
+const answerText = (item, given) =>
   item.kind === 'typed' ? given : item.options.find(({ id }) => id === given)?.text;
 
 export const rightAnswers = (item) =>

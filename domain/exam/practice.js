@@ -2,7 +2,7 @@ import { isInScope } from './blueprint.js';
 import { isDue } from './progress.js';
 import { shuffled, withShuffledOptions } from './shuffle.js';
 
-export const ROUND_LENGTH = 10;
+const ROUND_LENGTH = 10;
 
 const MODE_FILTERS = {
   due: isDue,
