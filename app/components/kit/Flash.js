@@ -8,6 +8,8 @@ import { announce, LiveRegion } from './screenReader';
 
 const { fontSize, lineHeight } = typeScale.body;
 const TEXT = { fontFamily: fontFamilies.regular, fontSize, lineHeight };
+// Sliding in, a message would cross the header and catch a tap meant for Back.
+const fadeIn = (opacity) => ({ opacity });
 const overApp = new Set();
 
 /** Where messages appear. A dialog or the lock covers the app's own, so each has one for failures. */
@@ -25,6 +27,7 @@ export function Flash({ isOverApp }) {
         canRegisterAsDefault={!isOverApp}
         position="top"
         floating
+        transitionConfig={fadeIn}
         // Below the header, so that Back stays in reach.
         statusBarHeight={Math.max(top, CONTROL_HEIGHT)}
         titleStyle={TEXT}
