@@ -145,6 +145,7 @@ test('an official zooms into pages offline, and every way out of Show documents 
 
   await page.reload();
   await unlock(page);
+  await page.getByTestId('shown-passport').waitFor();
   await goBack(page);
   await assertOnlyLock(page);
   await unlock(page);

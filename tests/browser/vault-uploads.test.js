@@ -23,6 +23,10 @@ test('uploads outlast a killed server, lost replies and a restart, and a new pho
   await addPhotos(page, await photos(...widths));
   await reaches(page, 3, 'savedOnPhone');
 
+  // The screen's code must arrive before the server is killed.
+  await page.reload();
+  await reaches(page, 3, 'savedOnPhone');
+
   // Each image meets a server that is killed under its request, and then loses the reply to its retry.
   const attempts = new Map();
   await page.route(IMAGE_CALLS, async (route) => {
@@ -34,7 +38,7 @@ test('uploads outlast a killed server, lost replies and a restart, and a new pho
     await route.abort();
     await comeOnline(page).catch(() => {});
   });
-  await page.reload();
+  await comeOnline(page);
   for (const number of [1, 2, 3]) await reaches(page, number, 'synced');
   assert.equal(attempts.size, 3);
 
