@@ -3,7 +3,7 @@ import { buildWeb, filesUnder, installDependencies } from './lib/prepare.js';
 import { run } from './lib/run.js';
 
 const [name = ''] = process.argv.slice(2);
-// The spec's checks stand in their features' suites, under names that start with "acceptance".
+// The spec's checks stand in their features' suites, in top-level tests whose names start with "acceptance".
 const [prefix, filter] = name === 'acceptance' ? ['', ['--test-name-pattern=^acceptance']] : [name, []];
 const suites = filesUnder('tests/browser').filter(
   (file) => file.endsWith('.test.js') && basename(file).startsWith(prefix),

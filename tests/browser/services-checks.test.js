@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { openSite } from './support/index.js';
 import { openFromMore, patentHolder } from './support/patentHolder.js';
 
-test('checks in the demo', async (t) => {
+test('acceptance 10: checks in the demo', async (t) => {
   const site = await openSite(t, { demo: true });
   const page = await openFromMore(site, await site.newWorker(patentHolder()), 'Checks');
   const card = (kind) => page.getByTestId(`check-${kind}`);

@@ -23,7 +23,7 @@ async function chooseAnswer(page, answer) {
     .waitFor();
 }
 
-test('paying in the demo', async (t) => {
+test('acceptance 6 and 7: paying in the demo', async (t) => {
   const site = await openSite(t, { demo: true });
   const holder = patentHolder();
   const through = (months) => inWords(addDays(addMonths(holder.issueDate, months), -1));
