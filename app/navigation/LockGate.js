@@ -48,7 +48,7 @@ export function LockGate({ children }) {
           <ConfirmProvider>
             <LockScreen />
           </ConfirmProvider>
-          <Flash isOverApp />{' '}
+          <Flash isOverApp />
         </Cover>
       ) : null}
       {isAway && !isLocked ? (
