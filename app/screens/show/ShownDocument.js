@@ -39,7 +39,7 @@ export function ShownDocument({ document, facts, onOpen }) {
             {rows.map(({ name, label, value }) => (
               <Field key={name} label={label} value={value} />
             ))}
-          </Deferred>{' '}
+          </Deferred>
         </Card>
       ) : null}
     </Stack>
