@@ -99,6 +99,13 @@ export default [
       'react/prop-types': 'off',
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'Phones reject text outside a Text element, even a space.',
+        },
+      ],
     },
   },
   {
