@@ -5,7 +5,13 @@ import test from 'node:test';
 import { SHARES_CLIP_WITH, skillOf, SLOTS, topicOf } from '../../domain/exam/blueprint.js';
 import { isRight, normalizeTyped, rightAnswers } from '../../domain/exam/marking.js';
 import { withShuffledOptions } from '../../domain/exam/shuffle.js';
-import { clips, items, readExamData, wholePrompt } from '../../scripts/lib/examBank.js';
+import {
+  clips,
+  items as russianItems,
+  itemTexts,
+  readExamData,
+  wholePrompt,
+} from '../../scripts/lib/examBank.js';
 import { ROOT } from '../../scripts/lib/run.js';
 
 const PICTURE_SLOT = 16;
@@ -19,6 +25,14 @@ const SCRIPTS = {
   en: /[a-z]/i,
 };
 const TRANSLATED = Object.keys(SCRIPTS).filter((language) => language !== 'ru');
+
+const texts = Object.fromEntries(Object.keys(SCRIPTS).map((language) => [language, itemTexts(language)]));
+const inEach = (languages, pick) => Object.fromEntries(languages.map((code) => [code, pick(texts[code])]));
+const items = russianItems.map((item) => ({
+  ...item,
+  translations: inEach(TRANSLATED, (byId) => byId[item.id]),
+  explanation: inEach(Object.keys(SCRIPTS), (byId) => byId[item.id]?.explanation),
+}));
 
 const inSlot = (slot) => items.filter((item) => item.slot === slot);
 const assertAll = (list, holds) =>

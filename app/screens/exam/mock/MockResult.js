@@ -43,8 +43,7 @@ function PartScore({ part }) {
 }
 
 function TaskReview({ task: { item: saved, given, right } }) {
-  const { translations, explanation } = currentEdition(saved, ITEMS) ?? {};
-  const item = { ...saved, translations, explanation };
+  const item = { ...saved, isRetired: !currentEdition(saved, ITEMS) };
   return (
     <Scroller>
       <Stack gap="$md">

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isAnswered, rightAnswers } from '../../../../domain/exam/marking.js';
 import { Icon, Row, Stack, Text, useAnnouncement } from '../../../components/kit';
 import { CLIP_LINES } from '../../../data/exam';
+import { useExamTexts } from '../../../hooks/exam/useExamTexts';
 
 export function verdictKey({ given, right }) {
   if (right) return 'exam.right';
@@ -9,7 +10,8 @@ export function verdictKey({ given, right }) {
 }
 
 export function Feedback({ item, given, right }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const texts = useExamTexts();
   const tone = right ? 'brand' : 'danger';
   const verdict = t(verdictKey({ given, right }));
   const correction = right ? '' : t('exam.rightAnswer', { answer: rightAnswers(item)[0] });
@@ -23,7 +25,7 @@ export function Feedback({ item, given, right }) {
         </Text>
       </Row>
       {correction ? <Text variant="label">{correction}</Text> : null}
-      <Text>{item.explanation?.[i18n.language] ?? t('exam.retired')}</Text>
+      <Text>{item.isRetired ? t('exam.retired') : texts?.items[item.id]?.explanation}</Text>
       {item.article ? (
         <Text variant="caption" tone="muted" lang="ru">
           {item.article}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, PillButton, Stack, Text } from '../../../components/kit';
 import { CLIP_FILES } from '../../../data/exam';
+import { useExamTexts } from '../../../hooks/exam/useExamTexts';
 import { ClipPlayer } from './ClipPlayer';
 import { instructionOf, RUSSIAN_INSTRUCTIONS } from './instructions';
 import { Options } from './Options';
@@ -12,7 +13,8 @@ export function Task({ item, given, isMarked, onAnswer, examRules }) {
   const { t, i18n } = useTranslation();
   const [isTranslated, setTranslated] = useState(false);
   const instruction = instructionOf(item);
-  const translation = isTranslated ? item.translations?.[i18n.language] : undefined;
+  const texts = useExamTexts();
+  const translation = isTranslated ? texts?.items[item.id] : undefined;
   const trueFalse = { true: t('exam.true'), false: t('exam.false') };
   return (
     <Stack testID={`task-${item.id}`} gap={12}>
@@ -34,7 +36,7 @@ export function Task({ item, given, isMarked, onAnswer, examRules }) {
         <Text testID="task-prompt" variant="subheading" lang="ru">
           {item.prompt}
         </Text>
-        {translation ? (
+        {translation?.prompt ? (
           <Text testID="task-translation" tone="link">
             {translation.prompt}
           </Text>

@@ -1,0 +1,7 @@
+import clips from './clips.json';
+import history from './history.json';
+import language from './language.json';
+import law from './law.json';
+import words from './words.json';
+
+export default { items: { ...language, ...history, ...law }, clips, words };

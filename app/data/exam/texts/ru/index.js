@@ -1,0 +1,5 @@
+import history from './history.json';
+import language from './language.json';
+import law from './law.json';
+
+export default { items: { ...language, ...history, ...law }, clips: {}, words: {} };
