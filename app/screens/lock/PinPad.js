@@ -9,7 +9,7 @@ const DIGIT_ROWS = ['123', '456', '789'];
 
 function Key({ name, children, ...rest }) {
   return (
-    <Touchable testID={`pin-${name}`} style={styles.key} {...rest}>
+    <Touchable isRepeatable testID={`pin-${name}`} style={styles.key} {...rest}>
       <Stack
         minHeight={56}
         alignItems="center"

@@ -6,6 +6,7 @@ export function MonthsField({ value, max, onChange, error }) {
   const { t } = useTranslation();
   const step = (name, icon, next) => (
     <IconButton
+      isRepeatable
       testID={`months-${name}`}
       icon={icon}
       label={t(`payment.${name}`)}

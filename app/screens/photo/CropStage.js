@@ -16,6 +16,7 @@ export function CropStage({ picture, busy, onSave, onRetake }) {
   const change = (next) => setCrop(keptInside(next, picture));
   const zoomButton = (name, factor, disabled) => (
     <IconButton
+      isRepeatable
       testID={`photo-${name}`}
       icon={name}
       label={t(`photo.${name}`)}

@@ -12,7 +12,12 @@ export function FullScreenPages({ pages, index: first, onClose }) {
   const [index, setIndex] = useState(first);
   const turn = (step) => pages[index + step] && setIndex(index + step);
   const turnButton = (step, icon, label) => (
-    <IconButton {...{ icon, label }} disabled={!pages[index + step]} onPress={() => turn(step)} />
+    <IconButton
+      isRepeatable
+      {...{ icon, label }}
+      disabled={!pages[index + step]}
+      onPress={() => turn(step)}
+    />
   );
   return (
     <Stack testID="shown-viewer" style={StyleSheet.absoluteFill} backgroundColor="$page">

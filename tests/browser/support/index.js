@@ -20,6 +20,16 @@ function chooseLanguageOnce(language) {
   );
 }
 
+/** A script clicks faster than a finger, so each click is dated a second on. `dblclick()` is a double tap. */
+function spaceOutClicks() {
+  let ahead = 0;
+  const redate = (click) => {
+    if (click.detail < 2) ahead += 1000;
+    Object.defineProperty(click, 'timeStamp', { value: ahead });
+  };
+  window.addEventListener('click', redate, { capture: true });
+}
+
 /** A server and a browser for one test. Each page is a separate phone; an uncaught error in one fails the test. */
 export async function openSite(test, { demo, env, browserArgs } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'work-permit-'));
@@ -77,6 +87,7 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
       ...options,
     });
     context.setDefaultTimeout(45_000);
+    await context.addInitScript(spaceOutClicks);
     if (language) await context.addInitScript(chooseLanguageOnce, language);
     if (now) await context.clock.install({ time: new Date(now) });
     const page = await context.newPage();

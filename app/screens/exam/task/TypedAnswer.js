@@ -8,7 +8,7 @@ const MAX_LENGTH = 40;
 
 function Key({ sign, ...rest }) {
   return (
-    <Touchable {...rest}>
+    <Touchable isRepeatable {...rest}>
       <Stack
         minWidth={44}
         minHeight={44}
