@@ -1,7 +1,9 @@
 import { urgentImageIds } from '../../domain/documents/atHand.js';
 import { purgeEdits } from '../../domain/documents/trash.js';
+import { imageIdsOf } from '../../domain/pages/index.js';
 import { createAccountRepository } from '../database/accountRepository.js';
 import { openImages } from './images/images.js';
+import { SHEETS } from './intake/storageKeys.js';
 import { createLocalValues } from './records/localValues.js';
 import { createRecords } from './records/records.js';
 import { createReplica } from './records/replica.js';
@@ -38,6 +40,7 @@ export async function openAccount({
     client,
     renderPicture,
     urgentIds,
+    unconfirmedIds: () => (localValues.get(SHEETS) ?? []).flatMap(imageIdsOf),
   });
 
   // Only straight after a sync: a phone that is behind could erase what another has restored, and its own

@@ -39,11 +39,11 @@ function sortKeys(_, value) {
 }
 const isSameBody = (a, b) => JSON.stringify(a, sortKeys) === JSON.stringify(b, sortKeys);
 
-/** A page is nothing without its image. Any other record only loses the link to it. */
+/** A page is nothing without its image. Any other absent image costs only the link to it. */
 function withImagesAtHand(row, hasImage) {
   const absent = imageIdsOf(row.body).filter((id) => !hasImage(id));
   if (absent.length === 0) return row;
-  if (row.kind === 'page') return null;
+  if (row.kind === 'page' && absent.includes(row.body.imageId)) return null;
   const kept = Object.entries(row.body).filter(([, value]) => !absent.includes(value));
   return { ...row, body: Object.fromEntries(kept) };
 }

@@ -8,6 +8,9 @@ export function imageIdsOf(body) {
     .filter((id) => typeof id === 'string' && IMAGE_ID.test(id));
 }
 
+/** Readers look for the header in the first kilobyte, and some banks put bytes before it. */
+export const isPdf = (bytes) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
+
 /** A document's pages, without those in the trash. Two offline phones can hand out the same `order`, so the id settles ties. */
 export function pagesOf(pages, documentId) {
   return pages

@@ -1,4 +1,4 @@
-import { number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import { IMAGE_ID } from './index.js';
 
 const pixels = number().required().integer().positive();
@@ -11,6 +11,11 @@ export const recordSchemas = {
     order: number().required().lessThan(Infinity).moreThan(-Infinity),
     width: pixels,
     height: pixels,
+    photoImageId: string().matches(IMAGE_ID),
+    photoSize: object({ width: pixels, height: pixels }).default(undefined),
+    corners: array(array(number().required().min(0).max(1)).required().length(2)).length(4),
+    isBlurred: boolean(),
+    pdfImageId: string().matches(IMAGE_ID),
     trashedAt: string().nullable().max(40),
   }),
 };

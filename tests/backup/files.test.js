@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -158,4 +159,23 @@ test('300 pages pass through one at a time', async () => {
   await opened.run({ onProgress() {} });
   assert.deepEqual(await empty.contents(), await full.contents());
   assert.ok(Math.max(...lengths) < file.size / 50);
+});
+
+test('a page’s PDF is exported and imported byte for byte, and the page outlives its loss', async () => {
+  const [phone, pdfImageId, pdf] = [await openPhone(), randomUUID(), strToU8('%PDF-1.7\n%%EOF\n')];
+  const page = await phone.addPage('insurance-1');
+  await phone.images.addAsIs(pdfImageId, pdf);
+  await phone.records.save('page', page.id, { ...page, pdfImageId });
+  const exported = unzipSync(await phone.exportZip());
+  const name = Object.keys(exported).find((path) => path.endsWith('.pdf'));
+  assert.deepEqual(exported[name], pdf);
+
+  const whole = await openPhone(phone.user);
+  await whole.importZip(zipSync(exported));
+  assert.deepEqual(new Uint8Array(await whole.images.bytes(pdfImageId)), pdf);
+
+  delete exported[name];
+  const without = await openPhone(phone.user);
+  await without.importZip(zipSync(exported));
+  assert.deepEqual(without.records.list('page'), [page]);
 });

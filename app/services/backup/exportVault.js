@@ -1,9 +1,11 @@
 import { strToU8 } from 'fflate';
 import { DATA_FILE, exportedData, imagePaths } from '../../../domain/backup/format.js';
+import { isPdf } from '../../../domain/pages/index.js';
 import { createZipWriter } from './zip.js';
 
 // By the first byte. Pages are JPEG, but a payment provider's receipt need not be.
 const ENDINGS = { 0x89: 'png', 0x52: 'webp' };
+const endingOf = (bytes) => (isPdf(bytes) ? 'pdf' : (ENDINGS[bytes[0]] ?? 'jpg'));
 
 /** Hands the account's ZIP to `write` piece by piece. Resolves to the number of images that were not here. */
 export async function exportVault({ account: { records, images }, write, onProgress, ...about }) {
@@ -15,7 +17,7 @@ export async function exportVault({ account: { records, images }, write, onProgr
   for (const [done, [id, path]] of paths.entries()) {
     onProgress({ done, total: paths.length });
     const bytes = await images.bytes(id);
-    if (bytes) zip.add(`${path}.${ENDINGS[bytes[0]] ?? 'jpg'}`, bytes, 0);
+    if (bytes) zip.add(`${path}.${endingOf(bytes)}`, bytes, 0);
     else missingImageIds.push(id);
   }
   const data = exportedData({ ...about, rows, missingImageIds, exportedAt: records.now() });

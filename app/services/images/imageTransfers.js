@@ -6,9 +6,9 @@ import { createSyncScheduler } from '../sync/syncScheduler.js';
 /**
  * Keeps the stored images in step with the records. Images never change: an edit makes a new one. So the
  * queue needs no table of its own. What is stored and unsent goes up, what records name but the phone lacks
- * comes down through `keep`, and what no record names is dropped.
+ * comes down through `keep`, and what no record names is dropped, unless it is among `unconfirmedIds()`.
  */
-export function createImageTransfers({ store, replica, client, keep, urgentIds }) {
+export function createImageTransfers({ store, replica, client, keep, urgentIds, unconfirmedIds }) {
   // Stored a moment ago, with the record that names them still on its way.
   const awaitingRecord = new Set();
   // The backend's reason, by image. Forgotten at each launch, when they are offered again.
@@ -81,7 +81,8 @@ export function createImageTransfers({ store, replica, client, keep, urgentIds }
   }
 
   async function dropIfUnused(id) {
-    if (!status.get().states.has(id) && !awaitingRecord.has(id)) await store.remove(id);
+    const isUsed = status.get().states.has(id) || awaitingRecord.has(id) || unconfirmedIds().includes(id);
+    if (!isUsed) await store.remove(id);
   }
 
   /** On a weak signal a new phone must not spend its first hour on a contract or on the trash. */

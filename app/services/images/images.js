@@ -1,22 +1,33 @@
 import { fromByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
+import { isPdf } from '../../../domain/pages/index.js';
 import { codedError } from '../../utils/codedError.js';
 import { openImageStore } from './imageStore.js';
 import { createImageTransfers } from './imageTransfers.js';
 
 const PAGE = { maxSide: 2000, quality: 0.85 };
 const THUMBNAIL = { maxSide: 240, quality: 0.7 };
+const NO_THUMBNAIL = { bytes: new Uint8Array(1) };
 
 const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { cause }));
 export const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 
-/** One account's images: stored on this phone, and exchanged with the backend. */
-export async function openImages({ repository, replica, client, renderPicture, urgentIds }) {
+/** One account's images, and the PDFs that some came from: stored on this phone, and exchanged with the backend. */
+export async function openImages({ repository, replica, client, renderPicture, urgentIds, unconfirmedIds }) {
   const store = await openImageStore(repository);
-  const { hold, ...transfers } = createImageTransfers({ store, replica, client, keep, urgentIds });
+  const { hold, ...transfers } = createImageTransfers({
+    store,
+    replica,
+    client,
+    keep,
+    urgentIds,
+    unconfirmedIds,
+  });
 
   async function keep(id, bytes, sentEpoch) {
-    const thumbnail = await renderPicture(asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
+    const thumbnail = isPdf(bytes)
+      ? NO_THUMBNAIL
+      : await renderPicture(asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
     await store.save({ id, bytes, thumbnail: thumbnail.bytes, sentEpoch }).catch((cause) => {
       throw cause.code === 'unauthorized' ? cause : codedError('storageFull', { cause });
     });
@@ -28,13 +39,17 @@ export async function openImages({ repository, replica, client, renderPicture, u
     return keep(id, bytes, null);
   }
 
-  /** Stores the picture at `uri`, after an optional `{rotate}` or `{frame}`. A record must then name it. */
-  async function add(uri, edit) {
-    const { bytes, width, height } = await renderPicture(uri, { ...PAGE, ...edit }).catch(asUnreadable);
+  /** The picture at `uri` as a page's JPEG, after an optional `{rotate}` or `{frame}`. */
+  const render = (uri, edit) => renderPicture(uri, { ...PAGE, ...edit }).catch(asUnreadable);
+
+  /** Stores a JPEG under a new id. A record must then name it. */
+  async function addRendered({ bytes, width, height }) {
     const imageId = uuid();
     await addAsIs(imageId, bytes);
     return { imageId, width, height };
   }
+
+  const add = async (uri, edit) => addRendered(await render(uri, edit));
 
   /** Stores a picture, and has `saveRecord({imageId, width, height})` name it. If that fails, the picture goes. */
   async function addNamed(uri, edit, saveRecord) {
@@ -44,7 +59,9 @@ export async function openImages({ repository, replica, client, renderPicture, u
 
   return {
     ...transfers,
+    render,
     add,
+    addRendered,
     addNamed,
     addAsIs,
     has: (id) => store.get().has(id),

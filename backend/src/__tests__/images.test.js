@@ -46,6 +46,16 @@ test('JPEG, PNG and WebP come back byte for byte, with the type that their bytes
   }
 });
 
+test('a PDF comes back byte for byte, as a download', async (t) => {
+  const { upload, download } = await openWithWorker(t);
+  const pdf = Buffer.from('%PDF-1.7\n%%EOF\n');
+  assert.equal(await upload(ID, pdf), 'stored');
+  const response = await download(ID);
+  assert.equal(response.headers.get('Content-Type'), 'application/pdf');
+  assert.equal(response.headers.get('Content-Disposition'), 'attachment');
+  assert.deepEqual(await bytesOf(response), pdf);
+});
+
 test('a repeated upload is stored once, and cannot change the image', async (t) => {
   const { upload, download, storedIds } = await openWithWorker(t);
   assert.deepEqual(await Promise.all([upload(ID, photo), upload(ID, photo)]), ['stored', 'stored']);

@@ -29,6 +29,6 @@ export function imageRoutes({ sessions, images }) {
     })
     .get('/:id', signedIn(sessions), async (c) => {
       const { contentType, bytes } = await images.get(c.var.user.id, c.req.param('id'));
-      return c.body(bytes, 200, { 'Content-Type': contentType });
+      return c.body(bytes, 200, { 'Content-Type': contentType, 'Content-Disposition': 'attachment' });
     });
 }

@@ -1,4 +1,4 @@
-import { IMAGE_ID, imageIdsOf } from '../../../domain/pages/index.js';
+import { IMAGE_ID, imageIdsOf, isPdf } from '../../../domain/pages/index.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { ownedRecords } from '../db/ownedRecords.js';
 import { seal, unseal } from '../db/sealing.js';
@@ -41,7 +41,8 @@ export function createImages({ db, key, imageStore, serverRecords, config, now }
 
   /** An id holds one image for good: the same bytes again are accepted, and others are not. */
   async function put(userId, id, bytes) {
-    const contentType = await provenContentType(bytes);
+    // A PDF is only kept for its owner. The server never opens it.
+    const contentType = isPdf(bytes) ? 'application/pdf' : await provenContentType(bytes);
     const before = await ownedImages(db, userId).find(id);
     const stored = await open(userId, id, before);
     if (stored?.equals(bytes)) return;

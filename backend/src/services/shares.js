@@ -107,7 +107,9 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
   async function image(token, imageId) {
     const link = await liveLink(token);
     const isShared = link?.copies.some(({ pages }) => pages.some((page) => page.imageId === imageId));
-    return isShared ? images.find(link.userId, imageId) : null;
+    const found = isShared && (await images.find(link.userId, imageId));
+    // A stored PDF was never checked, so no stranger is given one.
+    return found?.contentType?.startsWith('image/') ? found : null;
   }
 
   /** A backup knows nothing of the links that were revoked after it was made. */
