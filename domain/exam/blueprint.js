@@ -14,6 +14,10 @@ export const EXAM_BLUEPRINT = {
 
 export const TOPICS = ['language', 'history', 'law'];
 
+/** An item's `level`: in easier Russian, or worded as the exam words it. */
+export const FIRST_LEVEL = 1;
+export const EXAM_LEVEL = 2;
+
 /** Our own limit for a mock: the test centre's is not published. */
 export const PLAYS_PER_CLIP = 2;
 
@@ -31,9 +35,10 @@ export const SLOTS = SLOT_GROUPS.flatMap(({ slots }) => slots);
 /** The second task of each pair asks about the clip of the first. */
 export const SHARES_CLIP_WITH = { 2: 1, 4: 3 };
 
-const groupOf = (slot) => SLOT_GROUPS.find(({ slots }) => slots.includes(slot));
-export const skillOf = (slot) => groupOf(slot).skill;
-export const topicOf = (slot) => groupOf(slot).topic;
+const GROUPS = new Map(SLOT_GROUPS.flatMap((group) => group.slots.map((slot) => [slot, group])));
+export const skillOf = (slot) => GROUPS.get(slot).skill;
+export const topicOf = (slot) => GROUPS.get(slot).topic;
 
 /** A scope is a topic or a skill. */
 export const isInScope = (slot, scope) => topicOf(slot) === scope || skillOf(slot) === scope;
+export const slotsOf = (scope) => SLOTS.filter((slot) => isInScope(slot, scope));

@@ -1,43 +1,11 @@
-import { EXAM_BLUEPRINT, isInScope, SLOTS, TOPICS, topicOf } from './blueprint.js';
+import { EXAM_BLUEPRINT, SLOTS, slotsOf, TOPICS, topicOf } from './blueprint.js';
+import { sum } from './numbers.js';
+import { passChances } from './passRule.js';
 
 const RECENT_PER_SLOT = 8;
 const ANSWERS_NEEDED_PER_PART = 8;
 // A slot has few answers, so it leans on its topic's rate as if on this many more.
 const TOPIC_WEIGHT = 4;
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-const passMarkOf = (name) => EXAM_BLUEPRINT.parts.find((part) => part.name === name).passMark;
-const slotsOf = (scope) => SLOTS.filter((slot) => isInScope(slot, scope));
-
-/** The chance of each score, from 0 up, on tasks with these chances. */
-function scoreChances(chances) {
-  return chances.reduce(
-    (scores, chance) =>
-      [...scores, 0].map((stay, score) => stay * (1 - chance) + (scores[score - 1] ?? 0) * chance),
-    [1],
-  );
-}
-
-const chanceOfAtLeast = (mark, chances) => sum(scoreChances(chances).slice(Math.max(0, mark)));
-
-/** The chance of passing the exam, and each part alone, given `chanceAt(slot)`. */
-export function passChances(chanceAt) {
-  const parts = EXAM_BLUEPRINT.parts.map(({ name, passMark }) => ({
-    name,
-    chance: chanceOfAtLeast(passMark, slotsOf(name).map(chanceAt)),
-  }));
-  const chanceOf = (name) => parts.find((part) => part.name === name).chance;
-  // Listening counts towards language too, so the two are not independent.
-  const written = slotsOf('language')
-    .filter((slot) => !isInScope(slot, 'listening'))
-    .map(chanceAt);
-  const language = sum(
-    scoreChances(slotsOf('listening').map(chanceAt)).map((chance, heard) =>
-      heard < passMarkOf('listening') ? 0 : chance * chanceOfAtLeast(passMarkOf('language') - heard, written),
-    ),
-  );
-  return { chance: language * chanceOf('history') * chanceOf('law'), parts };
-}
 
 /** Only first answers count, since a repeat measures memory of our item and the exam has other items. */
 function recentFirstAnswers({ items, progress }, slot) {

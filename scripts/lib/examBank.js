@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { TOPICS } from '../../domain/exam/blueprint.js';
+import { EXAM_LEVEL, TOPICS } from '../../domain/exam/blueprint.js';
 import { ROOT } from './run.js';
 
 const DATA = join(ROOT, 'app/data/exam');
@@ -10,14 +10,20 @@ export const readExamData = (file) => JSON.parse(readFileSync(join(DATA, file), 
 export const items = readdirSync(join(DATA, 'bank'))
   .sort()
   .flatMap((file) => readExamData(`bank/${file}`));
+export const examLikeItems = items.filter(({ level }) => level === EXAM_LEVEL);
 /** One language's translations and explanations, by item id. */
 export const itemTexts = (language) =>
   Object.assign({}, ...TOPICS.map((topic) => readExamData(`texts/${language}/${topic}.json`)));
 export const clips = readExamData('clips.json');
 
-/** All the Russian that an item speaks or shows, apart from its options. */
-export function wholePrompt({ clip, passage, prompt, form }) {
-  const spoken = clips.find(({ id }) => id === clip)?.lines.map(({ text }) => text) ?? [];
+/** The Russian that an item shows, apart from its options. */
+export function shownPrompt({ passage, prompt, form }) {
   const formLines = form ? [form.title, ...form.rows.map((row) => row.filter(Boolean).join(': '))] : [];
-  return [...spoken, passage, prompt, ...formLines].filter(Boolean).join('\n');
+  return [passage, prompt, ...formLines].filter(Boolean).join('\n');
+}
+
+/** The same, after what its clip says. */
+export function wholePrompt(item) {
+  const spoken = clips.find(({ id }) => id === item.clip)?.lines.map(({ text }) => text) ?? [];
+  return [...spoken, shownPrompt(item)].join('\n');
 }

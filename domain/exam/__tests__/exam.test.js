@@ -7,7 +7,8 @@ import { isRight, latinLettersIn, markExam } from '../marking.js';
 import { currentEdition, finishedRecords, secondsLeft, startMock, withTask } from '../mock.js';
 import { buildRound } from '../practice.js';
 import { isDue, progressAfter } from '../progress.js';
-import { estimateReadiness, passChances } from '../readiness.js';
+import { passChances } from '../passRule.js';
+import { estimateReadiness } from '../readiness.js';
 
 const now = Date.parse('2027-01-06T09:00:00Z');
 const MINUTE = 60_000;
