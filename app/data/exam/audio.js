@@ -1,5 +1,5 @@
 /* global require */
-// Metro bundles only the assets that a literal require() names, so each clip of clips.json is listed.
+// Written by scripts/make-exam-audio.js: Metro bundles only the assets that a literal require() names.
 export const CLIP_FILES = {
   'dialogue-01': require('../../../assets/exam/audio/dialogue-01.mp3'),
   'dialogue-02': require('../../../assets/exam/audio/dialogue-02.mp3'),
