@@ -2,17 +2,18 @@ import { blobReading } from './blobReading.js';
 import { createImageRepository } from './imageRepository.js';
 import { OWNED_TABLES } from './migrations.js';
 
-const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, state }) => ({
+const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, lineage, state }) => ({
   kind,
   id,
   body: JSON.parse(body),
   stamp,
   baseStamp,
+  lineage: JSON.parse(lineage),
   state,
 });
 
 /**
- * All that one account keeps on this phone. A row is `{kind, id, body, stamp, baseStamp, state}`,
+ * All that one account keeps on this phone. A row is `{kind, id, body, stamp, baseStamp, lineage, state}`,
  * with a null body once deleted.
  */
 export function createAccountRepository(database, owner, blobs = blobReading) {
@@ -45,15 +46,16 @@ export function createAccountRepository(database, owner, blobs = blobReading) {
     /** Rows and the pull cursor move together, so a crash can't skip a page. */
     saveRows: (rows, progress) =>
       asOwner(async ({ run }) => {
-        for (const { kind, id, body, stamp, baseStamp, state } of rows) {
+        for (const { kind, id, body, stamp, baseStamp, lineage, state } of rows) {
           await run(
-            `INSERT OR REPLACE INTO records (owner, kind, id, body, stamp, base_stamp, state)
-             VALUES (?, ?, ?, ?, ?, ?, ?)`,
+            `INSERT OR REPLACE INTO records (owner, kind, id, body, stamp, base_stamp, lineage, state)
+             VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
             kind,
             id,
             body && JSON.stringify(body),
             stamp,
             baseStamp,
+            lineage ? JSON.stringify(lineage) : null,
             state,
           );
         }

@@ -29,6 +29,7 @@ export const MIGRATIONS = [
      bytes BLOB NOT NULL,
      PRIMARY KEY (owner, id)
    );`,
+  'ALTER TABLE records ADD COLUMN lineage TEXT;',
 ];
 
 /** Every table that holds an account's data. The wipe routine empties these. */
