@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 import { asciiDigits } from '../typing.js';
 
 const MIN_LOGIN_LENGTH = 3;
@@ -54,8 +54,21 @@ const newPassword = password.test(
   (value) => !value || value.length >= MIN_PASSWORD_LENGTH,
 );
 
-export const signUpSchema = object({ login: newLogin, password: newPassword });
-export const signInSchema = object({ login, password });
-export const recoverSchema = object({ login, recoveryCode: requiredText(64), password: newPassword });
+const standingToken = string().nullable().max(1024, 'tooLong');
+const willConfirmCode = boolean();
+const recoveryCode = requiredText(64);
+
+export const signUpSchema = object({ login: newLogin, password: newPassword, willConfirmCode });
+export const signInSchema = object({ login, password, standingToken });
+export const recoverSchema = object({
+  login,
+  recoveryCode,
+  password: newPassword,
+  willConfirmCode,
+  standingToken,
+});
 export const refreshSchema = object({ refreshToken: requiredText(512) });
+export const standingSchema = object({ standingToken: standingToken.required('required') });
 export const passwordProofSchema = object({ password });
+export const changePasswordSchema = object({ password, newPassword });
+export const confirmCodeSchema = object({ recoveryCode });

@@ -41,6 +41,12 @@ const TRIES = {
   'POST /api/auth/sign-in': { status: 401, body: { ...INTRUDER, login: WORKER.login } },
   'POST /api/auth/recover': { status: 401, body: { ...WORKER, recoveryCode: 'AAAA-AAAA-AAAA-AAAA' } },
   'POST /api/auth/refresh': ({ grant }) => ({ status: 401, body: { refreshToken: grant.user.id } }),
+  'POST /api/auth/standing': ({ grant }) => ({ status: 200, body: { standingToken: grant.user.id } }),
+  'POST /api/auth/password': { status: 403, body: { ...WORKER, newPassword: INTRUDER.password } },
+  'POST /api/auth/confirm-recovery-code': ({ grant }) => ({
+    status: 409,
+    body: { recoveryCode: grant.recoveryCode },
+  }),
   'POST /api/auth/sign-out': { status: 200 },
   'POST /api/auth/sign-out-others': { status: 403, body: WORKER },
   'POST /api/auth/recovery-code': { status: 403, body: WORKER },

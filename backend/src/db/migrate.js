@@ -5,6 +5,7 @@ import * as images from './migrations/002-images.js';
 import * as shares from './migrations/003-shares.js';
 import * as severalServers from './migrations/004-several-servers.js';
 import * as paymentWatches from './migrations/005-payment-watches.js';
+import * as unconfirmedRecoveryCodes from './migrations/006-unconfirmed-recovery-codes.js';
 
 export const MIGRATIONS = {
   '001-accounts-and-records': accountsAndRecords,
@@ -12,6 +13,7 @@ export const MIGRATIONS = {
   '003-shares': shares,
   '004-several-servers': severalServers,
   '005-payment-watches': paymentWatches,
+  '006-unconfirmed-recovery-codes': unconfirmedRecoveryCodes,
 };
 
 /** Applies all pending migrations or none. A database from a newer release is refused. */

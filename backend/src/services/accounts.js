@@ -1,123 +1,169 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeLogin, normalizeRecoveryCode } from '../../../domain/accounts/index.js';
 import { eraseDeletedRows } from '../db/database.js';
-import { ApiError } from '../errors.js';
-import { hashSecret, matchesHash, newRecoveryCode } from './credentials.js';
+import { ApiError, unauthorized } from '../errors.js';
+import { hashSecret, newRecoveryCode } from './credentials.js';
 
 const wrongCredentials = () => new ApiError(401, 'wrongCredentials');
-const guessesAt = (loginKey, hashColumn) => `${hashColumn} ${loginKey}`;
+// Not 401, which tells the app that its token was refused.
+const wrongPassword = () => new ApiError(403, 'wrongCredentials', { field: 'password' });
+const codeReplaced = () => new ApiError(409, 'recoveryCodeReplaced');
 
-async function newCredentials(password) {
+/** A new recovery code, and the user's columns that go with it. */
+async function issueCode({ willConfirmCode = false } = {}) {
   const recoveryCode = newRecoveryCode();
-  const [passwordHash, recoveryHash] = await Promise.all(
-    [password, normalizeRecoveryCode(recoveryCode)].map(hashSecret),
-  );
-  return { recoveryCode, hashes: { passwordHash, recoveryHash } };
+  const recoveryHash = await hashSecret(normalizeRecoveryCode(recoveryCode));
+  return { recoveryCode, columns: { recoveryHash, recoveryCodeUnconfirmed: Number(willConfirmCode) } };
 }
 
-export function createAccounts({ db, sessions, images, throttle, now }) {
-  /** The attempt is spent before the slow check, so that parallel guesses can't slip under the limit. */
-  async function findProven({ loginKey, hashColumn, secret, address }) {
-    const login = guessesAt(loginKey, hashColumn);
-    const giveBack = await throttle.spend({ loginAtAddress: [login, address], login, address });
-    const user = await db.selectFrom('users').selectAll().where('loginKey', '=', loginKey).executeTakeFirst();
-    if (!(await matchesHash(secret, user?.[hashColumn]))) return null;
-    await giveBack();
-    return user;
+export function createAccounts({ db, sessions, images, guesses, throttle, now }) {
+  const users = () => db.selectFrom('users').selectAll();
+  const findByLogin = (login) => users().where('loginKey', '=', normalizeLogin(login)).executeTakeFirst();
+  const findById = (id) => users().where('id', '=', id).executeTakeFirstOrThrow(unauthorized);
+
+  async function findProven({ login, standingToken }, { hashColumn, secret, address }) {
+    const user = await findByLogin(login);
+    const guess = { user, loginKey: user?.loginKey ?? normalizeLogin(login), hashColumn, secret };
+    return (await guesses.isRight(guess, { address, standingToken })) ? user : null;
   }
 
-  /** Fails if a recovery or a deletion got in while the secret was being checked. */
-  const updateProven = (transaction, user, hashes) =>
+  const findByPassword = (request, address) =>
+    findProven(request, { hashColumn: 'passwordHash', secret: request.password, address });
+
+  /** Fails if a new password or a deletion got in while the secret was being checked. */
+  const updateProven = (transaction, user, columns, refusal = wrongCredentials) =>
     transaction
       .updateTable('users')
-      .set(hashes)
+      .set({ passwordHash: user.passwordHash, ...columns })
       .where('id', '=', user.id)
       .where('passwordHash', '=', user.passwordHash)
       .returning('id')
-      .executeTakeFirstOrThrow(wrongCredentials);
+      .executeTakeFirstOrThrow(refusal);
 
-  async function signUp({ login, password }, address) {
+  /** Starts a session for a proven password. A code that the worker never confirmed is replaced. */
+  async function admit(user) {
+    const issued = user.recoveryCodeUnconfirmed ? await issueCode({ willConfirmCode: true }) : {};
+    const grant = await sessions.start(user, (transaction) =>
+      updateProven(transaction, user, issued.columns),
+    );
+    return { ...grant, recoveryCode: issued.recoveryCode };
+  }
+
+  /** A sign-up or a recovery that went through, but whose reply was lost, is answered like a sign-in. */
+  async function admitRepeat(request, address, refusal) {
+    const mayBeRepeat =
+      request.willConfirmCode && (await findByLogin(request.login))?.recoveryCodeUnconfirmed;
+    const user = mayBeRepeat && (await findByPassword(request, address));
+    if (!user) throw refusal;
+    return admit(user);
+  }
+
+  async function signUp(request, address) {
     await throttle.spend({ signUp: address });
-    const { recoveryCode, hashes } = await newCredentials(password);
-    const createdAt = new Date(now()).toISOString();
+    const [passwordHash, issued] = await Promise.all([hashSecret(request.password), issueCode(request)]);
     const user = await db
       .insertInto('users')
       .values({
         id: randomUUID(),
-        login: login.trim(),
-        loginKey: normalizeLogin(login),
-        ...hashes,
+        login: request.login.trim(),
+        loginKey: normalizeLogin(request.login),
+        passwordHash,
+        ...issued.columns,
         syncEpoch: randomUUID(),
-        createdAt,
+        createdAt: new Date(now()).toISOString(),
       })
       .onConflict((conflict) => conflict.column('loginKey').doNothing())
-      .returning(['id', 'login'])
-      .executeTakeFirstOrThrow(() => new ApiError(409, 'loginTaken', { field: 'login' }));
-    return { ...(await sessions.start(user)), recoveryCode };
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) return admitRepeat(request, address, new ApiError(409, 'loginTaken', { field: 'login' }));
+    return { ...(await sessions.start(user)), recoveryCode: issued.recoveryCode };
   }
 
-  async function signIn({ login, password }, address) {
-    const loginKey = normalizeLogin(login);
-    const user = await findProven({ loginKey, hashColumn: 'passwordHash', secret: password, address });
+  async function signIn(request, address) {
+    const user = await findByPassword(request, address);
     if (!user) throw wrongCredentials();
-    return sessions.start(user, (transaction) =>
-      updateProven(transaction, user, { passwordHash: user.passwordHash }),
-    );
+    return admit(user);
   }
 
   /** Sets a new password and a new code, and signs every other device out. */
-  async function recover({ login, recoveryCode: typedCode, password }, address) {
-    const secret = normalizeRecoveryCode(typedCode);
-    const user = await findProven({
-      loginKey: normalizeLogin(login),
-      hashColumn: 'recoveryHash',
-      secret,
-      address,
-    });
-    if (!user) throw wrongCredentials();
-    const { recoveryCode, hashes } = await newCredentials(password);
-    const grant = await sessions.start(user, async (transaction) => {
-      await updateProven(transaction, user, hashes);
+  async function recover(request, address) {
+    const secret = normalizeRecoveryCode(request.recoveryCode);
+    const user = await findProven(request, { hashColumn: 'recoveryHash', secret, address });
+    if (!user) return admitRepeat(request, address, wrongCredentials());
+    const [passwordHash, issued] = await Promise.all([hashSecret(request.password), issueCode(request)]);
+    const grant = await sessions.start({ ...user, passwordHash }, async (transaction) => {
+      await updateProven(transaction, user, { passwordHash, ...issued.columns });
       await sessions.endAll(user.id, transaction);
     });
-    return { ...grant, recoveryCode };
+    return { ...grant, recoveryCode: issued.recoveryCode };
   }
 
-  async function provePassword(user, password, address) {
-    const loginKey = normalizeLogin(user.login);
-    const proven = await findProven({ loginKey, hashColumn: 'passwordHash', secret: password, address });
-    // Not 401, which tells the app that its token was refused.
-    if (proven?.id !== user.id) throw new ApiError(403, 'wrongCredentials', { field: 'password' });
-    return proven;
+  /** The signed-in worker's row, once they have proved a secret. */
+  async function proveInSession({ user: { id }, sessionId }, guess, refusal) {
+    const user = await findById(id);
+    if (!(await guesses.isRight({ user, ...guess }, { sessionId }))) throw refusal();
+    return user;
   }
 
-  /** For a worker who lost the code, or never saw it because the sign-up's reply was lost. */
-  async function replaceRecoveryCode(user, { password }, address) {
-    const proven = await provePassword(user, password, address);
-    const { recoveryCode, hashes } = await newCredentials(password);
-    await updateProven(db, proven, { recoveryHash: hashes.recoveryHash });
+  const provePassword = (session, secret) =>
+    proveInSession(session, { hashColumn: 'passwordHash', secret }, wrongPassword);
+
+  /** Signs every other device out too. The recovery code stays. */
+  async function changePassword(session, { password, newPassword }) {
+    const user = await provePassword(session, password);
+    const passwordHash = await hashSecret(newPassword);
+    await db.transaction().execute(async (transaction) => {
+      await updateProven(transaction, user, { passwordHash }, wrongPassword);
+      await sessions.endOthers(user.id, session.sessionId, transaction);
+    });
+    return { standingToken: await sessions.newStandingToken({ ...user, passwordHash }, session.sessionId) };
+  }
+
+  async function replaceRecoveryCode(session, { password }) {
+    const user = await provePassword(session, password);
+    const { recoveryCode, columns } = await issueCode();
+    await updateProven(db, user, columns, wrongPassword);
     return { recoveryCode };
   }
 
+  async function confirmRecoveryCode(session, { recoveryCode }) {
+    const guess = { hashColumn: 'recoveryHash', secret: normalizeRecoveryCode(recoveryCode) };
+    const { id, recoveryHash } = await proveInSession(session, guess, codeReplaced);
+    await db
+      .updateTable('users')
+      .set({ recoveryCodeUnconfirmed: 0 })
+      .where('id', '=', id)
+      .where('recoveryHash', '=', recoveryHash)
+      .returning('id')
+      .executeTakeFirstOrThrow(codeReplaced);
+  }
+
   /** It takes the password, so that whoever holds a stolen phone cannot do the same to its owner. */
-  async function signOutOthers({ user, sessionId }, { password }, address) {
-    await provePassword(user, password, address);
-    await sessions.endOthers(user.id, sessionId);
+  async function signOutOthers(session, { password }) {
+    const { id } = await provePassword(session, password);
+    await sessions.endOthers(id, session.sessionId);
   }
 
   /** Every table that names the account loses its rows with the user's. */
-  async function remove(user, { password }, address) {
-    const { loginKey } = await provePassword(user, password, address);
+  async function remove(session, { password }) {
+    const user = await provePassword(session, password);
     await images.removeAll(user.id, (transaction) =>
       transaction.deleteFrom('users').where('id', '=', user.id).execute(),
     );
-    await throttle.forget([
-      user.id,
-      guessesAt(loginKey, 'passwordHash'),
-      guessesAt(loginKey, 'recoveryHash'),
-    ]);
+    await guesses.forget(user);
     await eraseDeletedRows(db);
   }
 
-  return { signUp, signIn, recover, replaceRecoveryCode, signOutOthers, remove };
+  return {
+    signUp,
+    signIn,
+    /** For the demo, whose visitors can change the shared account's password. */
+    signInUnchecked: async (login) => admit(await findByLogin(login)),
+    recover,
+    changePassword,
+    replaceRecoveryCode,
+    confirmRecoveryCode,
+    signOutOthers,
+    remove,
+  };
 }

@@ -3,6 +3,7 @@ import { createProviders } from '../providers/index.js';
 import { createAccounts } from './accounts.js';
 import { createAssistant } from './assistant.js';
 import { createFactReader } from './facts.js';
+import { createGuesses } from './guesses.js';
 import { createIdleSync } from './idleSync.js';
 import { createImageStore } from './imageStore.js';
 import { createChecks } from './checks.js';
@@ -21,9 +22,10 @@ import { createTokens } from './tokens.js';
 export async function createServices({ db, config, log, now = Date.now }) {
   const key = await loadDataKey(db, config);
   const tokens = await createTokens({ db, key, secret: config.tokenSecret, now });
-  const sessions = createSessions({ db, tokens, now });
+  const sessions = createSessions({ db, key, tokens, now });
   const serverRecords = createServerRecords({ db, key, now });
   const throttle = createThrottle({ db, key, config, now });
+  const guesses = createGuesses({ tokens, throttle });
   const imageStore = createImageStore({ db, config, now });
   const images = createImages({ db, key, imageStore, serverRecords, config, now });
   const reference = createReference({ db, now });
@@ -51,7 +53,7 @@ export async function createServices({ db, config, log, now = Date.now }) {
     requestRate: createRequestRate({ throttle, config, now }),
     idleSync: createIdleSync({ db, reference, now }),
     imageStore,
-    accounts: createAccounts({ db, sessions, images, throttle, now }),
+    accounts: createAccounts({ db, sessions, images, guesses, throttle, now }),
     images,
     reference,
     shares: createShares({ db, key, serverRecords, images, readFacts, now }),

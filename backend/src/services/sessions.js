@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { ApiError, unauthorized } from '../errors.js';
 import { createGrantCount } from './grantCount.js';
 
@@ -11,31 +11,42 @@ export const REFRESH_LIFETIME_MS = 180 * 86_400_000;
  * previous refresh token stays good until the new generation is first used, since on a weak signal the
  * reply that carries it may never arrive.
  */
-export function createSessions({ db, tokens, now }) {
+export function createSessions({ db, key, tokens, now }) {
   const grantCount = createGrantCount(db);
   const instant = (offsetMs = 0) => new Date(now() + offsetMs).toISOString();
   const update = (sessionId) => db.updateTable('sessions').where('id', '=', sessionId);
   const end = (sessionId) => db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 
-  async function grant({ id, login }, sessionId, generation) {
+  const keyedHash = (text) => createHmac('sha256', key).update(text).digest('hex');
+  const passwordDigestOf = ({ passwordHash }) => keyedHash(`standing ${passwordHash}`).slice(0, 32);
+
+  const signStanding = (user, sessionId, serial) =>
+    tokens.sign('standing', { userId: user.id, sessionId, serial, passwordDigest: passwordDigestOf(user) });
+
+  const newStandingToken = async (user, sessionId) => signStanding(user, sessionId, await grantCount.next());
+
+  async function grant(user, sessionId, generation) {
+    const { id, login } = user;
     const claims = { userId: id, sessionId, generation };
     const serial = await grantCount.next();
     return {
       accessToken: await tokens.sign('access', claims, ACCESS_LIFETIME_MS),
       refreshToken: await tokens.sign('refresh', { ...claims, serial }, REFRESH_LIFETIME_MS),
+      standingToken: await signStanding(user, sessionId, serial),
+      storeSecret: keyedHash(`device store ${id}`),
       user: { id, login },
     };
   }
 
   // Read on every request, so that sign-out and deletion don't wait for a token to expire.
   async function find(sessionId) {
-    const { usedGeneration, ...user } = await db
+    const { usedGeneration, passwordHash, ...user } = await db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'login', 'createdAt', 'usedGeneration'])
+      .select(['users.id', 'login', 'createdAt', 'usedGeneration', 'passwordHash'])
       .where('sessions.id', '=', sessionId)
       .executeTakeFirstOrThrow(unauthorized);
-    return { user, usedGeneration };
+    return { user, usedGeneration, passwordHash };
   }
 
   const markUsed = (sessionId, generation) =>
@@ -72,7 +83,7 @@ export function createSessions({ db, tokens, now }) {
     if (await wasDeleted(claims)) throw new ApiError(401, 'unauthorized', { accountDeleted: true });
     if (tokens.hasExpired(claims)) throw unauthorized();
     const { sessionId, generation } = claims;
-    const { user, usedGeneration } = await find(sessionId);
+    const { user, usedGeneration, passwordHash } = await find(sessionId);
     // One generation behind can be a request that arrived late. Further behind, someone has a copy.
     if (generation < usedGeneration - 1) await end(sessionId);
     if (generation < usedGeneration) throw unauthorized();
@@ -80,16 +91,29 @@ export function createSessions({ db, tokens, now }) {
     await update(sessionId)
       .set({ expiresAt: instant(REFRESH_LIFETIME_MS) })
       .execute();
-    return grant(user, sessionId, generation + 1);
+    return grant({ ...user, passwordHash }, sessionId, generation + 1);
+  }
+
+  /** Tells a phone, signed in or not, what has become of an account since its last grant. */
+  async function standing(standingToken) {
+    const claims = await tokens.read('standing', standingToken);
+    if (!claims) return { standing: 'unknown' };
+    const user = await db
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', claims.userId)
+      .executeTakeFirst();
+    if (!user) return { standing: (await wasDeleted(claims)) ? 'deleted' : 'unknown' };
+    return { standing: passwordDigestOf(user) === claims.passwordDigest ? 'current' : 'passwordChanged' };
   }
 
   const endAll = (userId, transaction) =>
     transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
 
-  const endOthers = (userId, sessionId) =>
-    db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', sessionId).execute();
+  const endOthers = (userId, sessionId, transaction = db) =>
+    transaction.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', sessionId).execute();
 
   const sweep = () => db.deleteFrom('sessions').where('expiresAt', '<', instant()).execute();
 
-  return { start, authenticate, refresh, end, endAll, endOthers, sweep };
+  return { start, authenticate, refresh, standing, newStandingToken, end, endAll, endOthers, sweep };
 }

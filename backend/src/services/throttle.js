@@ -9,6 +9,9 @@ const MINUTE_MS = 60_000;
 export const LIMITS = {
   loginAtAddress: { attempts: 10, windowMs: 15 * MINUTE_MS },
   login: { attempts: 50, windowMs: 60 * MINUTE_MS },
+  loginOnPhone: { attempts: 10, windowMs: 15 * MINUTE_MS },
+  loginOnKnownPhones: { attempts: 100, windowMs: 60 * MINUTE_MS },
+  loginInSession: { attempts: 10, windowMs: 15 * MINUTE_MS },
   address: { attempts: 200, windowMs: 15 * MINUTE_MS },
   signUp: { attempts: 200, windowMs: 60 * MINUTE_MS },
 };

@@ -23,7 +23,7 @@ function unlessRefused(error) {
   if (!(error instanceof errors.JOSEError)) throw error;
 }
 
-/** Signed tokens. `use` (access or refresh) keeps one sort from passing as the other. */
+/** Signed tokens. `use` (access, refresh or standing) keeps one sort from passing as the other. */
 export async function createTokens({ db, key, secret, now }) {
   const bytes = secret ? Buffer.from(secret) : await storedSecret(db, key);
   const signingKey = await subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, [
@@ -33,17 +33,26 @@ export async function createTokens({ db, key, secret, now }) {
   // A phone sends one token some thirty times, and what a signature proves never changes.
   const verified = new Map();
 
-  const sign = (use, { userId, sessionId, generation, serial }, lifetimeMs) =>
-    new SignJWT({ sid: sessionId, gen: generation, serial })
+  /** Without `lifetimeMs`, the token never expires. */
+  function sign(use, { userId, sessionId, generation, serial, passwordDigest }, lifetimeMs) {
+    const token = new SignJWT({ sid: sessionId, gen: generation, serial, passwordDigest })
       .setProtectedHeader({ alg: ALGORITHM })
       .setSubject(userId)
-      .setAudience(use)
-      .setExpirationTime(new Date(now() + lifetimeMs))
-      .sign(signingKey);
+      .setAudience(use);
+    if (lifetimeMs) token.setExpirationTime(new Date(now() + lifetimeMs));
+    return token.sign(signingKey);
+  }
 
   async function verify(token) {
-    const { aud, exp, sub, sid, gen, serial } = (await jwtVerify(token, signingKey, VERIFYING)).payload;
-    const claims = { use: aud, expiresAt: exp * 1000, userId: sub, sessionId: sid, generation: gen, serial };
+    const {
+      aud,
+      exp = Infinity,
+      sub,
+      sid,
+      gen,
+      ...rest
+    } = (await jwtVerify(token, signingKey, VERIFYING)).payload;
+    const claims = { ...rest, use: aud, expiresAt: exp * 1000, userId: sub, sessionId: sid, generation: gen };
     if (verified.size >= MAX_VERIFIED) verified.clear();
     verified.set(token, claims);
     return claims;
