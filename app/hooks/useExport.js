@@ -4,14 +4,14 @@ import { exportVault } from '../services/backup/exportVault';
 import { useAccount } from './useAccount';
 import { useFacts } from './useFacts';
 import { useSession } from './useSession';
-import { useSettings } from './useSettings';
+import { useReminderSettings } from './reminders/useReminderSettings';
 
 /** `start()` makes the ZIP and hands it over. `outcome` is then `{name, missing}`. */
 export function useExport() {
   const account = useAccount();
   const facts = useFacts();
   const { user } = useSession();
-  const [{ reminderDays }] = useSettings();
+  const [{ reminderDays }] = useReminderSettings();
   const [progress, onProgress] = useState(null);
   const [outcome, setOutcome] = useState(null);
 

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReminderSettings } from './reminders/useReminderSettings';
 import { useGo } from './useGo';
 import { useReminderPlan } from './useReminderPlan';
 import { useReminderText } from './useReminderText';
 import { useReminders } from './useReminders';
 import { useSession } from './useSession';
-import { useSettings } from './useSettings';
+import { useToday } from './useToday';
 
 /**
  * Hands the plan to the system at launch and after each change, and follows taps.
@@ -15,19 +16,21 @@ export function useReminderDelivery() {
   const { t } = useTranslation();
   const reminders = useReminders();
   const accountId = useSession().user?.id;
-  const [{ notificationsOn }] = useSettings();
-  const { upcoming } = useReminderPlan();
+  const [{ notificationsOn }] = useReminderSettings();
+  const today = useToday();
+  const { upcoming, passed } = useReminderPlan();
   const describe = useReminderText();
   const go = useGo();
 
   // Compared as text, so that an edit which moves no reminder costs no call to the system.
   const planJson = JSON.stringify({
+    today,
     channelName: t('reminders.channel'),
-    reminders: (notificationsOn ? upcoming : []).map(({ id, day, deadline, daysBefore }) => ({
+    reminders: (notificationsOn ? [...passed, ...upcoming] : []).map(({ id, day, deadline, daysBefore }) => ({
       id,
       day,
       dueDate: deadline.dueDate,
-      ...describe(deadline, daysBefore),
+      ...describe(deadline, Math.min(daysBefore, deadline.daysLeft)),
     })),
   });
 

@@ -13,6 +13,7 @@ import { randomHex } from '../utils/randomHex';
 import { secrets } from './platform/secrets';
 import { clearTemporaryFilesWith } from './platform/temporaryFiles';
 import { createReference } from './reference';
+import { inheritReminderSettings } from './reminders/reminderSettings';
 import { remindersOf } from './reminders/remindersOf';
 import { createServerConfig } from './serverConfig';
 import { createSession, forgetSession } from './session/session';
@@ -55,6 +56,7 @@ export async function createServices({ apiUrl, adapter }) {
         blobReading,
         onReferenceVersion,
       });
+      await inheritReminderSettings(account, settings.get());
       return { ...account, lock: createLock({ localValues: account.localValues, isRestored }) };
     },
   });

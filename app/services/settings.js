@@ -5,8 +5,7 @@ const KEY = 'settings';
 const DEFAULTS = {
   language: null,
   disclaimerAcceptedAt: null,
-  reminderDays: [30, 7, 1],
-  notificationsOn: true,
+  disclaimerAcceptedBy: null,
 };
 
 /** This phone's settings, whichever account is open. */

@@ -4,13 +4,16 @@ const IOS_PENDING_LIMIT = 64;
 const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 
 const tapListeners = new Set();
+const isDue = ({ trigger }) => Number(trigger.date) <= Date.now();
 
 const phone = {
   reset() {
+    tapListeners.clear();
     Object.assign(phone, {
       permission: 'undetermined',
       answerToPrompt: 'granted',
       pending: new Map(),
+      alarms: new Set(),
       shown: [],
       tray: [],
       channels: new Map(),
@@ -21,12 +24,24 @@ const phone = {
   /** Delivers whatever is due by the clock, as the system does whether or not the app runs. */
   deliverDue() {
     for (const request of [...phone.pending.values()]) {
-      if (Number(request.trigger.date) > Date.now()) continue;
+      if (!isDue(request) || !phone.alarms.has(request.identifier)) continue;
       phone.pending.delete(request.identifier);
       show(request);
     }
   },
+  /** Android clears the alarms and the tray. The library's own list (ExpoSchedulingDelegate.kt) stays. */
+  forceStop() {
+    phone.alarms.clear();
+    phone.tray = [];
+  },
+  /** On Android the library drops what is past, unshown, and sets the other alarms again. */
+  boot() {
+    phone.tray = [];
+    phone.pending = new Map([...phone.pending].filter(([, request]) => !isDue(request)));
+    phone.alarms = new Set(phone.pending.keys());
+  },
   tap(request) {
+    phone.tray = phone.tray.filter((shown) => shown !== request);
     const response = {
       actionIdentifier: DEFAULT_ACTION_IDENTIFIER,
       notification: { date: Date.now(), request },
@@ -79,9 +94,11 @@ export default {
     // Like the real library, a trigger without its type fires at once, and requests over the limit are lost.
     if (trigger?.type !== 'date') show(request);
     else if (phone.pending.size < IOS_PENDING_LIMIT) phone.pending.set(identifier, request);
+    phone.alarms.add(identifier);
     return identifier;
   },
   getAllScheduledNotificationsAsync: async () => [...phone.pending.values()],
+  getPresentedNotificationsAsync: async () => phone.tray.map((request) => ({ request })),
   async cancelScheduledNotificationAsync(identifier) {
     phone.pending.delete(identifier);
   },

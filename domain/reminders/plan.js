@@ -22,6 +22,7 @@ function remindersOf(deadline, leadDays) {
 /**
  * The one plan behind notifications and the in-app banner.
  * `upcoming` holds the reminders from today on, soonest first, as many as a phone keeps.
+ * `passed` holds each deadline's latest reminder if that was before today, in case the phone never showed it.
  * `pressing` holds the deadlines whose first reminder day has come, and those due today or overdue.
  */
 export function planReminders({ deadlines, leadDays, today }) {
@@ -32,6 +33,14 @@ export function planReminders({ deadlines, leadDays, today }) {
       .filter((reminder) => reminder.day >= today)
       .sort(soonestFirst)
       .slice(0, MAX_SCHEDULED),
+    passed: deadlines
+      .flatMap((deadline) =>
+        remindersOf(deadline, leadDays)
+          .filter(({ day }) => day <= today)
+          .sort(soonestFirst)
+          .slice(-1),
+      )
+      .filter(({ day }) => day < today),
     pressing: deadlines.filter((deadline) => deadline.dueDate <= horizon).sort(byDueDate),
   };
 }

@@ -1,22 +1,19 @@
 // Longer than a local day can last, even for a worker who flies west.
-const REMEMBER_DELIVERED_MS = 48 * 60 * 60 * 1000;
+const REMEMBER_SHOWN_MS = 48 * 60 * 60 * 1000;
 
 const sameMessage = (a, b) => a.fireAt === b.fireAt && a.title === b.title && a.body === b.body;
 
 /**
- * What to change so that the system holds exactly the wanted messages (`{id, fireAt, title, body}`).
+ * What to change so that the system holds exactly the wanted messages (`{id, fireAt, title, body, isPassed}`).
  *
- * `handedOver` maps the id of each message given to the system to its time. The system reports no deliveries, so
- * a message counts as delivered when that time has passed and it is no longer pending. One that is still pending
- * after its time (Android delays alarms) is taken back and shown now.
+ * `shown` maps the id of each message that is known to have appeared to the time of that news. `handedOver` lists
+ * the ids given to the system. A message whose time has come and that is not known to have appeared is shown now,
+ * but one of an earlier day (`isPassed`) only if the system had it, and so failed to show it.
  */
-export function reconcileReminders({ wanted, pending, handedOver, now }) {
+export function reconcileReminders({ wanted, pending, handedOver, shown, now }) {
   const pendingById = new Map(pending.map((message) => [message.id, message]));
-  const delivered = Object.entries(handedOver).filter(
-    ([id, time]) => time <= now && now - time < REMEMBER_DELIVERED_MS && !pendingById.has(id),
-  );
-  const deliveredIds = new Set(delivered.map(([id]) => id));
-  const owed = wanted.filter((message) => !deliveredIds.has(message.id));
+  const wasHandedOver = (id) => handedOver.includes(id) || pendingById.has(id);
+  const owed = wanted.filter(({ id, isPassed }) => !(id in shown) && (!isPassed || wasHandedOver(id)));
   const future = owed.filter((message) => message.fireAt > now);
   const kept = future.filter(
     (message) => pendingById.has(message.id) && sameMessage(message, pendingById.get(message.id)),
@@ -28,6 +25,6 @@ export function reconcileReminders({ wanted, pending, handedOver, now }) {
     schedule: future.filter((message) => !keptIds.has(message.id)),
     showNow: owed.filter((message) => message.fireAt <= now),
     kept,
-    delivered: Object.fromEntries(delivered),
+    shownLately: Object.fromEntries(Object.entries(shown).filter(([, at]) => now - at < REMEMBER_SHOWN_MS)),
   };
 }

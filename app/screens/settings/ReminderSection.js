@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { LEAD_DAY_CHOICES, REMINDER_HOUR } from '../../../domain/reminders/index.js';
 import { Card, CheckRow, Notice, Stack, Text } from '../../components/kit';
+import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNotifications } from '../../hooks/useNotifications';
-import { useSettings } from '../../hooks/useSettings';
 import { NotificationHelp } from '../reminders/NotificationHelp';
 
 export function ReminderSection() {
   const { t } = useTranslation();
-  const [{ reminderDays }, updateSettings] = useSettings();
+  const [{ reminderDays }, updateSettings] = useReminderSettings();
   const { notificationsOn, worksWhenClosed, obstacle, turnOn, turnOff } = useNotifications();
   const [attempt] = useAttempt();
 

@@ -3,6 +3,7 @@ import { Text } from '../../components/kit';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { AccountSection } from './AccountSection';
+import { BatterySaverHelp } from './BatterySaverHelp';
 import { LanguageSection } from './LanguageSection';
 import { ProfileSection } from './ProfileSection';
 import { ReminderSection } from './ReminderSection';
@@ -18,6 +19,7 @@ export default function SettingsScreen({ route }) {
       <ReminderSection />
       <Deferred>
         <ScheduledList />
+        <BatterySaverHelp />
         <VaultSection />
         <AccountSection />
         <Text variant="caption" tone="muted">

@@ -18,7 +18,8 @@ function toMessage(reminder, accountId) {
     ...reminder,
     id: `${accountId}/${reminder.id}`,
     accountId,
-    fireAt: localTime(reminder.day, REMINDER_HOUR),
+    fireAt: localTime(reminder.day, reminder.hour ?? REMINDER_HOUR),
+    isPassed: localTime(reminder.day, END_OF_DAY) <= Date.now(),
   };
 }
 
@@ -43,15 +44,13 @@ export function createReminders({ storage, session, notifier = createNotifier() 
   }
 
   async function reconcile() {
-    if (!accountId || !plan) return;
+    // When the app wakes up, the plan's wording can be days old, and a new plan is on its way.
+    if (!accountId || !plan || localTime(plan.today, END_OF_DAY) <= Date.now()) return;
     const owner = accountId;
     const { reminders, channelName } = plan;
     await notifier.prepare(channelName);
     const allowed = (await notifier.permission()) === 'granted';
-    const wanted = (allowed ? reminders : [])
-      // The plan can be a day old at the moment when the app wakes up.
-      .filter(({ day }) => localTime(day, END_OF_DAY) > Date.now())
-      .map((reminder) => toMessage(reminder, owner));
+    const wanted = (allowed ? reminders : []).map((reminder) => toMessage(reminder, owner));
     const allAccepted = await applyMessages({ notifier, storage, accountId: owner, wanted });
 
     const scheduled = (await notifier.listPending()).sort((a, b) => a.fireAt - b.fireAt);
@@ -60,6 +59,13 @@ export function createReminders({ storage, session, notifier = createNotifier() 
   }
 
   const refresh = () => inTurn(reconcile);
+
+  /** A force-stop clears Android's alarms, though they stay listed. This needs no plan, so it runs under the PIN too. */
+  async function armAgain() {
+    for (const message of await notifier.listPending())
+      if (message.fireAt > Date.now()) await notifier.schedule(message);
+  }
+  if (notifier.canLoseMessages) inTurn(armAgain);
 
   async function withdraw(owner, isDeleted) {
     wakeFor(null);
@@ -85,7 +91,7 @@ export function createReminders({ storage, session, notifier = createNotifier() 
     refresh,
     worksWhenClosed: notifier.worksWhenClosed,
 
-    /** Takes `{channelName, reminders: [{id, day, dueDate, title, body, route}]}`. Anything else scheduled is cancelled. */
+    /** Takes `{today, channelName, reminders: [{id, day, hour?, dueDate?, title, body, route}]}`. Anything else scheduled is cancelled. */
     setPlan(next) {
       plan = next;
       return refresh();

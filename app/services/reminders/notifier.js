@@ -29,19 +29,29 @@ async function permission() {
 
 /** The phone's notifications. A message is `{id, title, body, fireAt}`, and its other keys come back with a tap. */
 export function createNotifier() {
+  const noticedIds = new Set();
+  const notice = (notification) => notification && noticedIds.add(notification.request.identifier);
+  Notifications.addNotificationResponseReceivedListener(({ notification }) => notice(notification));
+  notice(Notifications.getLastNotificationResponse()?.notification);
   // Without a handler, a notification that arrives while the app is open is dropped.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: async (notification) => {
+      notice(notification);
+      return { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+    },
   });
 
   return {
     worksWhenClosed: true,
+    // At boot, what fell due while an Android phone was off is dropped, and then looks like what was shown.
+    canLoseMessages: isAndroid(),
     permission,
+
+    /** The ids of the messages that are in the tray, were tapped, or arrived while the app was open. */
+    async listNoticed() {
+      (await Notifications.getPresentedNotificationsAsync()).forEach(notice);
+      return [...noticedIds];
+    },
 
     // Android 13 shows its permission prompt only once a channel exists.
     async prepare(channelName) {

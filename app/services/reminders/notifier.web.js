@@ -9,6 +9,8 @@ export function createNotifier() {
 
   return {
     worksWhenClosed: false,
+    canLoseMessages: true,
+    listNoticed: async () => shown.map(({ tag }) => tag),
     prepare: async () => {},
     permission: async () => (supported ? PERMISSIONS[window.Notification.permission] : 'unsupported'),
     askPermission: async () => supported && window.Notification.requestPermission(),

@@ -21,6 +21,14 @@ test("today's reminder is kept and earlier ones are not", () => {
   assert.deepEqual(daysOf(plan([deadline('visa', 7), deadline('late', -2)])), [TODAY, '2027-01-12']);
 });
 
+test("of the reminders that have passed, only a deadline's latest is kept, unless it has one today", () => {
+  const { passed } = plan([deadline('visa', 5), deadline('patent', 7), deadline('far', 40)]);
+  assert.deepEqual(
+    passed.map(({ id }) => id),
+    ['visa/2027-01-11/7'],
+  );
+});
+
 test('a repeated lead time gives one reminder, and no lead time gives none', () => {
   assert.equal(plan([deadline('visa', 9)], { leadDays: [7, 7] }).upcoming.length, 1);
   assert.equal(plan([deadline('visa', 9)], { leadDays: [] }).upcoming.length, 0);
@@ -39,7 +47,7 @@ test('a deadline presses from its first reminder on, overdue ones first', () => 
   );
 });
 
-test('case 15: of 72 reminders the soonest 64 are planned, and a later launch refills the plan', () => {
+test('of 72 reminders the soonest 64 are planned, and a later launch refills the plan', () => {
   const deadlines = Array.from({ length: 24 }, (_, index) => deadline(`d${index}`, 300 - index * 10));
   const everyDay = deadlines
     .flatMap(({ dueDate }) => [30, 7, 1].map((days) => addDays(dueDate, -days)))
@@ -53,7 +61,7 @@ test('case 15: of 72 reminders the soonest 64 are planned, and a later launch re
 const NOW = 1000;
 const message = (id, fireAt, title = 'Visa') => ({ id, fireAt, title, body: 'Deadline' });
 const reconcile = (state) =>
-  reconcileReminders({ wanted: [], pending: [], handedOver: {}, now: NOW, ...state });
+  reconcileReminders({ wanted: [], pending: [], handedOver: [], shown: {}, now: NOW, ...state });
 
 test('only what differs is cancelled or scheduled', () => {
   const { cancel, schedule } = reconcile({
@@ -81,7 +89,7 @@ test('a passed reminder is shown now unless the system delivered it', () => {
   const { showNow, cancel } = reconcile({
     wanted: [message('new', 900), message('delivered', 900), message('delayed', 900)],
     pending: [message('delayed', 900)],
-    handedOver: { delivered: 900, delayed: 900 },
+    shown: { delivered: 900 },
   });
   assert.deepEqual(
     showNow.map(({ id }) => id),
@@ -91,10 +99,10 @@ test('a passed reminder is shown now unless the system delivered it', () => {
 });
 
 test('a reminder delivered in Tashkent does not come again at 09:00 in Moscow', () => {
-  assert.deepEqual(reconcile({ wanted: [message('visa', 2000)], handedOver: { visa: 900 } }).schedule, []);
+  assert.deepEqual(reconcile({ wanted: [message('visa', 2000)], shown: { visa: 900 } }).schedule, []);
 });
 
 test('a future reminder that the system lost is scheduled again', () => {
   const wanted = [message('visa', 2000)];
-  assert.deepEqual(reconcile({ wanted, handedOver: { visa: 2000 } }).schedule, wanted);
+  assert.deepEqual(reconcile({ wanted, handedOver: ['visa'] }).schedule, wanted);
 });

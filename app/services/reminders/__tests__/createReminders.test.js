@@ -12,7 +12,8 @@ const { phone } = notifications;
 const TODAY = '2027-01-06';
 const BOTIR = { user: { id: 'botir' }, lastLogin: 'botir' };
 
-const planOf = (reminders) => ({
+const planOf = (reminders, today = TODAY) => ({
+  today,
   channelName: 'Deadlines',
   reminders: reminders.map(({ id, day }) => ({ id, day, title: 'Visa ends', body: 'Soon', route: ['Path'] })),
 });
@@ -24,6 +25,11 @@ async function launch(plan = TODAYS_PLAN, notifier = createNotifier()) {
   const reminders = createReminders({ session, notifier, storage: createJsonStorage(AsyncStorage) });
   await reminders.setPlan(plan);
   return { reminders, session };
+}
+
+function launchOn(today) {
+  setClock('10:00', today);
+  return launch({ ...TODAYS_PLAN, today });
 }
 
 beforeEach(() => {
@@ -72,18 +78,17 @@ test('a reminder cancelled by a sign-out before 09:00 still fires after signing 
   expect(phone.shown).toHaveLength(1);
 });
 
-test("yesterday's reminder is dropped", async () => {
-  setClock('07:00', '2027-01-07');
-  await launch();
+test("yesterday's reminder is dropped if it was never set", async () => {
+  await launchOn('2027-01-07');
   expect(phone.shown).toEqual([]);
 });
 
-test('case 15: 64 of 72 reminders are scheduled, and the next launch refills them', async () => {
+test('64 of 72 reminders are scheduled, and the next launch refills them', async () => {
   const deadlines = Array.from({ length: 24 }, (_, index) => ({
     id: `d${index}`,
     dueDate: addDays(TODAY, 40 + index * 10),
   }));
-  const planOn = (today) => planOf(planReminders({ deadlines, leadDays: [30, 7, 1], today }).upcoming);
+  const planOn = (today) => planOf(planReminders({ deadlines, leadDays: [30, 7, 1], today }).upcoming, today);
   await launch(planOn(TODAY));
   expect(phone.pending.size).toBe(64);
 
@@ -136,3 +141,39 @@ test('a muted Android channel counts as no permission', async () => {
   const { reminders } = await launch();
   expect(reminders.get().permission).toBe(Platform.OS === 'android' ? 'blocked' : 'granted');
 });
+
+if (Platform.OS === 'android') {
+  test('a launch after a force-stop arms every reminder again, even before the PIN is typed', async () => {
+    await launch();
+    phone.forceStop();
+    await launch(null);
+    setClock('09:00');
+    phone.deliverDue();
+    expect(phone.shown).toHaveLength(1);
+  });
+
+  test.each([
+    ['boot', TODAY],
+    ['boot', '2027-01-10'],
+    ['forceStop', '2027-01-10'],
+  ])('a reminder lost to a %s is shown once, at a launch on %s', async (event, day) => {
+    await launch();
+    setClock('09:30');
+    phone[event]();
+    await launchOn(day);
+    phone.tray = [];
+    await launchOn(day);
+    await launchOn('2027-01-20');
+    await launchOn('2027-01-21');
+    expect(phone.shown).toHaveLength(1);
+  });
+
+  test('a reminder whose tap opened the app is not shown again', async () => {
+    await launch();
+    setClock('09:00');
+    phone.deliverDue();
+    phone.tap(phone.shown[0]);
+    await launchOn(TODAY);
+    expect(phone.shown).toHaveLength(1);
+  });
+}

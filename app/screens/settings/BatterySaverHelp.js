@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { FoldingSection, PillButton, Text } from '../../components/kit';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useHandOver } from '../../hooks/useHandOver';
+
+const TIPS = ['battery', 'autostart', 'reopen'];
+
+export function BatterySaverHelp() {
+  const { t } = useTranslation();
+  const [attempt] = useAttempt();
+  const handOver = useHandOver();
+  if (Platform.OS !== 'android') return null;
+  return (
+    <FoldingSection title={t('reminders.batterySaver.title')} testID="settings-battery">
+      {TIPS.map((tip) => (
+        <Text key={tip}>{t(`reminders.batterySaver.${tip}`)}</Text>
+      ))}
+      <PillButton
+        variant="outline"
+        label={t('reminders.openPhoneSettings')}
+        onPress={() => attempt(() => handOver(() => Linking.openSettings()))}
+      />
+    </FoldingSection>
+  );
+}
