@@ -7,14 +7,14 @@ const PIXELS_PER_MM = 14;
  * Draws a sheet in millimetres and gives its pixels. `above` adds that much paper over the page's top edge,
  * as the facing page of an open passport: `page` is the part that a photo is framed on.
  */
-export function drawSheet({ width, height, above = 0 }, draw) {
-  const toPixels = (length) => Math.round(length * PIXELS_PER_MM);
+export function drawSheet({ width, height, above = 0, pixelsPerMm = PIXELS_PER_MM, radius = 3 }, draw) {
+  const toPixels = (length) => Math.round(length * pixelsPerMm);
   const canvas = createCanvas(toPixels(width), toPixels(height + above));
   const pen = canvas.getContext('2d');
-  pen.scale(PIXELS_PER_MM, PIXELS_PER_MM);
+  pen.scale(pixelsPerMm, pixelsPerMm);
   pen.translate(0, above);
   pen.beginPath();
-  pen.roundRect(0, -above, width, height + above, 3);
+  pen.roundRect(0, -above, width, height + above, radius);
   pen.clip();
   draw(pen);
   const { data } = pen.getImageData(0, 0, canvas.width, canvas.height);
@@ -86,10 +86,10 @@ export function drawSignature(pen, random, { x, y, colour }) {
   ]);
 }
 
-export function drawSpecimenMark(pen, { x, y, size }) {
+export function drawSpecimenMark(pen, { x, y, size, opacity = 0.55 }) {
   pen.save();
   pen.translate(x, y);
   pen.rotate(-0.45);
-  write(pen, 'SPECIMEN', { x: 0, y: 0, font: 'Sans Bold', size, colour: 'rgba(215, 30, 40, 0.55)' });
+  write(pen, 'SPECIMEN', { x: 0, y: 0, font: 'Sans Bold', size, colour: `rgba(215, 30, 40, ${opacity})` });
   pen.restore();
 }

@@ -1,14 +1,24 @@
 import sharp from 'sharp';
 
+const UNIT_SQUARE = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+];
 const FRAME_RATIO = 3 / 4;
 // The least that sharp accepts.
 const SMALLEST_BLUR = 0.3;
 
-/** Frames the page, and gives `toPage(x, y)`: the place on it, in shares of its size, that a pixel shows. */
-function aimCamera(aspect, { width: longSide, rotation, lean, curl, fill, shift }) {
+/**
+ * Frames the page. Gives its `corners` in the photo, and `toPage(x, y)`: the place on it, in shares of its
+ * size, that a pixel shows.
+ */
+export function aimCamera(aspect, { width: longSide, rotation, lean, curl, fill, shift, isUpright }) {
   const [cos, sin] = [Math.cos, Math.sin].map((part) => part((rotation * Math.PI) / 180));
   const shortSide = Math.round(longSide * FRAME_RATIO);
-  const [width, height] = Math.abs(cos) >= Math.abs(sin) ? [longSide, shortSide] : [shortSide, longSide];
+  const isWide = Math.abs(cos) >= Math.abs(sin) !== Boolean(isUpright);
+  const [width, height] = isWide ? [longSide, shortSide] : [shortSide, longSide];
 
   // Here the page is one unit wide, with its centre at the origin.
   const corners = [-0.5, 0.5].flatMap((u) =>
@@ -27,7 +37,13 @@ function aimCamera(aspect, { width: longSide, rotation, lean, curl, fill, shift 
     const u = along / depth;
     return { x: u + 0.5, y: (down / depth + curl * (4 * u * u - 0.5)) / aspect + 0.5 };
   }
-  return { width, height, toPage };
+  function toPhoto([x, y]) {
+    const [u, v] = [x - 0.5, (y - 0.5) * aspect - curl / 2];
+    const depth = 1 - lean.x * u - lean.y * v;
+    const [along, down] = [u / depth - shift, v / depth];
+    return [width / 2 + zoom * (along * cos - down * sin), height / 2 + zoom * (along * sin + down * cos)];
+  }
+  return { width, height, toPage, corners: UNIT_SQUARE.map(toPhoto) };
 }
 
 /** Blends the sheet's four pixels round (x, y) over `colour`. */
@@ -55,12 +71,11 @@ function chooseSurface(random) {
   };
 }
 
-function expose(random, sheet, conditions) {
+function expose(sheet, conditions, paintSurface) {
   const { light, warmth, shadow, glare } = conditions;
   const pageHeight = sheet.height - sheet.pageTop;
   const aspect = pageHeight / sheet.width;
   const { width, height, toPage } = aimCamera(aspect, conditions);
-  const paintSurface = chooseSurface(random);
   const cast = [1, 1 - warmth / 2, 1 - warmth * 1.5];
   const [shadowX, shadowY] = [Math.cos(shadow.angle), Math.sin(shadow.angle)];
   const data = new Uint8ClampedArray(width * height * 3);
@@ -86,8 +101,8 @@ function expose(random, sheet, conditions) {
 }
 
 /** Photographs a drawn sheet as a phone would: perspective and light, then the lens, the sensor and JPEG. */
-export async function photograph(random, sheet, conditions) {
-  const { data, raw } = expose(random, sheet, conditions);
+export async function photograph(random, sheet, conditions, paintSurface = chooseSurface(random)) {
+  const { data, raw } = expose(sheet, conditions, paintSurface);
   const focused =
     conditions.blur < SMALLEST_BLUR
       ? data
