@@ -7,7 +7,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { RevealContext } from './Revealed';
 
 /** The frame of every screen: an optional white band, scrolling content, and a footer for the main action. */
-export function Page({ title, subtitle, header, footer, children, testID }) {
+export function Page({ title, subtitle, header, footer, isFooterPinned, children, testID }) {
   const insets = useSafeAreaInsets();
   const scroller = useRef(null);
   const reveal = useCallback(
@@ -31,7 +31,7 @@ export function Page({ title, subtitle, header, footer, children, testID }) {
     </Stack>
   ) : null;
   // A footer in large text would leave no room for the page, least of all above a keyboard.
-  const isPinned = !isTextLarge();
+  const isPinned = isFooterPinned || !isTextLarge();
   return (
     <AboveKeyboard testID={testID}>
       <Scroller ref={scroller} contentContainerStyle={styles.content}>

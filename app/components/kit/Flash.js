@@ -41,6 +41,12 @@ export function showSuccess(message) {
   announce(message);
 }
 
+/** News that a tap follows up. */
+export function showNotice(message, onPress) {
+  showMessage({ message, onPress, backgroundColor: palette.light.warning, duration: 8000 });
+  announce(message);
+}
+
 /** Shown beneath an open dialog as well, in case that closes first. */
 export function showFailure(message) {
   const failure = { message, backgroundColor: palette.light.danger, duration: 6000 };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '../../components/kit';
+import { NotificationHelp } from '../../components/NotificationHelp';
 import { useGo } from '../../hooks/useGo';
 import { useNotifications } from '../../hooks/useNotifications';
 import { useReminderPlan } from '../../hooks/useReminderPlan';
 import { useReminderText } from '../../hooks/useReminderText';
-import { NotificationHelp } from './NotificationHelp';
 
 /** Stands in for notifications wherever they can't be relied on: no permission, turned off, or a browser. */
 export function ReminderBanner() {

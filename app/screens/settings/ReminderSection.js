@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { LEAD_DAY_CHOICES, REMINDER_HOUR } from '../../../domain/reminders/index.js';
 import { Card, CheckRow, Notice, Stack, Text } from '../../components/kit';
+import { NotificationHelp } from '../../components/NotificationHelp';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNotifications } from '../../hooks/useNotifications';
-import { NotificationHelp } from '../reminders/NotificationHelp';
 
 export function ReminderSection() {
   const { t } = useTranslation();
