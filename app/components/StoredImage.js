@@ -10,7 +10,7 @@ import { Icon, Stack } from './kit';
 const inTurn = createSerialQueue();
 
 /** An image from this phone's store, sized by its style props. It appears once it has been downloaded. */
-export function StoredImage({ imageId, thumbnail, label, ...frame }) {
+export function StoredImage({ imageId, thumbnail, isZoomable, label, ...frame }) {
   const images = useImages();
   const isMissing = useImageState(imageId) === 'missing';
   const [loaded, setLoaded] = useState(null);
@@ -45,6 +45,8 @@ export function StoredImage({ imageId, thumbnail, label, ...frame }) {
           source={{ uri }}
           accessibilityLabel={label ?? ''}
           cachePolicy="none"
+          // Otherwise a phone decodes it at the size of its view, and zooming shows only blur.
+          allowDownscaling={!isZoomable}
           contentFit={thumbnail ? 'cover' : 'contain'}
           style={StyleSheet.absoluteFill}
         />

@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
@@ -12,6 +13,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-notifications', () => ({ __esModule: true, ...require('./notificationsMock').default }));
 jest.mock('expo-print', () => require('./printingMock').print);

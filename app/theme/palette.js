@@ -43,4 +43,9 @@ export const palette = {
 };
 
 // A camera's picture is framed in black in both themes.
-export const viewfinder = { ground: '#000000', mask: 'rgba(0, 0, 0, 0.6)', ink: '#FFFFFF' };
+export const viewfinder = {
+  ground: '#000000',
+  mask: 'rgba(0, 0, 0, 0.6)',
+  glass: 'rgba(255, 255, 255, 0.35)',
+  ink: '#FFFFFF',
+};

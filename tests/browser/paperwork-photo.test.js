@@ -71,7 +71,7 @@ test('a front camera shot becomes four unmirrored 30×40 mm copies, and goes on 
   await page.getByText('cannot be read as a photo').waitFor();
   await choose(await portrait('#6fa8e8'));
   await press('photo-zoomIn');
-  const { x, y } = await shown('photo-crop').boundingBox();
+  const { x, y } = await shown('drag-area').boundingBox();
   const picture = shown('photo-crop').locator('img');
   const before = await picture.boundingBox();
   await page.mouse.move(x + 100, y + 100);

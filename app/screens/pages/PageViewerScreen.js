@@ -14,9 +14,9 @@ import { useTrash } from '../../hooks/useTrash';
 import { Page } from '../../templates/Page';
 import { paperTitle } from '../documents/wording';
 import { CropFrame } from './CropFrame';
-import { PageStage } from './PageStage';
+import { PageStage } from '../../components/pages/PageStage';
 import { PageTools } from './PageTools';
-import { ZoomablePage } from './ZoomablePage';
+import { ZoomablePage } from '../../components/gestures';
 
 function Viewer({ page, navigation }) {
   const { t } = useTranslation();

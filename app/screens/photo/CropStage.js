@@ -13,7 +13,7 @@ export function CropStage({ picture, busy, onSave, onRetake }) {
   const insets = useSafeAreaInsets();
   const [box, setBox] = useState(null);
   const [crop, setCrop] = useState({ x: 0.5, y: 0.5, zoom: picture.startingZoom });
-  const change = (next) => setCrop(keptInside(next, picture));
+  const change = (changed) => setCrop((last) => keptInside(changed(last), picture));
   const zoomButton = (name, factor, disabled) => (
     <IconButton
       isRepeatable
@@ -21,7 +21,7 @@ export function CropStage({ picture, busy, onSave, onRetake }) {
       icon={name}
       label={t(`photo.${name}`)}
       disabled={disabled}
-      onPress={() => change({ ...crop, zoom: crop.zoom * factor })}
+      onPress={() => change((last) => ({ ...last, zoom: last.zoom * factor }))}
     />
   );
   return (

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
-import { PageStage } from '../pages/PageStage';
-import { ZoomablePage } from '../pages/ZoomablePage';
+import { PageStage } from '../../components/pages/PageStage';
+import { ZoomablePage } from '../../components/gestures';
 
 /** The viewer without its tools, over the whole screen. */
 export function FullScreenPages({ pages, index: first, onClose }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Stack } from '../../components/kit';
+import { Stack } from '../kit';
 import { viewfinder } from '../../theme/palette';
 
 /** The dark room that a page is viewed in. `children(box)` draws into it once its size is known. */

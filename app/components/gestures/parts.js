@@ -1,0 +1,3 @@
+export { CornerFrame } from './CornerFrame';
+export { DragArea } from './DragArea';
+export { ZoomablePage } from './ZoomablePage';
