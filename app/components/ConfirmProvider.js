@@ -5,6 +5,12 @@ import { Dialog, PillButton, Scroller, Stack, Text } from './kit';
 
 export const ConfirmContext = createContext(null);
 
+/** A question has one `confirmLabel`, which answers true, or `choices` of `{value, label, icon}`. */
+const choicesOf = ({ choices, confirmLabel, danger }) =>
+  choices?.map((choice) => ({ ...choice, testID: `confirm-${choice.value}`, variant: 'outline' })) ?? [
+    { value: true, testID: 'confirm-yes', label: confirmLabel, variant: danger ? 'danger' : 'primary' },
+  ];
+
 export function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   const [question, setQuestion] = useState(null);
@@ -24,12 +30,9 @@ export function ConfirmProvider({ children }) {
           <Scroller>
             <Stack gap={12}>
               {question.message ? <Text>{question.message}</Text> : null}
-              <PillButton
-                testID="confirm-yes"
-                label={question.confirmLabel}
-                variant={question.danger ? 'danger' : 'primary'}
-                onPress={() => answer(true)}
-              />
+              {choicesOf(question).map(({ value, ...button }) => (
+                <PillButton key={button.testID} {...button} onPress={() => answer(value)} />
+              ))}
               <PillButton
                 testID="confirm-no"
                 label={t('common.cancel')}

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import notifications from './notificationsMock';
 import { renderApp } from './renderApp';
 
@@ -31,3 +32,7 @@ export const mornings = (...days) => days.map((day) => new Date(`${day}T09:00`))
 export async function pressEach(...testIDs) {
   for (const testID of testIDs) await userEvent.press(await screen.findByTestId(testID));
 }
+
+/** Presses buttons of which the last makes a file, and sends that to the share sheet. */
+export const pressAndShare = (...testIDs) =>
+  pressEach(...testIDs, ...(Platform.OS === 'android' ? ['confirm-app'] : []));

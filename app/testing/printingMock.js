@@ -10,6 +10,7 @@ export function resetPrinting() {
 }
 
 export const print = {
+  printAsync: jest.fn(async () => {}),
   printToFileAsync: jest.fn(async (options) => {
     const uri = `file:///cache/Print/${files.size}.pdf`;
     files.set(uri, options);

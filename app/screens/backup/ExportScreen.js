@@ -8,14 +8,14 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Page } from '../../templates/Page';
 import { Counts, PhotoProgress } from './Counts';
 
-function Outcome({ name, missing }) {
+function Outcome({ name, isSaved, missing }) {
   const { t } = useTranslation();
   return (
     <Notice
       testID="export-done"
       isAlert
-      tone={missing > 0 ? 'warning' : 'brand'}
-      title={t('backup.export.done', { name })}
+      tone={missing > 0 ? 'warning' : isSaved ? 'brand' : 'muted'}
+      title={t(isSaved ? 'backup.export.saved' : 'backup.export.checkArrival', { name })}
       text={missing > 0 ? t('backup.export.leftOut', { number: missing }) : t('backup.export.keep')}
     />
   );

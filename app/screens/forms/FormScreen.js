@@ -58,7 +58,7 @@ export default withTemplate(function FormScreen({ template }) {
 
   async function exportPdf() {
     const photoUri = form.hasPhoto && portrait.isHere ? await portrait.dataUri() : null;
-    await print(formPrintout(form, photoUri));
+    if (!(await print(formPrintout(form, photoUri)))) return;
     await writer.saveAll([
       draftEdit(template, { generatedAt: new Date().toISOString() }, latestFacts.current),
     ]);

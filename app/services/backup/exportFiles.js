@@ -1,10 +1,10 @@
 import { File, FileMode } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { codedError } from '../../utils/codedError';
 import { discardFile } from '../images/discardFile';
 import { asErrand } from '../platform/errands';
+import { sendFile } from '../platform/fileDestinations';
 import { discardFolder, temporaryFolder } from '../platform/temporaryFiles';
 
 function orStorageFull(write) {
@@ -15,8 +15,8 @@ function orStorageFull(write) {
   }
 }
 
-/** Lets `fill(write)` write a ZIP into the cache, and opens the share sheet, which also offers saving. */
-export async function saveZip(name, fill) {
+/** Lets `fill(write)` write a ZIP into the cache, and sends it on. Resolves as `sendFile` does. */
+export async function saveZip(name, fill, destination) {
   // The last export is left until now, because on Android the chosen app may read it long after sharing.
   discardFolder('Export');
   const file = new File(temporaryFolder('Export'), name);
@@ -28,7 +28,7 @@ export async function saveZip(name, fill) {
     discardFolder('Export');
     throw error;
   }
-  await asErrand(() => shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }));
+  return sendFile(file.uri, destination, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
 }
 
 /**

@@ -9,6 +9,7 @@ export async function saveZip(name, fill) {
   const href = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  return name;
 }
 
 export async function pickZip(onChosen) {

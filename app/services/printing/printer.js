@@ -1,11 +1,10 @@
 import { cacheDirectory, deleteAsync, moveAsync } from 'expo-file-system/legacy';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import bold from '../../../assets/fonts/NotoSans-Bold.ttf';
 import regular from '../../../assets/fonts/NotoSans-Regular.ttf';
 import { readBundled } from '../../utils/readBundled';
-import { asErrand } from '../platform/errands';
+import { sendFile } from '../platform/fileDestinations';
 import { paperOf, printoutHtml } from './printout';
 
 // Where expo-print writes on both systems.
@@ -32,8 +31,8 @@ function marginsFor(paper) {
   };
 }
 
-/** Makes a PDF and opens the share sheet, which also offers printing and saving. */
-export async function print(printout) {
+/** Makes a PDF and sends it to a folder, a printer or another app. */
+export async function print(printout, destination) {
   const paper = paperOf(printout.size);
   const { styled, margins } = marginsFor(paper);
   const fonts = { regular: await fontUri(regular), bold: await fontUri(bold) };
@@ -49,9 +48,8 @@ export async function print(printout) {
   });
   const named = FOLDER + fileName(printout.title);
   await moveAsync({ from: uri, to: named });
-  await asErrand(() =>
-    shareAsync(named, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: printout.title }),
-  );
+  const shareOptions = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: printout.title };
+  return Boolean(await sendFile(named, destination, shareOptions));
 }
 
 /** Not part of `print`: on Android the chosen app may read the file after the share sheet has closed. */

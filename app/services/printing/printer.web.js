@@ -26,6 +26,7 @@ export async function print(printout) {
   document.title = printout.title;
   frame.contentWindow.print();
   document.title = appTitle;
+  return true;
 }
 
 /** Not part of `print`: a phone's browser goes on reading the frame while its dialog is open. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PROFILE, recordsOf, TODAY } from '../../../../domain/forms/__tests__/worker.js';
-import { pressEach } from '../../../testing/insuredWorker';
+import { pressAndShare, pressEach } from '../../../testing/insuredWorker';
 import { sharedPdfs, sharing } from '../../../testing/printingMock';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -20,14 +20,14 @@ test('a phone typed once unblocks the form and the CV, and both reach the share 
 
   await pressEach('gap-answers');
   fireEvent.changeText(await screen.findByTestId('field-phone'), '+7 (900) 000-00-01');
-  await pressEach('answers-done', 'export-pdf');
+  await pressAndShare('answers-done', 'export-pdf');
   await waitFor(() => expect(records.get('formDraft', 'arrival')?.generatedAt).toBeTruthy());
   expect(sharedPdfs[0].html).toContain('+79000000001');
   // Values that only stood in from the papers are not copied into the drafts.
   expect(records.get('formDraft', 'shared').values).toEqual({ phone: '+79000000001' });
   expect(records.get('formDraft', 'arrival').values).toEqual({});
 
-  await pressEach('header-back', 'header-back', 'row-Cv', 'cv-next', 'export-pdf');
+  await pressAndShare('header-back', 'header-back', 'row-Cv', 'cv-next', 'export-pdf');
   await waitFor(() => expect(sharedPdfs).toHaveLength(2));
   expect(sharedPdfs[1].html).toMatch(/Резюме[^]*\+79000000001/);
 });
@@ -49,7 +49,7 @@ test('an answer that arrives while the share sheet is open is not undone by the 
   await answer('shared', { phone: '+79000000001' });
   let closeSheet;
   sharing.shareAsync.mockImplementationOnce(() => new Promise((resolve) => (closeSheet = resolve)));
-  await pressEach('tab-More', 'row-Forms', 'form-arrival', 'export-pdf');
+  await pressAndShare('tab-More', 'row-Forms', 'form-arrival', 'export-pdf');
   await waitFor(() => expect(closeSheet).toBeDefined());
 
   await answer('arrival', { stayAddress: 'Тверь' });

@@ -3,7 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { encode } from 'jpeg-js';
 import { PROFILE } from '../../../../domain/forms/__tests__/worker.js';
-import { pressEach } from '../../../testing/insuredWorker';
+import { pressAndShare, pressEach } from '../../../testing/insuredWorker';
 import { sharedPdfs } from '../../../testing/printingMock';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -44,7 +44,7 @@ test('with the camera denied, a gallery photo is cropped to 3×4, judged and sha
 
   await screen.findByTestId('background-dark');
   expect(crop).toHaveBeenLastCalledWith({ originX: 350, originY: 0, width: 900, height: 1200 });
-  await pressEach('export-pdf');
+  await pressAndShare('export-pdf');
   await waitFor(() => expect(sharedPdfs).toHaveLength(1));
   expect(sharedPdfs[0]).toMatchObject({ width: 283, height: 425, html: expect.stringContaining(GREY_JPEG) });
 });

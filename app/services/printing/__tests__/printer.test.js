@@ -2,13 +2,17 @@ import { renderHook } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { html } from '../../../../domain/html.js';
+import { ConfirmContext } from '../../../components/ConfirmProvider';
 import { usePrinter } from '../../../hooks/usePrinter';
+import '../../../i18n';
 import { cachedFiles, sharedPdfs } from '../../../testing/printingMock';
 
 const NOTE = { title: 'Резюме: ../A/B?', body: html`<p>${'<img src=x>'}</p>` };
+const wrapper = (props) => <ConfirmContext value={async () => 'app'} {...props} />;
+const renderPrinter = () => renderHook(usePrinter, { wrapper });
 
 test('shares an A4 PDF with both fonts inside, and erases it when the screen closes', async () => {
-  const { result, unmount } = renderHook(usePrinter);
+  const { result, unmount } = renderPrinter();
   await result.current(NOTE);
   const [pdf] = sharedPdfs;
   expect(decodeURIComponent(pdf.uri)).toBe('file:///cache/Print/Резюме A B.pdf');
@@ -25,12 +29,12 @@ test('shares an A4 PDF with both fonts inside, and erases it when the screen clo
 });
 
 test('prints on paper of another size', async () => {
-  await renderHook(usePrinter).result.current({ ...NOTE, size: { widthMm: 100, heightMm: 150 } });
+  await renderPrinter().result.current({ ...NOTE, size: { widthMm: 100, heightMm: 150 } });
   expect(sharedPdfs[0]).toMatchObject({ width: 283, height: 425 });
 });
 
 test('names a failure with a code that screens translate', async () => {
   printToFileAsync.mockRejectedValueOnce(new Error('disk full'));
-  await expect(renderHook(usePrinter).result.current(NOTE)).rejects.toMatchObject({ code: 'printFailed' });
+  await expect(renderPrinter().result.current(NOTE)).rejects.toMatchObject({ code: 'printFailed' });
   expect(sharedPdfs).toEqual([]);
 });
