@@ -17,7 +17,7 @@ export function useTrash() {
   const pages = useRecords('page');
   return {
     items: records ? trashItems({ documents, pages }, records.now()) : [],
-    trashDocument: (document) => saveAll(trashDocument(document, records.now())),
+    trashDocument: (document) => saveAll(trashDocument(document, records.now(), pages)),
     trashPages: (chosen) => saveAll(chosen.flatMap((page) => trashPage(page, records.now()))),
     restore: (item) => saveAll(restoreItem(item)),
     erase: (items) => saveAll(items.flatMap((item) => eraseItem(item, pages))),

@@ -1,4 +1,4 @@
-import { lazy, number, object, string } from 'yup';
+import { array, lazy, number, object, string } from 'yup';
 import { daySchema } from '../calendar/schemas.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
 import { DOCUMENT_SPECS, MAX_TEXT_LENGTH, PAPER_TYPES } from './specs.js';
@@ -30,6 +30,8 @@ export const recordSchemas = {
     issueDate: day,
     expiryDate: day,
     trashedAt: text,
+    // The pages that it had when it was deleted. Any other is from a phone that had not heard of that.
+    trashedPageIds: array(string().defined()),
     updatedAt: text,
   }),
 };

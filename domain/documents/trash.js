@@ -15,22 +15,30 @@ export const isErased = (document) =>
 export const daysKept = (since, now) =>
   Math.ceil(KEPT_DAYS - Math.max(0, Date.parse(now) - Date.parse(since)) / DAY_MS);
 
-const edit = (kind, { id, ...body }) => ({ kind, id, body });
 const pageRemoval = ({ id }) => ({ kind: 'page', id, body: null });
 const allPagesOf = (pages, document) => pages.filter(({ documentId }) => documentId === document.id);
 
+/** A paper or page that one phone worked on while another deleted it gets its full term in the trash, and a mark. */
+export function rescued({ trashedPageIds, ...body }, now) {
+  return { ...body, updatedAt: now, trashedAt: now, wasRescued: true };
+}
+
 // The functions below give edits for `saveAll`. A trashed document's pages are left as they are.
-export const trashDocument = (document, now) => [
-  edit('document', { ...document, updatedAt: document.updatedAt ?? now, trashedAt: now }),
+export function trashDocument(document, now, pages) {
+  const trashedPageIds = allPagesOf(pages, document).map(({ id }) => id);
+  const changes = { updatedAt: document.updatedAt ?? now, trashedAt: now, trashedPageIds };
+  return [{ kind: 'document', id: document.id, changes }];
+}
+export const trashPage = ({ id }, now) => [{ kind: 'page', id, changes: { trashedAt: now } }];
+export const restoreItem = ({ kind, record: { id } }) => [
+  { kind, id, changes: { trashedAt: undefined, trashedPageIds: undefined, wasRescued: undefined } },
 ];
-export const trashPage = (page, now) => [edit('page', { ...page, trashedAt: now })];
-export const restoreItem = ({ kind, record }) => [edit(kind, { ...record, trashedAt: undefined })];
 
 export function eraseItem({ kind, record }, pages) {
   if (kind === 'page') return [pageRemoval(record)];
   const { id, type, trashedAt } = record;
   return [
-    edit('document', { id, type, fields: {}, trashedAt }),
+    { kind: 'document', id, body: { type, fields: {}, trashedAt } },
     ...allPagesOf(pages, record).map(pageRemoval),
   ];
 }
@@ -61,16 +69,20 @@ export function trashItems({ documents, pages }, now) {
     .sort((a, b) => Date.parse(b.record.trashedAt) - Date.parse(a.record.trashedAt));
 }
 
-/** The edits that erase what has rested in the trash for its full term. */
+/** The edits that erase what has rested in the trash for its full term, and rescue papers that got a late page. */
 export function purgeEdits({ documents, pages }, now) {
   const isDue = ({ trashedAt }) => trashedAt && daysKept(trashedAt, now) <= 0;
-  const dueDocuments = documents.filter(isDue);
-  // An offline phone may add a page to a document that is erased already.
-  const dueIds = new Set(dueDocuments.map(({ id }) => id));
+  const staying = pages.filter((page) => !isDue(page));
+
+  function editsFor(record) {
+    // An erased paper's own pages went with it. Release 0.2.0 did not note a trashed one's.
+    const knownIds = isErased(record) ? [] : record.trashedPageIds;
+    const hasLatePage = knownIds && allPagesOf(staying, record).some(({ id }) => !knownIds.includes(id));
+    if (hasLatePage) return [{ kind: 'document', id: record.id, base: record, body: rescued(record, now) }];
+    return isDue(record) && !isErased(record) ? eraseItem({ kind: 'document', record }, staying) : [];
+  }
   return [
-    ...dueDocuments
-      .filter((record) => !isErased(record))
-      .flatMap((record) => eraseItem({ kind: 'document', record }, [])),
-    ...pages.filter((page) => isDue(page) || dueIds.has(page.documentId)).map(pageRemoval),
+    ...documents.filter(({ trashedAt }) => trashedAt).flatMap(editsFor),
+    ...pages.filter(isDue).map(pageRemoval),
   ];
 }

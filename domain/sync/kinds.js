@@ -8,6 +8,7 @@ import { recordSchemas as pathSchemas } from '../path/records.js';
 import { recordSchemas as paymentSchemas } from '../payments/records.js';
 import { recordSchemas as photoSchemas } from '../photo/records.js';
 import { recordSchemas as staySchemas } from '../stay/records.js';
+import { recordSchemas as lostVersionSchemas } from './lostVersions.js';
 
 /** The body schema of every kind that a device may write. Other kinds are written by the server alone. */
 export const recordSchemas = {
@@ -16,6 +17,7 @@ export const recordSchemas = {
   ...documentSchemas,
   ...examSchemas,
   ...formSchemas,
+  ...lostVersionSchemas,
   ...pageSchemas,
   ...pathSchemas,
   ...paymentSchemas,

@@ -46,7 +46,7 @@ function monthsPaid(phone) {
 test('export, wipe and import gives an equal vault, and a repeat changes nothing', async () => {
   const old = await furnishedPhone();
   await old.records.saveAll([sampleRecord('insurance')]);
-  await old.records.saveAll(trashDocument(old.records.get('document', 'insurance-1'), old.records.now()));
+  await old.records.saveAll(trashDocument(old.records.get('document', 'insurance-1'), old.records.now(), []));
   const zip = await old.exportZip();
   for (const wiped of [await openPhone(old.user), await openPhone()]) {
     await wiped.importZip(zip);
@@ -67,6 +67,7 @@ test('every kind of record that a device writes comes back from an export, with 
     ['cv', 'cv', { fields: { trades: 'Повар', experience: [{ trade: 'Пекарь' }] } }],
     ['photo', 'photo', { imageId, background: 'white' }],
     ['manualPayment', 'paid', manualPaymentBody(old.records.get('document', 'patent-1'), payment)],
+    ['lostVersion', 'lost', { recordKind: 'examPlan', recordId: 'plan', body: {}, lostAt: finishedAt }],
     ['examPlan', 'plan', { examDate: '2027-02-01' }],
     ['examProgress', 'item', { flagged: true }],
     ['examAttempt', 'round', { mode: 'practice', score: 1, total: 2, startedAt: finishedAt, finishedAt }],

@@ -78,7 +78,7 @@ async function storeVault({ load, now, openPhone }, phone, grant) {
   await records.saveAll(trashPage(await addPage(phone, 'migrationCard-1'), instant));
   await addPage(phone, 'visa-2');
   for (const id of ['visa-2', 'workPermit-1'])
-    await records.saveAll(trashDocument(records.get('document', id), instant));
+    await records.saveAll(trashDocument(records.get('document', id), instant, records.list('page')));
   await records.saveAll(eraseItem({ kind: 'document', record: records.get('document', 'workPermit-1') }, []));
   await phone.syncAll();
 

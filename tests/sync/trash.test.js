@@ -22,7 +22,7 @@ test('what is deleted offline, after the phone’s clock was reset, still gets i
   phoneTime = Date.UTC(2020, 0, 1);
   await phone.relaunch();
   const { records } = phone;
-  await records.saveAll(trashDocument(records.get('document', 'passport-1'), records.now()));
+  await records.saveAll(trashDocument(records.get('document', 'passport-1'), records.now(), []));
   await phone.syncOver();
   const items = trashItems({ documents: records.list('document'), pages: [] }, records.now());
   assert.deepEqual(

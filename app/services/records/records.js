@@ -1,4 +1,8 @@
+import { dequal } from 'dequal/lite';
 import { PAPER_TYPES } from '../../../domain/documents/index.js';
+import { MAX_ID_LENGTH } from '../../../domain/sync/limits.js';
+import { editedVersion } from '../../../domain/sync/lineage.js';
+import { LOST_VERSION, lostVersionBody } from '../../../domain/sync/lostVersions.js';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { requeueRejected } from '../sync/syncEngine.js';
 import { checkedEdit } from './checkedEdit.js';
@@ -40,22 +44,39 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     return row && isReadable(row) ? recordOf(row) : null;
   }
 
-  function editedRow(edit, { rows, progress }) {
-    const previous = rows.get(rowKey(edit));
+  /** The rows that one edit writes: none if it changes nothing, and a lost version if it beats a value unseen. */
+  function editedRows(edit, previous, { clockOffset }) {
+    const { kind, id } = edit;
+    const { body, beaten } = checkedEdit(edit, previous?.body);
+    if (dequal(body, previous?.body) && previous.state !== 'rejected') return [];
+
     const after = previous?.stamp ?? '';
-    return {
-      ...edit,
-      stamp:
-        edit.stamp > after ? edit.stamp : nextStamp({ now: now() + progress.clockOffset, after, deviceId }),
-      baseStamp: (previous?.state === 'synced' ? previous.stamp : previous?.baseStamp) ?? null,
-      state: 'dirty',
-    };
+    const isUnsent = Boolean(previous) && previous.state !== 'synced';
+    const stamp =
+      edit.stamp > after && !isUnsent ? edit.stamp : nextStamp({ now: now() + clockOffset, after, deviceId });
+    const row = { ...editedVersion(previous, { kind, id, body, stamp }), baseStamp: null, state: 'dirty' };
+    // What release 0.2.0 left unsent does not say which fields it changed, so it still travels whole.
+    if (isUnsent && !previous.lineage) Object.assign(row, { lineage: null, baseStamp: previous.baseStamp });
+    if (beaten.length === 0) return [row];
+
+    const lost = lostVersionBody(row, { body: previous.body, fields: beaten }, serverNow());
+    const lostId = `${stamp}.${kind}.${id}`.slice(0, MAX_ID_LENGTH);
+    return [...editedRows({ kind: LOST_VERSION, id: lostId, body: lost }, null, { clockOffset }), row];
   }
 
-  /** All or nothing: one invalid body saves none. A null body deletes. An import passes each `stamp`. */
+  /**
+   * All or nothing: one invalid body saves none.
+   * @param {import('./checkedEdit.js').Edit[]} edits
+   */
   async function saveAll(edits) {
-    const checked = edits.map((edit) => ({ ...checkedEdit(edit), stamp: edit.stamp }));
-    await replica.change((state) => ({ rows: checked.map((edit) => editedRow(edit, state)) }));
+    await replica.change(({ rows, progress }) => {
+      const written = new Map();
+      for (const edit of edits) {
+        const previous = written.get(rowKey(edit)) ?? rows.get(rowKey(edit));
+        for (const row of editedRows(edit, previous, progress)) written.set(rowKey(row), row);
+      }
+      return { rows: [...written.values()] };
+    });
     onEdit();
   }
 
@@ -83,6 +104,7 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     get,
     saveAll,
     save: (kind, id, body) => saveAll([{ kind, id, body }]),
+    update: (kind, id, changes) => saveAll([{ kind, id, changes }]),
     remove: (kind, id) => saveAll([{ kind, id, body: null }]),
   };
 }

@@ -1,7 +1,9 @@
+import { restamped } from '../../../domain/sync/futureStamps.js';
 import { rowKey } from '../records/replica.js';
 import { afterRestore } from './restored.js';
 
 function afterPush(row, sent, rejection) {
+  if (rejection?.code === 'stampAhead') return restamped(row, rejection.stamp);
   if (row.stamp === sent.stamp) {
     // The reason is kept in memory only: a rejected row is offered again at each launch.
     return rejection ? { ...row, state: 'rejected', refusal: rejection.code } : { ...row, state: 'synced' };
@@ -10,14 +12,14 @@ function afterPush(row, sent, rejection) {
   return rejection ? row : { ...row, baseStamp: sent.stamp };
 }
 
+/** An unsent edit is never dropped for a pulled version: the server merges the two when it is pushed. */
 function acceptsPulled(row, pulled) {
-  if (!row || row.state === 'synced' || row.stamp === pulled.stamp) return true;
-  // A dirty row is pushed even when it will lose: the server alone picks the winner.
-  return row.state === 'rejected' && pulled.stamp > row.stamp;
+  return !row || row.state === 'synced' || row.stamp === pulled.stamp;
 }
 
-function rowFromPulled({ kind, id, body, stamp, deleted }) {
-  return { kind, id, body: deleted ? null : body, stamp, baseStamp: null, state: 'synced' };
+function rowFromPulled({ kind, id, body, stamp, deleted, lineage: given }) {
+  const lineage = { heard: [stamp], fieldStamps: {}, ...given };
+  return { kind, id, body: deleted ? null : body, stamp, baseStamp: null, lineage, state: 'synced' };
 }
 
 /** The rows that change when `reply` answers a push of `sent`. */

@@ -16,8 +16,10 @@ export const requeueRejected = ({ rows }) => ({
 function nextBatch(rows) {
   const batch = [];
   let bytes = ENVELOPE_BYTES;
-  for (const { kind, id, body, stamp, baseStamp } of rowsIn('dirty', rows).slice(0, MAX_SYNC_CHANGES)) {
-    const record = { kind, id, body, stamp, baseStamp, deleted: body === null };
+  // Deletions go first, or another phone would take the pages of an erased paper for new work.
+  const dirty = rowsIn('dirty', rows).sort((a, b) => Boolean(a.body) - Boolean(b.body));
+  for (const { kind, id, body, stamp, baseStamp, lineage } of dirty.slice(0, MAX_SYNC_CHANGES)) {
+    const record = { kind, id, body, stamp, baseStamp, lineage, deleted: body === null };
     bytes += jsonBytes(record);
     if (bytes > MAX_SYNC_BYTES) break;
     batch.push(record);

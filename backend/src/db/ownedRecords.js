@@ -5,10 +5,11 @@ import { seal, unseal } from './sealing.js';
 // An upper bound for a record's kind, id and stamp as JSON.
 const ENVELOPE_BYTES = 384;
 
-/** A record as it travels, in the shape that `put` takes. */
-export function toRow({ kind, id, body, stamp, deleted }) {
-  const json = deleted ? null : JSON.stringify(body);
-  return { kind, id, stamp, body: json, bytes: ENVELOPE_BYTES + Buffer.byteLength(json ?? '') };
+/** A version of a record, in the shape that `put` takes. */
+export function toRow({ kind, id, stamp, ...version }) {
+  const [body, lineage] = [version.body, version.lineage].map((part) => (part ? JSON.stringify(part) : null));
+  const bytes = ENVELOPE_BYTES + Buffer.byteLength(body ?? '') + Buffer.byteLength(lineage ?? '');
+  return { kind, id, stamp, body, lineage, bytes };
 }
 
 /** One account's records. Every query on the records table is here, and every one names the owner. */

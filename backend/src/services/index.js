@@ -59,6 +59,6 @@ export async function createServices({ db, config, log, now = Date.now }) {
     shares: createShares({ db, key, serverRecords, images, readFacts, now }),
     lostVersions,
     assistant: createAssistant({ serverRecords, readFacts, model: providers.assistantModel, log, now }),
-    sync: createSync({ db, key, lostVersions }),
+    sync: createSync({ db, key, lostVersions, now }),
   };
 }

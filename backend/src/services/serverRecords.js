@@ -22,7 +22,7 @@ export function createServerRecords({ db, key, now }) {
     async function save(kind, id, body) {
       const stored = await records.find({ kind, id });
       const stamp = nextStamp({ now: now(), after: stored?.stamp ?? null, deviceId: 'server' });
-      const row = toRow({ kind, id, body, stamp, deleted: body === null });
+      const row = toRow({ kind, id, body, stamp });
       await records.put({ ...row, sequence: ++lastSequence });
       await records.savePosition({ lastSequence });
     }
