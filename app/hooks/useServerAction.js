@@ -1,13 +1,8 @@
+import { askServer } from '../services/askServer';
 import { useAccount } from './useAccount';
 
-/** Posts a request that makes the server write a record, and fetches that record whatever the reply. */
-export function useServerAction() {
+/** `post(path, body)` for requests that the server answers with a record of this `kind`, which then shows. */
+export function useServerAction(kind) {
   const account = useAccount();
-  return async (path, body = {}) => {
-    try {
-      return await account.client.post(path, body);
-    } finally {
-      await account.sync.syncNow();
-    }
-  };
+  return (path, body) => askServer(account, { kind, path, body });
 }

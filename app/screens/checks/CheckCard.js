@@ -14,7 +14,7 @@ const MINUTE_MS = 60_000;
 
 export function CheckCard({ kind, facts, hasGateway, onAsked }) {
   const { t } = useTranslation();
-  const post = useServerAction();
+  const post = useServerAction('checkResult');
   const [attempt, busy] = useAttempt();
   const time = useServerTime();
   const stored = resultsOf(useRecords('checkResult'), kind);

@@ -17,7 +17,7 @@ export function OfferForm({ offer: { patentNumber, region, rate, choices }, isLa
   const go = useGo();
   const confirm = useConfirm();
   const handOver = useHandOver();
-  const post = useServerAction();
+  const post = useServerAction('patentPayment');
   const [attempt, busy] = useAttempt();
   const [months, setMonths] = useState(1);
   const isStarting = useRef(false);

@@ -18,7 +18,7 @@ import { dateOf, STATE_TONES, stateOf, summaryOf, uncountedText } from './wordin
 
 function PendingActions({ id, onOpenPage }) {
   const { t } = useTranslation();
-  const post = useServerAction();
+  const post = useServerAction('patentPayment');
   const [attempt, busy] = useAttempt();
   return (
     <>

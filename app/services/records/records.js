@@ -8,6 +8,7 @@ import { requeueRejected } from '../sync/syncEngine.js';
 import { checkedEdit } from './checkedEdit.js';
 import { rowKey } from './replica.js';
 
+const NOT_PULLED_YET = nextStamp({ now: 0, after: null, deviceId: 'reply' });
 const ROW_STATES = { synced: 'synced', dirty: 'savedOnPhone', rejected: 'refused' };
 
 /** A newer app may add a type of paper. This one syncs and exports it, but has no way to show it. */
@@ -80,6 +81,15 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     onEdit();
   }
 
+  /** Stores records that the server wrote and sent in a reply. The next version that is pulled replaces each. */
+  const receive = (kind, records) =>
+    replica.change(({ rows }) => ({
+      rows: records.map(({ id, ...body }) => {
+        const stamp = rows.get(rowKey({ kind, id }))?.stamp ?? NOT_PULLED_YET;
+        return { kind, id, body, stamp, baseStamp: null, state: 'synced' };
+      }),
+    }));
+
   /** Never before the last sync: a flat battery can reset the clock, and the trash is purged by this time. */
   function serverNow() {
     const { clockOffset, heardAt } = replica.get().progress;
@@ -102,6 +112,7 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     rows: () => [...replica.get().rows.values()],
     list,
     get,
+    receive,
     saveAll,
     save: (kind, id, body) => saveAll([{ kind, id, body }]),
     update: (kind, id, changes) => saveAll([{ kind, id, changes }]),

@@ -1,13 +1,15 @@
 import { pagesOf } from '../../../domain/pages/index.js';
 import { codedError } from '../../utils/codedError.js';
+import { askServer } from '../askServer.js';
 import { sendEdits } from '../sendEdits.js';
 
 /**
  * The server builds a share from its own copy, so edits and the shared pages go up first. Other images can
  * take an hour on a weak signal, and are left to the queue.
  */
-export async function createShare({ client, sync, records, images }, request) {
-  await sendEdits({ sync });
+export async function createShare(account, request) {
+  const { records, images } = account;
+  await sendEdits(account);
 
   const pages = request.documentIds.flatMap((id) => pagesOf(records.list('page'), id));
   for (const { imageId } of pages) await images.upload(imageId);
@@ -26,12 +28,8 @@ export async function createShare({ client, sync, records, images }, request) {
   ];
   if (states.includes('refused')) throw codedError('notOnServer');
 
-  const share = await client.post('/shares', request);
-  await sync.syncNow();
-  return share;
+  return askServer(account, { kind: 'share', path: '/shares', body: request });
 }
 
-export async function revokeShare({ client, sync }, id) {
-  await client.post(`/shares/${id}/revoke`);
-  await sync.syncNow();
-}
+export const revokeShare = (account, id) =>
+  askServer(account, { kind: 'share', path: `/shares/${id}/revoke` });

@@ -57,7 +57,7 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
     try {
       const answer = await answerTo(request, await readFacts(userId));
       const message = { role: 'assistant', ...answer, createdAt: instant(), order: question.order + 1 };
-      return await serverRecords.change(userId, ({ add }) => add('chatMessage', message));
+      return { ...(await serverRecords.change(userId, ({ add }) => add('chatMessage', message))), question };
     } catch (error) {
       // A question with no answer costs nothing.
       await serverRecords.change(userId, ({ remove }) => remove('chatMessage', question.id));

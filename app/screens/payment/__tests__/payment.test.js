@@ -159,3 +159,13 @@ test('the Path, the stay calculator and the assistant warn of a late payment bes
   await screen.findByTestId('stay-last-day');
   expect(screen.getByTestId('payment-late')).toBeTruthy();
 });
+
+test('a payment shows from its reply when the signal drops straight after Pay', async () => {
+  const confirmed = jest.fn(() => server.write('patentPayment', pending));
+  const server = serverWriting({ '/payments/offer': () => offer, '/payments': confirmed });
+  const adapter = (request) =>
+    confirmed.mock.calls.length > 0 ? Promise.reject(new Error('lost')) : server.adapter(request);
+  await renderApp({ profile, records, adapter, now: '2027-02-20T12:00:00' });
+  for (const testId of ['quick-pay', 'payment-confirm', 'payment-page-close']) await press(testId);
+  expect(await screen.findByTestId('payment-pending')).toBeOnTheScreen();
+});
