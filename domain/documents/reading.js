@@ -1,4 +1,4 @@
-import { asciiDigits, readDay } from '../typing.js';
+import { APOSTROPHES, readDay, readText } from '../typing.js';
 import { DOCUMENT_SPECS } from './specs.js';
 
 // Capitals that look the same in both alphabets, position by position.
@@ -10,16 +10,12 @@ const swapLetters = (from, to) => (text) =>
 export const toLatin = swapLetters(CYRILLIC_TWINS, LATIN_TWINS);
 const toCyrillic = swapLetters(LATIN_TWINS, CYRILLIC_TWINS);
 
-// Marks that come along with text pasted from a messenger. Joiners stay: Devanagari needs them.
-const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const NUMBER_SIGN = /№|#|\bN(?:O\.|[º°])/g;
 // Only where digits alone belong: before a passport's number, N is part of it.
 const CAPTION = /^(NO?|ИНН|INN|СНИЛС|НОМЕР):?(?=\d)/;
 const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
-const APOSTROPHES = /['`´‘’ʻʼʹ′]/g;
 
-const tidy = (text) => asciiDigits(text.normalize('NFC')).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
-const freeCode = (text) => tidy(text.toUpperCase().replace(NUMBER_SIGN, ' '));
+const freeCode = (text) => readText(text.toUpperCase().replace(NUMBER_SIGN, ' '));
 export const code = (text) => freeCode(text).replace(SEPARATORS, '');
 
 /**
@@ -41,7 +37,8 @@ function latinName(text) {
   return mendWords(name, /[A-Z]/, toLatin, LATIN_NAME).replace(/([OG])ʼ/g, '$1ʻ');
 }
 
-const cyrillicName = (text) => mendWords(text.toUpperCase(), /[Ѐ-ӿ]/, toCyrillic, CYRILLIC_NAME);
+const cyrillicName = (text) =>
+  mendWords(text.toUpperCase().replace(APOSTROPHES, "'"), /[Ѐ-ӿ]/, toCyrillic, CYRILLIC_NAME);
 
 /** Papers print a name in either alphabet. A mixed one is mended towards the alphabet of most of its letters. */
 export const isCyrillic = (text) => text.split(/[Ѐ-ӿ]/).length > text.split(/[A-Z]/i).length;
@@ -61,7 +58,7 @@ const READERS = {
 
 /** The value to store for what was typed. What can't be read stays, for validation to name. */
 export function readValue(field, typed) {
-  const text = tidy(String(typed ?? ''));
+  const text = readText(String(typed ?? ''));
   return READERS[field.input]?.(text) ?? text;
 }
 

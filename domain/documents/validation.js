@@ -10,7 +10,7 @@ import { needsPassportInstead } from './status.js';
 import { isAbsent, isFilled } from './values.js';
 
 const CHECKSUMS = { inn: innProblem, personalInn: personalInnProblem, snils: snilsProblem };
-const DATE_SHAPE = /^(\d{1,2}\D+\d{1,2}\D+\d{4}|\d{4}\D+\d{1,2}\D+\d{1,2}|\d{8})$/;
+const DATE_SHAPE = /^(\d{1,2}\D+\d{1,2}\D+(\d{4}|(?!19|20)\d\d)|\d{4}\D+\d{1,2}\D+\d{1,2}|\d{8})$/;
 
 function dateProblem(field, values, today) {
   const day = values[field.name];

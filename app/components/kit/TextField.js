@@ -1,14 +1,29 @@
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
+import { withoutInvisible } from '../../../domain/typing.js';
 import { CONTROL_HEIGHT, fontFamilies, radius } from '../../theme/metrics';
 import { typeScale } from '../../theme/typeScale';
 import { useColors } from '../../theme/useColors';
 import { FieldBox, FieldFrame, IconButton } from './FieldFrame';
 import { describedBy } from './screenReader';
 
-export function TextField({ label, hint, error, warning, value, onChange, secret, accessory, ...input }) {
+export function TextField({
+  label,
+  hint,
+  error: ownError,
+  warning: ownWarning,
+  value,
+  onChange,
+  secret,
+  accessory,
+  ...input
+}) {
   const { t } = useTranslation();
+  // Keyboards add a space after a word, and in a hidden password nobody sees it.
+  const straySpace = secret && value && value !== withoutInvisible(value).trim() && t('common.straySpace');
+  const error = ownError && straySpace ? `${ownError} ${straySpace}` : ownError;
+  const warning = straySpace || ownWarning;
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
   const id = useId();

@@ -1,5 +1,5 @@
 import { formatWithMask } from 'react-native-mask-input';
-import { asciiDigits } from '../../../domain/typing.js';
+import { readText } from '../../../domain/typing.js';
 
 const SEPARATORS = /[\s.-]/g;
 const partsOf = (pattern) => [...pattern].map((sign) => (sign === '#' ? /\d/ : sign));
@@ -9,7 +9,7 @@ const partsOf = (pattern) => [...pattern].map((sign) => (sign === '#' ? /\d/ : s
  * fits none stays as it is, so a mask never swallows part of what was typed or pasted.
  */
 export function masked(text, patterns = []) {
-  const bare = asciiDigits(text).replace(SEPARATORS, '');
+  const bare = readText(text).replace(SEPARATORS, '');
   const keepsAll = (result) => result.replace(SEPARATORS, '') === bare;
   const results = patterns.map((pattern) => formatWithMask({ text: bare, mask: partsOf(pattern) }).masked);
   return results.find(keepsAll) ?? text;

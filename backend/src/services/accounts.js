@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { normalizeLogin, normalizeRecoveryCode } from '../../../domain/accounts/index.js';
+import { loginKeys, normalizeLogin, normalizeRecoveryCode } from '../../../domain/accounts/index.js';
+import { withoutInvisible } from '../../../domain/typing.js';
 import { eraseDeletedRows } from '../db/database.js';
 import { ApiError, unauthorized } from '../errors.js';
 import { hashSecret, newRecoveryCode } from './credentials.js';
@@ -7,6 +8,7 @@ import { hashSecret, newRecoveryCode } from './credentials.js';
 const wrongCredentials = () => new ApiError(401, 'wrongCredentials');
 // Not 401, which tells the app that its token was refused.
 const wrongPassword = () => new ApiError(403, 'wrongCredentials', { field: 'password' });
+const loginTaken = () => new ApiError(409, 'loginTaken', { field: 'login' });
 const codeReplaced = () => new ApiError(409, 'recoveryCodeReplaced');
 
 /** A new recovery code, and the user's columns that go with it. */
@@ -18,8 +20,13 @@ async function issueCode({ willConfirmCode = false } = {}) {
 
 export function createAccounts({ db, sessions, images, guesses, throttle, now }) {
   const users = () => db.selectFrom('users').selectAll();
-  const findByLogin = (login) => users().where('loginKey', '=', normalizeLogin(login)).executeTakeFirst();
   const findById = (id) => users().where('id', '=', id).executeTakeFirstOrThrow(unauthorized);
+
+  async function findByLogin(login) {
+    const keys = loginKeys(login);
+    const found = await users().where('loginKey', 'in', keys).execute();
+    return keys.map((key) => found.find(({ loginKey }) => loginKey === key)).find(Boolean);
+  }
 
   async function findProven({ login, standingToken }, { hashColumn, secret, address }) {
     const user = await findByLogin(login);
@@ -60,12 +67,13 @@ export function createAccounts({ db, sessions, images, guesses, throttle, now })
 
   async function signUp(request, address) {
     await throttle.spend({ signUp: address });
+    if (await findByLogin(request.login)) return admitRepeat(request, address, loginTaken());
     const [passwordHash, issued] = await Promise.all([hashSecret(request.password), issueCode(request)]);
     const user = await db
       .insertInto('users')
       .values({
         id: randomUUID(),
-        login: request.login.trim(),
+        login: withoutInvisible(request.login).trim(),
         loginKey: normalizeLogin(request.login),
         passwordHash,
         ...issued.columns,
@@ -75,7 +83,7 @@ export function createAccounts({ db, sessions, images, guesses, throttle, now })
       .onConflict((conflict) => conflict.column('loginKey').doNothing())
       .returningAll()
       .executeTakeFirst();
-    if (!user) return admitRepeat(request, address, new ApiError(409, 'loginTaken', { field: 'login' }));
+    if (!user) return admitRepeat(request, address, loginTaken());
     return { ...(await sessions.start(user)), recoveryCode: issued.recoveryCode };
   }
 

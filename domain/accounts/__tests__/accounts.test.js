@@ -5,7 +5,14 @@ import { normalizeLogin, normalizeRecoveryCode, signInSchema, signUpSchema } fro
 
 test('spellings of one login are equal', () => {
   const spellings = {
-    79001234567: ['+7 (900) 123-45-67', '8 900 123 45 67', '\u202a+7 900 123‑45‑67\u202c', '७९००१२३४५६७'],
+    79001234567: [
+      '+7 (900) 123-45-67',
+      '8 900 123 45 67',
+      '9001234567',
+      '+7\ufe0d 900 123-45-67',
+      '\u202a+7 900 123‑45‑67\u202c',
+      '७९००१२३४५६७',
+    ],
     'jasur@mail.example': [' Jasur@Mail.Example\n'],
     ҷӯраевали: ['ҶӮРАЕВ\u00a0Али', 'ҷу\u0304раев али'],
     "g'ulom": ['Gʻulom', 'G’ulom'],
