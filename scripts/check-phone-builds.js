@@ -1,5 +1,6 @@
 // Proves what can be proved without an SDK: both bundles export, and both native projects generate.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -47,6 +48,31 @@ assert.match(ios('Info.plist'), /NotoSans-Regular\.ttf/);
 assert.doesNotMatch(ios('WorkPermitAssistant.entitlements'), /<key>/);
 assert.match(generated('ios/Podfile.properties.json'), /barcode-scanner-enabled": "false"/);
 assert.match(generated('ios/Podfile.properties.json'), /useSQLCipher": "true"/);
+
+// The app's packages are devDependencies. Gradle and CocoaPods find them through these same commands.
+assert.match(generated('android/settings.gradle'), /expoAutolinking\.useExpoModules\(\)/);
+assert.match(generated('ios/Podfile'), /use_expo_modules!/);
+const { devDependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json')));
+for (const platform of ['android', 'ios']) {
+  const program = join(ROOT, 'node_modules/expo/bin/autolinking');
+  const ask = (command) =>
+    JSON.parse(
+      execFileSync(process.execPath, [program, command, '--platform', platform, '--json'], { cwd: ROOT }),
+    );
+  const linked = [
+    ...ask('resolve').modules.map(({ packageName }) => packageName),
+    ...Object.keys(ask('react-native-config').dependencies),
+  ];
+  const folders = platform === 'ios' ? ['ios', 'apple'] : ['android'];
+  const isNative = (name) => folders.some((folder) => existsSync(join(ROOT, 'node_modules', name, folder)));
+  // Jest's presets have folders of these names too.
+  const native = Object.keys(devDependencies).filter((name) => name !== 'jest-expo' && isNative(name));
+  assert.ok(native.includes('expo-sqlite'));
+  assert.deepEqual(
+    native.filter((name) => !linked.includes(name)),
+    [],
+  );
+}
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
