@@ -16,7 +16,7 @@ export function findPostgres() {
 }
 
 // PostgreSQL refuses to run as root.
-function serverUser() {
+export function serverUser() {
   const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']));
   return process.getuid() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
 }

@@ -1,10 +1,12 @@
-import { PostgresDialect } from 'kysely';
+import { CompiledQuery, PostgresDialect, PostgresDriver } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
+import { rethrowAsUnavailable } from './faults.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 // A server that hangs in a transaction must not hold an account's lock against the others for good.
-const STUCK_TRANSACTION_MS = 5 * 60_000;
+// It is set for each transaction, since PgBouncer refuses it as a setting of the connection.
+const LIMIT_IDLING = CompiledQuery.raw("set local idle_in_transaction_session_timeout = '5min'");
 
 // Migrations call binary columns `blob`, as SQLite does. The lock is for two servers that start at once.
 const DEFINE_BLOB = `do $$ begin
@@ -21,6 +23,24 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A lost connection fails the query that was using it, and the pool opens another. Unheard, it ends the process.
 const reportedByItsQuery = () => {};
 
+class Driver extends PostgresDriver {
+  acquireConnection() {
+    return super.acquireConnection().catch(rethrowAsUnavailable);
+  }
+
+  async beginTransaction(connection, settings) {
+    await super.beginTransaction(connection, settings);
+    await connection.executeQuery(LIMIT_IDLING);
+  }
+}
+
+class Dialect extends PostgresDialect {
+  constructor(config) {
+    super(config);
+    this.createDriver = () => new Driver(config);
+  }
+}
+
 function openPool(connectionString) {
   const pool = new pg.Pool({
     connectionString,
@@ -29,7 +49,6 @@ function openPool(connectionString) {
     // An idle server keeps one connection, by which `isInUse` sees it.
     min: 1,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: STUCK_TRANSACTION_MS,
   });
   return pool
     .on('error', reportedByItsQuery)
@@ -48,7 +67,7 @@ async function firstQuery(pool, query) {
 export async function openDialect(connectionString) {
   const pool = openPool(connectionString);
   await firstQuery(pool, DEFINE_BLOB);
-  return new PostgresDialect({ pool });
+  return new Dialect({ pool });
 }
 
 async function findsRow(connectionString, query) {
