@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { demoRoutes } from './demo/routes.js';
+import { storageRefusal } from './errors.js';
 import { caller } from './middleware/caller.js';
 import { errorReply } from './middleware/errorReply.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
@@ -29,6 +30,11 @@ function apiRoutes(services, config) {
   const api = new Hono()
     .use(uncachedByDefault)
     .get('/health', (c) => c.json({ status: 'ok' }))
+    .get('/ready', async (c) => {
+      const fault = await services.readiness.currentFault();
+      if (fault) throw storageRefusal(fault);
+      return c.json({ status: 'ok' });
+    })
     .get('/config', (c) => c.json({ demo, providers: offeredProviders(services.providers) }))
     .get('/me', signedIn(services.sessions), (c) => c.json(c.var.user))
     .route('/auth', authRoutes(services))
@@ -54,5 +60,5 @@ export function createApp({ services, config, log }) {
     .route('/api', apiRoutes(services, config));
   app.route('/s', sharePageRoutes(services, config));
   if (config.webDir) app.route('/', webRoutes(config.webDir));
-  return app.notFound(notFound).onError(errorReply(log));
+  return app.notFound(notFound).onError(errorReply(services, log));
 }

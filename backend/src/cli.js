@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { backUp, copyEmbedded, markRestored, restore } from './admin/backup.js';
+import { endAllSessions } from './admin/carryAccounts.js';
 import { readConfig } from './config.js';
 import { databaseExists, isPostgresUrl, withDatabase } from './db/database.js';
 import { OperatorError, runProgram } from './errors.js';
@@ -15,21 +16,21 @@ const USAGE = `Usage: work-permit-assistant admin COMMAND (in a checkout: npm ru
   backup FILE             write all data to a new file, while the server runs; the key is not in it
   restore FILE            load a backup, with the server stopped; --replace overwrites present data
   copy-embedded           copy the SQLite store in DATA_DIR to DATABASE_URL, with the server stopped
-  mark-restored           after restoring by other means, make every device send its records again
+  mark-restored           after restoring by other means, end all sessions and links, and have devices resend
 The settings must be the same as the server's.`;
 
+const SESSIONS_ENDED =
+  'Every worker must sign in again. Passwords, recovery codes and deleted accounts are back as in the backup: see docs/operating.md.';
 const LATER_PAYMENTS =
   'Payments made after the backup come back only from a phone that saw them paid. Compare with your payment gateway: see docs/operating.md.';
 
 // npm runs scripts from the project's root, and notes here where the operator was.
 const operatorPath = (file) => resolve(process.env.INIT_CWD ?? '.', file);
 
-/** Windows editors save with a byte order mark, and PowerShell redirects as UTF-16. */
 async function readJson(file) {
   const bytes = await readFile(file);
-  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'utf-8';
   try {
-    return JSON.parse(new TextDecoder(encoding, { fatal: true }).decode(bytes));
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
     throw new OperatorError(`Nothing was changed: ${file} is not JSON in UTF-8. ${error.message}`);
   }
@@ -63,15 +64,25 @@ It cannot be restored without the key, DATA_KEY or DATA_DIR/data.key. Keep a cop
   },
 
   async 'mark-restored'(services) {
+    await endAllSessions(services.db);
     await markRestored(services);
-    return `Every device will send its records again at its next sync.\n${LATER_PAYMENTS}`;
+    return `Every device will send its records again at its next sync.\n${SESSIONS_ENDED}\n${LATER_PAYMENTS}`;
   },
 };
 
 // These may find no database yet, or one under another key.
 const LOADING_COMMANDS = {
   async 'restore FILE'(config, file, { replace }) {
-    return `Restored. ${await restore(config, file, { mayReplace: replace })} Devices will send their later edits again.\n${LATER_PAYMENTS}`;
+    const { contents, carried, damagedFile } = await restore(config, file, { mayReplace: replace });
+    const lines = [
+      `Restored. ${contents} Devices will send their later edits again.`,
+      carried
+        ? `Accounts, passwords, recovery codes and sessions stay as they were. Left out as deleted since the backup: ${carried.deletedCount}.`
+        : SESSIONS_ENDED,
+      damagedFile && `The damaged database is now ${damagedFile}. Delete it once all is well.`,
+      LATER_PAYMENTS,
+    ];
+    return lines.filter(Boolean).join('\n');
   },
 
   async 'copy-embedded'(config) {

@@ -11,6 +11,7 @@ export class ApiError extends Error {
 export const unauthorized = () => new ApiError(401, 'unauthorized');
 export const tooManyAttempts = (waitMs) =>
   new ApiError(429, 'tooManyAttempts', { retryAfterSeconds: Math.ceil(waitMs / 1000) });
+export const storageRefusal = (fault) => new ApiError(503, fault, { retryAfterSeconds: 30 });
 
 /** For background work on an account that may be deleted at any moment. */
 export function unlessAccountIsGone(error) {

@@ -19,6 +19,9 @@ function withoutValues(error) {
   };
 }
 
+// The log may be on the disk that is full. A line is then lost, and the server goes on.
+const standardError = () => process.stderr.on('error', () => {});
+
 /** JSON lines. Log an error as `err`, and always with a sentence of your own. */
-export const createLog = (destination = pino.destination(process.stderr.fd)) =>
+export const createLog = (destination = standardError()) =>
   pino({ serializers: { err: withoutValues } }, destination);

@@ -20,6 +20,8 @@ export const isActiveShare = ({ revokedAt, expiresAt }, now) => !revokedAt && no
 
 export const isKept = (record) => Boolean(record) && !record.trashedAt;
 
+export const sharedPage = ({ id, imageId, width, height }) => ({ id, imageId, width, height });
+
 /** A document as its recipient sees it, fixed when the share is made. */
 export function sharedCopy(document, pages, facts) {
   const lastDay = documentExpiry(document, facts.payments);
@@ -29,22 +31,8 @@ export function sharedCopy(document, pages, facts) {
     lastDay,
     isExpired: Boolean(lastDay) && lastDay < facts.today,
     rows: russianRows(document, facts),
-    pages: pagesOf(pages, document.id).map(({ id, imageId, width, height }) => ({
-      id,
-      imageId,
-      width,
-      height,
-    })),
+    pages: pagesOf(pages, document.id).map(sharedPage),
   };
-}
-
-/** The copies less the documents and pages that the worker has deleted since. */
-export function withoutDeleted(copies, { documents, pages }) {
-  const keptIds = (records) => new Set(records.filter(isKept).map(({ id }) => id));
-  const [documentIds, pageIds] = [keptIds(documents), keptIds(pages)];
-  return copies
-    .filter(({ id }) => documentIds.has(id))
-    .map((copy) => ({ ...copy, pages: copy.pages.filter(({ id }) => pageIds.has(id)) }));
 }
 
 /** Whether the worker has since withdrawn a payment or corrected a date, so that the copy promises too much. */

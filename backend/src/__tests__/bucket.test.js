@@ -65,7 +65,7 @@ const CHECKS = {
   async 'an upload that dies after its object arrived leaves nothing once swept'(t, url) {
     const { api, other, grant, read, objectCount } = await openWithBucket(t, url);
     const fault = intercept(t, 'PUT', (send) => send().then(breakDown));
-    assertRefused(await api.upload(grant, ID, PHOTO), 500, 'serverError');
+    assertRefused(await api.upload(grant, ID, PHOTO), 503, 'storageUnavailable');
     fault.restore();
     await api.upload(grant, ID, PHOTO);
     for (const [wait, objects] of [

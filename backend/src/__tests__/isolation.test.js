@@ -34,6 +34,7 @@ async function furnish(api) {
  */
 const TRIES = {
   'GET /api/health': { status: 200 },
+  'GET /api/ready': { status: 200 },
   'GET /api/config': { status: 200 },
   'GET /api/reference': { status: 200 },
   'GET /api/me': { status: 200 },

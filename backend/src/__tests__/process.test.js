@@ -9,8 +9,10 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { startServer } from '../../../tests/browser/support/server.js';
+import { MAX_IMAGE_BYTES } from '../services/imageCheck.js';
+import { pauseUpload } from './pauseUpload.js';
 import { temporaryStorage } from './storage.js';
-import { apiClient, photoOf, policy, temporaryFolder } from './support.js';
+import { apiClient, photoOf, policy, temporaryFolder, WORKER } from './support.js';
 
 async function launch(t, { env, ...options }) {
   const server = await startServer({ dataDir: env?.DATA_DIR, env: { WEB_DIR: '', ...env }, ...options });
@@ -92,20 +94,27 @@ test('a body over the limit is refused before it is sent', async (t) => {
 test('uploads that stall hold no other up, and store nothing when they break off', async (t) => {
   const server = await launch(t, { demo: true });
   const grant = await server.signUp();
-  const [id, photo] = [randomUUID(), await photoOf()];
-  const headers = {
-    Authorization: `Bearer ${grant.accessToken}`,
-    'Content-Length': photo.length + 1,
-    Expect: '100-continue',
-  };
-  const stalled = Array.from({ length: 30 }, () =>
-    http.request(`${server.url}/api/images/${id}`, { method: 'PUT', headers }).on('error', () => {}),
-  );
-  await Promise.all(stalled.map((request) => once(request, 'continue').then(() => request.write(photo))));
+  const [id, bytes] = [randomUUID(), await photoOf(200)];
+  const stalled = Array.from({ length: 9 }, () => pauseUpload(t, server, grant, { id, bytes }));
+  await Promise.all(stalled.map(({ written }) => written));
 
-  assert.equal((await server.upload(grant, randomUUID(), photo)).status, 200);
-  stalled.forEach((request) => request.destroy());
+  assert.equal((await server.upload(grant, randomUUID(), bytes)).status, 200);
+  stalled.forEach(({ breakOff }) => breakOff());
   assert.equal((await server.get(`/images/${id}`, grant)).status, 404);
+});
+
+test('when paused uploads fill the memory for bodies, their account is refused and a slow neighbour is not', async (t) => {
+  const server = await launch(t, { demo: true });
+  const [grant, neighbour] = [await server.signUp(), await server.signUp({ ...WORKER, login: 'neighbour' })];
+  const photo = await photoOf(200);
+  const slow = pauseUpload(t, server, neighbour, { bytes: photo });
+  const bytes = Buffer.concat([photo], MAX_IMAGE_BYTES);
+  const paused = Array.from({ length: 7 }, () => pauseUpload(t, server, grant, { bytes }));
+
+  const refusal = await Promise.race(paused.map(({ reply }) => reply));
+  assert.deepEqual(refusal, { error: { code: 'busy', retryAfterSeconds: 5 } });
+  slow.finish();
+  assert.ok((await slow.reply).imageId);
 });
 
 test('with a certificate the server speaks HTTPS', async (t) => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_ACTIVE_SHARES } from '../../../domain/shares/index.js';
+import { openDatabase } from '../db/database.js';
 import { assertRefused, openBackend, policy, WORKER } from './support.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -63,7 +64,7 @@ test('a link shows the chosen document as text, with its own pages only, and is 
   await assertGone(`${token}/${otherImageId}`);
 });
 
-test('case 13: a link and its images end alike on expiry, revocation, deletion or a restored backup', async (t) => {
+test('a link and its images end alike on expiry, revocation, deletion or a restored backup', async (t) => {
   const endings = {
     expiry: ({ clock }) => (clock.time += DAY_MS),
     revocation: ({ succeed, grant }, { id }) => succeed(`/shares/${id}/revoke`, {}, grant),
@@ -100,6 +101,45 @@ test('the recipient gets what was there, less what is deleted since', async (t) 
   assert.doesNotMatch(text, /Edited later|<img/);
   await assertGone(`${token}/${imageId}`);
   await assertGone(`${token}/${laterImageId}`);
+});
+
+test('a page that is cropped after sharing is no longer whole on the link', async (t) => {
+  const { app, share, open, push, upload, grant, imageId, assertGone } = await openWithPolicy(t);
+  const { token } = await share();
+  const [croppedId, cropped] = [randomUUID(), await sharp(photo).resize(30, 40).toBuffer()];
+  const wholeInTrash = {
+    ...pageOf('insurance-1', imageId, 2, { trashedAt: '2027-01-06T09:00:00.000Z' }),
+    id: 'whole',
+  };
+  await push(pageOf('insurance-1', imageId, 2, { imageId: croppedId, width: 30, height: 40 }), wholeInTrash);
+  await assertGone(`${token}/${imageId}`);
+  assert.doesNotMatch((await open(token)).text, /<img/);
+
+  await upload(grant, croppedId, cropped);
+  await assertGone(`${token}/${imageId}`);
+  const [, address] = /<img src="(.+?)".* width="30"/.exec((await open(token)).text);
+  assert.deepEqual(Buffer.from(await (await app.request(address)).arrayBuffer()), cropped);
+});
+
+test('reloading a link reads no more rows in a large account than in a small one', async (t) => {
+  let rowsRead = 0;
+  const counting = {
+    transformQuery: ({ node }) => node,
+    transformResult: ({ result }) => ((rowsRead += result.rows.length), result),
+  };
+  const db = (await openDatabase(null)).withPlugin(counting);
+  const { share, open, push, imageId } = await openWithPolicy(t, { db });
+  const { token } = await share();
+  async function rowsForReload() {
+    await open(token);
+    rowsRead = 0;
+    for (const path of [token, `${token}/${imageId}`]) assert.equal((await open(path)).status, 200);
+    return rowsRead;
+  }
+
+  const whenSmall = await rowsForReload();
+  await push(...Array.from({ length: 100 }, (_, index) => policy(`other-${index}`, 'A')));
+  assert.equal(await rowsForReload(), whenSmall);
 });
 
 test('page views are counted and reach the phone', async (t) => {

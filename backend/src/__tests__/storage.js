@@ -15,7 +15,7 @@ export function temporaryFolder(test) {
   return folder;
 }
 
-async function onServer(statement) {
+export async function onServer(statement) {
   const client = new pg.Client(SERVER_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -91,7 +91,7 @@ test('a change that commits late is not overtaken by one that began after it', O
     await save('checkResult', 'late', {});
     laterPush = fast.sync(grant, { changes: [policy('later', 'A')] });
     while ((await waiting.execute(fast.db)).rows.length === 0) await setTimeout(10);
-    meanwhile = await fast.sync(grant);
+    meanwhile = await slow.sync(grant);
   });
   await laterPush;
   const { changes } = await fast.sync(grant, meanwhile);

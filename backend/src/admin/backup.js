@@ -4,11 +4,15 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { isInUse, isPostgresUrl, withDatabase } from '../db/database.js';
+import { databaseExists, isInUse, isPostgresUrl, withDatabase } from '../db/database.js';
 import { loadDataKey } from '../db/dataKey.js';
+import { storageFaultOf, unlessStorageFault } from '../db/faults.js';
+import { setAsideIfDamaged } from '../db/sqlite.js';
 import { OperatorError } from '../errors.js';
+import { createGrantCount } from '../services/grantCount.js';
 import { createImageStore } from '../services/imageStore.js';
 import { createServices } from '../services/index.js';
+import { carryAccounts, endAllSessions } from './carryAccounts.js';
 import { copyTables, tablesOf } from './copyTables.js';
 
 const LOOSE_OBJECTS = 'loose_objects';
@@ -38,6 +42,8 @@ export async function backUp({ db, imageStore }, file) {
   if (existsSync(file)) throw new OperatorError(`${file} exists. Name a new file.`);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   await imageStore.assertUsable();
+  // By this mark, a restore tells whether the database that it replaces is later than the backup.
+  await createGrantCount(db).next().catch(unlessStorageFault);
   const unread = [];
 
   async function withItsBytes(row) {
@@ -94,9 +100,12 @@ async function replaceContent(db, source, tables) {
     });
 }
 
-async function load(config, source, { tables, refusal }) {
+async function assertLoadable(config, source) {
   await assertStopped(config.database);
   await loadDataKey(source, config);
+}
+
+function load(config, source, { tables, refusal }) {
   return withDatabase(config.database, async (db) => {
     if (refusal && (await count(db, 'users')) > 0) throw new OperatorError(`Nothing was changed: ${refusal}`);
     await createImageStore({ db, config, now: Date.now }).assertUsable();
@@ -128,15 +137,37 @@ async function copyOfBackup(file, copy) {
   }
 }
 
-/** A backup from an earlier release is migrated, so the work is done on a copy. */
+async function carryAccountsFrom(database, backup) {
+  if (!(await databaseExists(database))) return null;
+  try {
+    return await withDatabase(database, (present) => carryAccounts(present, backup));
+  } catch (error) {
+    if (storageFaultOf(error) !== 'storageDamaged') throw error;
+    return null;
+  }
+}
+
+/**
+ * Returns `{contents, carried, damagedFile}`: `carried` is null if the replaced database could not tell what
+ * has happened to the accounts. The backup is put right in a copy before it is loaded, so a restore that is
+ * cut short leaves no ended session or revoked link open.
+ */
 export function restore(config, file, { mayReplace }) {
+  const { database } = config;
   const refusal = !mayReplace && 'the database holds accounts. Add --replace to overwrite them.';
   return withScratchFile(tmpdir(), async (copy) => {
     await copyOfBackup(file, copy);
     return withDatabase(copy, async (source) => {
-      // Before the load, so that a restore which is cut short leaves no revoked link open.
+      await assertLoadable(config, source);
+      const carried = await carryAccountsFrom(database, source);
+      if (!carried) await endAllSessions(source);
       await markRestored(await createServices({ db: source, config }));
-      return load(config, source, { tables: tablesToCopy, refusal });
+      const damagedFile = mayReplace && !isPostgresUrl(database) ? setAsideIfDamaged(database) : null;
+      return {
+        contents: await load(config, source, { tables: tablesToCopy, refusal }),
+        carried,
+        damagedFile,
+      };
     });
   });
 }
@@ -149,7 +180,10 @@ export async function copyEmbedded(config) {
     throw new OperatorError(`There is no database at ${config.databaseFile}. Set DATA_DIR.`);
   await assertStopped(config.databaseFile);
   const refusal = 'the database in DATABASE_URL already holds accounts.';
-  return withDatabase(config.databaseFile, (source) => load(config, source, { tables: tablesOf, refusal }));
+  return withDatabase(config.databaseFile, async (source) => {
+    await assertLoadable(config, source);
+    return load(config, source, { tables: tablesOf, refusal });
+  });
 }
 
 /** Serving an empty PostgreSQL would sign every worker out, and the first sign-up would rule the copy out. */

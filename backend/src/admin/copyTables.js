@@ -20,7 +20,7 @@ export async function tablesOf(sqlite) {
   return tables;
 }
 
-async function* batchesOf(db, { name, key }) {
+export async function* batchesOf(db, { name, key }) {
   const columns = sql.join(key.map((column) => sql.ref(column)));
   const first = db.selectFrom(name).selectAll().orderBy(columns).limit(rowsAtOnce(name));
   for (let rows = await first.execute(); rows.length > 0;) {

@@ -26,6 +26,9 @@ function keyIn(folder, { isInUse }) {
   return parseKey(readFileSync(file, 'utf8'), file);
 }
 
+/** A random value from a database's first start, which its backups share and no other database does. */
+export const installationOf = (db) => readSecret(db, CHECK_NAME);
+
 /** The key that seals records and images. Any key but the database's first is refused. */
 export function loadDataKey(db, { dataKey, dataDir }) {
   // The transaction keeps two processes from each making a key file.

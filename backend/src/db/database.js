@@ -41,3 +41,10 @@ export async function withDatabase(location, work) {
 export async function eraseDeletedRows(db) {
   if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
+
+/** Throws if the database is an SQLite file that cannot be read, or has no room to grow. */
+export async function assertFileIsUsable(db) {
+  if (!isSqlite(db)) return;
+  const [{ file }] = (await sql`select file from pragma_database_list`.execute(db)).rows;
+  if (file) sqlite.assertUsable(file);
+}

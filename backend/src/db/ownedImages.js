@@ -8,6 +8,7 @@ export function ownedImages(db, userId) {
   return {
     find: (id) =>
       select().select(['contentType', 'sealed', 'objectKey']).where('id', '=', id).executeTakeFirst(),
+    has: async (id) => Boolean(await select().select('id').where('id', '=', id).executeTakeFirst()),
     list: () => select().select(['id', 'bytes', 'unusedSince']).execute(),
     insert: (image) =>
       db

@@ -67,6 +67,15 @@ export function ownedRecords(db, userId, key) {
       return rows.map((row) => JSON.parse(opened(row).body));
     },
 
+    async lastSequenceApartFrom(kind) {
+      const latest = owned()
+        .select('sequence')
+        .where('kind', '!=', kind)
+        .orderBy('sequence', 'desc')
+        .limit(1);
+      return (await latest.executeTakeFirst())?.sequence;
+    },
+
     async totalBytes() {
       const { total } = await owned()
         .select(({ fn }) => fn.sum('bytes').as('total'))

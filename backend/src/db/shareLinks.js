@@ -15,6 +15,15 @@ export function shareLinks(db, key) {
         .execute();
     },
 
+    async ownerOf(token) {
+      const link = await db
+        .selectFrom('shares')
+        .select('userId')
+        .where('tokenHash', '=', hashOf(token))
+        .executeTakeFirst();
+      return link?.userId;
+    },
+
     async findLive(token, instant) {
       const link = await db
         .selectFrom('shares')
@@ -24,7 +33,7 @@ export function shareLinks(db, key) {
         .executeTakeFirst();
       if (!link) return null;
       const copies = JSON.parse(unseal(key, Buffer.from(link.sealedCopies, 'base64'), placeOf(link)));
-      return { userId: link.userId, id: link.id, copies };
+      return { userId: link.userId, id: link.id, tokenHash: link.tokenHash, copies };
     },
 
     all: () => db.selectFrom('shares').select(['userId', 'id']).execute(),

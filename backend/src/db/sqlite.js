@@ -1,9 +1,12 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, renameSync, statfsSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { storageFaultOf } from './faults.js';
 
 const MAX_STATEMENTS = 500;
+// The largest image, in the write-ahead log and then in the database.
+const MIN_FREE_BYTES = 16 * 1024 * 1024;
 
 // SQLite can roll back schema changes, but Kysely's adapter says otherwise and would migrate unprotected.
 class TransactionalAdapter extends SqliteAdapter {
@@ -12,13 +15,23 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-// A transaction that reads before it writes fails at once if another process wrote in between.
-// One that begins as a writer waits its turn instead.
-class WaitingDriver extends SqliteDriver {
+class Driver extends SqliteDriver {
+  constructor(config) {
+    super(config);
+    this.database = config.database;
+  }
+
+  // A transaction that reads before it writes fails at once if another process wrote in between.
+  // One that begins as a writer waits its turn instead.
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(
       CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'),
     );
+  }
+
+  // On a full disk SQLite rolls back by itself, and a second rollback's error would hide the first.
+  async rollbackTransaction(connection) {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -28,7 +41,7 @@ class Dialect extends SqliteDialect {
     this.config = config;
   }
   createAdapter = () => new TransactionalAdapter();
-  createDriver = () => new WaitingDriver(this.config);
+  createDriver = () => new Driver(this.config);
 }
 
 // Kysely prepares a statement anew for every query, which takes longer than running most of ours.
@@ -70,9 +83,44 @@ export function isInUse(file) {
     database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
     return false;
   } catch (error) {
+    if (storageFaultOf(error) === 'storageDamaged') return false;
     if (error.code !== 'SQLITE_BUSY') throw error;
     return true;
   } finally {
     database.close();
   }
+}
+
+function readAfresh(file, read) {
+  const database = new Sqlite(file, { readonly: true, fileMustExist: true });
+  try {
+    return read(database);
+  } finally {
+    database.close();
+  }
+}
+
+/** The server's own connection would go on answering from its cache, even if the file were gone. */
+export function assertUsable(file) {
+  readAfresh(file, (database) => database.prepare('select * from users limit 1').get());
+  const { bavail, bsize } = statfsSync(file);
+  if (bavail * bsize < MIN_FREE_BYTES) throw Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
+}
+
+function isDamaged(file) {
+  try {
+    return readAfresh(file, (database) => database.pragma('quick_check', { simple: true }) !== 'ok');
+  } catch (error) {
+    if (storageFaultOf(error) !== 'storageDamaged') throw error;
+    return true;
+  }
+}
+
+/** Renames a damaged file, with its logs, and returns the new name. Null if it is sound or missing. */
+export function setAsideIfDamaged(file) {
+  if (!exists(file) || !isDamaged(file)) return null;
+  const aside = `${file}.damaged-${Date.now()}`;
+  for (const ending of ['-wal', '-shm', ''])
+    if (exists(file + ending)) renameSync(file + ending, aside + ending);
+  return aside;
 }

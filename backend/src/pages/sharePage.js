@@ -126,3 +126,12 @@ export const unavailablePage = () =>
       <p lang="en">No longer available. Ask the worker for a new link.</p>
     `,
   });
+
+export const tryLaterPage = () =>
+  frame({
+    title: 'Временно недоступно',
+    content: html`
+      <p>Откройте эту же ссылку через несколько минут.</p>
+      <p lang="en">Not available just now. Open the same link in a few minutes.</p>
+    `,
+  });

@@ -3,6 +3,7 @@ import { IMAGE_ID as UUID } from '../../../domain/pages/index.js';
 import { confirmSchema } from '../../../domain/payments/offer.js';
 import { ApiError } from '../errors.js';
 import { jsonBody } from '../middleware/jsonBody.js';
+import { paced } from '../middleware/paced.js';
 import { signedIn } from '../middleware/signedIn.js';
 
 function paymentId(c) {
@@ -11,10 +12,10 @@ function paymentId(c) {
   return id;
 }
 
-export const paymentRoutes = ({ sessions, payments }) =>
+export const paymentRoutes = ({ sessions, payments, pacing }) =>
   new Hono()
     .use(signedIn(sessions))
-    .get('/offer', async (c) => c.json(await payments.offer(c.var.user.id)))
+    .get('/offer', paced(pacing, 'facts'), async (c) => c.json(await payments.offer(c.var.user.id)))
     .post('/', jsonBody(confirmSchema), async (c) =>
       c.json(await payments.confirm(c.var.user.id, c.var.body)),
     )

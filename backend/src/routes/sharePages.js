@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { Hono } from 'hono';
 import { sharePage, unavailablePage } from '../pages/sharePage.js';
+import { sendImage } from './sendImage.js';
 
 const PREVIEW_IMAGE = new URL('../../../assets/icon.png', import.meta.url);
 
@@ -25,7 +26,7 @@ export function sharePageRoutes({ shares }, { publicUrl }) {
     })
     .get('/:token/:imageId', async (c) => {
       const image = await shares.image(c.req.param('token'), c.req.param('imageId'));
-      return image ? c.body(image.bytes, 200, { 'Content-Type': image.contentType }) : unavailable(c);
+      return image ? sendImage(c, image) : unavailable(c);
     })
     .all('*', unavailable);
 }

@@ -4,6 +4,7 @@ import { knowsOwnAddress } from '../config.js';
 import { ApiError } from '../errors.js';
 import { originOf } from '../listen.js';
 import { jsonBody } from '../middleware/jsonBody.js';
+import { paced } from '../middleware/paced.js';
 import { signedIn } from '../middleware/signedIn.js';
 
 // Never from a header, which a client can write.
@@ -12,9 +13,9 @@ function publicOrigin(c, config) {
   return config.publicUrl ?? originOf({ ...config, port: c.env?.incoming?.socket.localPort ?? config.port });
 }
 
-export function shareRoutes({ sessions, shares }, config) {
+export function shareRoutes({ sessions, shares, pacing }, config) {
   return new Hono()
-    .post('/', signedIn(sessions), jsonBody(shareRequestSchema), async (c) => {
+    .post('/', signedIn(sessions), jsonBody(shareRequestSchema), paced(pacing, 'facts'), async (c) => {
       return c.json(await shares.create(c.var.user.id, c.var.body, publicOrigin(c, config)));
     })
     .post('/:id/revoke', signedIn(sessions), async (c) =>

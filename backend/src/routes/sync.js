@@ -1,9 +1,13 @@
 import { Hono } from 'hono';
 import { MAX_SYNC_BYTES } from '../../../domain/sync/limits.js';
 import { syncRequestSchema } from '../../../domain/sync/records.js';
-import { jsonBody } from '../middleware/jsonBody.js';
+import { parseJson } from '../middleware/jsonBody.js';
+import { paced } from '../middleware/paced.js';
+import { readBody } from '../middleware/readBody.js';
 import { signedIn } from '../middleware/signedIn.js';
 
+// Deeper than a record may be, so that one which is a little too deep is rejected alone.
+const MAX_DEPTH = 32;
 const MAX_IDLE_BYTES = 256;
 const IDLE_HEADERS = {
   'Content-Type': 'application/json',
@@ -19,11 +23,11 @@ export const answerIdleSync = (idleSync) => async (c, next) => {
   return reply ? new Response(JSON.stringify(reply), { headers: IDLE_HEADERS }) : next();
 };
 
-export function syncRoutes({ sessions, sync, reference, now }) {
-  // Nesting is limited for each record, so that one too deep holds no other back.
-  const syncBody = jsonBody(syncRequestSchema, { maxBytes: MAX_SYNC_BYTES, maxDepth: null });
+export function syncRoutes({ sessions, sync, pacing, reference, now }) {
+  // Parsed in its turn, since a parsed body can take many times the memory.
+  const syncBody = [readBody(MAX_SYNC_BYTES), paced(pacing, 'sync'), parseJson(syncRequestSchema, MAX_DEPTH)];
 
-  return new Hono().post('/', signedIn(sessions), syncBody, async (c) => {
+  return new Hono().post('/', signedIn(sessions), ...syncBody, async (c) => {
     const page = await sync.exchange(c.var.user.id, c.var.body);
     return c.json({ ...page, referenceVersion: await reference.version(), serverTime: now() });
   });

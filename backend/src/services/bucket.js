@@ -1,4 +1,5 @@
 import { AwsClient } from 'aws4fetch';
+import { rethrowAsUnavailable } from '../db/faults.js';
 
 const TIMEOUT_MS = 60_000;
 
@@ -6,7 +7,7 @@ const TIMEOUT_MS = 60_000;
 export function createBucket({ url, ...credentials }) {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
 
-  async function send(method, objectKey, body) {
+  async function request(method, objectKey, body) {
     const signal = AbortSignal.timeout(TIMEOUT_MS);
     const response = await client.fetch(`${url}/${objectKey}`, { method, body, signal, redirect: 'error' });
     const reply = Buffer.from(await response.arrayBuffer());
@@ -16,6 +17,8 @@ export function createBucket({ url, ...credentials }) {
     const { status } = response;
     throw Object.assign(new Error(`${method} was answered with ${status} ${code ?? ''}`), { code, status });
   }
+
+  const send = (...parts) => request(...parts).catch(rethrowAsUnavailable);
 
   return {
     put: (objectKey, bytes) => send('PUT', objectKey, bytes),

@@ -1,7 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { Algorithm, hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 
 const ARGON2 = { algorithm: Algorithm.Argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+// Two of Node's four worker threads, so that a flood of guesses leaves some for tokens and images.
+const inTurn = pLimit(2);
 
 // Crockford's alphabet has no I, L, O or U to misread. Sixteen characters hold 80 bits.
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -9,14 +12,14 @@ const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 // Keyboards differ in how they compose letters such as й and ӯ.
 const canonical = (secret) => secret.normalize('NFKC');
 
-export const hashSecret = (secret) => hash(canonical(secret), ARGON2);
+export const hashSecret = (secret) => inTurn(hash, canonical(secret), ARGON2);
 
 let decoyHash;
 
 /** With no hash, a decoy is checked, so that an unknown login takes as long as a wrong password. */
 export async function matchesHash(secret, knownHash) {
   decoyHash ??= hashSecret(randomUUID());
-  return verify(knownHash ?? (await decoyHash), canonical(secret));
+  return inTurn(verify, knownHash ?? (await decoyHash), canonical(secret));
 }
 
 export function newRecoveryCode() {

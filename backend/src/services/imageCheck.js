@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../errors.js';
 
@@ -9,6 +10,10 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
 sharp.cache(false);
 
+// An interlaced or progressive image is decoded whole, at up to 8 bytes a pixel. The app's own are small.
+const MAX_SMALL_PIXELS = 4_000_000;
+const [inTurnOfSmall, inTurnOfLarge] = [pLimit(2), pLimit(1)];
+
 const unreadable = () => new ApiError(415, 'unreadableImage');
 
 /** The content type that the bytes prove by decoding to their end. What the client claims is ignored. */
@@ -18,6 +23,7 @@ export async function provenContentType(bytes) {
   const refuse = () => Promise.reject(unreadable());
   const { format, width, height } = await image.metadata().catch(refuse);
   if (width * height > MAX_PIXELS) throw new ApiError(413, 'tooManyPixels');
-  await image.resize(32, 32, { fit: 'fill' }).raw().toBuffer().catch(refuse);
+  const inTurn = width * height > MAX_SMALL_PIXELS ? inTurnOfLarge : inTurnOfSmall;
+  await inTurn(() => image.resize(32, 32, { fit: 'fill' }).raw().toBuffer()).catch(refuse);
   return `image/${format}`;
 }

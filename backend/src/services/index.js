@@ -9,7 +9,9 @@ import { createImageStore } from './imageStore.js';
 import { createChecks } from './checks.js';
 import { createImages } from './images.js';
 import { createLostVersions } from './lostVersions.js';
+import { createPacing } from './pacing.js';
 import { createPayments } from './payments/index.js';
+import { createReadiness } from './readiness.js';
 import { createReference } from './reference.js';
 import { createRequestRate } from './requestRate.js';
 import { createServerRecords } from './serverRecords.js';
@@ -25,6 +27,7 @@ export async function createServices({ db, config, log, now = Date.now }) {
   const sessions = createSessions({ db, key, tokens, now });
   const serverRecords = createServerRecords({ db, key, now });
   const throttle = createThrottle({ db, key, config, now });
+  const pacing = createPacing();
   const guesses = createGuesses({ tokens, throttle });
   const imageStore = createImageStore({ db, config, now });
   const images = createImages({ db, key, imageStore, serverRecords, config, now });
@@ -50,13 +53,15 @@ export async function createServices({ db, config, log, now = Date.now }) {
     tokens,
     sessions,
     throttle,
+    pacing,
+    readiness: createReadiness({ db, now }),
     requestRate: createRequestRate({ throttle, config, now }),
     idleSync: createIdleSync({ db, reference, now }),
     imageStore,
     accounts: createAccounts({ db, sessions, images, guesses, throttle, now }),
     images,
     reference,
-    shares: createShares({ db, key, serverRecords, images, readFacts, now }),
+    shares: createShares({ db, key, serverRecords, images, readFacts, pacing, now }),
     lostVersions,
     assistant: createAssistant({ serverRecords, readFacts, model: providers.assistantModel, log, now }),
     sync: createSync({ db, key, lostVersions, now }),

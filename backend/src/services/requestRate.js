@@ -1,3 +1,4 @@
+import { unlessStorageFault } from '../db/faults.js';
 import { tooManyAttempts } from '../errors.js';
 
 const MINUTE_MS = 60_000;
@@ -29,7 +30,7 @@ export function createRequestRate({ throttle, config, now }) {
       await throttle.spend({ requests: subject }, step);
     } catch (error) {
       if (error.status === 429) tally.refusedUntil = now() + error.details.retryAfterSeconds * 1000;
-      throw error;
+      unlessStorageFault(error);
     }
   }
 

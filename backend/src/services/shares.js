@@ -1,15 +1,11 @@
 import { randomInt } from 'node:crypto';
-import {
-  isActiveShare,
-  isCutShort,
-  isKept,
-  MAX_ACTIVE_SHARES,
-  sharedCopy,
-  withoutDeleted,
-} from '../../../domain/shares/index.js';
+import { moscowDay } from '../../../domain/calendar/index.js';
+import { isActiveShare, isKept, MAX_ACTIVE_SHARES, sharedCopy } from '../../../domain/shares/index.js';
+import { unlessStorageFault } from '../db/faults.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { shareLinks } from '../db/shareLinks.js';
 import { ApiError } from '../errors.js';
+import { createShareContents } from './shareContents.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const KEPT_ENDED_SHARES = 30;
@@ -20,7 +16,8 @@ const TOKEN_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz01
 const newToken = () =>
   Array.from({ length: TOKEN_LENGTH }, () => TOKEN_CHARACTERS[randomInt(TOKEN_CHARACTERS.length)]).join('');
 
-export function createShares({ db, key, serverRecords, images, readFacts, now }) {
+export function createShares({ db, key, serverRecords, images, readFacts, pacing, now }) {
+  const shown = createShareContents({ db, key, serverRecords, readFacts, now });
   const instant = (time = now()) => new Date(time).toISOString();
 
   async function copiesOf(userId, documentIds) {
@@ -81,36 +78,39 @@ export function createShares({ db, key, serverRecords, images, readFacts, now })
       return { revokedAt: revokedAt ?? instant() };
     });
 
-  /** Null for an unknown, expired or revoked link alike, and for one whose documents are all deleted. */
-  async function liveLink(token) {
-    const link = await shareLinks(db, key).findLive(token, instant());
-    if (!link) return null;
-    const { list } = serverRecords.read(link.userId);
-    const copies = withoutDeleted(link.copies, {
-      documents: await list('document'),
-      pages: await list('page'),
+  /** What `work(link)` gives, in its account's turn. Null for an unknown, expired or revoked link alike. */
+  async function withLiveLink(token, work) {
+    const links = shareLinks(db, key);
+    const userId = await links.ownerOf(token);
+    if (!userId) return null;
+    return pacing.run(`share ${userId}`, async () => {
+      const link = await links.findLive(token, instant());
+      return link && work(link);
     });
-    return copies.length > 0 ? { ...link, copies } : null;
   }
 
-  async function view(token, { isCounted }) {
-    const link = await liveLink(token);
-    if (!link) return null;
-    const { createdAt, expiresAt } = isCounted
-      ? await amend(link.userId, link.id, ({ viewCount }) => ({ viewCount: viewCount + 1 }))
-      : await serverRecords.read(link.userId).get('share', link.id);
-    const facts = await readFacts(link.userId);
-    const copies = link.copies.map((copy) => ({ ...copy, isCutShort: isCutShort(copy, facts) }));
-    return { token, createdAt, expiresAt, copies, today: facts.today };
-  }
+  const view = (token, { isCounted }) =>
+    withLiveLink(token, async (link) => {
+      const { userId, id } = link;
+      const [share, copies] = [await serverRecords.read(userId).get('share', id), await shown.copies(link)];
+      if (!share || copies.length === 0) return null;
+      if (isCounted)
+        await amend(userId, id, ({ viewCount }) => ({ viewCount: viewCount + 1 })).catch(unlessStorageFault);
+      return {
+        token,
+        createdAt: share.createdAt,
+        expiresAt: share.expiresAt,
+        copies,
+        today: moscowDay(now()),
+      };
+    });
 
-  async function image(token, imageId) {
-    const link = await liveLink(token);
-    const isShared = link?.copies.some(({ pages }) => pages.some((page) => page.imageId === imageId));
-    const found = isShared && (await images.find(link.userId, imageId));
-    // A stored PDF was never checked, so no stranger is given one.
-    return found?.contentType?.startsWith('image/') ? found : null;
-  }
+  const image = (token, imageId) =>
+    withLiveLink(token, async (link) => {
+      const found = (await shown.hasImage(link, imageId)) && (await images.find(link.userId, imageId));
+      // A stored PDF was never checked, so no stranger is given one.
+      return found?.contentType?.startsWith('image/') ? found : null;
+    });
 
   /** A backup knows nothing of the links that were revoked after it was made. */
   async function revokeAll() {

@@ -1,5 +1,6 @@
 import { randomBytes, subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { seal, unseal } from '../db/sealing.js';
 import { readSecret, settleSecret } from '../db/secrets.js';
 
@@ -31,7 +32,7 @@ export async function createTokens({ db, key, secret, now }) {
     'verify',
   ]);
   // A phone sends one token some thirty times, and what a signature proves never changes.
-  const verified = new Map();
+  const verified = new LRUCache({ max: MAX_VERIFIED });
 
   /** Without `lifetimeMs`, the token never expires. */
   function sign(use, { userId, sessionId, generation, serial, passwordDigest }, lifetimeMs) {
@@ -53,7 +54,6 @@ export async function createTokens({ db, key, secret, now }) {
       ...rest
     } = (await jwtVerify(token, signingKey, VERIFYING)).payload;
     const claims = { ...rest, use: aud, expiresAt: exp * 1000, userId: sub, sessionId: sid, generation: gen };
-    if (verified.size >= MAX_VERIFIED) verified.clear();
     verified.set(token, claims);
     return claims;
   }

@@ -1,0 +1,13 @@
+import { finished } from 'node:stream';
+import { holdBody } from '../middleware/bodyMemory.js';
+
+/** An image stays in memory until its receiver has taken it, so it is counted as an upload is. */
+export function sendImage(c, { bytes, contentType }, headers) {
+  const { outgoing } = c.env ?? {};
+  if (outgoing) {
+    const memory = holdBody(c.var.callerId, () => c.env.incoming.socket.destroy());
+    finished(outgoing, memory.release);
+    memory.add(bytes.length);
+  }
+  return c.body(bytes, 200, { 'Content-Type': contentType, ...headers });
+}
