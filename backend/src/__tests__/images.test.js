@@ -73,6 +73,7 @@ test('anything but a whole image within the limits is refused', async (t) => {
     ['unreadableImage', await noise().tiff().toBuffer()],
     ['unreadableImage', photo.subarray(0, photo.length / 2)],
     ['tooManyPixels', await vast.jpeg().toBuffer()],
+    ['tooManyPixels', await noise().resize(20_001, 1, { fit: 'fill' }).png().toBuffer()],
     ['tooLarge', Buffer.concat([photo, Buffer.alloc(MAX_IMAGE_BYTES)])],
   ];
   for (const [code, bytes] of refusals) assert.equal(await upload(ID, bytes), code);

@@ -8,7 +8,7 @@ export function ownedImages(db, userId) {
   return {
     find: (id) =>
       select().select(['contentType', 'sealed', 'objectKey']).where('id', '=', id).executeTakeFirst(),
-    has: async (id) => Boolean(await select().select('id').where('id', '=', id).executeTakeFirst()),
+    sizeOf: async (id) => (await select().select('bytes').where('id', '=', id).executeTakeFirst())?.bytes,
     list: () => select().select(['id', 'bytes', 'unusedSince']).execute(),
     insert: (image) =>
       db

@@ -15,5 +15,8 @@ export function unseal(key, sealed, place) {
   const decipher = createDecipheriv(CIPHER, key, sealed.subarray(0, NONCE_BYTES))
     .setAAD(Buffer.from(place))
     .setAuthTag(sealed.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
+  const bytes = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+  // In this mode it adds no bytes, and only checks the tag.
+  decipher.final();
+  return bytes;
 }

@@ -9,5 +9,10 @@ export function sendImage(c, { bytes, contentType }, headers) {
     finished(outgoing, memory.release);
     memory.add(bytes.length);
   }
-  return c.body(bytes, 200, { 'Content-Type': contentType, ...headers });
+  // A Response would copy a buffer, but not a stream.
+  return c.body(ReadableStream.from([bytes]), 200, {
+    'Content-Type': contentType,
+    'Content-Length': String(bytes.length),
+    ...headers,
+  });
 }

@@ -4,6 +4,8 @@ import { ApiError } from '../errors.js';
 
 export const MAX_IMAGE_BYTES = 8 * 1024 * 1024;
 const MAX_PIXELS = 16_000_000;
+// The decoder keeps many rows at once, so a thin strip takes far more memory than its pixels suggest.
+const MAX_SIDE = 20_000;
 
 // Strangers' bytes reach these three decoders and no other.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -21,8 +23,9 @@ export async function provenContentType(bytes) {
   if (bytes.length === 0) throw unreadable();
   const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const refuse = () => Promise.reject(unreadable());
-  const { format, width, height } = await image.metadata().catch(refuse);
-  if (width * height > MAX_PIXELS) throw new ApiError(413, 'tooManyPixels');
+  const { format, width, height } = await inTurnOfSmall(() => image.metadata()).catch(refuse);
+  if (width * height > MAX_PIXELS || Math.max(width, height) > MAX_SIDE)
+    throw new ApiError(413, 'tooManyPixels');
   const inTurn = width * height > MAX_SMALL_PIXELS ? inTurnOfLarge : inTurnOfSmall;
   await inTurn(() => image.resize(32, 32, { fit: 'fill' }).raw().toBuffer()).catch(refuse);
   return `image/${format}`;

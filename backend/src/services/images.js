@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { IMAGE_ID, imageIdsOf, isPdf } from '../../../domain/pages/index.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { ownedRecords } from '../db/ownedRecords.js';
@@ -9,6 +11,14 @@ import { provenContentType } from './imageCheck.js';
 const KEEP_UNUSED_MS = 30 * 24 * 60 * 60 * 1000;
 // Tiny images count as this much, which bounds their number too.
 const SMALLEST_CHARGE = 32 * 1024;
+
+// Storing or fetching an image takes several times its size in memory. The app's own are small.
+const MAX_SMALL_BYTES = 2 * 1024 * 1024;
+const [inTurnOfSmall, inTurnOfLarge] = [pLimit(16), pLimit(1)];
+
+/** It yields first, since a connection that was broken off frees its image only as the event loop turns. */
+const inTurn = (size, work) =>
+  (size > MAX_SMALL_BYTES ? inTurnOfLarge : inTurnOfSmall)(() => setImmediate().then(work));
 
 const placeOf = (userId, id) => `image ${userId} ${id}`;
 const chargeFor = (images) => images.reduce((sum, { bytes }) => sum + Math.max(bytes, SMALLEST_CHARGE), 0);
@@ -39,10 +49,7 @@ export function createImages({ db, key, imageStore, serverRecords, config, now }
       return true;
     });
 
-  /** An id holds one image for good: the same bytes again are accepted, and others are not. */
-  async function put(userId, id, bytes) {
-    // A PDF is only kept for its owner. The server never opens it.
-    const contentType = isPdf(bytes) ? 'application/pdf' : await provenContentType(bytes);
+  async function store(userId, { id, contentType, bytes }) {
     const before = await ownedImages(db, userId).find(id);
     const stored = await open(userId, id, before);
     if (stored?.equals(bytes)) return;
@@ -51,13 +58,24 @@ export function createImages({ db, key, imageStore, serverRecords, config, now }
     const isInserted = await imageStore.offer(seal(key, bytes, placeOf(userId, id)), (location) =>
       insert(userId, before, { id, contentType, bytes: bytes.length, ...location }),
     );
-    if (!isInserted) await put(userId, id, bytes);
+    if (!isInserted) await store(userId, { id, contentType, bytes });
+  }
+
+  /** An id holds one image for good: the same bytes again are accepted, and others are not. */
+  async function put(userId, id, bytes) {
+    // A PDF is only kept for its owner. The server never opens it.
+    const contentType = isPdf(bytes) ? 'application/pdf' : await provenContentType(bytes);
+    await inTurn(bytes.length, () => store(userId, { id, contentType, bytes }));
   }
 
   async function find(userId, id) {
-    const row = IMAGE_ID.test(id) && (await ownedImages(db, userId).find(id));
-    const bytes = await open(userId, id, row);
-    return bytes ? { contentType: row.contentType, bytes } : null;
+    const size = IMAGE_ID.test(id) && (await ownedImages(db, userId).sizeOf(id));
+    if (!size) return null;
+    return inTurn(size, async () => {
+      const row = await ownedImages(db, userId).find(id);
+      const bytes = await open(userId, id, row);
+      return bytes ? { contentType: row.contentType, bytes } : null;
+    });
   }
 
   async function get(userId, id) {

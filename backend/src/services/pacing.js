@@ -16,9 +16,8 @@ export function createPacing() {
     const queue = queues.memo(name);
     return queue.inTurn(async () => {
       const waitMs = queue.paidOffAt - BURST_MS / SHARE_OF_THREAD - performance.now();
-      if (waitMs > 0) await setTimeout(waitMs);
       // SQLite answers without yielding, so a long queue would otherwise run through unbroken.
-      else if (queue.inTurn.pendingCount > 0) await setImmediate();
+      await (waitMs > 0 ? setTimeout(waitMs) : setImmediate());
 
       const [startedAt, before] = [performance.now(), performance.eventLoopUtilization()];
       try {

@@ -26,7 +26,7 @@ export function createShareContents({ db, key, serverRecords, readFacts, now }) 
       const pages = [];
       for (const shared of pagesIn(copy)) {
         const page = await currentPage(userId, shared);
-        if (page && (await ownedImages(db, userId).has(page.imageId))) pages.push(page);
+        if (page && (await ownedImages(db, userId).sizeOf(page.imageId))) pages.push(page);
       }
       remaining.push({ ...copy, pages });
     }
