@@ -1,9 +1,26 @@
-import { boolean, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import { daySchema } from '../calendar/schemas.js';
 import { IMAGE_ID } from '../pages/index.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
 
 const day = daySchema.required('required');
+
+const image = string().matches(IMAGE_ID);
+const text = string().max(300);
+const kopecks = number().integer().positive();
+
+// The first page, any further ones, the whole photo or the PDF that they came from, and what was read.
+const receipt = {
+  receiptImageId: image.nullable(),
+  imageIds: array(image),
+  receiptPhotoImageId: image,
+  receiptPdfImageId: image,
+  receiptFileKey: text,
+  amountMinor: kopecks,
+  operationId: text,
+  paidTime: text,
+};
+export const RECEIPT_KEYS = Object.keys(receipt);
 
 /** A payment that the worker made elsewhere. With `amongTypedMonths` it only keeps a receipt. */
 const manualPayment = object({
@@ -15,7 +32,23 @@ const manualPayment = object({
   amongTypedMonths: boolean().required('required'),
   // It is known not to be the payment that was made in the app on the same day.
   besidesAppPayment: boolean(),
-  receiptImageId: string().nullable().matches(IMAGE_ID),
+  ...receipt,
 });
 
-export const recordSchemas = { manualPayment };
+export const SLIP_ID = 'slip';
+// As GOST R 56042-2014 names them.
+export const PAYEE_KEYS = ['Name', 'PayeeINN', 'KPP', 'BankName', 'BIC', 'CorrespAcc', 'PersonalAcc'];
+
+/** The last slip that the worker scanned and confirmed. */
+const paymentSlip = object({
+  oktmo: text,
+  payerInn: text,
+  amountMinor: kopecks,
+  kbk: text,
+  payee: object(Object.fromEntries(PAYEE_KEYS.map((key) => [key, text]))),
+  imageId: image,
+  scannedOn: day,
+});
+export const SLIP_KEYS = Object.keys(paymentSlip.fields);
+
+export const recordSchemas = { manualPayment, paymentSlip };

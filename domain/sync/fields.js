@@ -1,6 +1,8 @@
 // A field is the unit of merging: a top-level key of a body, or one entry of a collection, as in `fields.address`.
 import { dequal } from 'dequal/lite';
 import { lookUp } from '../lookUp.js';
+import { PICTURE_KEYS } from '../pages/records.js';
+import { RECEIPT_KEYS, SLIP_KEYS } from '../payments/records.js';
 
 /**
  * What is special about a kind's keys. A kind needs no row.
@@ -13,7 +15,9 @@ const RULES = {
     together: { holdsPermit: ['holdsPermit', 'holdsPermitForEntry'] },
     computed: ['language', 'disclaimerAcceptedAt'],
   },
-  page: { together: { image: ['imageId', 'width', 'height'] }, computed: ['order'] },
+  page: { together: { image: PICTURE_KEYS }, computed: ['order'] },
+  manualPayment: { together: { receipt: RECEIPT_KEYS } },
+  paymentSlip: { together: { slip: SLIP_KEYS }, computed: ['slip'] },
   photo: { together: { image: ['imageId', 'background'] } },
   step: {
     together: { state: ['state', 'doneAt', 'doneOn'] },

@@ -7,6 +7,7 @@ import documents from './documents.json';
 import exam from './exam.json';
 import forms from './forms.json';
 import home from './home.json';
+import intake from './intake.json';
 import lock from './lock.json';
 import backup from './backup.json';
 import onboarding from './onboarding.json';
@@ -30,6 +31,7 @@ export default {
   exam,
   forms,
   home,
+  intake,
   lock,
   backup,
   onboarding,
