@@ -23,7 +23,7 @@ export function Cautions({ scan, review: { cautions, values }, profile, onRetake
           testID={`scan-problem-${scan.problem}`}
           tone="warning"
           isAlert
-          title={t(`scan.problems.${scan.problem}.title`)}
+          title={t(`scan.problems.${scan.problem}.title`, { context: 'read' })}
           text={t(`scan.problems.${scan.problem}.text`)}
         >
           <PillButton variant="outline" icon="camera" label={t('scan.review.retake')} onPress={onRetake} />

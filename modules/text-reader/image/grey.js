@@ -1,6 +1,9 @@
 // A grey image is {width, height, data} with one byte a pixel. Pixel (0, 0) covers 0..1 on both axes.
 
-const EVEN_BYTES = 0x00ff00ff;
+export const EVEN_BYTES = 0x00ff00ff;
+
+// On noisy pixels a comparison is mispredicted half the time, which makes Math.max the slower way.
+export const greater = (a, b) => a - ((a - b) & ((a - b) >> 31));
 
 /** Each argument holds two channels, in its even bytes. Transparent pixels count as white paper. */
 function lightOf(redBlue, greenAlpha) {
@@ -9,7 +12,7 @@ function lightOf(redBlue, greenAlpha) {
   return alpha === 255 ? light : (255 - ((255 - light) * alpha) / 255) | 0;
 }
 
-const wordsOf = ({ buffer, byteOffset, length }) => new Int32Array(buffer, byteOffset, length / 4);
+export const wordsOf = ({ buffer, byteOffset, length }) => new Int32Array(buffer, byteOffset, length / 4);
 
 export function toGrey({ width, height, data }) {
   const words = wordsOf(data);

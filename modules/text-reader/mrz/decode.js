@@ -12,6 +12,7 @@ const CHECKED = ['number', 'birth', 'expiry'];
 const STATE_CODES = [...LISTED_STATES, 'D<<'];
 // Documents with wrong check digits and unlisted states exist, so a runner-up needs at least these odds.
 const LEAST_ODDS = { checkDigit: 0.02, state: 0.03, padding: 0.002 };
+const WIDEST_ZONE = 44;
 const MISPRINTED = 0.03;
 // The mean confidence under which a read is more guess than text.
 const LEAST_CONFIDENCE = 0.7;
@@ -97,14 +98,23 @@ function isZone(partOf) {
   return name.includes('<<') ? hasDates || passed >= 2 : name.includes(FILLER) && passed === CHECKED.length;
 }
 
-/** The first 36 columns of a passport's zone look like a card's, but for the P and the composite digit. */
-function isCutPassport(grammar, partOf) {
-  if (grammar.format === 'TD3' || partOf('code')[0].char !== 'P') return false;
-  return partOf('compositeCheck')[0]?.char !== checkDigit(textOf(compositeParts(grammar).flatMap(partOf)));
+/**
+ * Any 36 columns of a passport's zone look like a card's. With one sign of that, a card must pass every
+ * check digit. With more it is refused, since a digit passes by chance one time in ten.
+ */
+function isCutPassport(grammar, partOf, { runsOff, hasSpares, isRagged }) {
+  const signs = [partOf('code')[0].char === 'P', runsOff, hasSpares, hasSpares && isRagged].filter(Boolean);
+  if (grammar.width === WIDEST_ZONE || signs.length === 0) return false;
+  const fields = CHECKED.map((name) => withCheck(name, partOf));
+  if (!grammar.isVisa) fields.push([...compositeParts(grammar), 'compositeCheck'].flatMap(partOf));
+  return signs.length > 1 || !fields.every((field) => passes(textOf(field)));
 }
 
-/** `{lines, confidences}`, or null if the cells hold no zone. An illegible character is a question mark. */
-export function decode(grammar, cells) {
+/**
+ * `{lines, confidences}`, or null if the cells hold no zone. An illegible character is a question mark.
+ * `rowEnds` says whether the rows run off the photo, have characters to spare, or start at different columns.
+ */
+export function decode(grammar, cells, rowEnds = {}) {
   const choices = cells.map((row, line) =>
     row.map((cell, column) => choose(grammar.rules[line][column], cell)),
   );
@@ -112,7 +122,7 @@ export function decode(grammar, cells) {
     const [line, start, end] = grammar.spans[name] ?? [0, 0, 0];
     return choices[line].slice(start, end);
   }
-  if (!isZone(partOf) || isCutPassport(grammar, partOf)) return null;
+  if (!isZone(partOf) || isCutPassport(grammar, partOf, rowEnds)) return null;
 
   clearPadding(partOf('name'));
   preferListedState(partOf('issuer'));

@@ -1,11 +1,12 @@
 import { buildPyramid } from '../image/pyramid.js';
+import { isPageCutOff } from '../image/straighten.js';
 import { alignRows } from './align.js';
 import { readCells } from './cells.js';
 import { decode } from './decode.js';
 import { lowerConfidences } from './doubts.js';
 import { findGeometry } from './geometry.js';
-import { explainDoubts, explainFailure } from './problems.js';
-import { findNextRow, findRow, liesOn } from './rows.js';
+import { explainDoubts, explainFailure, runsOffPhoto } from './problems.js';
+import { findNextRow, findRow, isCharacter, liesOn } from './rows.js';
 import { chainsOf } from './search.js';
 
 // A placement that fits this well needs no further row; one under the least is no zone.
@@ -27,17 +28,25 @@ function gatherRows(pyramid, row) {
 }
 
 function readPlacement(pyramid, placement) {
-  const { grammar } = placement;
+  const { grammar, rows, starts } = placement;
   const cells = readCells(pyramid, placement);
-  const text = decode(grammar, cells);
+  const sparesIn = (row, line) =>
+    row.filter(({ column }) => column < starts[line] || column >= starts[line] + grammar.width);
+  const overlong = rows.filter((row, line) => sparesIn(row, line).filter(isCharacter).length >= 2);
+  const text = decode(grammar, cells, {
+    runsOff: rows.some((row) => runsOffPhoto(pyramid, row)),
+    hasSpares: overlong.length > 0,
+    isRagged: starts[0] !== starts[1],
+  });
   if (!text) return null;
   const confidences = lowerConfidences(cells, text.confidences);
+  const geometry = findGeometry(grammar, cells);
   return {
     lines: text.lines,
     confidences,
-    problem: explainDoubts(cells, confidences),
+    problem: explainDoubts(cells, confidences) ?? (isPageCutOff(pyramid[0], geometry) ? 'cutOff' : null),
     cells: cells.map((row) => row.map(({ frame: { x, y } }) => ({ x, y }))),
-    geometry: findGeometry(grammar, cells),
+    geometry,
   };
 }
 

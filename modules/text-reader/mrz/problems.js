@@ -46,19 +46,25 @@ const moved = (frame, across, down) => ({
   ...plus(plus(frame, frame.across, across), frame.down, down),
 });
 
+const endsOf = (row) => [moved(row[0].frame, -1.3, 0), moved(row[row.length - 1].frame, 1.3, 0)];
+
+/** Whether the photo ends where a row's next character would stand. */
+export function runsOffPhoto(pyramid, row) {
+  return !endsOf(row).every((end) => isInside(pyramid, end));
+}
+
 /** What stopped a row of the zone from being read with its fellows, if that shows. */
 function explainRow(pyramid, row) {
   const characters = row.filter(isCharacter);
   const usual = usualLight(characters.map(({ frame }) => lightAt(pyramid, frame)));
-  const [first, middle, last] = [0, row.length >> 1, row.length - 1].map((at) => row[at].frame);
-  const ends = [moved(first, -1.3, 0), moved(last, 1.3, 0)];
+  const middle = row[row.length >> 1].frame;
   if (usual.paper < DARK) return 'dark';
-  if (!ends.every((end) => isInside(pyramid, end))) return 'cutOff';
+  if (runsOffPhoto(pyramid, row)) return 'cutOff';
   if (median(characters.map(({ blur }) => blur)) > GREATEST_BLUR * 0.8) return 'blurred';
 
   // Blank paper is as pale as glare, but not as bright.
   const nearby = [
-    ...ends,
+    ...endsOf(row),
     ...row.flatMap(({ frame }) => [-2.2, 0, 2.2].map((down) => moved(frame, 0, down))),
   ];
   const lights = nearby.filter((frame) => isInside(pyramid, frame)).map((frame) => lightAt(pyramid, frame));

@@ -93,6 +93,34 @@ test('a passport cut to the width of a card is not read as one', () => {
   assert.equal(readZone(drawZone(PASSPORT.map((line) => line.slice(0, 36)))).lines, null);
 });
 
+test('a passport that runs off either side of the photo is named as cut off, and is never a card', () => {
+  // From its third column on, the first line begins like a card's. The second then passes a card's check digits.
+  const lines = ['P<INDYADAV<<VIVEK'.padEnd(44, '<'), 'T6891494<4IND9310173M28010501090265513912<00'];
+  for (const hidden of [2, 5, 6, 7, 8, 9, 14]) {
+    for (const side of [-1, 1]) {
+      const zone = readZone(drawZone(lines, { shift: side * (SIDE / 2 + (hidden - 22) * PITCH) }));
+      assert.equal(zone.problem, 'cutOff', `${side * hidden} columns`);
+      assert.ok(!zone.lines || zone.lines[0].length === 44, `${side * hidden} columns`);
+    }
+  }
+  assert.equal(readZone(drawZone(lines.map((line) => line.slice(0, 38)))).lines, null);
+});
+
+test('a card that ends at the edge of the photo is read', () => {
+  const lines = printZone('TD2');
+  assert.deepEqual(readZone(drawZone(lines, { shift: SIDE / 2 - 18.3 * PITCH })).lines, lines);
+});
+
+test('a photo of the zone without the page above it is read, and named as cut off', () => {
+  const top = SIDE / 2 - 100;
+  const zone = readZone({
+    width: SIDE,
+    height: SIDE - top,
+    data: drawZone(PASSPORT).data.slice(top * SIDE * 4),
+  });
+  assert.deepEqual([zone.lines, zone.problem], [PASSPORT, 'cutOff']);
+});
+
 test('other rows of characters are no zone', () => {
   const rows = [
     ['PLEASE0KEEP0THIS0RECEIPT0FOR0YOUR0OWN0RECORD', '40817810099910004312345678901234567890123456'],
