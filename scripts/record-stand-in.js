@@ -9,9 +9,9 @@ import { ROOT } from './lib/run.js';
 
 const photo = await decodePhoto(join(ROOT, 'tests/browser/fixtures/passport-page.jpg'));
 const engine = createEngine();
-const { lines, confidences } = engine.readZone(photo);
-const { pixels, cells } = engine.straightenPage();
-await engine.loadAddOn(addOnArchive());
+const { lines, confidences } = engine.readZone({ picture: photo });
+const { page: pixels, cells } = engine.straightenPage();
+await engine.loadAddOn({ name: 'printed', file: addOnArchive('printed') });
 const words = await engine.readPrinted();
 
 // The picture is shrunk, as it ships in every build. Its size and cells stay in the full page's units.

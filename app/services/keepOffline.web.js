@@ -1,4 +1,4 @@
-import { keepAddOn } from './recognition/addOn.web';
+import { keepAddOns } from './recognition/addOn.web';
 
 /** Caches the app for reloads with no network, and asks the browser not to evict the worker's data. */
 export function keepOffline() {
@@ -6,6 +6,6 @@ export function keepOffline() {
   navigator.storage.persist();
   // With no signal the registration fails, and the next launch tries again.
   navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
-  // The scan's large add-on waits for the app's own files. Someone saving data gets it at their first scan.
-  if (!navigator.connection?.saveData) navigator.serviceWorker?.ready.then(keepAddOn).catch(() => {});
+  // The reader's large add-ons wait for the app's own files. Someone saving data gets each at its first use.
+  if (!navigator.connection?.saveData) navigator.serviceWorker?.ready.then(keepAddOns).catch(() => {});
 }

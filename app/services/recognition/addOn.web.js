@@ -1,19 +1,28 @@
-import address from 'text-reader-build/printed.zip';
+import pdf from 'text-reader-build/pdf.zip';
+import printed from 'text-reader-build/printed.zip';
 
-let download = null;
+const ADDRESSES = { printed, pdf };
+const downloads = {};
 
-async function replaceIn(cache) {
+async function addTo(cache, address) {
   await cache.add(address);
-  const others = (await cache.keys()).filter(({ url }) => !url.endsWith(address));
-  await Promise.all(others.map((request) => cache.delete(request)));
+  const isCurrent = ({ url }) => Object.values(ADDRESSES).some((each) => url.endsWith(each));
+  const outdated = (await cache.keys()).filter((request) => !isCurrent(request));
+  await Promise.all(outdated.map((request) => cache.delete(request)));
 }
 
 /**
- * The response that holds the printed-zone reader, downloaded once. It is several megabytes, so it has a
- * cache of its own: among the app's files, a weak signal would keep all of them from being stored.
+ * The response that holds one of the reader's add-ons, downloaded once. They are megabytes each, so they
+ * have a cache of their own: among the app's files, a weak signal would keep all of them from being stored.
  */
-export async function keepAddOn() {
+export async function keepAddOn(name) {
   const cache = await caches.open('printed-zone');
-  if (!(await cache.match(address))) await (download ??= replaceIn(cache).finally(() => (download = null)));
+  const address = ADDRESSES[name];
+  if (!(await cache.match(address)))
+    await (downloads[name] ??= addTo(cache, address).finally(() => delete downloads[name]));
   return cache.match(address);
+}
+
+export async function keepAddOns() {
+  for (const name of Object.keys(ADDRESSES)) await keepAddOn(name);
 }

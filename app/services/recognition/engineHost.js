@@ -2,14 +2,22 @@ import { fromByteArray } from 'base64-js';
 import { createRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import addOn from 'text-reader-build/printed.zip';
-import { callWithFile, scriptFor } from '../../../modules/text-reader/host/webViewBridge.js';
+import pdf from 'text-reader-build/pdf.zip';
+import printed from 'text-reader-build/printed.zip';
+import { callWebView, scriptFor } from '../../../modules/text-reader/host/webViewBridge.js';
 import { MAX_SIDE } from '../../../modules/text-reader/image/limits.js';
 import { createObservable } from '../../utils/observable';
 import { readBundled } from '../../utils/readBundled';
 import { renderPicture } from '../images/renderPicture';
 
 const PHOTO = { maxSide: MAX_SIDE, quality: 0.95 };
+const JPEG_URI = 'data:image/jpeg;base64,';
+
+/** A stored page is an upright JPEG already, and a long one must keep its width. */
+const prepare = async ({ uri }) =>
+  uri.startsWith(JPEG_URI)
+    ? uri.slice(JPEG_URI.length)
+    : fromByteArray((await renderPicture(uri, PHOTO)).bytes);
 
 /** Hermes has no JIT, so on a phone the engine runs in an unseen web view. The screen must render `Stage`. */
 export function createEngineHost() {
@@ -55,11 +63,12 @@ export function createEngineHost() {
   return {
     Stage,
     start,
-    prepare: async ({ uri }) => fromByteArray((await renderPicture(uri, PHOTO)).bytes),
-    rehearse: (link) => link.call('rehearse'),
-    readZone: (link, base64) => callWithFile(link, 'readZone', base64),
-    straightenPage: (link) => link.call('straightenPage'),
-    loadAddOn: async (link) => callWithFile(link, 'loadAddOn', await readBundled(addOn)),
+    prepare,
+    call: (link, method, { file, ...rest } = {}, limitMs) =>
+      callWebView(link, method, { ...rest, file: file && fromByteArray(file) }, limitMs),
+    rehearse: (link, step) => link.call('rehearse', { step }),
+    loadAddOn: async (link, name) =>
+      callWebView(link, 'loadAddOn', { name, file: await readBundled({ printed, pdf }[name]) }),
   };
 }
 

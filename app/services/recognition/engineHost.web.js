@@ -1,8 +1,13 @@
-import { loadImage, pageOf, pixelsOf, rehearsalPixels } from '../../../modules/text-reader/host/pictures.js';
+import {
+  loadImage,
+  pixelsOf,
+  rehearsalPixels,
+  withJpegPage,
+} from '../../../modules/text-reader/host/pictures.js';
 import { keepAddOn } from './addOn.web';
 
 // Pixels are handed over, not copied.
-const buffersIn = ({ argument }) => (argument?.data ? [argument.data.buffer] : []);
+const buffersIn = ({ argument }) => (argument?.picture ? [argument.picture.data.buffer] : []);
 
 function start({ receive, onLost }) {
   const starting = import('text-reader-build/workerScript').then(({ default: script }) => {
@@ -30,12 +35,10 @@ export const createEngineHost = () => ({
   Stage: () => null,
   start,
   prepare: async (photo) => pixelsOf(photo.canvas ?? (await loadImage(photo.uri))),
-  // The drawing waits for the Worker, so that it does not hold up the camera's screen.
-  rehearse: (link) => link.ready.then(() => link.call('readZone', rehearsalPixels())),
-  readZone: (link, pixels) => link.call('readZone', pixels),
-  straightenPage: async (link) => pageOf(await link.call('straightenPage')),
-  async loadAddOn(link) {
-    const archive = await (await keepAddOn()).arrayBuffer();
-    await link.call('loadAddOn', new Uint8Array(archive));
+  call: async (link, ...request) => withJpegPage(await link.call(...request)),
+  rehearse: (link, step) => link.call('rehearse', { step, picture: rehearsalPixels() }),
+  async loadAddOn(link, name) {
+    const archive = await (await keepAddOn(name)).arrayBuffer();
+    await link.call('loadAddOn', { name, file: new Uint8Array(archive) });
   },
 });

@@ -17,22 +17,29 @@ export const lettersOf = (text) => plainCapitals(text).replace(/[^A-Z]/g, '');
 
 /** Edits that turn `pattern` into each beginning of `text`; `start(index)` is the cost of skipping so far. */
 function editRow(pattern, text, start) {
-  let row = Array.from({ length: text.length + 1 }, (_, index) => start(index));
-  for (const char of pattern) {
-    const next = [row[0] + 1];
+  const row = new Int32Array(text.length + 1);
+  for (let index = 0; index < row.length; index += 1) row[index] = start(index);
+  for (let at = 0; at < pattern.length; at += 1) {
+    const code = pattern.charCodeAt(at);
+    let before = row[0];
+    row[0] += 1;
     for (let index = 0; index < text.length; index += 1) {
-      next.push(Math.min(row[index] + (char === text[index] ? 0 : 1), row[index + 1] + 1, next[index] + 1));
+      const replaced = before + (code === text.charCodeAt(index) ? 0 : 1);
+      before = row[index + 1];
+      row[index + 1] = Math.min(replaced, before + 1, row[index] + 1);
     }
-    row = next;
   }
   return row;
 }
+
+/** For each place in `text`, the fewest edits that make `pattern` end there. */
+export const editsEndingAt = (pattern, text) => editRow(pattern, text, () => 0);
 
 export const editsBetween = (one, other) => editRow(one, other, (index) => index)[other.length];
 
 /** The fewest edits that make `pattern` a part of `text`, and where that part ends. */
 export function findRoughly(pattern, text) {
-  const row = editRow(pattern, text, () => 0);
+  const row = editsEndingAt(pattern, text);
   const edits = Math.min(...row);
   return { edits, end: row.lastIndexOf(edits) };
 }

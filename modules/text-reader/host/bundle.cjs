@@ -3,7 +3,7 @@ const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = requi
 const { join } = require('node:path');
 const { buildSync } = require('esbuild');
 const { zipSync } = require('fflate');
-const { loadOcrAssets } = require('../printed/assets.js');
+const { loadOcrAssets, loadPdfCore, loadQrCore } = require('../printed/assets.js');
 
 const OUTPUT = join(__dirname, '../../../build/text-reader');
 // The page can reach no address. Older web views allow WebAssembly only under 'unsafe-eval'.
@@ -18,8 +18,9 @@ function scriptOf(entry) {
     minify: true,
     write: false,
     target: ['chrome70', 'safari15'],
-    // Tesseract's loader names these for when it runs in Node.
-    external: ['fs', 'path', 'crypto', 'node:*'],
+    charset: 'utf8',
+    // The libraries' loaders name these for when they run in Node.
+    external: ['module', 'fs', 'path', 'crypto', 'node:*'],
   });
   return outputFiles[0].text;
 }
@@ -30,10 +31,15 @@ const webViewHtml = () =>
   `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${POLICY}">` +
   `<script>${scriptOf('webViewEntry.js')}</script>`;
 
-function addOnArchive() {
-  const { core, models } = loadOcrAssets();
-  return zipSync({ core, ...models }, ARCHIVE_OPTIONS);
-}
+const ADD_ONS = {
+  printed() {
+    const { core, models } = loadOcrAssets();
+    return { core, ...models, qr: loadQrCore() };
+  },
+  pdf: () => ({ core: loadPdfCore() }),
+};
+
+const addOnArchive = (name) => zipSync(ADD_ONS[name](), ARCHIVE_OPTIONS);
 
 // Another Metro may be reading the folder, so a file is replaced whole, and only when it differs.
 function publish(name, content) {
@@ -49,7 +55,7 @@ function bundleTextReader() {
   mkdirSync(OUTPUT, { recursive: true });
   publish('workerScript.js', asModule(workerScript()));
   publish('webViewHtml.js', asModule(webViewHtml()));
-  publish('printed.zip', addOnArchive());
+  for (const name of Object.keys(ADD_ONS)) publish(`${name}.zip`, addOnArchive(name));
   return OUTPUT;
 }
 

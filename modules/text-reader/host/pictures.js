@@ -1,6 +1,5 @@
 // Between picture files and the engine's pixels. Plain canvases only: old web views lack OffscreenCanvas.
-import { limitedSize } from '../../../domain/pages/geometry.js';
-import { MAX_SIDE } from '../image/limits.js';
+import { readingSize } from '../image/limits.js';
 
 const PAGE_QUALITY = 0.9;
 const REHEARSAL_LINES = [
@@ -40,7 +39,7 @@ export function loadImage(src) {
 
 /** An image or a canvas, shrunk to what the engine takes. */
 export function pixelsOf(picture) {
-  const size = limitedSize(picture, MAX_SIDE);
+  const size = readingSize(picture);
   if (picture.getContext && size.width === picture.width) return pixelsOn(picture);
   const pen = newPen(size);
   pen.imageSmoothingQuality = 'medium';
@@ -48,18 +47,22 @@ export function pixelsOf(picture) {
   return pixelsUnder(pen);
 }
 
-/** The engine's straightened page as a JPEG. */
-export function pageOf({ pixels: { width, height, data }, cells }) {
+function toJpeg({ width, height, data }) {
   const pen = newPen({ width, height });
   pen.putImageData(new ImageData(new Uint8ClampedArray(data.buffer), width, height), 0, 0);
   const uri = pen.canvas.toDataURL('image/jpeg', PAGE_QUALITY);
   pen.canvas.width = 0;
-  return { uri, width, height, cells };
+  return { uri, width, height };
 }
 
-/** Something like a zone. Reading it while the worker aims has the engine compiled before the shutter. */
+/** One of the engine's results, with the pixels of its `page` as a JPEG. */
+export const withJpegPage = (result) => (result?.page ? { ...result, page: toJpeg(result.page) } : result);
+
+/** Something like a passport on a table. Reading it while the worker aims has the engine compiled before the shutter. */
 export function rehearsalPixels() {
   const pen = newPen({ width: 900, height: 640 });
+  pen.setTransform(1, 0.02, -0.02, 1, 0, -20);
+  Object.assign(pen, { lineWidth: 60, strokeStyle: 'grey' }).strokeRect(0, 10, 910, 640);
   pen.fillStyle = 'black';
   pen.font = '30px monospace';
   REHEARSAL_LINES.forEach((line, index) => pen.fillText(line, 50, 530 + index * 46));

@@ -1,21 +1,28 @@
 // What a phone's web view runs. Only text crosses its bridge, so files arrive as base64 chunks.
 import { toByteArray } from 'base64-js';
 import { createEngine } from './engine.js';
-import { loadImage, pageOf, pixelsOf, rehearsalPixels } from './pictures.js';
+import { loadImage, pixelsOf, rehearsalPixels, withJpegPage } from './pictures.js';
 import { answerCalls } from './protocol.js';
 
 const engine = createEngine();
-const chunks = [];
-const takeFile = () => chunks.splice(0).join('');
+const uploads = new Map();
+
+const acrossBridge =
+  (method) =>
+  async ({ upload, isPicture, ...options }) => {
+    const base64 = uploads.get(upload) ?? '';
+    uploads.delete(upload);
+    const sent = isPicture
+      ? { picture: pixelsOf(await loadImage(`data:image/jpeg;base64,${base64}`)) }
+      : { file: toByteArray(base64) };
+    return withJpegPage(await method({ ...options, ...sent }));
+  };
 
 window.answerCall = answerCalls(
   {
-    addChunk: (base64) => void chunks.push(base64),
-    rehearse: () => void engine.readZone(rehearsalPixels()),
-    readZone: async () => engine.readZone(pixelsOf(await loadImage(`data:image/jpeg;base64,${takeFile()}`))),
-    straightenPage: () => pageOf(engine.straightenPage()),
-    loadAddOn: () => engine.loadAddOn(toByteArray(takeFile())),
-    readPrinted: engine.readPrinted,
+    ...Object.fromEntries(Object.entries(engine).map(([name, method]) => [name, acrossBridge(method)])),
+    addChunk: ({ upload, chunk }) => void uploads.set(upload, (uploads.get(upload) ?? '') + chunk),
+    rehearse: ({ step }) => engine.rehearse({ step, picture: rehearsalPixels() }),
   },
   (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message)),
 );

@@ -15,7 +15,7 @@ import { cutPatch } from './patch.js';
 import packedNetworks from './weights.js';
 
 // Two networks were trained apart. The first follows the rows; the second gives another opinion.
-const networks = packedNetworks.map(unpackLayers);
+const networks = packedNetworks.map((packed) => unpackLayers(packed));
 export const [FIRST, SECOND] = networks;
 
 // Characters are cut from the level where they are 9 to 18 pixels apart, as in training.

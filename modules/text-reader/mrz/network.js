@@ -27,9 +27,9 @@ const PLAN = [
  * Layers with zeroed weights, stored as [input of the window][output]. A layer with no kernel is
  * fully connected: its one window is the whole input.
  */
-export function createLayers() {
+export function createLayers(plan = PLAN) {
   let input = { width: PATCH_WIDTH, height: PATCH_HEIGHT, depth: 1 };
-  return PLAN.map(({ kernel, stride = 1, depth }) => {
+  return plan.map(({ kernel, stride = 1, depth }) => {
     const [windowWidth, windowHeight] = kernel ? [kernel, kernel] : [input.width, input.height];
     const width = (input.width - windowWidth) / stride + 1;
     const height = (input.height - windowHeight) / stride + 1;
@@ -118,11 +118,12 @@ export const sigmoid = (odds) => 1 / (1 + Math.exp(-odds));
 
 /** The probability of each class, from the network's output. */
 export function classChances(output) {
-  const chances = new Float64Array(CLASS_COUNT);
+  const count = Math.min(CLASS_COUNT, output.length);
+  const chances = new Float64Array(count);
   let top = -Infinity;
   let sum = 0;
-  for (let at = 0; at < CLASS_COUNT; at += 1) top = Math.max(top, output[at]);
-  for (let at = 0; at < CLASS_COUNT; at += 1) sum += chances[at] = Math.exp(output[at] - top);
-  for (let at = 0; at < CLASS_COUNT; at += 1) chances[at] /= sum;
+  for (let at = 0; at < count; at += 1) top = Math.max(top, output[at]);
+  for (let at = 0; at < count; at += 1) sum += chances[at] = Math.exp(output[at] - top);
+  for (let at = 0; at < count; at += 1) chances[at] /= sum;
   return chances;
 }

@@ -13,8 +13,8 @@ export function packLayers(layers) {
   });
 }
 
-export function unpackLayers(packed) {
-  const layers = createLayers();
+export function unpackLayers(packed, plan) {
+  const layers = createLayers(plan);
   layers.forEach((layer, index) => {
     const { scale, biases, weights } = packed[index];
     const bytes = new Int8Array(base64.toByteArray(weights).buffer);

@@ -1,4 +1,5 @@
-import { mapInk } from './ink.js';
+import { textOf } from '../../../domain/passport/printed/text.js';
+import { mapInk, softened } from './ink.js';
 import { findLines, mayBeValue } from './lines.js';
 import { cutStrip } from './strips.js';
 
@@ -9,13 +10,16 @@ const ZONE_HEIGHT = 222;
 // A page has about 30 lines. This bounds the time that a busy background can take.
 const MOST_LINES = 60;
 
-const FIRST_LOOK = { wash: 0.2, stretch: 0.9, beside: 0.12 };
-const SECOND_LOOK = { wash: 0.3, stretch: 1.1, beside: 0.22 };
+const CAPTION_LOOK = { wash: 0.15, capital: 16, stretch: 0.85, sharpen: 1.5, beside: 0.12 };
+const FIRST_LOOK = { wash: 0.2, stretch: 0.85, beside: 0.12 };
+const SECOND_LOOK = { wash: 0.25, capital: 17, stretch: 1, sharpen: 1, beside: 0.22 };
 const CYRILLIC_LOOK = { wash: 0.2, stretch: 1, beside: 0.22 };
 
 // The Latin model can be sure of a Cyrillic word, but then it finds none of these letters in it.
 const mayBeCyrillic = ({ text, confidence }) =>
   confidence < 0.88 || (/[A-Z]{2}/.test(text) && !/[DFGLQRSVWZ]/.test(text));
+
+const TITLE = /PASSPORT|REPUBLIC OF/;
 
 function boxOf({ left, width, baseline, height, slope }) {
   const fall = slope * width;
@@ -35,20 +39,24 @@ function boxOf({ left, width, baseline, height, slope }) {
 export function readPrinted(pagePixels, ocr) {
   const page = { ...pagePixels, height: pagePixels.height - ZONE_HEIGHT };
   // Captions are often in colour, so only the second look fades it fully.
-  const ink = mapInk(page, 0.4);
-  const blackInk = mapInk(page, 1);
+  const ink = softened(mapInk(page, 0.4));
+  const blackInk = softened(mapInk(page, 1));
 
   function read(line) {
-    const words = ocr.readLine(cutStrip(ink, line, FIRST_LOOK), 'eng');
-    const isLarge = mayBeValue(line);
-    const hasNumber = words.some(({ text }) => /\d\d/.test(text));
+    const look = (map, how, model) =>
+      ocr.readLine(cutStrip(map, line, how), model).map(({ text, confidence }) => ({ text, confidence }));
+    const words = look(ink, mayBeValue(line) ? FIRST_LOOK : CAPTION_LOOK, 'eng');
+    const isValue = mayBeValue(line) && !TITLE.test(textOf(words));
+    const hasNumber = /\d\d/.test(textOf(words));
     return {
       box: boxOf(line),
       size: line.height,
       words,
-      secondWords: isLarge || hasNumber ? ocr.readLine(cutStrip(blackInk, line, SECOND_LOOK), 'eng') : [],
+      secondWords: isValue || hasNumber ? look(blackInk, SECOND_LOOK, 'eng') : [],
       cyrillicWords:
-        isLarge && words.some(mayBeCyrillic) ? ocr.readLine(cutStrip(ink, line, CYRILLIC_LOOK), 'rus') : [],
+        isValue && !/\d{4}/.test(textOf(words)) && words.some(mayBeCyrillic)
+          ? look(ink, CYRILLIC_LOOK, 'rus')
+          : [],
     };
   }
 

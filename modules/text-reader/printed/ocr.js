@@ -32,12 +32,17 @@ function parseWords(table) {
     .split('\n')
     .map((row) => row.split('\t'))
     .filter((cells) => cells[0] === WORD_LEVEL && cells[11].trim())
-    .map((cells) => ({ text: cells[11].trim(), confidence: cells[10] / 100 }));
+    .map((cells) => ({
+      text: cells[11].trim(),
+      confidence: cells[10] / 100,
+      left: Number(cells[6]),
+      width: Number(cells[8]),
+    }));
 }
 
 /**
  * Starts Tesseract from its WebAssembly `core` and `models: {eng, rus}`, all as bytes. Nothing is fetched.
- * `readLine(strip, language)` turns a grey image of one line of text into `[{text, confidence}]` words.
+ * `readLine(strip, language)` turns a grey image of one line of text into `[{text, confidence, left, width}]` words.
  */
 export async function createOcr({ core: wasmBinary, models }) {
   const core = await startCore({ wasmBinary, printErr() {} });

@@ -88,8 +88,8 @@ function descend({ values, slopes, mean, variance }, rate, step) {
   slopes.fill(0);
 }
 
-export function createLearner(random) {
-  const layers = createLayers();
+export function createLearner(random, plan) {
+  const layers = createLayers(plan);
   const stages = layers.map((layer) => {
     const deviation = Math.sqrt(1.5 / layer.windowOffsets.length);
     layer.weights.set(layer.weights.map(() => random.bell(deviation)));

@@ -14,19 +14,22 @@ export function WebView({ ref, onMessage, ...rest }) {
   useImperativeHandle(ref, () => ({ injectJavaScript: (script) => new Function('window', script)(page) }));
 
   useEffect(() => {
-    const chunks = [];
+    const uploads = {};
     const standard = {
-      addChunk: (chunk) => void chunks.push(chunk),
+      addChunk: ({ upload, chunk }) => void (uploads[upload] = chunk),
       rehearse() {},
       readZone: standIn.read,
-      straightenPage: async () => (await standIn.read()).straightenPage(),
+      async straightenPage() {
+        const { cells, ...picture } = await (await standIn.read()).straightenPage();
+        return { page: picture, cells };
+      },
       loadAddOn() {},
       readPrinted: async () => (await standIn.read()).readPrinted(),
     };
     const methods = Object.keys(standard).map((name) => [
       name,
       (argument) => {
-        if (name === 'readZone') engine.photos.push(atob(chunks.splice(0).join('')));
+        if (name === 'readZone') engine.photos.push(atob(uploads[argument.upload]));
         return (engine.methods[name] ?? standard[name])(argument);
       },
     ]);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import { answerCalls, openLink } from '../protocol.js';
-import { callWithFile } from '../webViewBridge.js';
+import { callWebView } from '../webViewBridge.js';
 
 const PATIENCE_MS = 1000;
 
@@ -56,9 +56,9 @@ test('a lost host fails the call under way and every later one', async () => {
 
 test('a large file arrives whole, in several chunks', async () => {
   const chunks = [];
-  const { link, host } = linkTo({ addChunk: (chunk) => chunks.push(chunk), take: () => chunks.join('') });
+  const { link, host } = linkTo({ addChunk: ({ chunk }) => chunks.push(chunk), take: () => chunks.join('') });
   host.load();
   const file = Array.from({ length: 200_000 }, (_, index) => index.toString(36)).join('');
-  assert.equal(await callWithFile(link, 'take', file), file);
+  assert.equal(await callWebView(link, 'take', { file }), file);
   assert.ok(chunks.length > 1);
 });
