@@ -1,19 +1,33 @@
 import { useState } from 'react';
 import { answerEdits } from '../../../domain/forms/index.js';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { createSerialQueue } from '../../utils/serialQueue';
 
 /**
- * Saves answers as they are typed. Every save repeats all the changes made on this screen, so none is lost
- * when two saves overlap or one fails. `keep(more?)` resolves to whether they are all on the disk.
+ * Saves answers as they are typed. Each save holds what has changed since the last one that succeeded, so none is
+ * lost when one fails, and no other phone's answer is overwritten unseen. `keep(more?)` resolves to whether they
+ * are all on the disk.
  */
 export function useKeeping(facts) {
   const writer = useRecordWriter();
-  const [changes] = useState({});
   const [hasFailed, setFailed] = useState(false);
+  // The fields go on showing the answers that the screen opened with.
+  const [{ opened, changes, bases, inTurn }] = useState(() => ({
+    opened: facts,
+    changes: {},
+    bases: new Map([...facts.drafts, facts.cv].filter(Boolean).map((record) => [record.id, record])),
+    inTurn: createSerialQueue(),
+  }));
+
+  async function save() {
+    const edits = answerEdits(changes, opened, new Date().toISOString());
+    await writer.saveAll(edits.map((edit) => ({ ...edit, base: bases.get(edit.id) ?? null })));
+    for (const { id, body } of edits) bases.set(id, body);
+  }
 
   async function keep(more) {
-    const edits = answerEdits(Object.assign(changes, more), facts, new Date().toISOString());
-    const isKept = await writer.saveAll(edits).then(
+    Object.assign(changes, more);
+    const isKept = await inTurn(save).then(
       () => true,
       () => false,
     );

@@ -3,7 +3,6 @@ import { PROFILE_ID } from '../../../domain/accounts/records.js';
 import { ChoiceField, FoldingSection } from '../../components/kit';
 import { LANGUAGES } from '../../config/languages';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRecord } from '../../hooks/useRecord';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useSettings } from '../../hooks/useSettings';
 
@@ -12,14 +11,12 @@ const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name })
 export function LanguageSection() {
   const { t } = useTranslation();
   const [{ language }, updateSettings] = useSettings();
-  const profile = useRecord('user', PROFILE_ID);
-  const { save } = useRecordWriter();
+  const { update } = useRecordWriter();
   const [attempt] = useAttempt();
 
   async function choose(code) {
-    const { id, ...body } = profile;
     await updateSettings({ language: code });
-    if (body.language !== code) await save('user', id, { ...body, language: code });
+    await update('user', PROFILE_ID, { language: code });
   }
 
   return (
