@@ -8,8 +8,10 @@ function routeOf({ source, subject, documentType, refId, daysLeft }) {
   // After a lapse the worker needs the step's advice before paying.
   if (source === 'patentPayment' && daysLeft < 0) return ['PathStep', { kind: 'patent' }];
   if (source === 'patentPayment') return ['Payment', undefined];
-  if (isOtherPaper({ type: documentType })) return ['DocumentEdit', { type: documentType, id: refId }];
-  return documentType ? ['DocumentEdit', { type: documentType }] : ['Path', undefined];
+  if (documentType === 'registration') return ['PathStep', { kind: 'registration' }];
+  if (documentType === 'patent') return ['PathStep', { kind: daysLeft < 0 ? 'patent' : 'patentReissue' }];
+  const id = isOtherPaper({ type: documentType }) ? { id: refId } : {};
+  return documentType ? ['DocumentEdit', { type: documentType, ...id }] : ['Path', undefined];
 }
 
 /** What a deadline is called, and the screen where the worker deals with it. */

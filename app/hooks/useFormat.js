@@ -2,6 +2,7 @@ import englishNames from 'i18n-iso-countries/langs/en.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTRY_CODES, countryName, OWN_RUSSIAN_NAMES } from '../../domain/countries.js';
+import { searchableRegions } from '../../domain/regions/index.js';
 import { formatDay, formatMinute, formatMoney } from '../i18n/formats';
 import { toLatin } from '../../domain/toLatin.js';
 import { rememberLast } from '../utils/rememberLast';
@@ -18,10 +19,9 @@ const countryOptionsOf = rememberLast((names) =>
 );
 
 const regionOptionsOf = rememberLast((regions, language) =>
-  regions.map(({ code, nameRu }) => {
-    const latin = toLatin(nameRu);
-    const label = READS_CYRILLIC.includes(language) ? nameRu : `${nameRu} · ${latin}`;
-    return { value: code, label, keywords: latin };
+  searchableRegions(regions).map(({ code, nameRu, keywords }) => {
+    const label = READS_CYRILLIC.includes(language) ? nameRu : `${nameRu} · ${toLatin(nameRu)}`;
+    return { value: code, label, keywords };
   }),
 );
 
@@ -34,6 +34,8 @@ export function useFormat() {
     return {
       day: (day) => formatDay(day, t),
       minute: (instant) => formatMinute(instant, t),
+      // A source may be dated by its month or year alone.
+      sourceDate: (date) => date.split('-').reverse().join('.'),
       money: formatMoney,
       daysLeft: (days) =>
         days === 0

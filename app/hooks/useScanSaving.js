@@ -3,18 +3,19 @@ import { lastPageEdit } from '../services/images/addPage';
 import { useAccount } from './useAccount';
 import { useDrafts } from './useDrafts';
 import { useLocalValue } from './useLocalValue';
-import { useRecords } from './useRecords';
+import { useSituation } from './useSituation';
 
 /** `draft` is what the passport's editor holds unsaved. `save` stores a confirmed passport with its page. */
 export function useScanSaving() {
   const account = useAccount();
-  const documents = useRecords('document');
+  const situation = useSituation();
   const [drafts, keepDraft] = useDrafts('documentDraft:passport');
   const [, setScannedAt] = useLocalValue('scannedAt:passport');
   // An unsaved correction of a replaced passport has nothing to do with this one.
-  const draftId = [nextDocumentId(documents, 'passport'), currentDocument(documents, 'passport')?.id].find(
-    (id) => drafts[id],
-  );
+  const draftId = [
+    nextDocumentId(situation.documents, 'passport'),
+    currentDocument(situation, 'passport')?.id,
+  ].find((id) => drafts[id]);
 
   async function save(document, page) {
     const { images, records } = account;

@@ -2,6 +2,7 @@ import { TABS } from '../config/tabs';
 import assistant from '../screens/assistant/feature';
 import cv from '../screens/cv/feature';
 import backup from '../screens/backup/feature';
+import changes from '../screens/changes/feature';
 import checks from '../screens/checks/feature';
 import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
@@ -23,6 +24,7 @@ import show from '../screens/show/feature';
 const features = [
   home,
   path,
+  changes,
   payment,
   checks,
   documents,

@@ -1,4 +1,6 @@
 // The screens that start-up does not wait for.
+export { ChangeScreen } from './changes/ChangeScreen';
+export { ChangesScreen } from './changes/ChangesScreen';
 export { ChecksScreen } from './checks/ChecksScreen';
 export { PaidElsewhereScreen } from './payment/PaidElsewhereScreen';
 export { PaymentDetailsScreen } from './payment/PaymentDetailsScreen';

@@ -1,5 +1,5 @@
+import { readEdition } from '../../domain/reference/editions.js';
 import { defaultReference } from '../../domain/reference/index.js';
-import { referenceSchema } from '../../domain/reference/schema.js';
 import { createObservable } from '../utils/observable';
 
 const KEY = 'reference';
@@ -14,8 +14,10 @@ export async function createReference({ storage, backend }) {
   async function refreshTo(version) {
     if (version === get().version) return;
     try {
-      const tables = await backend.get('/reference');
-      await referenceSchema.validate(tables, { strict: true });
+      const received = await backend.get('/reference');
+      // A hotspot's sign-in page answers every request.
+      if (!Array.isArray(received.rules)) return;
+      const tables = readEdition(received, get());
       set(tables);
       await storage.write(KEY, { bundledVersion: defaultReference.version, tables });
     } catch {

@@ -1,13 +1,8 @@
+import { dayAt } from '../../domain/calendar/index.js';
 import { createObservable } from '../utils/observable';
 
 // Looking again each minute also catches a changed clock or time zone.
 const LONGEST_WAIT_MS = 60_000;
-
-const twoDigits = (number) => String(number).padStart(2, '0');
-
-// Built by hand because a locale-aware formatter would write Devanagari digits in Hindi.
-const localDay = (date) =>
-  `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 
 /** The phone's calendar day, which changes at local midnight. */
 export function createToday() {
@@ -19,7 +14,7 @@ export function createToday() {
     const midnight = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
     clearTimeout(timer);
     timer = setTimeout(refresh, Math.min(midnight - now, LONGEST_WAIT_MS));
-    set(localDay(now));
+    set(dayAt(now, -now.getTimezoneOffset()));
   }
 
   refresh();

@@ -17,6 +17,8 @@ export const recordSchemas = {
     entryDate: optionalDay(),
     holdsPermit: boolean().nullable(),
     holdsPermitForEntry: optionalDay(),
+    // Onboarding still has its last screen to show.
+    isCatchingUp: boolean().nullable(),
     disclaimerAcceptedAt: instantSchema.nullable().min(1),
   }),
 };

@@ -1,9 +1,6 @@
-import { listDeadlines } from '../deadlines/index.js';
-import { currentDocument } from '../documents/index.js';
 import { MAX_PATENT_MONTHS, PAY_EARLY_DAYS } from '../patent/index.js';
 import { knownRate } from '../payments/offer.js';
 import { defaultReference } from '../reference/index.js';
-import { staySummary } from '../stay/summary.js';
 import { GUIDE } from './guide/index.js';
 
 const NEAREST = 3;
@@ -29,12 +26,11 @@ export function articleOn(topic, language, reference) {
 
 const dateOf = ({ source, subject, dueDate }) => ({ source, subject, dueDate });
 
-export const allDates = (facts) => listDeadlines(facts).map(dateOf);
+export const allDates = ({ deadlines }) => deadlines.map(dateOf);
 
-function stayDates(facts) {
-  const { lastPermittedDay, isOnPaper } = staySummary(facts);
+function stayDates({ stay: { lastPermittedDay, isOnPaper }, entryDate }) {
   // With no entry date, the calculator's day is for an entry today, and not this worker's own.
-  const isOwn = lastPermittedDay && (isOnPaper || facts.profile.entryDate);
+  const isOwn = lastPermittedDay && (isOnPaper || entryDate);
   return isOwn ? [{ source: 'stay', subject: 'lastPermittedDay', dueDate: lastPermittedDay }] : [];
 }
 
@@ -49,8 +45,8 @@ export function datesOn(topic, facts) {
 }
 
 /** The monthly advance in the region of the worker's patent, or else in their own. */
-export function rateOn(topic, { documents, profile, reference, today }) {
-  const region = currentDocument(documents, 'patent')?.fields.region ?? profile.region;
+export function rateOn(topic, { inUse, profile, reference, today }) {
+  const region = inUse.patent?.document.fields.region ?? profile.region;
   const rate = topic.showsRate && knownRate(reference, region, today);
   return rate ? { region, ...rate } : null;
 }

@@ -1,10 +1,8 @@
 // The readable half of an export: data.json, with the names of the data model.
 import { array, number, object, string } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
-import { listDeadlines } from '../deadlines/index.js';
-import { documentStatus, PAPER_TYPES } from '../documents/index.js';
+import { PAPER_TYPES, paperSummary } from '../documents/index.js';
 import { imageIdsOf, pagesOf } from '../pages/index.js';
-import { buildPath } from '../path/index.js';
 
 const FORMAT = 'work-permit-assistant-export';
 const FORMAT_VERSION = 1;
@@ -14,8 +12,7 @@ const entityOf = (kind) => kind.replace(/^./, (letter) => letter.toUpperCase());
 const kindOf = (entity) => entity.replace(/^./, (letter) => letter.toLowerCase());
 
 function pathItem({ id }, { facts }) {
-  const { steps, duties } = buildPath(facts);
-  const items = [...steps, ...duties];
+  const items = facts.allSteps;
   const index = items.findIndex(({ kind }) => kind === id);
   return { order: index + 1 || null, dueDate: items[index]?.dueDate ?? null };
 }
@@ -26,7 +23,7 @@ const COMPUTED = {
   document: {
     imageIds: ({ id }, { pages }) => pagesOf(pages, id).map(({ imageId }) => imageId),
     status: (document, { facts }) =>
-      PAPER_TYPES.includes(document.type) ? documentStatus(document, facts) : null,
+      PAPER_TYPES.includes(document.type) ? paperSummary(document, facts).status : null,
   },
   step: {
     kind: ({ id }) => id,
@@ -51,7 +48,7 @@ export function exportedData({ rows, user, facts, reminderDays, missingImageIds,
   const context = { user, facts, pages: pagesIn(rows) };
   const entities = {};
   for (const row of rows) (entities[entityOf(row.kind)] ??= []).push(entryOf(row, context));
-  entities.Deadline = listDeadlines(facts).map(({ id, source, refId, dueDate }) => ({
+  entities.Deadline = facts.deadlines.map(({ id, source, refId, dueDate }) => ({
     id,
     userId: user.id,
     source,

@@ -62,7 +62,26 @@ export function addWorkingDays(day, count, calendar) {
 export const calendarCovers = (calendar, ...days) =>
   days.every((day) => publishedYear(calendar, yearOf(day)) !== undefined);
 
-const MOSCOW_OFFSET_MS = 3 * 60 * 60 * 1000;
+/** Whether a row of a dated table applies on `day`. */
+export const appliesOn = ({ from, until }, day) => !(from > day) && !(until < day);
 
-/** The day in Moscow, which keeps no summer time, at a moment in milliseconds or ISO text. */
-export const moscowDay = (time) => dayOf(new Date(time).getTime() + MOSCOW_OFFSET_MS);
+/** A sort order for days, in which an unknown day is the earliest. */
+export const compareDays = (one, other) =>
+  Number((one ?? '') > (other ?? '')) - Number((one ?? '') < (other ?? ''));
+
+const SOON_DAYS = 7;
+
+/** The one meaning of "soon". */
+export const isSoon = (daysLeft) => daysLeft <= SOON_DAYS;
+
+// Moscow keeps no summer time.
+const MOSCOW_OFFSET_MINUTES = 180;
+
+/**
+ * The one rule for what day it is: the day on the worker's phone, which is `utcOffsetMinutes` ahead of UTC,
+ * or Moscow's where no phone has said. `time` is in milliseconds or ISO text.
+ */
+export const dayAt = (time, utcOffsetMinutes) =>
+  dayOf(new Date(time).getTime() + (utcOffsetMinutes ?? MOSCOW_OFFSET_MINUTES) * 60_000);
+
+export const moscowDay = (time) => dayAt(time);

@@ -57,10 +57,10 @@ export const CHECK_KINDS = Object.keys(CHECKS);
 const isNeeded = (name, query) => !SOURCES[name].optional && !query[SOURCES[name].orElse];
 
 /** What a check sends, and the `missing` values as `{name, type, field}`: `type` is a document's, or profile. */
-export function prepareCheck(kind, { documents, profile }) {
+export function prepareCheck(kind, situation) {
   const { needs } = CHECKS[kind];
   const valueOf = ({ type, field }) =>
-    (type === 'profile' ? profile : documentValues(currentDocument(documents, type)))[field];
+    (type === 'profile' ? situation.profile : documentValues(currentDocument(situation, type)))[field];
   const query = Object.fromEntries(
     needs.map((name) => [name, valueOf(SOURCES[name])]).filter(([, value]) => value),
   );

@@ -8,12 +8,17 @@ function onlyPhotographed(type, { documents, pages }) {
   return pagesOf(pages, id).length > 0 ? { id, type, fields: {} } : [];
 }
 
-/** Those of the eight that the worker has typed or photographed. */
+/** Those of the eight that the worker has typed or photographed. `vault` is the situation with `pages`. */
 export const papersAtHand = (vault) =>
-  DOCUMENT_TYPES.flatMap((type) => currentDocument(vault.documents, type) ?? onlyPhotographed(type, vault));
+  DOCUMENT_TYPES.flatMap((type) => currentDocument(vault, type) ?? onlyPhotographed(type, vault));
 
-/** The images that an official asks for: the first page of each paper at hand, and then each second page. */
+/** The images that an official may ask for: the first page of each of the eight papers, and then each second page. */
 export function urgentImageIds(vault) {
-  const pageLists = papersAtHand(vault).map(({ id }) => pagesOf(vault.pages, id));
+  const editions = (type) =>
+    vault.documents.filter((document) => document.type === type && !document.trashedAt);
+  const papers = DOCUMENT_TYPES.flatMap((type) =>
+    [...editions(type).reverse(), onlyPhotographed(type, vault)].flat(),
+  );
+  const pageLists = papers.map(({ id }) => pagesOf(vault.pages, id));
   return [0, 1].flatMap((place) => pageLists.flatMap((pages) => pages[place]?.imageId ?? []));
 }

@@ -1,8 +1,7 @@
 import { addMonths } from '../calendar/index.js';
-import { paperOfStay } from '../path/papers.js';
-import { currentDocument, documentEditions, otherPapers } from './editions.js';
+import { currentDocument, editionsOf, otherPapers } from './editions.js';
 import { holderFindings } from './holderChecks.js';
-import { documentExpiry, requiredTypes } from './status.js';
+import { paperSummary, requiredTypes } from './status.js';
 import { documentValues } from './values.js';
 
 const PASSPORT_WARNING_MONTHS = 6;
@@ -18,7 +17,8 @@ const beforePatent = (kind, type) => ({
   kind,
   type,
   field: 'expiryDate',
-  fails: (values, { patentEnd, today }) => Boolean(patentEnd) && endsBefore(values, patentEnd, today),
+  fails: (values, { patentEnd, inUse, today }) =>
+    Boolean(patentEnd) && endsBefore(values, patentEnd, today) && !inUse[type].endedBy,
 });
 
 const againstProfile = (kind, type, field) => ({
@@ -52,7 +52,11 @@ const CHECKS = [
   },
   ...['visa', 'registration', 'workPermit', 'insurance'].map(endsTooLate),
   { kind: 'passportIssueNeeded', type: 'passport', field: 'issueDate', fails: lacksIssueForPatent },
-  againstProfile('otherEntryDate', 'migrationCard', 'entryDate'),
+  {
+    ...againstProfile('otherEntryDate', 'migrationCard', 'entryDate'),
+    fails: (values, { entryDate, questions }) =>
+      Boolean(values.entryDate && entryDate) && questions.some(({ kind }) => kind === 'otherEntry'),
+  },
   againstProfile('otherRegion', 'patent', 'region'),
   againstProfile('otherRegion', 'workPermit', 'region'),
   {
@@ -62,12 +66,6 @@ const CHECKS = [
     fails: ({ purpose }) => disagree(purpose, 'work'),
   },
   againstProfile('otherCitizenship', 'passport', 'citizenship'),
-  {
-    kind: 'registrationOfEarlierStay',
-    type: 'registration',
-    field: 'issueDate',
-    fails: ({ expiryDate }, facts) => expiryDate >= facts.today && !paperOfStay('registration', facts),
-  },
   beforePatent('registrationEndsFirst', 'registration'),
   beforePatent('insuranceEndsFirst', 'insurance'),
   {
@@ -82,12 +80,11 @@ const CHECKS = [
  * Where the papers that the worker needs disagree with each other or with the profile.
  * Each finding names the paper (`type`, `id`), the `field` at fault and its `value`.
  */
-export function crossChecks(facts) {
-  const { profile, documents, payments, today } = facts;
-  const needed = requiredTypes(profile);
-  const current = (type) => (needed.includes(type) ? currentDocument(documents, type) : null);
-  const [patent, passports] = [current('patent'), documentEditions(documents, 'passport')];
-  const context = { ...facts, patent, passports, patentEnd: documentExpiry(patent, payments) };
+export function crossChecks(situation) {
+  const needed = requiredTypes(situation.profile);
+  const current = (type) => (needed.includes(type) ? currentDocument(situation, type) : null);
+  const [patent, passports] = [current('patent'), editionsOf(situation, { type: 'passport' })];
+  const context = { ...situation, patent, passports, patentEnd: patent && situation.patent?.paidThrough };
   const findings = CHECKS.flatMap(({ fails, ...check }) => {
     const paper = current(check.type);
     const values = documentValues(paper);
@@ -95,9 +92,9 @@ export function crossChecks(facts) {
   });
 
   // The translation leads, because officials take the Russian spelling of a name from it.
-  const others = otherPapers(documents).filter(({ type }) => type !== 'translation');
-  const papers = [currentDocument(documents, 'translation'), ...needed.map(current), ...others].filter(
-    (paper) => paper && (documentExpiry(paper, payments) ?? today) >= today,
+  const others = otherPapers(situation).filter(({ type }) => type !== 'translation');
+  const papers = [currentDocument(situation, 'translation'), ...needed.map(current), ...others].filter(
+    (paper) => paper && paperSummary(paper, situation).phase !== 'ended',
   );
   return [...holderFindings(passports, papers), ...findings];
 }

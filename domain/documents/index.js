@@ -1,6 +1,6 @@
 export {
   currentDocument,
-  documentEditions,
+  editionsOf,
   isOtherPaper,
   isReplaced,
   nextDocumentId,
@@ -15,15 +15,7 @@ export {
   OTHER_TYPES,
   PAPER_TYPES,
 } from './specs.js';
-export {
-  documentExpiry,
-  documentStatus,
-  documentSummary,
-  needsPassportInstead,
-  paperSummary,
-  readiness,
-  requiredTypes,
-} from './status.js';
+export { documentSummary, needsPassportInstead, paperSummary, requiredTypes } from './status.js';
 export {
   documentFromValues,
   documentValues,

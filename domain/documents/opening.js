@@ -9,10 +9,11 @@ export const NEW_PAPER = 'new';
  * The paper that an editor opens on, as `{id, isNew}`. One of the eight that was not asked for by id gets
  * none, and follows whichever edition is in use. A new other paper takes up the id of an unsaved draft.
  */
-export function openingId(documents, { type, askedId, draftIds, freshId }) {
+export function openingId(situation, { type, askedId, draftIds, freshId }) {
+  const { documents } = situation;
   if (askedId && askedId !== NEW_PAPER) return { id: askedId };
   if (!isOtherPaper({ type })) return {};
-  const current = !askedId && currentDocument(documents, type);
+  const current = !askedId && currentDocument(situation, type);
   if (current) return { id: current.id };
   const isUnsaved = (id) => !isRenewal({ type, id }) && !documents.some((document) => document.id === id);
   return { id: draftIds.find(isUnsaved) ?? freshId, isNew: true };
@@ -22,9 +23,10 @@ export function openingId(documents, { type, askedId, draftIds, freshId }) {
  * What the editor works on: the record `id`, its `document` once saved, the paper that it has `replaced`
  * while a renewal is typed, and its `earlier` editions. `isEarlier` marks one that is history itself.
  */
-export function editionToEdit(documents, { type, id, isNew, renewalId }) {
+export function editionToEdit(situation, { type, id, isNew, renewalId }) {
+  const { documents } = situation;
   const paper = { type, id };
-  const editions = editionsOf(documents, paper);
+  const editions = editionsOf(situation, paper);
   const document = id ? editions.find((edition) => edition.id === id) : editions[0];
   const nextId = nextEditionId(documents, paper);
 
@@ -45,8 +47,8 @@ export function editsForFirstPage(documents, paper, now) {
   return [{ kind: 'document', id, body: { ...documentFromValues(type, {}), updatedAt: now } }];
 }
 
-/** The id of a renewal of the `opened` paper that was typed or photographed but never saved, if there is one. */
-export function begunRenewalId({ documents, pages, draftIds }, opened) {
-  const { nextId } = editionToEdit(documents, opened);
-  return draftIds.includes(nextId) || pagesOf(pages, nextId).length > 0 ? nextId : undefined;
+/** The id of a renewal of the `opened` paper that `isAskedFor`, or was typed or photographed but never saved. */
+export function begunRenewalId(situation, { pages, draftIds, isAskedFor }, opened) {
+  const { nextId } = editionToEdit(situation, opened);
+  return isAskedFor || draftIds.includes(nextId) || pagesOf(pages, nextId).length > 0 ? nextId : undefined;
 }

@@ -1,5 +1,5 @@
-import { patentCover } from '../patent/index.js';
-import { currentDocument } from './editions.js';
+import { fieldSpec } from './specs.js';
+import { validityOf } from './validity.js';
 import { documentValues, missingFields } from './values.js';
 
 const REQUIRED_TYPES = {
@@ -14,43 +14,67 @@ export function requiredTypes({ status, citizenship }) {
   return entersWithoutCard ? types.filter((type) => type !== 'migrationCard') : types;
 }
 
-/** The last day on which the document is valid, or null. A patent's follows from what was paid. */
-export function documentExpiry(document, payments = []) {
-  if (document?.type === 'patent') return patentCover(document, payments)?.paidThrough ?? null;
-  return document?.expiryDate ?? null;
-}
-
 /** A national ID card stands in for a passport only for EAEU workers. */
 export const needsPassportInstead = (values, profile) =>
   values.kind === 'idCard' && profile?.status !== 'eaeu';
 
-/** missing, expired, partial or complete: the first that applies. */
-export function documentStatus(document, { profile, payments, today }) {
-  if (!document) return 'missing';
-  const expiry = documentExpiry(document, payments);
-  if (expiry && expiry < today) return 'expired';
+/**
+ * @typedef {object} Paper A document as it stands today.
+ * @property {string} type
+ * @property {object} document The record.
+ * @property {'missing'|'expired'|'partial'|'complete'} status The first that applies. A lost one is missing.
+ * @property {'valid'|'undated'|'ended'|'upcoming'} phase What its dates alone say.
+ * @property {?string} startDate
+ * @property {?string} expiryDate Its last valid day. A patent's follows from what was paid.
+ * @property {boolean} isDated It has the dates that its type needs.
+ * @property {?('exit'|'move'|'earlyEnd')} endedBy What ended it before the day that it bears.
+ * @property {?string} inDoubtSince The entry or move that an undated registration may be older than.
+ * @property {object[]} emptyFields The specs of the fields that keep it partial.
+ */
+
+const TERM_FIELDS = ['expiryDate', 'monthsPaid'];
+
+function phaseOf({ startDate, expiryDate, endedBy }, isDated, today) {
+  if (endedBy || expiryDate < today) return 'ended';
+  if (startDate > today) return 'upcoming';
+  return isDated ? 'valid' : 'undated';
+}
+
+/** @returns {Paper} */
+export function describePaper(document, known) {
+  const { type, id } = document;
   const values = documentValues(document);
-  const hasGaps = missingFields(document.type, values).length > 0;
-  const isUnpaidPatent = document.type === 'patent' && !expiry;
-  return hasGaps || isUnpaidPatent || needsPassportInstead(values, profile) ? 'partial' : 'complete';
+  const validity = validityOf(document, known);
+  const emptyFields = missingFields(type, values);
+  const lacksTerm = type === 'patent' || emptyFields.some(({ name }) => TERM_FIELDS.includes(name));
+  const isDated = Boolean(validity.expiryDate || values.term || (validity.startDate && !lacksTerm));
+  const phase = phaseOf(validity, isDated, known.today);
+  if (validity.inDoubtSince) emptyFields.push(fieldSpec(type, 'issueDate'));
+
+  function status() {
+    if (known.lostIds.includes(id)) return 'missing';
+    if (phase === 'ended') return 'expired';
+    const isUnpaid = type === 'patent' && !isDated;
+    return emptyFields.length > 0 || isUnpaid || needsPassportInstead(values, known.profile)
+      ? 'partial'
+      : 'complete';
+  }
+  return { type, document, status: status(), phase, ...validity, isDated, emptyFields };
 }
 
-function summaryOf(type, document, facts) {
-  return {
+/** The paper of one type that is in use, or a stand-in that says that it is missing. */
+export const documentSummary = (type, { inUse }) =>
+  inUse[type] ?? {
     type,
-    document,
-    status: documentStatus(document, facts),
-    expiryDate: documentExpiry(document, facts.payments),
-    emptyFields: missingFields(type, documentValues(document)),
+    document: null,
+    status: 'missing',
+    expiryDate: null,
+    emptyFields: missingFields(type, {}),
   };
-}
 
-/** All that a list needs to know about the current document of one type. */
-export const documentSummary = (type, facts) =>
-  summaryOf(type, currentDocument(facts.documents, type), facts);
-
-/** The same for a given document. */
-export const paperSummary = (document, facts) => summaryOf(document.type, document, facts);
+/** The same for a given document, which may be in the trash or not saved yet. */
+export const paperSummary = (document, situation) =>
+  situation.papers.find((paper) => paper.document === document) ?? describePaper(document, situation);
 
 const BY_URGENCY = ['expired', 'partial', 'missing'];
 
@@ -58,8 +82,8 @@ const BY_URGENCY = ['expired', 'partial', 'missing'];
  * The share of required documents that are complete, rounded down. `missing` has the summaries of
  * the rest: expired ones first, then those that are nearest to done.
  */
-export function readiness(facts) {
-  const summaries = requiredTypes(facts.profile).map((type) => documentSummary(type, facts));
+export function readinessOf(known) {
+  const summaries = requiredTypes(known.profile).map((type) => documentSummary(type, known));
   const missing = BY_URGENCY.flatMap((wanted) => summaries.filter(({ status }) => status === wanted));
   const total = summaries.length;
   const complete = total - missing.length;

@@ -1,4 +1,3 @@
-import { isReplaced } from './editions.js';
 import { documentValues } from './values.js';
 
 const KEPT_DAYS = 30;
@@ -44,18 +43,13 @@ export function eraseItem({ kind, record }, pages) {
 }
 
 /**
- * What can be restored, last deleted first: `{kind, record, document, daysLeft, returnsAsEarlier}`.
+ * What can be restored, last deleted first: `{kind, record, document, daysLeft}`.
  * A trashed page is listed only while its document is out of the trash, since it has nowhere else to go.
  */
 export function trashItems({ documents, pages }, now) {
   const documentItems = documents
     .filter((document) => document.trashedAt && !isErased(document))
-    .map((record) => ({
-      kind: 'document',
-      record,
-      document: record,
-      returnsAsEarlier: isReplaced(documents, record),
-    }));
+    .map((record) => ({ kind: 'document', record, document: record }));
   const pageItems = pages
     .filter(({ trashedAt }) => trashedAt)
     .map((record) => ({

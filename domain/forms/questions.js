@@ -10,7 +10,7 @@ import { optional, required } from '../documents/fieldSpecs.js';
 import { currentDocument, DOCUMENT_SPECS, documentValues } from '../documents/index.js';
 import { SHARED_DRAFT } from './records.js';
 
-export const valuesOf = (type, { documents }) => documentValues(currentDocument(documents, type));
+export const valuesOf = (type, situation) => documentValues(currentDocument(situation, type));
 export const fieldOf = (type, name) => DOCUMENT_SPECS[type].fields.find((field) => field.name === name);
 
 const from = (type, name) => (facts) => valuesOf(type, facts)[name];

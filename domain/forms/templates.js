@@ -15,7 +15,7 @@ const need = (paper, name, more) => ({ paper, name, needs: () => true, ...more }
 const may = (paper, name, more) => ({ paper, name, needs: () => false, ...more });
 const ask = (name, more) => ({ name, ...more });
 
-const has = (type) => (facts) => Boolean(currentDocument(facts.documents, type));
+const has = (type) => (facts) => Boolean(currentDocument(facts, type));
 const holds = (type) => (facts) => requiredTypes(facts.profile).includes(type) || has(type)(facts);
 const hasCard = holds('migrationCard');
 const hasNoCard = (facts) => !hasCard(facts);

@@ -1,4 +1,4 @@
-import { addDays, addMonths, isDay } from '../calendar/index.js';
+import { addDays, addMonths, compareDays, isDay } from '../calendar/index.js';
 
 export const MAX_PATENT_MONTHS = 12;
 
@@ -11,36 +11,50 @@ export const paidThrough = (issueDate, months) => addDays(addMonths(issueDate, m
 export const patentNumberOf = ({ fields }) => [fields?.series, fields?.number].filter(Boolean).join(' ');
 
 /**
- * A worker may type next year's patent over this one, and its payments must not follow. They do
- * outlive a corrected number, or a corrected issue day.
+ * A payment outlives any correction of its patent. But a worker may type next year's patent over this one,
+ * and what was paid before that one's issue must not follow.
  */
-export function isPaymentFor(patentDocument, payment) {
-  const { id, issueDate } = patentDocument;
-  const { patentDocumentId, patentIssueDate = issueDate, patentNumber, paidOn } = payment;
-  if (patentDocumentId !== id) return false;
-  return (
-    patentIssueDate === issueDate || (patentNumber === patentNumberOf(patentDocument) && paidOn >= issueDate)
-  );
+export function isPaymentFor({ id, issueDate }, { patentDocumentId, patentIssueDate = issueDate, paidOn }) {
+  return patentDocumentId === id && (patentIssueDate === issueDate || paidOn >= issueDate);
 }
 
 /** Pending is not paid, and months that are counted already are not counted again. */
 export const addsMonths = ({ state, amongTypedMonths, isRepeat }) =>
   state === 'paid' && !amongTypedMonths && !isRepeat;
 
-export const countedPayments = (patentDocument, payments) =>
-  payments.filter((payment) => addsMonths(payment) && isPaymentFor(patentDocument, payment));
+export const typedMonths = ({ fields }) => Math.max(0, Math.trunc(Number(fields?.monthsPaid)) || 0);
+
+/** The payments that extend a patent, and those that came after its paid months had run out, in order. */
+function inTimeAndLate(patentDocument, payments) {
+  const paid = payments
+    .filter((payment) => addsMonths(payment) && isPaymentFor(patentDocument, payment))
+    .sort((a, b) => compareDays(a.paidOn, b.paidOn));
+  const { issueDate } = patentDocument;
+  let months = typedMonths(patentDocument);
+  let count = 0;
+  for (const payment of paid) {
+    if (months > 0 && isDay(issueDate) && payment.paidOn > paidThrough(issueDate, months)) break;
+    months += payment.months;
+    count += 1;
+  }
+  return [paid.slice(0, count), paid.slice(count)];
+}
+
+export const countedPayments = (patentDocument, payments) => inTimeAndLate(patentDocument, payments)[0];
 
 /** The months typed on the document, paid in the app and recorded as paid elsewhere, and their `total`. */
 export function paidMonths(patentDocument, payments = []) {
-  const typed = Math.max(0, Math.trunc(Number(patentDocument.fields?.monthsPaid)) || 0);
-  const parts = { typed, inApp: 0, elsewhere: 0 };
+  const parts = { typed: typedMonths(patentDocument), inApp: 0, elsewhere: 0 };
   for (const { months, enteredByWorker } of countedPayments(patentDocument, payments)) {
     parts[enteredByWorker ? 'elsewhere' : 'inApp'] += months;
   }
-  return { ...parts, total: typed + parts.inApp + parts.elsewhere };
+  return { ...parts, total: parts.typed + parts.inApp + parts.elsewhere };
 }
 
-/** How long a patent is paid for. Null while the issue date or the months are unknown. */
+/**
+ * How long a patent is paid for. Null while the issue date or the months are unknown.
+ * `latePayments` are kept, but extend nothing (115-FZ art. 13.3(5)).
+ */
 export function patentCover(patentDocument, payments = []) {
   if (!isDay(patentDocument?.issueDate)) return null;
   const months = paidMonths(patentDocument, payments).total;
@@ -52,6 +66,24 @@ export function patentCover(patentDocument, payments = []) {
     monthsLeft: MAX_PATENT_MONTHS - monthsPaid,
     paidThrough: paidThrough(patentDocument.issueDate, monthsPaid),
     lastPossibleDay: paidThrough(patentDocument.issueDate, MAX_PATENT_MONTHS),
+    latePayments: inTimeAndLate(patentDocument, payments)[1],
+  };
+}
+
+/**
+ * The cover of the patent in use, with its `document`, the day to `payBy` and its `standing`: `paid`, `lapsed`
+ * or `paidLate`. A lapsed one `mayBePaid` while a payment that is missing here could still account for today.
+ */
+export function patentStanding({ inUse, today }) {
+  const { document, cover } = inUse.patent ?? {};
+  if (!cover) return null;
+  const endedAs = cover.latePayments.length > 0 ? 'paidLate' : 'lapsed';
+  return {
+    ...cover,
+    document,
+    payBy: addDays(cover.paidThrough, -PAY_EARLY_DAYS),
+    standing: cover.paidThrough < today ? endedAs : 'paid',
+    mayBePaid: cover.lastPossibleDay >= today,
   };
 }
 

@@ -1,54 +1,52 @@
-import { documentStatus, isOtherPaper, otherPapers, PAPER_TYPES, requiredTypes } from '../documents/index.js';
-import { paperOfStay } from './papers.js';
+import { requiredTypes } from '../documents/status.js';
+import { isPaymentFor } from '../patent/index.js';
+import { STEP_KINDS } from './kinds.js';
 
-const IDENTITY = ['passport', 'passportTranslation', 'migrationCard'];
-const AT_THE_OFFICE = [...IDENTITY, 'visa', 'registration'];
-const FOR_A_PATENT = ['photo', 'insurance', 'medicalCertificates', 'advanceReceipt', 'application'];
-
-const CHECKLISTS = {
-  registration: ['passport', 'migrationCard', 'visa', 'hostPapers'],
-  medical: AT_THE_OFFICE,
-  fingerprinting: AT_THE_OFFICE,
-  exam: AT_THE_OFFICE,
-  patent: [...AT_THE_OFFICE, 'fingerprintCard', 'examCertificate', ...FOR_A_PATENT],
-  workPermit: ['passport', 'passportTranslation', 'photo', 'medicalCertificates', 'contract', 'application'],
-  contract: [...IDENTITY, 'registration', 'insurance'],
-  examCertificate: AT_THE_OFFICE,
-  visaExtension: [],
-  permitExtension: [],
-  employmentNotice: ['passport', 'contract'],
-  patentReissue: [...AT_THE_OFFICE, 'contract', ...FOR_A_PATENT],
-  repeatMedical: AT_THE_OFFICE,
-  patentAmendment: ['passport', 'passportTranslation', 'application'],
-  newContract: [...IDENTITY, 'registration', 'insurance'],
-  amina: [],
+/** What a checklist can name: its Russian name, and the type of paper in the vault that ticks it. */
+export const CHECKLIST_ITEMS = {
+  passport: { nameRu: 'Паспорт', type: 'passport' },
+  passportTranslation: { nameRu: 'Нотариальный перевод паспорта', type: 'translation' },
+  migrationCard: { nameRu: 'Миграционная карта', type: 'migrationCard', isNotHeldByAll: true },
+  visa: { nameRu: 'Виза', type: 'visa', isNotHeldByAll: true },
+  registration: { nameRu: 'Регистрация', type: 'registration' },
+  hostPapers: { nameRu: 'Документы принимающей стороны' },
+  photo: { nameRu: 'Фотография 3×4' },
+  insurance: { nameRu: 'Полис медицинского страхования', type: 'insurance' },
+  medicalCertificates: { nameRu: 'Медицинские справки', type: 'medicalCertificate' },
+  fingerprintCard: { nameRu: 'Карта дактилоскопии', type: 'fingerprintCard' },
+  examCertificate: { nameRu: 'Сертификат об экзамене', type: 'examCertificate' },
+  advanceReceipt: { nameRu: 'Квитанция об авансе НДФЛ' },
+  application: { nameRu: 'Заявление' },
+  contract: { nameRu: 'Договор с работодателем', type: 'contract' },
 };
 
-const NOT_HELD_BY_ALL = ['visa', 'migrationCard'];
-
-// Other items are either called as their type is, or are nothing that the vault can vouch for.
-const TYPE_OF_ITEM = { passportTranslation: 'translation', medicalCertificates: 'medicalCertificate' };
-
-function isCompleteInVault(itemId, facts) {
-  const type = TYPE_OF_ITEM[itemId] ?? itemId;
-  if (!PAPER_TYPES.includes(type)) return false;
-  if (isOtherPaper({ type })) {
-    return otherPapers(facts.documents, type).some((paper) => documentStatus(paper, facts) === 'complete');
-  }
-  const paper = paperOfStay(type, facts);
-  // Each entry brings a migration card of its own.
-  const isOfEarlierEntry = paper?.document.fields.entryDate < facts.profile.entryDate;
-  return paper?.status === 'complete' && !isOfEarlierEntry;
+/** A receipt of the running patent, or before there is one, of this stay. */
+function hasAdvanceReceipt({ patent, payments, papers, entryDate }) {
+  const running = patent?.standing === 'paid' ? patent.document : null;
+  const isOfPatent = (payment) =>
+    payment.state === 'paid' && payment.receiptImageId && isPaymentFor(running, payment);
+  const isLoose = ({ type, document, startDate }) =>
+    type === 'receipt' &&
+    document.fields.paidFor === 'patent' &&
+    startDate >= (running?.issueDate ?? entryDate);
+  return (Boolean(running) && payments.some(isOfPatent)) || papers.some(isLoose);
 }
+
+const isInVault = (id, known) =>
+  id === 'advanceReceipt'
+    ? hasAdvanceReceipt(known)
+    : known.papers.some(
+        ({ type, isInUse, status }) => type === CHECKLIST_ITEMS[id].type && isInUse && status === 'complete',
+      );
 
 /**
  * What to bring, without the papers that this worker is never given. An item is `checked` once the worker
  * has `ticked` it, or while its paper is complete and valid `inVault`.
  */
-export function checklistFor(kind, facts, tickedIds) {
-  const held = requiredTypes(facts.profile);
-  return CHECKLISTS[kind]
-    .filter((id) => !NOT_HELD_BY_ALL.includes(id) || held.includes(id))
-    .map((id) => ({ id, ticked: tickedIds.includes(id), inVault: isCompleteInVault(id, facts) }))
+export function checklistFor(kind, known, tickedIds) {
+  const held = requiredTypes(known.profile);
+  return (STEP_KINDS[kind].checklist ?? [])
+    .filter((id) => !CHECKLIST_ITEMS[id].isNotHeldByAll || held.includes(id))
+    .map((id) => ({ id, ticked: tickedIds.includes(id), inVault: isInVault(id, known) }))
     .map((item) => ({ ...item, checked: item.ticked || item.inVault }));
 }

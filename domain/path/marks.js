@@ -1,32 +1,21 @@
-import { earliestDay } from '../calendar/index.js';
-import { DOCUMENT_OF_KIND, DUTY_KINDS } from './kinds.js';
+export const savedMark = (kind, { marks }) => marks.find(({ id }) => id === kind) ?? null;
 
-export const savedMark = (kind, facts) => facts.steps.find(({ id }) => id === kind);
-
-export const dayDone = (mark) => (mark?.state === 'done' ? (mark.doneOn ?? mark.doneAt?.slice(0, 10)) : null);
-
-/** A duty may be ticked long after it was done, so this is the first day of the term that it was ticked for. */
-export const earliestDayDone = (mark) => earliestDay(dayDone(mark), mark.forDay);
-
-/** An entry date that moves back was corrected, so only a later one is a new entry. */
-function isForThisEntry(mark, { entryDate }) {
-  const markedFor = mark.forEntry ?? dayDone(mark);
-  return !entryDate || !markedFor || markedFor >= entryDate;
+/** Whether what was said for the term from `saidFor`, and done on `doneOn`, holds for the term from `start`. */
+export function holdsFor(start, saidFor, doneOn) {
+  // A start that moves back was corrected, so only a later one begins a new term.
+  return !start || (saidFor ? saidFor >= start || doneOn > start : !doneOn || doneOn >= start);
 }
 
-/** A new patent, permit or passport, or another contract's end, brings its duty back. */
-function isForThisTerm(mark, start) {
-  const markedFor = [mark.forDay, dayDone(mark)].filter(Boolean);
-  return !start || markedFor.length === 0 || markedFor.some((day) => day >= start);
-}
-
-/** What the worker saved about a step or duty, if that still counts. `start` is the day its term runs from. */
-export function markInForce(kind, start, facts) {
+/**
+ * What the worker saved about a step, if it holds for the present round. A round begins with an entry
+ * (`forEntry`), with the day that a duty's term runs from (`forDay`), or when the step's paper `lapsedOn`.
+ */
+export function markFor(kind, { forEntry, forDay, lapsedOn }, facts) {
   const mark = savedMark(kind, facts);
   if (!mark) return null;
-  // Fingerprints are given once. The yearly exam keeps its own count of years.
-  if (kind === 'fingerprinting' || kind === 'repeatMedical') return mark;
-  const followsDocument = DUTY_KINDS.includes(kind) && kind in DOCUMENT_OF_KIND;
-  const counts = followsDocument ? isForThisTerm(mark, start) : isForThisEntry(mark, facts.profile);
-  return counts ? mark : null;
+  const doneOn = mark.state === 'done' ? mark.doneOn : null;
+  const holds = lapsedOn
+    ? mark.forLapse === lapsedOn || doneOn > lapsedOn
+    : holdsFor(forEntry, mark.forEntry, doneOn) && holdsFor(forDay, mark.forDay, doneOn);
+  return holds ? mark : null;
 }

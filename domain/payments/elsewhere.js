@@ -1,18 +1,20 @@
-import { daysBetween, isDay, moscowDay } from '../calendar/index.js';
-import {
-  countedPayments,
-  isPaymentFor,
-  MAX_PATENT_MONTHS,
-  paidMonths,
-  patentNumberOf,
-} from '../patent/index.js';
+import { addMonths, dayAt, daysBetween, isDay } from '../calendar/index.js';
+import { addsMonths, isPaymentFor, MAX_PATENT_MONTHS, paidMonths, patentNumberOf } from '../patent/index.js';
 import { paidInAppOn } from './index.js';
 import { recordSchemas } from './records.js';
 
 const TWIN_WITHIN_DAYS = 14;
+// The first advance is paid shortly before the patent is handed over. An earlier day is a slip.
+const LONGEST_ADVANCE_MONTHS = 3;
 
-/** One record for a patent and a day, so that two offline phones cannot count one payment twice. */
-export const manualPaymentId = (patent, paidOn) => `${patent.id}:${patent.issueDate}:${paidOn}`;
+/** The same for a patent's first payment of a day on any phone, so that two offline ones cannot count it twice. */
+export function manualPaymentId(patent, paidOn, others = []) {
+  const first = `${patent.id}:${patent.issueDate}:${paidOn}`;
+  const taken = new Set(others.map(({ id }) => id));
+  let id = first;
+  for (let place = 2; taken.has(id); place += 1) id = `${first}:${place}`;
+  return id;
+}
 
 const sameDayInApp = (patent, others, paidOn) => paidInAppOn(others, { patentDocumentId: patent.id, paidOn });
 
@@ -32,20 +34,16 @@ export const manualPaymentBody = (
   receiptImageId,
 });
 
-const isRecordOf = (patent, paidOn, payment) =>
-  payment.id === manualPaymentId(patent, paidOn) ||
-  (payment.enteredByWorker && payment.paidOn === paidOn && isPaymentFor(patent, payment));
-
 /** A listed payment that the one being entered may well be: a pending one, or one made about that day. */
 export function likelyTwin(patent, others, paidOn) {
   const isNear = (day) => Math.abs(daysBetween(day, paidOn)) <= TWIN_WITHIN_DAYS;
   return (
     sameDayInApp(patent, others, paidOn) ??
     others.find(
-      ({ state, unanswered, createdAt }) =>
-        state === 'pending' || (unanswered && isNear(moscowDay(createdAt))),
+      ({ state, unanswered, createdAt, utcOffsetMinutes }) =>
+        state === 'pending' || (unanswered && isNear(dayAt(createdAt, utcOffsetMinutes))),
     ) ??
-    countedPayments(patent, others).find((other) => isNear(other.paidOn))
+    others.find((other) => addsMonths(other) && isPaymentFor(patent, other) && isNear(other.paidOn))
   );
 }
 
@@ -64,16 +62,16 @@ export function elsewhereSchema({ patent, others, today }) {
         'inFuture',
         onDay((paidOn) => paidOn <= today),
       )
-      // The first advance is paid before the patent is handed over, and the typed months include it.
+      .test(
+        'year',
+        'longBeforeIssue',
+        onDay((paidOn) => paidOn >= addMonths(patent.issueDate, -LONGEST_ADVANCE_MONTHS)),
+      )
+      // The typed months include the first advance.
       .test(
         'issued',
         'beforeIssue',
         onDay((paidOn, entry) => entry.amongTypedMonths !== false || paidOn >= patent.issueDate),
-      )
-      .test(
-        'once',
-        'sameDay',
-        onDay((paidOn) => !others.some((other) => isRecordOf(patent, paidOn, other))),
       ),
     months: stored.fields.months
       .test(

@@ -1,16 +1,16 @@
-import { moscowDay } from '../calendar/index.js';
-import { countedPayments, paidMonths, paidThrough } from '../patent/index.js';
+import { dayAt } from '../calendar/index.js';
+import { isPaymentFor, paidThrough, typedMonths } from '../patent/index.js';
 
 /** A payment is polled for this long, and blocks another meanwhile. */
 export const PENDING_MS = 24 * 60 * 60 * 1000;
 
-const fromServer = (payment) => ({ ...payment, paidOn: payment.paidAt && moscowDay(payment.paidAt) });
-const fromWorker = (payment, inApp) => ({
+const dayPaid = ({ paidAt, utcOffsetMinutes }) => paidAt && dayAt(paidAt, utcOffsetMinutes);
+const fromServer = (payment) => ({ ...payment, paidOn: dayPaid(payment) });
+const fromWorker = (payment) => ({
   ...payment,
   state: 'paid',
   paidAt: payment.paidOn,
   enteredByWorker: true,
-  isRepeat: !payment.besidesAppPayment && Boolean(paidInAppOn(inApp, payment)),
 });
 
 /** A paid payment as one that the worker entered, under the same id. Null for any other. */
@@ -18,7 +18,7 @@ export function asPaidElsewhere({ id, body }) {
   const { state, paidAt, patentDocumentId, patentNumber, patentIssueDate, months, receiptImageId } = body;
   if (state !== 'paid' || Number.isNaN(Date.parse(paidAt))) return null;
   const patent = { patentDocumentId, patentNumber, patentIssueDate };
-  const payment = { paidOn: moscowDay(paidAt), months, amongTypedMonths: false, besidesAppPayment: true };
+  const payment = { paidOn: dayPaid(body), months, amongTypedMonths: false, besidesAppPayment: true };
   return {
     kind: 'manualPayment',
     id,
@@ -36,16 +36,32 @@ export const paidInAppOn = (payments, { patentDocumentId, paidOn }) =>
       its.paidOn === paidOn,
   );
 
+/** The day that a payment in the app promised shows whether `entry` was already counted when it was made. */
+function wasMadeOnTopOf(entry, inApp, { payments, documents }) {
+  const patent = documents.find(({ id }) => id === entry.patentDocumentId);
+  if (!patent || !inApp.coversUntil || !inApp.patentIssueDate) return false;
+  const months = payments
+    .filter((each) => each.state === 'paid' && !each.amongTypedMonths && isPaymentFor(patent, each))
+    .filter((each) => each.paidOn < entry.paidOn || each === entry || each === inApp)
+    .reduce((sum, each) => sum + each.months, typedMonths(patent));
+  return inApp.coversUntil >= paidThrough(inApp.patentIssueDate, months);
+}
+
 /**
- * Both kinds of record as one list: `facts.payments`. A paid one has its day in `paidOn`. The gateway's word can
- * come after the worker has entered the same payment, and that entry then `isRepeat`.
+ * Both kinds of record as one list. A paid one has its day in `paidOn`. The gateway's word can come after the
+ * worker has entered the same payment, so such an entry `isRepeat` until they say that it is another.
  */
-export function allPayments(patentPayments = [], manualPayments = []) {
+export function allPayments(patentPayments = [], manualPayments = [], documents = []) {
   const inApp = patentPayments.map(fromServer);
   // What `asPaidElsewhere` made must not be listed beside the payment itself, should that come back.
   const paidIds = new Set(inApp.filter(({ state }) => state === 'paid').map(({ id }) => id));
-  const entered = manualPayments.filter(({ id }) => !paidIds.has(id));
-  return [...inApp, ...entered.map((payment) => fromWorker(payment, inApp))];
+  const entered = manualPayments.filter(({ id }) => !paidIds.has(id)).map(fromWorker);
+  const payments = [...inApp, ...entered];
+  function isRepeat(entry) {
+    const sameDay = !entry.besidesAppPayment && paidInAppOn(inApp, entry);
+    return Boolean(sameDay) && !wasMadeOnTopOf(entry, sameDay, { payments, documents });
+  }
+  return [...inApp, ...entered.map((entry) => ({ ...entry, isRepeat: isRepeat(entry) }))];
 }
 
 const timeOf = ({ paidAt, createdAt }) => paidAt ?? createdAt;
@@ -56,14 +72,4 @@ export const newestFirst = (payments) => [...payments].sort((a, b) => (timeOf(a)
 export function latestReceipts({ payments }, count) {
   const hasReceipt = ({ state, receiptImageId, isRepeat }) => state === 'paid' && receiptImageId && !isRepeat;
   return newestFirst(payments.filter(hasReceipt)).slice(0, count);
-}
-
-/** The first counted payment that was made after the months before it had run out, or null. */
-export function latePayment(patent, payments) {
-  let months = paidMonths(patent).typed;
-  for (const payment of newestFirst(countedPayments(patent, payments)).reverse()) {
-    if (months > 0 && payment.paidOn > paidThrough(patent.issueDate, months)) return payment;
-    months += payment.months;
-  }
-  return null;
 }

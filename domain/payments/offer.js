@@ -1,7 +1,6 @@
 import { number, object, string } from 'yup';
 import { yearOf } from '../calendar/index.js';
-import { currentDocument } from '../documents/index.js';
-import { MAX_PATENT_MONTHS, monthlyRate, paidThrough, patentCover, patentNumberOf } from '../patent/index.js';
+import { MAX_PATENT_MONTHS, monthlyRate, paidThrough, patentNumberOf } from '../patent/index.js';
 
 /** This year's monthly rate, or else the last known one with `isCurrent: false`. Null with neither. */
 export function knownRate(reference, region, today) {
@@ -14,13 +13,14 @@ export function knownRate(reference, region, today) {
 function obstacleTo(patent, cover, today) {
   if (!cover || !patent.fields.number || !patent.fields.region) return 'patentIncomplete';
   if (cover.lastPossibleDay < today) return 'patentEnded';
+  // The money would be taken, and would extend nothing.
+  if (cover.standing !== 'paid') return 'patentLapsed';
   return cover.monthsLeft === 0 ? 'patentFullyPaid' : null;
 }
 
 /** The patent in use and its cover. `obstacle` is why no payment can be made for it, or null. */
-export function payablePatent({ documents, payments, today }) {
-  const patent = currentDocument(documents, 'patent');
-  const cover = patentCover(patent, payments);
+export function payablePatent({ inUse, patent: cover, today }) {
+  const patent = inUse.patent?.document ?? null;
   return { patent, cover, obstacle: obstacleTo(patent, cover, today) };
 }
 
@@ -28,11 +28,11 @@ export function payablePatent({ documents, payments, today }) {
  * What can be paid today, with `choices` up to the patent's twelfth month, or `{obstacle}`. Real money is
  * never charged at another year's rate, so only the demo passes `allowOldRate`.
  */
-export function paymentOffer(facts, { allowOldRate = false } = {}) {
-  const { patent, cover, obstacle } = payablePatent(facts);
+export function paymentOffer(situation, { allowOldRate = false } = {}) {
+  const { patent, cover, obstacle } = payablePatent(situation);
   if (obstacle) return { obstacle };
   const { region } = patent.fields;
-  const rate = knownRate(facts.reference, region, facts.today);
+  const rate = knownRate(situation.reference, region, situation.today);
   if (!rate || !(rate.isCurrent || allowOldRate)) return { obstacle: 'noRate' };
   return {
     patentDocumentId: patent.id,

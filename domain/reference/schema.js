@@ -1,20 +1,25 @@
 import { array, boolean, lazy, number, object, string } from 'yup';
 import { addDays, isDay, isWorkingDay, yearOf } from '../calendar/index.js';
 import { COUNTRY_CODES } from '../countries.js';
-import { DUTY_KINDS, STEPS_BY_STATUS } from '../path/kinds.js';
-import { TERM_STARTS, TERM_UNITS } from './terms.js';
+import { STEP_KINDS, STEPS_BY_STATUS } from '../path/kinds.js';
+import { TERM_STARTS } from '../path/starts.js';
+import { TERM_UNITS } from './terms.js';
 
 const STATUSES = Object.keys(STEPS_BY_STATUS);
-const RULE_KINDS = [
-  ...new Set([...Object.values(STEPS_BY_STATUS).flat(), ...DUTY_KINDS]),
-  'registrationTreaty',
-  'patentPayment',
-  'permitExtension',
-  'visaExtension',
-];
+const RULE_KINDS = [...Object.keys(STEP_KINDS), 'registrationTreaty', 'patentPayment'];
 
 const text = string().required().max(500);
 const day = string().test('day', '${path} must be a real day, as YYYY-MM-DD', isDay);
+const optionalDay = string().test(
+  'day',
+  '${path} must be a real day, as YYYY-MM-DD',
+  (value) => value === undefined || isDay(value),
+);
+/** The first and last days on which a row applies. Either may be left out. */
+const dated = {
+  from: optionalDay,
+  until: optionalDay.test('order', '${path} is before "from"', (until, { parent }) => !(until < parent.from)),
+};
 const whole = (min, max) => number().required().integer().min(min).max(max);
 const regionCode = text.matches(/^\d{2}$/);
 const countries = array(text.oneOf(COUNTRY_CODES, '${path} must be an ISO alpha-3 country code')).min(1);
@@ -22,11 +27,12 @@ const countries = array(text.oneOf(COUNTRY_CODES, '${path} must be an ISO alpha-
 // A misspelt key would otherwise be dropped in silence, and a rule would apply to the wrong people.
 const closed = (shape) => object(shape).noUnknown('${path} has unknown keys: ${unknown}').required();
 
-const table = (row, key) =>
+const table = (row, ...keys) =>
   array(row)
     .required()
-    .test('unique', `\${path} repeats a value of "${key}"`, (rows) => {
-      return !Array.isArray(rows) || new Set(rows.map((each) => each?.[key])).size === rows.length;
+    .test('unique', `\${path} repeats a value of "${keys[0]}"`, (rows) => {
+      const keyOf = (each) => keys.map((key) => each?.[key]).join();
+      return !Array.isArray(rows) || new Set(rows.map(keyOf)).size === rows.length;
     });
 
 const byYear = (value) =>
@@ -42,6 +48,7 @@ const rule = closed({
   citizenships: countries,
   exceptCitizenships: countries,
   regions: array(regionCode).min(1),
+  ...dated,
   term: closed({
     from: text.oneOf(TERM_STARTS),
     count: whole(0, 366),
@@ -72,6 +79,8 @@ const stayLimit = closed({
     kind === 'rolling' ? whole(Number(days) + 1, 730) : schema,
   ),
   cautionOnly: boolean().required(),
+  cautionFor: countries,
+  ...dated,
   legalBasis: text,
   checkedOn: day,
 });
@@ -111,11 +120,20 @@ const clinic = closed({
   name: text,
   city: text,
   addressText: text.nullable(),
-  services: array(text.oneOf(['medical', 'fingerprinting', 'exam', 'patent']))
-    .required()
-    .min(1),
-  source: text.matches(/^https?:\/\/\S+$/, '${path} must be a web address'),
+  services: array(text.oneOf(['medical', 'fingerprinting', 'exam', 'patent'])).required(),
+  isMigrationOffice: boolean(),
+  source: text,
   sourceDate: text.nullable(),
+});
+
+const fee = closed({
+  id: text,
+  steps: array(text.oneOf(Object.keys(STEP_KINDS))).required(),
+  exceptRegions: array(regionCode).min(1),
+  ...dated,
+  amountKopecks: whole(0, 100_000_000),
+  source: text,
+  sourceDate: text,
 });
 
 function clinicsHaveRegions(reference, context) {
@@ -129,7 +147,7 @@ function clinicsHaveRegions(reference, context) {
 export const referenceSchema = closed({
   version: whole(1, Number.MAX_SAFE_INTEGER),
   rules: table(rule, 'id').test(coversEveryStep),
-  stayLimits: table(stayLimit, 'kind').min(1),
+  stayLimits: table(stayLimit, 'kind', 'from').min(1),
   citizenships: closed({ patent: countries.required(), eaeu: countries.required() }),
   calendar: closed({
     fixedHolidays: array(monthAndDay).required().max(60),
@@ -137,6 +155,7 @@ export const referenceSchema = closed({
   }),
   regions: table(region, 'code').min(1),
   clinics: table(clinic, 'id'),
+  fees: table(fee, 'id'),
   sources: closed({ rules: text, calendar: text, regions: text, clinics: text }),
 })
   .test(clinicsHaveRegions)

@@ -1,19 +1,4 @@
-import { addDays, addMonths, addWorkingDays, calendarCovers } from '../calendar/index.js';
-
-/** The days that a rule's term can run from. */
-export const TERM_STARTS = [
-  'entry',
-  'visaFreeEnd',
-  'visaExpiry',
-  'permitIssue',
-  'permitExpiry',
-  'patentIssue',
-  'patentPaidThrough',
-  'patentLastDay',
-  'newPassport',
-  'contractEnd',
-  'medicalAnniversary',
-];
+import { addDays, addMonths, addWorkingDays, appliesOn, calendarCovers } from '../calendar/index.js';
 
 // In days and months the first day counts as day 1: the earlier of the two readings, and so the safe one.
 const LAST_DAY = {
@@ -32,9 +17,9 @@ export function termEnd({ count, unit }, start, calendar) {
   return { day, isEstimate: unit.startsWith('working') && !calendarCovers(calendar, start, day) };
 }
 
-/** The first row of a kind that fits the worker, so narrow rows stand above general ones. */
-export function ruleFor(kind, { profile, reference }) {
-  return reference.rules.find(
+/** The rows of a kind that fit the worker, whatever their dates. Narrow rows stand above general ones. */
+export function rulesFor(kind, { profile, reference }) {
+  return reference.rules.filter(
     (rule) =>
       rule.kind === kind &&
       rule.statuses.includes(profile.status) &&
@@ -43,3 +28,7 @@ export function ruleFor(kind, { profile, reference }) {
       (rule.regions?.includes(profile.region) ?? true),
   );
 }
+
+/** The first of them that applies today, or null. */
+export const ruleFor = (kind, facts) =>
+  rulesFor(kind, facts).find((rule) => appliesOn(rule, facts.today)) ?? null;

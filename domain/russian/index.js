@@ -1,9 +1,8 @@
 // How documents are worded for an official or an employer, whatever language the worker reads.
 import countryNames from 'i18n-iso-countries/langs/ru.json' with { type: 'json' };
 import { countryName, OWN_RUSSIAN_NAMES } from '../countries.js';
-import { DOCUMENT_SPECS, documentExpiry, documentValues, officialName } from '../documents/index.js';
+import { DOCUMENT_SPECS, documentValues, officialName, paperSummary } from '../documents/index.js';
 import { lookUp } from '../lookUp.js';
-import { latePayment } from '../payments/index.js';
 
 const OPTIONS = {
   passport: 'Паспорт',
@@ -55,19 +54,19 @@ function nameRows(fields, values) {
 }
 
 // The months typed on a patent leave out later payments, so its last paid day stands in their place.
-function paidRows(document, payments) {
-  const day = document.type === 'patent' && documentExpiry(document, payments);
-  if (!day) return [];
-  const late = latePayment(document, payments);
+function paidRows(document, situation) {
+  const { cover } = paperSummary(document, situation);
+  if (!cover) return [];
+  const [late] = cover.latePayments;
   const doubt = late && `${russianDay(late.paidOn)}. Действие патента могло прекратиться`;
   return [
-    { name: 'paidThrough', label: 'Оплачен по', value: russianDay(day) },
+    { name: 'paidThrough', label: 'Оплачен по', value: russianDay(cover.paidThrough) },
     { name: 'latePayment', label: 'Платёж после срока', value: doubt },
   ];
 }
 
 /** The filled fields as `{name, label, value}`, the holder's name first. */
-export function russianRows(document, { payments, reference }) {
+export function russianRows(document, situation) {
   const values = documentValues(document);
   const { fields } = DOCUMENT_SPECS[document.type];
   const others = fields
@@ -75,9 +74,9 @@ export function russianRows(document, { payments, reference }) {
     .map((field) => ({
       name: field.name,
       label: field.labelRu,
-      value: russianValue(field, values[field.name], reference),
+      value: russianValue(field, values[field.name], situation.reference),
     }));
-  return [...nameRows(fields, values), ...others, ...paidRows(document, payments)].filter(
+  return [...nameRows(fields, values), ...others, ...paidRows(document, situation)].filter(
     ({ value }) => value,
   );
 }

@@ -67,7 +67,7 @@ function cautionsFor(values, parsed, { profile, today }) {
  * replaces the stored passport. `draft` is what they had typed in the editor without saving.
  */
 export function reviewScan(parsed, { typed = {}, accepted = {}, isNew = null, draft = {} }, facts) {
-  const current = currentDocument(facts.documents, 'passport');
+  const current = currentDocument(facts, 'passport');
   const stored = documentValues(current);
   const read = readingsOf(parsed);
   const differences = differencesFrom(stored, read, typed);

@@ -1,5 +1,5 @@
 import { array, number, object, string } from 'yup';
-import { documentExpiry } from '../documents/index.js';
+import { paperSummary } from '../documents/index.js';
 import { pagesOf } from '../pages/index.js';
 import { russianName, russianRows } from '../russian/index.js';
 
@@ -24,21 +24,21 @@ export const sharedPage = ({ id, imageId, width, height }) => ({ id, imageId, wi
 
 /** A document as its recipient sees it, fixed when the share is made. */
 export function sharedCopy(document, pages, facts) {
-  const lastDay = documentExpiry(document, facts.payments);
+  const { expiryDate: lastDay, phase } = paperSummary(document, facts);
   return {
     id: document.id,
     name: russianName(document),
     lastDay,
-    isExpired: Boolean(lastDay) && lastDay < facts.today,
+    isExpired: phase === 'ended',
     rows: russianRows(document, facts),
     pages: pagesOf(pages, document.id).map(sharedPage),
   };
 }
 
-/** Whether the worker has since withdrawn a payment or corrected a date, so that the copy promises too much. */
-export function isCutShort({ id, lastDay }, { documents, payments }) {
-  const document = documents.find((each) => each.id === id);
-  const lastDayNow = documentExpiry(document, payments);
+/** Whether the worker has since left Russia, withdrawn a payment or corrected a date, so that the copy promises too much. */
+export function isCutShort({ id, lastDay }, situation) {
+  const document = situation.documents.find((each) => each.id === id);
+  const lastDayNow = document && paperSummary(document, situation).expiryDate;
   // A patent with no last day is unpaid, where another paper has no end.
-  return Boolean(lastDay) && (lastDayNow ? lastDayNow < lastDay : document?.type === 'patent');
+  return lastDayNow ? !(lastDay <= lastDayNow) : Boolean(lastDay) && document?.type === 'patent';
 }

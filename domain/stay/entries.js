@@ -1,11 +1,16 @@
 import { object } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
-import { isDay, latestDay } from '../calendar/index.js';
+import { addMonths, isDay, latestDay } from '../calendar/index.js';
 import { daySchema } from '../calendar/schemas.js';
-import { currentDocument } from '../documents/index.js';
 
 const edit = (kind, { id, ...body }) => ({ kind, id, body });
-const profileEdit = (profile) => edit('user', { ...profile, id: PROFILE_ID });
+export const profileEdit = (changes) => ({ kind: 'user', id: PROFILE_ID, changes });
+
+// Further back than this, a day is likelier to be a slip, such as the year of birth.
+const LIKELY_MONTHS = 36;
+
+/** Such a day is taken only after a question. */
+export const isLongAgo = (day, today) => isDay(day) && day < addMonths(today, -LIKELY_MONTHS);
 
 const dayUpTo = (today) => daySchema.test('past', 'inFuture', (day) => !isDay(day) || day <= today);
 
@@ -33,13 +38,13 @@ export function leavingSchema({ entryDate, today }) {
 }
 
 /** The records to save when the trip that began on `entryDate` is over. Its days go on counting. */
-export const closeTrip = (profile, entryDate, { exitDate, nextEntryDate }) => [
+export const closeTrip = (entryDate, { exitDate, nextEntryDate }, profileChanges) => [
   edit('trip', { id: `trip-${entryDate}`, entryDate, exitDate }),
-  profileEdit({ ...profile, entryDate: nextEntryDate || null }),
+  profileEdit({ ...profileChanges, entryDate: nextEntryDate || null }),
 ];
 
 /** The records to save when `mistaken` was a slip for the profile's entry date. What was done stays done. */
-export function correctEntry(profile, mistaken, steps) {
+export function correctEntry(profile, mistaken, { marks, events }) {
   const { entryDate, holdsPermitForEntry } = profile;
   // An earlier correction may have moved the entry back, which leaves these with a later day than `mistaken`.
   const isForThisEntry = (day) => Boolean(day) && day >= mistaken;
@@ -47,14 +52,11 @@ export function correctEntry(profile, mistaken, steps) {
     profileEdit(
       isForThisEntry(holdsPermitForEntry) ? { ...profile, holdsPermitForEntry: entryDate } : profile,
     ),
-    ...steps
+    ...marks
       .filter(({ forEntry }) => isForThisEntry(forEntry))
-      .map((step) => edit('step', { ...step, forEntry: entryDate })),
+      .map((mark) => edit('step', { ...mark, forEntry: entryDate })),
+    ...events
+      .filter(({ subject, forDay }) => ['patent', 'workPermit'].includes(subject) && isForThisEntry(forDay))
+      .map((event) => edit('event', { ...event, forDay: entryDate })),
   ];
-}
-
-/** The migration card's entry date, where it is neither the profile's nor that of a closed trip. */
-export function unlistedEntry({ profile, trips, documents }) {
-  const onCard = currentDocument(documents, 'migrationCard')?.fields.entryDate;
-  return onCard && [profile, ...trips].every(({ entryDate }) => entryDate !== onCard) ? onCard : null;
 }

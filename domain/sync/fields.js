@@ -13,16 +13,16 @@ import { RECEIPT_KEYS, SLIP_KEYS } from '../payments/records.js';
 const RULES = {
   user: {
     together: { holdsPermit: ['holdsPermit', 'holdsPermitForEntry'] },
-    computed: ['language', 'disclaimerAcceptedAt'],
+    computed: ['language', 'disclaimerAcceptedAt', 'isCatchingUp'],
   },
   page: { together: { image: PICTURE_KEYS }, computed: ['order'] },
   manualPayment: { together: { receipt: RECEIPT_KEYS } },
   paymentSlip: { together: { slip: SLIP_KEYS }, computed: ['slip'] },
   photo: { together: { image: ['imageId', 'background'] } },
   step: {
-    together: { state: ['state', 'doneAt', 'doneOn'] },
+    together: { state: ['state', 'doneAt', 'doneOn', 'isDayGiven'] },
     sets: ['checked'],
-    computed: ['forEntry', 'forDay'],
+    computed: ['forEntry', 'forDay', 'forLapse', 'earlierDoneOn'],
   },
   examProgress: {
     together: {

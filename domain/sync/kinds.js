@@ -1,6 +1,7 @@
 import { recordSchemas as accountSchemas } from '../accounts/records.js';
 import { recordSchemas as cvSchemas } from '../cv/records.js';
 import { recordSchemas as documentSchemas } from '../documents/records.js';
+import { recordSchemas as eventSchemas } from '../events/records.js';
 import { recordSchemas as examSchemas } from '../exam/records.js';
 import { recordSchemas as formSchemas } from '../forms/records.js';
 import { recordSchemas as pageSchemas } from '../pages/records.js';
@@ -15,6 +16,7 @@ export const recordSchemas = {
   ...accountSchemas,
   ...cvSchemas,
   ...documentSchemas,
+  ...eventSchemas,
   ...examSchemas,
   ...formSchemas,
   ...lostVersionSchemas,

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { sampleBody, sampleRecord } from '../../domain/documents/__tests__/samples.js';
-import { currentDocument, documentEditions } from '../../domain/documents/index.js';
+import { currentDocument, editionsOf } from '../../domain/documents/index.js';
 import { eraseItem, trashDocument } from '../../domain/documents/trash.js';
 import { pagesOf } from '../../domain/pages/index.js';
-import { patentCover } from '../../domain/patent/index.js';
 import { manualPaymentBody } from '../../domain/payments/elsewhere.js';
 import { recordSchemas } from '../../domain/sync/kinds.js';
 import { openPhone } from './phone.js';
@@ -39,8 +38,7 @@ async function payTwoMonths(phone, id = 'payment-1', state = 'paid') {
 }
 
 function monthsPaid(phone) {
-  const { documents, payments } = phone.facts();
-  return patentCover(currentDocument(documents, 'patent'), payments).monthsPaid;
+  return phone.facts().patent.monthsPaid;
 }
 
 test('export, wipe and import gives an equal vault, and a repeat changes nothing', async () => {
@@ -134,10 +132,10 @@ test('a newer edit on either side wins, and what was deleted since comes back on
   assert.deepEqual([newerHere, deletedHere], [1, 3]);
   assert.equal(records.get('document', 'patent-1').fields.trade, 'Повар');
   assert.equal(records.get('user', 'profile').entryDate, null);
-  assert.equal(currentDocument(records.list('document'), 'passport'), null);
+  assert.equal(currentDocument(phone.facts(), 'passport'), null);
 
   await phone.importZip(zip, true);
-  assert.equal(currentDocument(records.list('document'), 'passport').fields.number, 'FA0012345');
+  assert.equal(currentDocument(phone.facts(), 'passport').fields.number, 'FA0012345');
   assert.deepEqual([records.list('page').length, records.list('trip').length], [2, 1]);
 });
 
@@ -175,7 +173,7 @@ test('a new account that was already filled in keeps its papers, and gains what 
 
   for (let round = 0; round < 2; round += 1) {
     await fresh.importZip(zip);
-    const passports = documentEditions(fresh.records.list('document'), 'passport');
+    const passports = editionsOf(fresh.facts(), { type: 'passport' });
     assert.deepEqual(
       passports.map(({ id, fields }) => [fields.number, pagesOf(fresh.records.list('page'), id).length]),
       [

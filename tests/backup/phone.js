@@ -4,6 +4,7 @@ import { exportVault } from '../../app/services/backup/exportVault.js';
 import { openExport } from '../../app/services/backup/importVault.js';
 import { factsFromRecords } from '../../domain/facts.js';
 import { defaultReference } from '../../domain/reference/index.js';
+import { deriveSituation } from '../../domain/situation/index.js';
 import { nextStamp } from '../../domain/sync/stamps.js';
 import { createDevice } from '../sync/device.js';
 
@@ -28,7 +29,7 @@ export async function openPhone(user = { id: randomUUID(), login: 'worker' }) {
   const now = () => (clock += 1000);
   const account = await createDevice({ backend, grant: { user }, deviceId: 'phone', now, renderPicture });
   const { records, images } = account;
-  const facts = () => factsFromRecords(records.list, defaultReference, '2027-01-06');
+  const facts = () => deriveSituation(factsFromRecords(records.list, defaultReference, '2027-01-06'));
   const open = (zip) => openExport(fileOf(zip), { account, userId: user.id });
 
   async function addImage(byteCount = 2000) {

@@ -11,13 +11,18 @@ test('acceptance 5: trips of 85 days in the window leave 5 days, with the last p
   await site.signIn(page, worker);
   await page.getByTestId('tab-More').click();
   await page.getByTestId('row-Stay').click();
-  await page.getByTestId('trip-leave').waitFor();
+  await page.getByTestId('trip-leaving').waitFor();
   await page.context().setOffline(true);
 
-  await page.getByTestId('trip-leave').click();
-  await page.getByTestId('leaving-exitDate').fill('1.3.2027');
-  await page.getByTestId('leaving-nextEntryDate').fill('01/04/2027');
-  await page.getByTestId('leaving-save').click();
+  for (const [change, day] of [
+    ['leaving', '1.3.2027'],
+    ['back', '01/04/2027'],
+  ]) {
+    await page.getByTestId(`trip-${change}`).click();
+    await page.getByTestId('change-day').fill(day);
+    await page.getByTestId('change-save').click();
+    await page.getByTestId('home-stay').click();
+  }
 
   await page.getByText('5 of 90 left in this window').waitFor();
   assert.match(await page.getByTestId('stay-last-day').textContent(), /Until 30 April 2027/);

@@ -71,7 +71,7 @@ test('an open page notifies at 09:00, once, and a click opens the document', asy
     await page.getByTestId('settings-scheduled').click();
     await scheduled(page, '12 January 2027, 9:00').waitFor();
   };
-  await page.getByTestId('reminder-banner').getByText('Insurance ends').waitFor();
+  await page.getByTestId('reminder-banner').getByText('Deadlines to watch: 1').waitFor();
   await clickEach(page, 'tab-More', 'row-Settings');
   await reopenSchedule();
   assert.deepEqual(await shown(), []);
@@ -88,7 +88,7 @@ test('an open page notifies at 09:00, once, and a click opens the document', asy
 
 test('without permission the banner reminds and nothing is scheduled', async (t) => {
   const { page } = await openSignedIn(t);
-  await page.getByTestId('reminder-banner').getByText('Insurance ends').waitFor();
+  await page.getByTestId('reminder-banner').getByText('Deadlines to watch: 1').waitFor();
   await clickEach(page, 'tab-More', 'row-Settings', 'settings-scheduled');
   await page.getByText('Nothing is scheduled.').waitFor();
 });

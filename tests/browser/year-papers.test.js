@@ -79,7 +79,7 @@ test('in Tajik: a patent holder replaces a passport, and then the patent', async
   await sees('finding-passportIssueNeeded', 'ба патент');
   await enter('finding-passportIssueNeeded-field', { issueDate: '12.04.2027' });
   await tap(page, 'tab-Home');
-  await sees('home-deadlines', '21 апрели 2027');
+  await sees('deadline-step-patentAmendment', '21 апрели 2027');
   await tap(page, 'home-show');
   await sees('shown-passport', /NAMUNOV.*400000999/);
   await tap(page, 'header-back', 'tab-Documents', 'document-passport', 'document-earlier');
@@ -98,7 +98,7 @@ test('in Tajik: a patent holder replaces a passport, and then the patent', async
     monthsPaid: '3',
   });
   await turnTo('2028-01-07');
-  await sees('document-patent', /2700000001.*4 феврали 2028.*28 рӯз/);
+  await sees('document-patent', /2700000001.*4 феврали 2028/);
   await sees('documents-ring', '66%');
 });
 

@@ -71,17 +71,16 @@ export async function openInstallation({ checkout, folder, startAt, demo = false
   /** What the rules make of a phone's records. */
   async function factsOf({ records }, today) {
     const { defaultReference } = await load('domain/reference/index.js');
-    return (await load('domain/facts.js')).factsFromRecords(records.list, defaultReference, today);
+    return (await load('app/services/situation.js')).situationOf(records, defaultReference, today);
   }
 
   async function meaningOf(phone, today) {
     const facts = await factsOf(phone, today);
-    const { documentExpiry, documentStatus } = await load('domain/documents/index.js');
-    const describe = (document) => [
-      documentStatus(document, facts),
-      documentExpiry(document, facts.payments) ?? null,
-    ];
-    return Object.fromEntries(facts.documents.map((document) => [document.id, describe(document)]));
+    const { paperSummary } = await load('domain/documents/index.js');
+    const papers = facts.documents.map((document) => paperSummary(document, facts));
+    return Object.fromEntries(
+      papers.map(({ document, status, expiryDate }) => [document.id, [status, expiryDate]]),
+    );
   }
 
   async function close() {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { openGateway } from '../../backend/src/__tests__/localGateway.js';
 import { openBackend } from '../../backend/src/__tests__/support.js';
 import { markRestored } from '../../backend/src/admin/backup.js';
-import { factsFromRecords } from '../../domain/facts.js';
+import { allPayments } from '../../domain/payments/index.js';
 import { createDevice } from './device.js';
 
 const NOW = '2026-11-03T09:00:00.000Z';
@@ -51,8 +51,9 @@ async function openPayer(t) {
 
   const statesOnPhones = () =>
     phones.map(({ records }) =>
-      factsFromRecords(records.list).payments.map(({ state, unanswered, enteredByWorker }) =>
-        unanswered ? 'unanswered' : enteredByWorker ? 'entered' : state,
+      allPayments(records.list('patentPayment'), records.list('manualPayment')).map(
+        ({ state, unanswered, enteredByWorker }) =>
+          unanswered ? 'unanswered' : enteredByWorker ? 'entered' : state,
       ),
     );
   return { backend, phones, nextMonth, pay, backUp, statesOnPhones };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { findByName } from '../../../domain/nameSearch.js';
 import { CheckRow } from './CheckRow';
 import { Dialog } from './Dialog';
 import { EmptyState } from './EmptyState';
@@ -10,18 +11,10 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
-const searchable = (text) =>
-  text
-    .toLowerCase()
-    .replace(/ё/g, 'е')
-    .replace(/[\s'`‘’ʻʼ-]/g, '');
-
 export function SearchSelect({ label, hint, error, warning, options, value, onChange, testID }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(null);
   const chosen = options.find((option) => option.value === value)?.label;
-  const matches = (option) =>
-    searchable(`${option.label}|${option.value}|${option.keywords ?? ''}`).includes(searchable(query));
   const choose = (option) => {
     setQuery(null);
     onChange(option.value);
@@ -44,7 +37,7 @@ export function SearchSelect({ label, hint, error, warning, options, value, onCh
         <Dialog tall title={label} onClose={() => setQuery(null)}>
           <TextField testID="select-search" label={t('common.search')} value={query} onChange={setQuery} />
           <FlatList
-            data={options.filter(matches)}
+            data={findByName(options, query)}
             keyExtractor={(option) => option.value}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={<EmptyState icon="search" text={t('common.nothingFound')} />}

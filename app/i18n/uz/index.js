@@ -2,6 +2,7 @@ import common from './common.json';
 import cv from './cv.json';
 import demo from './demo.json';
 import payment from './payment.json';
+import changes from './changes.json';
 import checks from './checks.json';
 import documents from './documents.json';
 import exam from './exam.json';
@@ -23,6 +24,7 @@ import stay from './stay.json';
 
 export default {
   common,
+  changes,
   checks,
   payment,
   cv,

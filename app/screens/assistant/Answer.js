@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { daysBetween, moscowDay } from '../../../domain/calendar/index.js';
+import { dayAt, daysBetween } from '../../../domain/calendar/index.js';
 import { Badge, Card, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useDeadlineLink } from '../../hooks/useDeadlineLink';
 import { useFacts } from '../../hooks/useFacts';
@@ -25,7 +25,7 @@ const RESTING_ON_PATENT = ['patent', 'patentPayment', 'patentReissue', 'lastPerm
 function OwnDate({ date, createdAt }) {
   const format = useFormat();
   const { titleOf } = useDeadlineLink();
-  const daysLeft = daysBetween(moscowDay(createdAt), date.dueDate);
+  const daysLeft = daysBetween(dayAt(createdAt, -new Date(createdAt).getTimezoneOffset()), date.dueDate);
   return (
     <>
       <Text variant="label">{`${titleOf(date)}: ${format.day(date.dueDate)}`}</Text>

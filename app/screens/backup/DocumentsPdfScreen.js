@@ -35,7 +35,7 @@ export default function DocumentsPdfScreen({ route }) {
   const missing = pages.filter(({ imageId }) => !isHere(imageId)).length;
   const isTooLong = pages.length > MAX_PAGES;
   // The list offers papers in use. One from the history is printed by itself.
-  const earlier = documents.find((document) => isReplaced(facts.documents, document));
+  const earlier = documents.find((document) => isReplaced(facts, document));
 
   async function makePdf() {
     const uris = await printableImages(pages.map(({ imageId }) => imageId));

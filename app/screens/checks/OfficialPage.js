@@ -8,7 +8,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { useHandOver } from '../../hooks/useHandOver';
 import { usePassText } from '../../hooks/usePassText';
-import { russianBeside } from '../path/signage';
+import { russianBeside } from '../../i18n/russianBeside';
 
 // The official forms are in Russian, and the worker has to find each value's box.
 const CAPTIONS_RU = {

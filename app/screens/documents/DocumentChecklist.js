@@ -3,7 +3,7 @@ import { papersAtHand } from '../../../domain/documents/atHand.js';
 import { otherPapers } from '../../../domain/documents/index.js';
 import { Card, CheckRow, EmptyState, PillButton } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { useRecords } from '../../hooks/useRecords';
+import { useSituation } from '../../hooks/useSituation';
 import { paperDetail, paperTitle } from './wording';
 
 /**
@@ -13,8 +13,8 @@ import { paperDetail, paperTitle } from './wording';
 export function DocumentChecklist({ value, onChange, pages = [], testID }) {
   const { t } = useTranslation();
   const go = useGo();
-  const documents = useRecords('document');
-  const offered = [...papersAtHand({ documents, pages }), ...otherPapers(documents)];
+  const situation = useSituation();
+  const offered = [...papersAtHand({ ...situation, pages }), ...otherPapers(situation)];
   if (offered.length === 0) {
     return (
       <EmptyState testID={`${testID}-empty`} icon="documents" text={t('documents.show.empty')}>

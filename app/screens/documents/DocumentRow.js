@@ -12,7 +12,15 @@ import { useLostVersions } from '../../hooks/useLostVersions';
 import { usePages } from '../../hooks/usePages';
 import { ExpiryLine } from './ExpiryLine';
 import { PaperPicture } from './PaperPicture';
-import { fieldList, pageCount, paperDetail, placeTitle, russianName, statusBadge } from './wording';
+import {
+  fieldList,
+  pageCount,
+  paperDetail,
+  placeTitle,
+  russianName,
+  statusBadge,
+  unusedStatus,
+} from './wording';
 
 function whyPartial(t, { document, emptyFields }, profile) {
   if (needsPassportInstead(documentValues(document), profile)) return t('documents.warnings.needsPassport');
@@ -26,7 +34,8 @@ const Line = ({ tone = 'muted', children }) =>
     </Text>
   ) : null;
 
-export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff, onPress, testID }) {
+export function DocumentRow({ summary, facts, isRuledOff, onPress, testID }) {
+  const { documents, profile } = facts;
   const { t } = useTranslation();
   const { type, document } = summary;
   const paper = document ?? { type };
@@ -36,7 +45,7 @@ export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff
   const status = !document && pages.length > 0 ? 'partial' : summary.status;
   const delivery = useDelivery(id, pages);
   const { versions } = useLostVersions(document);
-  const isEarlier = Boolean(document) && isReplaced(documents, document);
+  const isEarlier = Boolean(document) && isReplaced(facts, document);
   // A series stays on one line with its number.
   const detail = document && paperDetail(document)?.replace(/ (?=\d)/g, '\u00a0');
   const details = [russianName(t, paper), detail, pageCount(t, pages)];
@@ -49,7 +58,7 @@ export function DocumentRow({ summary, facts: { documents, profile }, isRuledOff
       {...{ isRuledOff, onPress }}
     >
       <Row flexWrap="wrap" columnGap="$sm" rowGap={2}>
-        <Badge {...statusBadge(t, isEarlier ? 'replaced' : status)} />
+        <Badge {...statusBadge(t, isEarlier ? unusedStatus(summary) : status)} />
         {delivery ? (
           <SyncBadge
             testID={`${testID}-${delivery}`}

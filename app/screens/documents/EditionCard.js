@@ -1,23 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { paperSummary } from '../../../domain/documents/index.js';
+import { choiceEdits } from '../../../domain/documents/inUse.js';
 import { Card, Icon, Row, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
 import { ScanButton } from '../scan/ScanButton';
 import { ActionTiles } from './ActionTiles';
 import { endsSoon, ExpiryLine } from './ExpiryLine';
 import { paperIcon } from './PaperPicture';
-import { paperDetail, russianName, statusBadge } from './wording';
+import { paperDetail, russianName, statusBadge, unusedStatus } from './wording';
 
 // These are issued once, or never replace one another.
 const NEVER_RENEWED = ['inn', 'snils', 'receipt'];
 
-function guidanceKey({ document, replaced, isEarlier }, status) {
-  if (isEarlier) return 'isEarlier';
+function guidanceKey({ document, replaced, isEarlier }, { status, phase } = {}) {
+  if (isEarlier) return phase === 'upcoming' ? 'isUpcoming' : 'isEarlier';
   if (replaced) return 'renewing';
   return !document || status === 'partial' ? 'intro' : null;
 }
 
-function useActions({ type, edition: { document, replaced, isEarlier }, isAboutPayment, onSwitch }) {
+function useActions({ type, edition: { document, replaced, isEarlier }, facts, isAboutPayment, onSwitch }) {
+  const [saveEdits] = useSaveEdits();
   const { t } = useTranslation();
   const go = useGo();
   const isInUse = document && !isEarlier;
@@ -26,6 +29,8 @@ function useActions({ type, edition: { document, replaced, isEarlier }, isAboutP
     isInUse && type === 'passport' && action('scan', 'scan', 'scan.open', () => go('Scan')),
     isAboutPayment && action('pay', 'wallet', 'payment.title', () => go('Payment')),
     isInUse && !NEVER_RENEWED.includes(type) && action('renew', 'plus', 'documents.edit.renew', onSwitch),
+    isEarlier &&
+      action('use', 'check', 'documents.edit.useThis', () => saveEdits(choiceEdits(facts, document))),
     replaced && action('keepOld', 'undo', 'documents.edit.keepOld', onSwitch),
   ].filter(Boolean);
 }
@@ -35,7 +40,7 @@ export function EditionCard({ type, edition, facts, hasFindings, onSwitch }) {
   const { t } = useTranslation();
   const { document, isEarlier } = edition;
   const summary = document && paperSummary(document, facts);
-  const badge = summary && statusBadge(t, isEarlier ? 'replaced' : summary.status);
+  const badge = summary && statusBadge(t, isEarlier ? unusedStatus(summary) : summary.status);
   const needsCare = badge?.tone === 'brand' && (hasFindings || endsSoon(summary, facts.today));
   const tone = needsCare ? 'warning' : badge?.tone;
   const nameRu = russianName(t, document ?? edition.replaced ?? { type });
@@ -43,8 +48,8 @@ export function EditionCard({ type, edition, facts, hasFindings, onSwitch }) {
 
   const mayBePatentReceipt = type === 'receipt' && facts.profile.status === 'patent';
   const isAboutPayment = mayBePatentReceipt || (document?.type === 'patent' && !isEarlier);
-  const guidance = mayBePatentReceipt ? 'receipt' : guidanceKey(edition, summary?.status);
-  const actions = useActions({ type, edition, isAboutPayment, onSwitch });
+  const guidance = mayBePatentReceipt ? 'receipt' : guidanceKey(edition, summary);
+  const actions = useActions({ type, edition, facts, isAboutPayment, onSwitch });
   return (
     <Card testID="document-edition" tone={tone} gap={12}>
       <Stack gap={2}>

@@ -12,7 +12,7 @@ import { NoSuchDocument } from './NoSuchDocument';
 import { placeTitle } from './wording';
 
 /** Chooses the record to edit: the paper that was asked for, or its next edition while it is being renewed. */
-export function EditionPicker({ type, askedId, focus }) {
+export function EditionPicker({ type, askedId, focus, renew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const facts = useFacts();
@@ -20,11 +20,13 @@ export function EditionPicker({ type, askedId, focus }) {
   const [foundDrafts, keepDraft] = useDrafts(`documentDraft:${type}`);
   const [drafts, setDrafts] = useState(foundDrafts);
   const draftIds = Object.keys(foundDrafts);
-  const [opened] = useState(() => openingId(facts.documents, { type, askedId, draftIds, freshId: uuid() }));
+  const [opened] = useState(() => openingId(facts, { type, askedId, draftIds, freshId: uuid() }));
+  // A paper that has no dates yet is the new one itself.
+  const isAskedFor = Boolean(renew) && facts.inUse[type]?.isDated;
   const [renewalId, setRenewalId] = useState(() =>
-    begunRenewalId({ documents: facts.documents, pages, draftIds }, { type, ...opened }),
+    begunRenewalId(facts, { pages, draftIds, isAskedFor }, { type, ...opened }),
   );
-  const edition = editionToEdit(facts.documents, { type, ...opened, renewalId });
+  const edition = editionToEdit(facts, { type, ...opened, renewalId });
 
   const title = placeTitle(t, { type, document: edition.document ?? edition.replaced }, facts.profile);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);

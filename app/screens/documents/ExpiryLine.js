@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { daysBetween } from '../../../domain/calendar/index.js';
+import { daysBetween, isSoon } from '../../../domain/calendar/index.js';
 import { Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 
-const SOON_DAYS = 30;
-
 export const endsSoon = ({ expiryDate }, today) =>
-  Boolean(expiryDate) && daysBetween(today, expiryDate) <= SOON_DAYS;
+  Boolean(expiryDate) && isSoon(daysBetween(today, expiryDate));
 
 /** When a paper ends. `isQuiet` is for a replaced one, whose end is no cause for alarm. */
-export function ExpiryLine({ summary: { type, document, expiryDate }, isQuiet }) {
+export function ExpiryLine({ summary: { type, document, expiryDate, endedBy, phase }, isQuiet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -19,12 +17,14 @@ export function ExpiryLine({ summary: { type, document, expiryDate }, isQuiet })
     if (!expiryDate) return { text: document?.fields.term && t('documents.options.unlimited') };
     const day = format.day(expiryDate);
     const daysLeft = daysBetween(today, expiryDate);
-    if (daysLeft < 0 || isQuiet)
-      return { text: t('documents.expiry.ended', { day }), tone: isQuiet ? 'muted' : 'danger' };
+    if (phase === 'ended' || (isQuiet && phase !== 'upcoming')) {
+      const key = endedBy ? `endedBy.${endedBy}` : 'ended';
+      return { text: t(`documents.expiry.${key}`, { day }), tone: isQuiet ? 'muted' : 'danger' };
+    }
     const term = t(`documents.expiry.${type === 'patent' ? 'paidThrough' : 'validUntil'}`, { day });
-    return daysLeft > SOON_DAYS
-      ? { text: term }
-      : { text: `${term} (${format.daysLeft(daysLeft)})`, tone: 'warning' };
+    return isSoon(daysLeft)
+      ? { text: `${term} (${format.daysLeft(daysLeft)})`, tone: 'warning' }
+      : { text: term };
   }
 
   const { text, tone = 'muted' } = describe();

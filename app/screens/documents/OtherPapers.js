@@ -37,7 +37,7 @@ function KindDialog({ onClose }) {
 export function OtherPapers({ facts }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
-  const summaries = otherPapers(facts.documents).map((paper) => paperSummary(paper, facts));
+  const summaries = otherPapers(facts).map((paper) => paperSummary(paper, facts));
   return (
     <PaperGroup testID="documents-papers" title={t('documents.list.papers')} {...{ summaries, facts }}>
       {summaries.length === 0 ? <Text tone="muted">{t('documents.list.noPapers')}</Text> : null}

@@ -9,7 +9,7 @@ export function PaperGroup({ testID, title, summaries, facts, children }) {
   const go = useGo();
   // One of the eight in use is opened by its type, so that a renewal under way comes back with it.
   const ownId = ({ document }) =>
-    document && (isOtherPaper(document) || isReplaced(facts.documents, document)) ? document.id : undefined;
+    document && (isOtherPaper(document) || isReplaced(facts, document)) ? document.id : undefined;
   return (
     <Stack testID={testID} gap="$sm">
       <Text variant="subheading">{title}</Text>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { readiness } from '../../../domain/documents/index.js';
 import { Beside, Card, Icon, Ring, Row, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { placeTitle } from './wording';
@@ -7,7 +6,7 @@ import { placeTitle } from './wording';
 export function ReadinessCard({ facts }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { percent, percentWithOneMore, complete, total, missing } = readiness(facts);
+  const { percent, percentWithOneMore, complete, total, missing } = facts.readiness;
   const [next] = missing;
   const tone = next?.status === 'expired' ? 'danger' : 'brand';
   const focus = next?.status === 'partial' ? next.emptyFields[0]?.name : undefined;

@@ -16,7 +16,7 @@ import { paperTitle } from './wording';
 function allSummaries(facts) {
   const inUse = [
     ...DOCUMENT_TYPES.map((type) => documentSummary(type, facts)),
-    ...otherPapers(facts.documents).map((paper) => paperSummary(paper, facts)),
+    ...otherPapers(facts).map((paper) => paperSummary(paper, facts)),
   ];
   const isEarlier = (paper) => !paper.trashedAt && !inUse.some(({ document }) => document === paper);
   return [...inUse, ...facts.documents.filter(isEarlier).map((paper) => paperSummary(paper, facts))];

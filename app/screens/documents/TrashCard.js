@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { isReplaced } from '../../../domain/documents/index.js';
+import { restoreItem } from '../../../domain/documents/trash.js';
+import { situationAfter } from '../../../domain/situation/index.js';
 import { Card, IconButton, ListRow, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
+import { useSituation } from '../../hooks/useSituation';
 import { PaperPicture } from './PaperPicture';
 import { pageCount, paperDetail, paperTitle } from './wording';
 
 const LAST_DAYS = 3;
 
-export function TrashCard({
-  item: { kind, record, document, daysLeft, returnsAsEarlier },
-  onRestore,
-  onErase,
-}) {
+export function TrashCard({ item, onRestore, onErase }) {
+  const { kind, record, document, daysLeft } = item;
+  const situation = useSituation();
+  const returnsAsEarlier =
+    kind === 'document' && isReplaced(situationAfter(situation, restoreItem(item)), record);
   const { t } = useTranslation();
   const format = useFormat();
   const pages = usePages(record.id);

@@ -8,7 +8,11 @@ const STATUS_TONES = {
   complete: 'brand',
   expired: 'danger',
   replaced: 'muted',
+  upcoming: 'muted',
 };
+
+/** What is said of an edition that is not in use. */
+export const unusedStatus = ({ phase }) => (phase === 'upcoming' ? 'upcoming' : 'replaced');
 
 export const textKeyOf = (field) => field.textKey ?? field.name;
 export const fieldLabel = (t, field) => t(`documents.fields.${textKeyOf(field)}`);

@@ -48,7 +48,7 @@ export default withTemplate(function FormScreen({ template }) {
   function open({ paper, field, gap }) {
     if (!paper) return go('FormAnswers', { template, focus: field.name });
     // A paper is scanned or renewed at the top of its editor.
-    const needsNewPaper = gap === 'earlierStay' || !currentDocument(facts.documents, paper);
+    const needsNewPaper = gap === 'earlierStay' || !currentDocument(facts, paper);
     return go('DocumentEdit', { type: paper, ...(!needsNewPaper && { focus: field.name }) });
   }
 

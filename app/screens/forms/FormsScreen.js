@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { usePaperwork } from '../../hooks/usePaperwork';
 import { Page } from '../../templates/Page';
-import { russianBeside } from '../path/signage';
+import { russianBeside } from '../../i18n/russianBeside';
 
 function badgeOf(t, { status, gaps, notRussian, expiredPapers }, profile) {
   if (status && status !== profile.status) return { label: t('forms.otherStatus') };

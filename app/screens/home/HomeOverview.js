@@ -1,46 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { listDeadlines } from '../../../domain/deadlines/index.js';
-import { readiness } from '../../../domain/documents/index.js';
-import { nextStep, urgencyOf } from '../../../domain/path/index.js';
-import { Card, EmptyState, Stack } from '../../components/kit';
+import { isSoon } from '../../../domain/calendar/index.js';
+import { stepOf } from '../../../domain/path/index.js';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  ListRow,
+  Notice,
+  PillButton,
+  Row,
+  Stack,
+  Touchable,
+} from '../../components/kit';
+import { DeadlineList } from '../../components/situation/DeadlineList';
+import { QuestionCard } from '../../components/situation/QuestionCard';
+import { StayAnswer } from '../../components/situation/StayAnswer';
 import { SyncBadge } from '../../components/SyncBadge';
-import { useFacts } from '../../hooks/useFacts';
-import { useFormat } from '../../hooks/useFormat';
+import { useGo } from '../../hooks/useGo';
+import { useSituation } from '../../hooks/useSituation';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { EntryDatePrompt } from '../path/EntryDatePrompt';
 import { Section } from '../path/Section';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
-import { DeadlineList } from './DeadlineList';
-import { MissingFacts } from './MissingFacts';
-import { NextStepPanel } from './NextStepPanel';
+import { NextCard } from './NextCard';
 import { ReadinessPanel } from './ReadinessPanel';
 import { Shortcuts } from './Shortcuts';
 
 const NEAREST_COUNT = 3;
-const DISTANT_STEP_DAYS = 30;
-
-function isAbout(step, { source, subject, documentType }) {
-  if (!step) return false;
-  return step.lapsed ? documentType === step.documentType : source === 'step' && subject === step.kind;
-}
 
 // Its own component, so that a change of sync state does not redraw the whole screen.
 function LiveSyncBadge() {
   return <SyncBadge state={useSyncStatus().state} />;
-}
-
-function Overdue({ deadlines }) {
-  const { t } = useTranslation();
-  if (deadlines.length === 0) return null;
-  return (
-    <Section testID="home-overdue" title={t('home.overdue')} tone="danger">
-      <DeadlineList deadlines={deadlines} />
-    </Section>
-  );
 }
 
 function Nearest({ deadlines }) {
@@ -58,53 +50,89 @@ function Nearest({ deadlines }) {
   );
 }
 
+function Abroad({ situation }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  return (
+    <Card testID="home-abroad">
+      <PillButton
+        testID="home-back"
+        label={t('changes.names.back')}
+        onPress={() => go('Change', { name: 'back' })}
+      />
+      {stepOf(situation, 'returnNotice') ? (
+        <ListRow
+          title={t('path.subjects.step.returnNotice')}
+          onPress={() => go('PathStep', { kind: 'returnNotice' })}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
 export default function HomeOverview() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const facts = useFacts();
-  const { status, entryDate } = facts.profile;
-  const step = nextStep(facts);
-  const deadlines = listDeadlines(facts);
-  const overdue = deadlines.filter(({ daysLeft }) => daysLeft < 0);
-  const nearest = deadlines.filter(({ daysLeft }) => daysLeft >= 0).slice(0, NEAREST_COUNT);
+  const go = useGo();
+  const situation = useSituation();
+  const { profile, next, deadlines, questions, stay, leftOn, readiness, reference } = situation;
 
-  // Whatever is overdue comes first, and an overdue next step is not listed a second time.
-  const stepIsOverdue = step?.state === 'overdue';
-  const otherOverdue = <Overdue deadlines={overdue.filter((deadline) => !isAbout(step, deadline))} />;
+  // Nothing is listed twice: the stay heads the screen, and the next thing follows it.
+  const others = deadlines.filter(({ id, source }) => id !== next?.id && source !== 'stay');
+  const overdue = others.filter(({ daysLeft }) => daysLeft < 0);
+  const nearest = others.filter(({ daysLeft }) => daysLeft >= 0).slice(0, NEAREST_COUNT);
 
-  // A small phone shows one card at a time, and a calm step months away must not hide today's payment.
-  const daysToStep = step ? urgencyOf(step) : Infinity;
-  const isDeadlineSooner = deadlines.some(
-    ({ source, daysLeft }) => source !== 'step' && daysLeft >= 0 && daysLeft <= daysToStep,
+  // While the stay itself is unknown, finding it out comes before anything that can wait.
+  const isUrgent = Boolean(next?.dueDate) && isSoon(next.daysLeft);
+  const leading = !isUrgent && !leftOn && !(stay.standing && next) ? questions[0] : null;
+  const further = questions.filter((question) => question !== leading);
+  const header = (
+    <>
+      <Touchable testID="home-stay" onPress={() => go('Stay')}>
+        <Row gap="$sm" minHeight={48}>
+          <StayAnswer situation={situation} />
+          <Icon name="chevronRight" tone="muted" size={20} />
+        </Row>
+      </Touchable>
+      <LiveSyncBadge />
+    </>
   );
-  const isStepDistant = daysToStep > DISTANT_STEP_DAYS;
-  const nearestList = entryDate || nearest.length > 0 ? <Nearest deadlines={nearest} /> : null;
-  const missingFacts = entryDate ? <MissingFacts facts={facts} /> : <EntryDatePrompt />;
   return (
-    <Page
-      testID="home"
-      title={t('home.greeting')}
-      subtitle={`${format.day(facts.today)} · ${t(`common.statuses.${status}`)}`}
-      header={
-        <Stack gap={12}>
-          <LiveSyncBadge />
-          <ShowDocumentsButton testID="home-show" />
-        </Stack>
-      }
-    >
-      <LatePaymentNotice facts={facts} />
-      {stepIsOverdue ? null : otherOverdue}
-      {isStepDistant ? missingFacts : null}
-      {isDeadlineSooner ? nearestList : null}
-      {entryDate || stepIsOverdue ? <NextStepPanel step={step} /> : null}
-      {stepIsOverdue ? otherOverdue : null}
-      {isStepDistant ? null : missingFacts}
-      <ReadinessPanel readiness={readiness(facts)} hasOverdue={overdue.length > 0} />
+    <Page testID="home" header={header}>
+      {reference.needsNewerApp ? (
+        <Notice testID="home-update" tone="warning" text={t('home.needsUpdate')} />
+      ) : null}
+      {leading ? <QuestionCard question={leading} situation={situation} /> : null}
+      {leading || (leftOn && !next) ? null : <NextCard situation={situation} />}
+      {leftOn ? <Abroad situation={situation} /> : null}
+      <Stack gap="$sm">
+        <ShowDocumentsButton testID="home-show" />
+        <PillButton
+          testID="home-changes"
+          variant="outline"
+          icon="edit"
+          label={t('changes.title')}
+          onPress={() => go('Changes')}
+        />
+      </Stack>
+      {leading && next ? <NextCard situation={situation} /> : null}
+      {overdue.length > 0 ? (
+        <Section testID="home-overdue" title={t('home.overdue')} tone="danger">
+          <DeadlineList deadlines={overdue} />
+        </Section>
+      ) : null}
       <Deferred>
+        {further.length > 0 ? (
+          <Section testID="home-questions" title={t('home.questionsTitle')}>
+            {further.map((question) => (
+              <QuestionCard key={question.id} {...{ question, situation }} />
+            ))}
+          </Section>
+        ) : null}
+        <ReadinessPanel readiness={readiness} hasOverdue={situation.overdue.length > 0} />
         <ReminderBanner />
-        {isDeadlineSooner ? null : nearestList}
+        {situation.stays.length > 0 || nearest.length > 0 ? <Nearest deadlines={nearest} /> : null}
         <Section title={t('home.actions.title')}>
-          <Shortcuts status={status} />
+          <Shortcuts status={profile.status} />
         </Section>
       </Deferred>
     </Page>

@@ -14,6 +14,7 @@ import {
 } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
+import { useLikelyDay } from '../../hooks/useLikelyDay';
 import { useReference } from '../../hooks/useReference';
 import { useSettings } from '../../hooks/useSettings';
 import { FormField } from './FormField';
@@ -47,6 +48,7 @@ export function ProfileForm({ profile, onSubmit, submitLabel }) {
   const { countryOptions, regionOptions } = useFormat();
   const [settings] = useSettings();
   const facts = useFacts();
+  const isLikely = useLikelyDay();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(profileFormSchema(facts)),
     // An edit synced from another phone fills the fields that were not touched here.
@@ -65,6 +67,11 @@ export function ProfileForm({ profile, onSubmit, submitLabel }) {
     label: t(`common.statuses.${value}`),
     hint: t(`onboarding.profile.statusHints.${value}`),
   }));
+
+  async function submit(values) {
+    const isConfirmed = values.entryDate === profile?.entryDate || (await isLikely(values.entryDate));
+    if (isConfirmed) await onSubmit(profileBody({ profile, values, settings }));
+  }
 
   return (
     <Stack gap="$md">
@@ -93,7 +100,7 @@ export function ProfileForm({ profile, onSubmit, submitLabel }) {
         testID="profile-submit"
         label={submitLabel}
         busy={formState.isSubmitting}
-        onPress={handleSubmit((values) => onSubmit(profileBody({ profile, values, settings })))}
+        onPress={handleSubmit(submit)}
       />
     </Stack>
   );

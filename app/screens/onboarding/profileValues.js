@@ -1,6 +1,6 @@
 import { boolean, object, string } from 'yup';
 import { earliestDay } from '../../../domain/calendar/index.js';
-import { isHolder } from '../../../domain/path/papers.js';
+import { isHolder } from '../../../domain/situation/index.js';
 import { entrySchema } from '../../../domain/stay/entries.js';
 
 /** Messages are error codes. */

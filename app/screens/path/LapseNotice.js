@@ -1,17 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { currentDocument } from '../../../domain/documents/index.js';
-import { patentCover } from '../../../domain/patent/index.js';
 import { Notice, Text } from '../../components/kit';
 
-/** Most workers pay at a bank, so a patent that looks lapsed may only be missing a record. */
-export function mayBePaidElsewhere({ documents, payments, today }) {
-  const cover = patentCover(currentDocument(documents, 'patent'), payments);
-  return Boolean(cover) && cover.lastPossibleDay >= today;
-}
-
-export function LapseNotice({ step, facts }) {
+/** Most workers pay at a bank, so a patent that looks lapsed `mayBePaid` and only be missing a record. */
+export function LapseNotice({ mayBePaid }) {
   const { t } = useTranslation();
-  const mayBePaid = step.kind === 'patent' && mayBePaidElsewhere(facts);
   const topic = mayBePaid ? 'unpaid' : 'expired';
   return (
     <Notice

@@ -1,26 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { buildPath, nextStep } from '../../../domain/path/index.js';
 import { Stack, Text } from '../../components/kit';
-import { useFacts } from '../../hooks/useFacts';
+import { QuestionCard } from '../../components/situation/QuestionCard';
+import { useSituation } from '../../hooks/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
-import { EntryDatePrompt } from './EntryDatePrompt';
 import { Section } from './Section';
 import { StepList } from './StepList';
 import { StepTrack } from './StepTrack';
 
 export default function PathOverview() {
   const { t } = useTranslation();
-  const facts = useFacts();
-  const { steps, duties } = buildPath(facts);
-  const nextKind = nextStep(facts)?.kind;
+  const situation = useSituation();
+  const { profile, steps, duties, next, questions } = situation;
+  const nextKind = next?.source === 'step' ? next.subject : null;
+  const question = questions.find(({ kind }) => kind === 'entryDate');
   const done = steps.filter(({ state }) => state === 'done').length;
   return (
     <Page
       testID="path"
       title={t('common.tabs.Path')}
-      subtitle={t(`common.statuses.${facts.profile.status}`)}
+      subtitle={t(`common.statuses.${profile.status}`)}
       header={
         <Stack gap="$xs" paddingTop="$sm">
           <StepTrack steps={steps} />
@@ -30,8 +29,7 @@ export default function PathOverview() {
         </Stack>
       }
     >
-      <LatePaymentNotice facts={facts} />
-      {facts.profile.entryDate ? null : <EntryDatePrompt />}
+      {question ? <QuestionCard {...{ question, situation }} /> : null}
       <StepList testID="path-steps" steps={steps} nextKind={nextKind} ordered />
       <Deferred>
         {duties.length > 0 ? (

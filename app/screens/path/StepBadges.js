@@ -1,21 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { STEP_KINDS } from '../../../domain/path/kinds.js';
 import { Badge, Row } from '../../components/kit';
+import { isWaiting } from '../../components/situation/StepDates';
+import { urgencyTone } from '../../components/situation/urgency';
 import { useFormat } from '../../hooks/useFormat';
-import { isWaiting, STATE_TONES, urgencyTone } from './urgency';
+
+const TONES = { inProgress: 'brand', done: 'brand', waiting: 'brand', overdue: 'danger', refused: 'danger' };
 
 /** A step's state and the days left. A count of overdue days already says the state. */
 export function StepBadges({ step }) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (isWaiting(step)) return null;
+  const { kind, state, dueDate, daysLeft, isOpen, application } = step;
+  if (isWaiting(step) || (STEP_KINDS[kind].isNotice && state === 'todo')) return null;
 
-  const { state, fileBy, daysLeft } = step;
-  const isCounting = state !== 'done' && Boolean(fileBy);
+  const shown = application?.state ?? state;
+  const isCounting = isOpen && dueDate && (daysLeft >= 0 || state === 'overdue');
   return (
     <Row gap="$xs" flexWrap="wrap">
-      {isCounting && daysLeft < 0 ? null : (
-        <Badge label={t(`path.states.${state}`)} tone={STATE_TONES[state]} />
-      )}
+      {state === 'overdue' ? null : <Badge label={t(`path.states.${shown}`)} tone={TONES[shown]} />}
       {isCounting ? <Badge label={format.daysLeft(daysLeft)} tone={urgencyTone(daysLeft)} /> : null}
     </Row>
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, CheckRow } from '../../components/kit';
+import { CHECKLIST_ITEMS } from '../../../domain/path/checklists.js';
+import { Badge, Card, CheckRow, FoldingSection, Text } from '../../components/kit';
+import { russianBeside } from '../../i18n/russianBeside';
 import { Section } from './Section';
-import { PAPER_NAMES_RU, russianBeside } from './signage';
 
 export function StepChecklist({ checklist, onChange }) {
   const { t, i18n } = useTranslation();
@@ -25,7 +26,7 @@ export function StepChecklist({ checklist, onChange }) {
             key={id}
             testID={`check-${id}`}
             label={t(`path.checklist.${id}`)}
-            hint={[russianBeside(i18n, PAPER_NAMES_RU[id]), inVault && t('path.checklistInVault')]
+            hint={[russianBeside(i18n, CHECKLIST_ITEMS[id].nameRu), inVault && t('path.checklistInVault')]
               .filter(Boolean)
               .join('\n')}
             disabled={inVault}
@@ -36,6 +37,11 @@ export function StepChecklist({ checklist, onChange }) {
           />
         ))}
       </Card>
+      {checklist.some(({ id, checked }) => id === 'passportTranslation' && !checked) ? (
+        <FoldingSection testID="step-translation" title={t('path.translation.title')}>
+          <Text>{t('path.translation.text')}</Text>
+        </FoldingSection>
+      ) : null}
     </Section>
   );
 }

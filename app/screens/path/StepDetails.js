@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { buildPath, stepRecord } from '../../../domain/path/index.js';
-import { EmptyState, PillButton, Stack, Text } from '../../components/kit';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useFacts } from '../../hooks/useFacts';
+import { checklistEdits, stateEdits } from '../../../domain/path/edits.js';
+import { stepOf } from '../../../domain/path/index.js';
+import { STEP_KINDS } from '../../../domain/path/kinds.js';
+import { EmptyState, PillButton, Stack } from '../../components/kit';
+import { LegalBasis } from '../../components/situation/LegalBasis';
+import { QuestionCard } from '../../components/situation/QuestionCard';
+import { StepDates } from '../../components/situation/StepDates';
+import { StepName } from '../../components/situation/StepName';
 import { useGo } from '../../hooks/useGo';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSituation } from '../../hooks/useSituation';
 import { Page } from '../../templates/Page';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { AboutStep } from './AboutStep';
-import { ClinicList } from './ClinicList';
 import { LapseNotice } from './LapseNotice';
-import { LegalBasis } from './LegalBasis';
-import { STEP_SIGNS } from './signage';
-import { StepAction } from './StepAction';
+import { PlaceList } from './PlaceList';
+import { actionOf, StepAction } from './StepAction';
 import { StepBadges } from './StepBadges';
 import { StepChecklist } from './StepChecklist';
-import { StepDates } from './StepDates';
-import { StepName } from './StepName';
+import { StepProgress } from './StepProgress';
 
 /** An old reminder or link can name a step that a change of status took away. */
 function NotOnPath() {
@@ -31,21 +33,47 @@ function NotOnPath() {
   );
 }
 
-export default function StepDetails({ route }) {
+function StartButton({ step: { kind, state, isOpen, mark }, situation }) {
   const { t } = useTranslation();
-  const facts = useFacts();
-  const { save } = useRecordWriter();
-  const [attempt] = useAttempt();
-  const { steps, duties } = buildPath(facts);
-  const step = [...steps, ...duties].find(({ kind }) => kind === route.params?.kind);
+  const [saveEdits] = useSaveEdits();
+  const setState = (next) => () => saveEdits(stateEdits(situation, kind, next));
+  if (!isOpen || state === 'overdue') return null;
+  if (mark?.state === 'inProgress') {
+    return (
+      <PillButton
+        testID="step-stop"
+        variant="ghost"
+        icon="undo"
+        label={t('path.actions.notStarted')}
+        onPress={setState('todo')}
+      />
+    );
+  }
+  // A ticked paper keeps a step in progress by itself, and an application is either filed or not.
+  if (state !== 'todo' || STEP_KINDS[kind].isApplication) return null;
+  return (
+    <PillButton
+      testID="step-start"
+      variant="outline"
+      icon="clock"
+      label={t('path.actions.start')}
+      onPress={setState('inProgress')}
+    />
+  );
+}
+
+export default function StepDetails({ route }) {
+  const situation = useSituation();
+  const [saveEdits] = useSaveEdits();
+  const step = stepOf(situation, route.params?.kind);
   if (!step) return <NotOnPath />;
 
-  const { kind, state, doneBy } = step;
-  // A ticked paper keeps a step in progress by itself.
-  const hasTicks = step.checklist.some(({ ticked }) => ticked);
-  const record = (change) =>
-    attempt(() => save('step', kind, stepRecord(facts, kind, change, new Date().toISOString())));
-  const mark = (newState) => () => record({ state: newState });
+  const { kind, state, lapsedOn, application } = step;
+  const isAbout = (question) => (question.kind === 'examDay' ? 'repeatMedical' : question.subject) === kind;
+  const question = situation.questions.find(isAbout);
+  const action = state === 'unknown' ? null : actionOf(step, situation);
+  const hasLapsed = Boolean(lapsedOn) && state === 'overdue';
+  const isPatent = kind === 'patent';
   return (
     <Page
       testID="step-details"
@@ -54,38 +82,25 @@ export default function StepDetails({ route }) {
           <StepName kind={kind} variant="heading" />
           <StepDates step={step} variant="label" />
           <StepBadges step={step} />
-          {state === 'done' && doneBy ? <Text tone="muted">{t(`path.doneBy.${doneBy}`)}</Text> : null}
         </Stack>
       }
-      footer={doneBy === 'document' ? null : <StepAction step={step} facts={facts} mark={mark} />}
+      footer={action && <StepAction name={action} {...{ step, situation }} />}
     >
-      {step.lapsed ? <LapseNotice step={step} facts={facts} /> : null}
-      {kind === 'patent' && !step.lapsed ? <LatePaymentNotice facts={facts} /> : null}
-      <AboutStep step={step} />
-      {state === 'todo' ? (
-        <PillButton
-          testID="step-start"
-          variant="outline"
-          icon="clock"
-          label={t('path.actions.start')}
-          onPress={mark('inProgress')}
-        />
+      {isPatent && hasLapsed ? <LatePaymentNotice facts={situation} /> : null}
+      {hasLapsed && !(isPatent && situation.patent.standing === 'paidLate') ? (
+        <LapseNotice mayBePaid={isPatent && situation.patent.mayBePaid} />
       ) : null}
-      {state === 'inProgress' && !hasTicks ? (
-        <PillButton
-          testID="step-stop"
-          variant="ghost"
-          icon="undo"
-          label={t('path.actions.notStarted')}
-          onPress={mark('todo')}
+      <StepProgress {...{ step, situation }} />
+      {question ? <QuestionCard {...{ question, situation }} /> : null}
+      <AboutStep {...{ step, situation }} />
+      <StartButton {...{ step, situation }} />
+      {state === 'done' || application || (isPatent && hasLapsed) ? null : (
+        <StepChecklist
+          checklist={step.checklist}
+          onChange={(ids) => saveEdits(checklistEdits(situation, kind, ids))}
         />
-      ) : null}
-      {state === 'done' || step.lapsed ? null : (
-        <StepChecklist checklist={step.checklist} onChange={(checked) => record({ checked })} />
       )}
-      {STEP_SIGNS[kind].office === 'clinic' ? (
-        <ClinicList reference={facts.reference} region={facts.profile.region} />
-      ) : null}
+      <PlaceList {...{ kind, situation }} />
       <LegalBasis {...step} />
     </Page>
   );

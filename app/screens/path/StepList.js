@@ -1,11 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { STEP_KINDS } from '../../../domain/path/kinds.js';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../../components/kit';
+import { StepDates } from '../../components/situation/StepDates';
+import { StepName } from '../../components/situation/StepName';
 import { useGo } from '../../hooks/useGo';
-import { isTextLarge } from '../../theme/typeScale';
 import { Deferred } from '../../templates/Deferred';
-import { STEP_SIGNS } from './signage';
+import { isTextLarge } from '../../theme/typeScale';
 import { StepBadges } from './StepBadges';
-import { StepDates } from './StepDates';
-import { StepName } from './StepName';
 
 const MARKER_SIZE = 36;
 const MARKERS = {
@@ -34,7 +35,7 @@ function Marker({ step, number, isNext }) {
           {number}
         </Text>
       ) : (
-        <Icon name={isDone ? 'check' : STEP_SIGNS[step.kind].icon} tone={tone} size={20} />
+        <Icon name={isDone ? 'check' : STEP_KINDS[step.kind].icon} tone={tone} size={20} />
       )}
     </Stack>
   );
@@ -42,6 +43,7 @@ function Marker({ step, number, isNext }) {
 
 /** `ordered` steps are numbered and joined by a line; the others can be done in any order. */
 export function StepList({ steps, nextKind, ordered, testID }) {
+  const { t } = useTranslation();
   const go = useGo();
   const isRoomy = !isTextLarge();
   return (
@@ -79,6 +81,11 @@ export function StepList({ steps, nextKind, ordered, testID }) {
                   </Row>
                   {isRoomy ? null : name}
                   <StepDates step={step} />
+                  {step.precedesPatent && step.isOpen ? (
+                    <Text variant="caption" tone="muted">
+                      {t('path.precedesPatent')}
+                    </Text>
+                  ) : null}
                   <StepBadges step={step} />
                 </Stack>
               </Row>

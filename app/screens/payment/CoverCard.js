@@ -1,27 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { addDays } from '../../../domain/calendar/index.js';
-import { paidMonths, patentNumberOf, PAY_EARLY_DAYS } from '../../../domain/patent/index.js';
+import { paidMonths, patentNumberOf } from '../../../domain/patent/index.js';
 import { Card, ListRow, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { Figure } from './Figure';
-import { PayByLine } from './PayByLine';
+import { PayByLine } from '../../components/situation/PayByLine';
 
 /** The paid-through day with the sum behind it, so that a month counted twice can be seen. */
-export function CoverCard({ patent, cover, facts: { payments, today } }) {
+export function CoverCard({ patent, cover, facts: { payments } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
   const { total, ...parts } = paidMonths(patent, payments);
-  const isLapsed = cover.paidThrough < today;
+  const isLapsed = cover.standing !== 'paid';
   const isPending = payments.some(({ state }) => state === 'pending');
-  const payBy = addDays(cover.paidThrough, -PAY_EARLY_DAYS);
   return (
     <Card>
       <Text testID="payment-paid-through" variant="subheading" tone={isLapsed ? 'danger' : 'text'}>
         {t(`documents.expiry.${isLapsed ? 'ended' : 'paidThrough'}`, { day: format.day(cover.paidThrough) })}
       </Text>
-      {isLapsed || isPending || cover.monthsLeft === 0 ? null : <PayByLine day={payBy} />}
+      {isLapsed || isPending || cover.monthsLeft === 0 ? null : <PayByLine day={cover.payBy} />}
       <Stack
         testID="payment-parts"
         borderTopWidth={1}

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { currentDocument } from '../../../domain/documents/index.js';
-import { latePayment } from '../../../domain/payments/index.js';
 import { Notice } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 
-/** Money paid after a lapse moves the paid-through day, but may not bring the patent back. */
-export function LatePaymentNotice({ facts: { profile, documents, payments } }) {
+/** Money paid after a lapse does not bring the patent back. */
+export function LatePaymentNotice({ facts: { profile, patent } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const patent = currentDocument(documents, 'patent');
-  const late = profile.status === 'patent' && patent?.issueDate && latePayment(patent, payments);
-  if (!late) return null;
+  if (profile.status !== 'patent' || patent?.standing !== 'paidLate') return null;
+  const [late] = patent.latePayments;
   return (
     <Notice
       testID="payment-late"

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useHandOver } from '../../hooks/useHandOver';
@@ -11,11 +10,10 @@ import { Figure } from './Figure';
 import { MonthsField } from './MonthsField';
 import { reservePage } from './gatewayPage';
 
-export function OfferForm({ offer: { patentNumber, region, rate, choices }, isLapsed, onOutdated }) {
+export function OfferForm({ offer: { patentNumber, region, rate, choices }, onOutdated }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const confirm = useConfirm();
   const handOver = useHandOver();
   const post = useServerAction('patentPayment');
   const [attempt, busy] = useAttempt();
@@ -38,13 +36,7 @@ export function OfferForm({ offer: { patentNumber, region, rate, choices }, isLa
   }
 
   async function pay() {
-    const advice = {
-      title: t('path.unpaid.title'),
-      message: t('path.unpaid.advice'),
-      confirmLabel: label,
-      danger: true,
-    };
-    if (isStarting.current || (isLapsed && !(await confirm(advice)))) return;
+    if (isStarting.current) return;
     isStarting.current = true;
     await attempt(start);
     isStarting.current = false;

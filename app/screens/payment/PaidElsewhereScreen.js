@@ -55,7 +55,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
 
   const save = handleSubmit(async (values) => {
     if (!(await isAnother(values))) return;
-    const id = manualPaymentId(patent, values.paidOn);
+    const id = manualPaymentId(patent, values.paidOn, others);
     const edits = [{ kind: 'manualPayment', id, body: manualPaymentBody(patent, values, others) }];
     if (entry && entry.id !== id) edits.push({ kind: 'manualPayment', id: entry.id, body: null });
     if (await attempt(() => writer.saveAll(edits), t('payment.elsewhere.saved'))) close();

@@ -34,7 +34,7 @@ function Obstacle({ code, onRetry }) {
 }
 
 /** The server's offer, or why there is none. No amount to pay is ever worked out on the phone. */
-export function PayHere({ patent, cover, facts: { reference, today }, isLapsed }) {
+export function PayHere({ patent, cover, facts: { reference, today } }) {
   const { t } = useTranslation();
   const subject = JSON.stringify([patent, cover.monthsPaid, reference.version, today]);
   const { answer: offer, error, askAgain } = useServerAnswer('/payments/offer', subject);
@@ -42,7 +42,7 @@ export function PayHere({ patent, cover, facts: { reference, today }, isLapsed }
     <Card gap={12}>
       <Text variant="subheading">{t('payment.payHere')}</Text>
       <RateLine rate={offer?.rate ?? knownRate(reference, patent.fields.region, today)} today={today} />
-      {offer ? <OfferForm {...{ offer, isLapsed }} onOutdated={askAgain} /> : null}
+      {offer ? <OfferForm offer={offer} onOutdated={askAgain} /> : null}
       {error ? <Obstacle code={error.code} onRetry={askAgain} /> : null}
       {offer || error ? null : (
         <Stack height={48}>

@@ -69,7 +69,7 @@ function EntryActions({ payment, patent, navigation }) {
 function Particulars({ payment, patent, cover }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const uncounted = uncountedText(t, payment, patent);
+  const uncounted = uncountedText(t, payment, patent, cover);
   return (
     <Card gap="$xs">
       <Text variant="subheading">{summaryOf(t, format, payment)}</Text>

@@ -4,12 +4,12 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { dateOf, STATE_TONES, stateOf, summaryOf, uncountedText } from './wording';
 
-export function PaymentRow({ payment, patent }) {
+export function PaymentRow({ payment, patent, cover }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
   const state = stateOf(payment);
-  const uncounted = uncountedText(t, payment, patent);
+  const uncounted = uncountedText(t, payment, patent, cover);
   const date = dateOf(format, payment);
   return (
     <ListRow

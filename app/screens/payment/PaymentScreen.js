@@ -46,7 +46,6 @@ export function PaymentScreen() {
   const payments = newestFirst(facts.payments.filter(wasStarted));
   const pending = payments.find(({ state }) => state === 'pending');
   const unsettled = pending ?? (payments[0]?.unanswered ? payments[0] : null);
-  const isLapsed = Boolean(cover) && cover.paidThrough < facts.today;
   const footer = cover && (
     <PillButton
       testID="payment-elsewhere"
@@ -59,7 +58,7 @@ export function PaymentScreen() {
 
   return (
     <Page testID="payment-screen" footer={footer}>
-      {isLapsed ? null : <LatePaymentNotice facts={facts} />}
+      <LatePaymentNotice facts={facts} />
       {obstacle === 'patentIncomplete' ? (
         <EmptyState icon="briefcase" text={t('common.errors.patentIncomplete')}>
           <PillButton
@@ -71,17 +70,17 @@ export function PaymentScreen() {
       ) : (
         <CoverCard {...{ patent, cover, facts }} />
       )}
-      {isLapsed ? <LapseNotice step={{ kind: 'patent' }} facts={facts} /> : null}
+      {cover?.standing === 'lapsed' ? <LapseNotice mayBePaid={cover.mayBePaid} /> : null}
       {unsettled ? <Unsettled payment={unsettled} /> : null}
       {obstacle === 'patentFullyPaid' ? (
         <Notice testID="payment-full" text={t('common.errors.patentFullyPaid')} />
       ) : null}
-      {obstacle || pending ? null : <PayHere {...{ patent, cover, facts, isLapsed }} />}
+      {obstacle || pending ? null : <PayHere {...{ patent, cover, facts }} />}
       <Deferred>
         <Section title={t('payment.list')}>
           <Card>
             {payments.map((payment) => (
-              <PaymentRow key={payment.id} {...{ payment, patent }} />
+              <PaymentRow key={payment.id} {...{ payment, patent, cover }} />
             ))}
             {payments.length === 0 ? <Text tone="muted">{t('payment.noPayments')}</Text> : null}
           </Card>

@@ -17,10 +17,11 @@ export function stateOf({ state, enteredByWorker, unanswered }) {
 }
 
 /** Why a paid payment adds no months to the patent in use, or null. */
-export function uncountedText(t, payment, patent) {
+export function uncountedText(t, payment, patent, cover) {
   if (payment.state !== 'paid') return null;
   if (!patent || !isPaymentFor(patent, payment)) return t('payment.uncounted.otherPatent');
   if (payment.amongTypedMonths) return t('payment.uncounted.amongTyped');
+  if (cover?.latePayments.includes(payment)) return t('payment.uncounted.late');
   return payment.isRepeat ? t('payment.uncounted.repeat') : null;
 }
 

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, Text } from '../../components/kit';
+import { Card, ListRow } from '../../components/kit';
 import { NotificationHelp } from '../../components/NotificationHelp';
-import { useGo } from '../../hooks/useGo';
 import { useNotifications } from '../../hooks/useNotifications';
 import { useReminderPlan } from '../../hooks/useReminderPlan';
-import { useReminderText } from '../../hooks/useReminderText';
 
-/** Stands in for notifications wherever they can't be relied on: no permission, turned off, or a browser. */
+/**
+ * Stands in for notifications wherever they can't be relied on: no permission, turned off, or a browser.
+ * It only counts the deadlines, which Home lists around it.
+ */
 export function ReminderBanner() {
   const { t } = useTranslation();
-  const go = useGo();
-  const describe = useReminderText();
   const { obstacle, worksWhenClosed } = useNotifications();
   const { upcoming, pressing } = useReminderPlan();
 
@@ -19,21 +18,9 @@ export function ReminderBanner() {
   const invites = upcoming.length > 0 && (obstacle === 'ask' || obstacle === 'failed');
   if (!reminds && !invites) return null;
 
-  const first = reminds ? describe(pressing[0], pressing[0].daysLeft) : null;
   return (
     <Card tone={reminds ? 'warning' : undefined} testID="reminder-banner">
-      {first && (
-        <ListRow
-          icon="bell"
-          title={first.title}
-          subtitle={first.body}
-          onPress={() => go(...first.route)}
-          testID="reminder-banner-open"
-        />
-      )}
-      {pressing.length > 1 && (
-        <Text variant="caption">{t('reminders.more', { number: pressing.length - 1 })}</Text>
-      )}
+      {reminds ? <ListRow icon="bell" title={t('reminders.pressing', { number: pressing.length })} /> : null}
       <NotificationHelp testID="reminder-banner-allow" />
     </Card>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readiness } from '../../../domain/documents/index.js';
+import { deriveSituation } from '../../../domain/situation/index.js';
 import { reviewScan, worstFirst } from '../../../domain/scan/index.js';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -21,7 +21,7 @@ const ROWS_IN_SIGHT = 4;
 
 function readinessWith(document, facts) {
   const documents = [...facts.documents.filter(({ id }) => id !== document.id), document];
-  return readiness({ ...facts, documents }).percent;
+  return deriveSituation({ ...facts, documents }).readiness.percent;
 }
 
 function AttachedPage({ page }) {

@@ -2,23 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROFILE_ID } from '../../../domain/accounts/records.js';
 import { FoldingSection } from '../../components/kit';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useRecord } from '../../hooks/useRecord';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
 import { ProfileForm } from '../onboarding/ProfileForm';
 import { LeavingDialog } from '../stay/LeavingDialog';
 
 export function ProfileSection({ startOpen }) {
   const { t } = useTranslation();
   const profile = useRecord('user', PROFILE_ID);
-  const { save } = useRecordWriter();
-  const [attempt] = useAttempt();
+  const [saveEdits] = useSaveEdits();
+  const [base, setBase] = useState(profile);
   const [editedProfile, askAbout] = useState(null);
 
   // A later entry is either a new trip, whose predecessor's days still count, or a correction.
-  function submit(body) {
+  async function submit(body) {
     if (profile.entryDate && body.entryDate > profile.entryDate) return askAbout(body);
-    return attempt(() => save('user', PROFILE_ID, body), t('settings.profile.saved'));
+    if (await saveEdits([{ kind: 'user', id: PROFILE_ID, body, base }], t('settings.profile.saved')))
+      setBase(body);
+  }
+
+  function closeDialog() {
+    askAbout(null);
+    // What the dialog saved is this phone's own edit, and no conflict.
+    setBase(undefined);
   }
 
   return (
@@ -30,7 +36,7 @@ export function ProfileSection({ startOpen }) {
         submitLabel={t('common.save')}
         onSubmit={submit}
       />
-      {editedProfile ? <LeavingDialog editedProfile={editedProfile} onClose={() => askAbout(null)} /> : null}
+      {editedProfile ? <LeavingDialog editedProfile={editedProfile} onClose={closeDialog} /> : null}
     </FoldingSection>
   );
 }

@@ -20,9 +20,8 @@ const SHORT_NAMES = {
 
 /** Each has a `document`, or else `receipts`, which follow the patent. */
 export function tabsOf(facts, pages) {
-  const { documents } = facts;
-  const others = OTHERS_SHOWN.flatMap((type) => currentDocument(documents, type) ?? []);
-  const tabs = [...papersAtHand({ documents, pages }), ...others].map((document) => ({
+  const others = OTHERS_SHOWN.flatMap((type) => currentDocument(facts, type) ?? []);
+  const tabs = [...papersAtHand({ ...facts, pages }), ...others].map((document) => ({
     name: document.type,
     label: SHORT_NAMES[document.type] ?? russianName(document),
     isExpired: paperSummary(document, facts).status === 'expired',

@@ -13,7 +13,7 @@ const RECEIPT_SHAPE = { width: 3, height: 4 };
 /** The latest payments that have a receipt, and the latest papers marked as patent receipts, newest first. */
 export function receiptsToShow(facts) {
   const payments = latestReceipts(facts, LATEST).map((payment) => ({ payment, day: payment.paidOn }));
-  const papers = otherPapers(facts.documents, 'receipt')
+  const papers = otherPapers(facts, 'receipt')
     .filter(({ fields }) => fields.paidFor === 'patent')
     .slice(0, LATEST)
     .map((document) => ({ document, day: document.issueDate ?? '' }));

@@ -1,31 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { STAY_PAPER_OF_STATUS } from '../../../domain/path/kinds.js';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
-import { useFormat } from '../../hooks/useFormat';
+import { StayAnswer } from '../../components/situation/StayAnswer';
 import { useGo } from '../../hooks/useGo';
 
-const TONES = { caution: 'warning', overstay: 'danger', paperEnded: 'danger' };
+const TONES = { caution: 'warning', over: 'danger' };
 
-export function LastDayCard({ stay, hasEntry }) {
+export function LastDayCard({ situation }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const go = useGo();
-  const { lastPermittedDay, setBy, standing, isOnPaper, usage } = stay;
-  const { days, window } = usage.find(({ kind }) => kind === setBy) ?? {};
+  const { stay, visaFree, profile } = situation;
+  const { standing, isOnPaper, firstEntryDay, setBy, rule } = stay;
+  const type = STAY_PAPER_OF_STATUS[profile.status];
+  const concern = firstEntryDay && visaFree.caution ? 'caution' : standing;
   return (
     <Card testID="stay-last-day">
-      <Text tone="muted">{t('path.subjects.stay.lastPermittedDay')}</Text>
-      {lastPermittedDay ? (
-        <Text variant="heading">{t('stay.until', { day: format.day(lastPermittedDay) })}</Text>
+      <StayAnswer situation={situation} />
+      {firstEntryDay ? (
+        <Text>{t(`stay.because.${setBy}`, { days: rule.days, window: rule.window })}</Text>
       ) : null}
-      {setBy ? <Text>{t(`stay.because.${setBy}`, { days, window })}</Text> : null}
-      {hasEntry || isOnPaper ? null : <Text tone="muted">{t('stay.ifEnteringToday')}</Text>}
-      {standing === 'within' ? null : <Notice tone={TONES[standing]} text={t(`stay.standing.${standing}`)} />}
-      {isOnPaper ? (
+      {concern in TONES ? <Notice tone={TONES[concern]} text={t(`stay.standing.${concern}`)} /> : null}
+      {isOnPaper || standing === 'over' ? (
         <PillButton
           testID="stay-open-paper"
           variant="outline"
-          label={t('path.openDocument', { document: t(`documents.types.${setBy}`) })}
-          onPress={() => go('DocumentEdit', { type: setBy })}
+          label={t('path.openDocument', { document: t(`documents.types.${type}`) })}
+          onPress={() => go('DocumentEdit', { type })}
         />
       ) : null}
     </Card>

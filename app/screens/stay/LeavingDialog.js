@@ -1,33 +1,29 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { closeTrip, correctEntry, leavingSchema } from '../../../domain/stay/entries.js';
 import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useFacts } from '../../hooks/useFacts';
+import { IN_A_DIALOG } from '../../components/situation/DayDialog';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSituation } from '../../hooks/useSituation';
 import { DayFields } from './DayFields';
 
-// On iOS the date wheels are a dialog too, and the lock could not close two at once.
-const IN_A_DIALOG = Platform.OS === 'ios' ? { accessory: null } : {};
-
-/** Closes the open trip. Given an `editedProfile` with a later entry, it also allows for a mere correction. */
+/** Asks whether the later entry in `editedProfile` follows an exit, or corrects a slip. */
 export function LeavingDialog({ editedProfile, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { profile, steps, today } = useFacts();
-  const { saveAll } = useRecordWriter();
-  const [attempt, busy] = useAttempt();
+  const situation = useSituation();
+  const { profile, today } = situation;
+  const [saveEdits, busy] = useSaveEdits();
   const { entryDate } = profile;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(leavingSchema({ entryDate, today })),
-    defaultValues: { exitDate: '', nextEntryDate: editedProfile?.entryDate ?? '' },
+    defaultValues: { exitDate: '', nextEntryDate: editedProfile.entryDate },
   });
 
   async function save(edits) {
-    if (await attempt(() => saveAll(edits), t('settings.profile.saved'))) onClose();
+    if (await saveEdits(edits, t('settings.profile.saved'))) onClose();
   }
 
   return (
@@ -45,17 +41,15 @@ export function LeavingDialog({ editedProfile, onClose }) {
             testID="leaving-save"
             label={t('common.save')}
             busy={busy}
-            onPress={handleSubmit((days) => save(closeTrip(editedProfile ?? profile, entryDate, days)))}
+            onPress={handleSubmit((days) => save(closeTrip(entryDate, days, editedProfile)))}
           />
-          {editedProfile ? (
-            <PillButton
-              testID="leaving-mistake"
-              variant="outline"
-              label={t('stay.leaving.mistake')}
-              disabled={busy}
-              onPress={() => save(correctEntry(editedProfile, entryDate, steps))}
-            />
-          ) : null}
+          <PillButton
+            testID="leaving-mistake"
+            variant="outline"
+            label={t('stay.leaving.mistake')}
+            disabled={busy}
+            onPress={() => save(correctEntry(editedProfile, entryDate, situation))}
+          />
         </Stack>
       </Scroller>
     </Dialog>

@@ -1,54 +1,69 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { staySummary } from '../../../domain/stay/summary.js';
-import { Card, Text } from '../../components/kit';
-import { useFacts } from '../../hooks/useFacts';
+import { Card, FoldingSection, Stack, Text } from '../../components/kit';
+import { DeadlineList } from '../../components/situation/DeadlineList';
+import { LegalBasis } from '../../components/situation/LegalBasis';
+import { QuestionCard } from '../../components/situation/QuestionCard';
+import { useSituation } from '../../hooks/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { DeadlineList } from '../home/DeadlineList';
-import { LegalBasis } from '../path/LegalBasis';
 import { Section } from '../path/Section';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { LastDayCard } from './LastDayCard';
 import { TripForm } from './TripForm';
 import { TripList } from './TripList';
 
+const EXTENSIONS = ['visaExtension', 'permitExtension', 'patentPayment', 'patentReissue', 'newContract'];
+
+const isExtension = ({ subject, documentType }) =>
+  EXTENSIONS.includes(subject) || documentType === 'registration';
+
+function DayCounts({ stay: { usage, isOnPaper } }) {
+  const { t } = useTranslation();
+  const Frame = isOnPaper ? Stack : Card;
+  const counts = usage
+    .filter(({ kind }) => kind !== 'unbroken')
+    .map(({ kind, days, window, daysUsed, daysLeft }) => (
+      <Frame key={kind} gap="$xs" testID={`stay-${kind}`}>
+        <Text variant="label">{t(`stay.used.${kind}`, { used: daysUsed, window })}</Text>
+        {isOnPaper ? null : <Text>{t(`stay.left.${kind}`, { left: daysLeft, days })}</Text>}
+      </Frame>
+    ));
+  if (!isOnPaper) return <Section title={t('stay.days')}>{counts}</Section>;
+  return (
+    <FoldingSection testID="stay-counts" title={t('stay.days')}>
+      <Text tone="muted">{t('stay.notLimited')}</Text>
+      {counts}
+    </FoldingSection>
+  );
+}
+
 export default function StayScreen() {
   const { t } = useTranslation();
-  const facts = useFacts();
-  const stay = useMemo(() => staySummary(facts), [facts]);
-  const counts = stay.usage.filter(({ kind }) => kind !== 'unbroken');
+  const situation = useSituation();
+  const { stay, deadlines, questions, leftOn } = situation;
+  const extensions = deadlines.filter(isExtension);
+  const [question] = stay.standing || leftOn ? [] : questions;
   return (
     <Page>
-      {stay.setBy === 'patent' ? <LatePaymentNotice facts={facts} /> : null}
-      <LastDayCard stay={stay} hasEntry={Boolean(facts.profile.entryDate)} />
-      <Section title={t('stay.days')}>
-        {stay.isOnPaper ? <Text tone="muted">{t('stay.notLimited')}</Text> : null}
-        {counts.map(({ kind, days, window, daysUsed, daysLeft }) => (
-          <Card key={kind} gap="$xs" testID={`stay-${kind}`}>
-            <Text variant="label">{t(`stay.used.${kind}`, { used: daysUsed, window })}</Text>
-            {/* A new year's fresh days would read as time left after a visa or patent ends. */}
-            {stay.isOnPaper && kind === 'calendarYear' ? null : (
-              <Text>{t(`stay.left.${kind}`, { left: daysLeft, days })}</Text>
-            )}
-          </Card>
-        ))}
-      </Section>
+      <LastDayCard situation={situation} />
+      {question ? <QuestionCard {...{ question, situation }} /> : null}
+      <LatePaymentNotice facts={situation} />
+      <DayCounts stay={stay} />
       <Deferred after={1}>
         <Section title={t('stay.extensions')}>
-          {stay.extensions.length > 0 ? (
-            <DeadlineList deadlines={stay.extensions} />
+          {extensions.length > 0 ? (
+            <DeadlineList deadlines={extensions} />
           ) : (
             <Text tone="muted">{t('stay.noExtensions')}</Text>
           )}
         </Section>
         <Section title={t('stay.trips')}>
-          <TripList facts={facts} />
+          <TripList situation={situation} />
         </Section>
         <Section title={t('stay.earlierTrip')}>
-          <TripForm facts={facts} />
+          <TripForm facts={situation} />
         </Section>
-        <LegalBasis {...stay.rule} />
+        <LegalBasis rule={stay.rule} />
       </Deferred>
     </Page>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, PillButton, Row, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -6,16 +5,15 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { LeavingDialog } from './LeavingDialog';
 
-export function TripList({ facts: { profile, trips } }) {
+export function TripList({ situation: { entryDate, trips } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
   const confirm = useConfirm();
   const writer = useRecordWriter();
   const [attempt] = useAttempt();
-  const [isLeaving, setLeaving] = useState(false);
+  const change = entryDate ? 'leaving' : 'back';
   const datesOf = ({ entryDate, exitDate }) => `${format.day(entryDate)} – ${format.day(exitDate)}`;
   const remove = async (trip) => {
     const question = { title: t('stay.deleteTrip'), message: datesOf(trip), danger: true };
@@ -25,21 +23,20 @@ export function TripList({ facts: { profile, trips } }) {
   const latestFirst = [...trips].sort((a, b) => b.entryDate.localeCompare(a.entryDate));
   return (
     <Card>
-      <ListRow
-        testID="trip-current"
-        title={profile.entryDate ? format.day(profile.entryDate) : t('path.noEntryDate.action')}
-        subtitle={t('stay.currentEntry')}
-        onPress={() => go('Settings', { section: 'profile' })}
-      />
-      {profile.entryDate ? (
-        <PillButton
-          testID="trip-leave"
-          variant="outline"
-          label={t('stay.leaving.open')}
-          onPress={() => setLeaving(true)}
+      {entryDate ? (
+        <ListRow
+          testID="trip-current"
+          title={format.day(entryDate)}
+          subtitle={t('stay.currentEntry')}
+          onPress={() => go('Settings', { section: 'profile' })}
         />
       ) : null}
-      {isLeaving ? <LeavingDialog onClose={() => setLeaving(false)} /> : null}
+      <PillButton
+        testID={`trip-${change}`}
+        variant="outline"
+        label={t(`changes.names.${change}`)}
+        onPress={() => go('Change', { name: change })}
+      />
       {latestFirst.map((trip) => (
         <Row key={trip.id}>
           <Text flex={1}>{datesOf(trip)}</Text>

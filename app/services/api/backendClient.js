@@ -33,6 +33,7 @@ export function createBackendClient({ apiUrl, adapter }) {
 
   async function request({ accessToken, contentType, ...config }) {
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    headers['Utc-Offset'] = -new Date().getTimezoneOffset();
     if (contentType) headers['Content-Type'] = contentType;
     const { data } = await http.request({ ...config, headers }).catch((failure) => {
       throw errorFromFailure(failure);

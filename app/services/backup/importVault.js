@@ -1,42 +1,11 @@
-import { strFromU8 } from 'fflate';
-import { DATA_FILE, dataProblem } from '../../../domain/backup/format.js';
 import { planImport } from '../../../domain/backup/merge.js';
 import { imageIdsOf } from '../../../domain/pages/index.js';
-import { codedError } from '../../utils/codedError.js';
-import { listZip, readEntry } from './zip.js';
+import { readExport } from './readExport.js';
+import { readEntry } from './zip.js';
 
-const MIB = 1024 * 1024;
-const MAX_FILE_BYTES = 2048 * MIB;
-const MAX_DATA_BYTES = 32 * MIB;
 // The server takes no larger image.
-const MAX_IMAGE_BYTES = 8 * MIB;
-const ID_IN_NAME = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+const MAX_IMAGE_BYTES = 8 * 1024 * 1024;
 const COSTS_ONE_IMAGE = ['exportDamaged', 'exportTooLarge', 'unreadableImage'];
-
-/** By the file's name alone, so that folders may be added or moved. macOS adds a `._` twin to each file. */
-const namedEntries = (entries) =>
-  entries
-    .map((entry) => ({ ...entry, name: entry.path.split(/[/\\]/).pop().toLowerCase() }))
-    .filter(({ name }) => !name.startsWith('._'));
-
-function parseData(bytes) {
-  try {
-    return JSON.parse(strFromU8(bytes));
-  } catch {
-    throw codedError('exportDamaged');
-  }
-}
-
-async function readExport(file) {
-  if (file.size > MAX_FILE_BYTES) throw codedError('exportTooLarge');
-  const entries = namedEntries(await listZip(file));
-  const dataEntries = entries.filter(({ name }) => name === DATA_FILE);
-  if (dataEntries.length !== 1) throw codedError('notAnExport');
-  const data = parseData(await readEntry(file, dataEntries[0], MAX_DATA_BYTES));
-  const problem = dataProblem(data);
-  if (problem) throw codedError(problem);
-  return { data, imageEntries: new Map(entries.map((entry) => [ID_IN_NAME.exec(entry.name)?.[0], entry])) };
-}
 
 /** Reads an export's records. Nothing is written before `run`, and `preview` tells what that would do. */
 export async function openExport(file, { account: { records, images }, userId }) {

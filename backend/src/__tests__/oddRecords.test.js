@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { DOCUMENT_SPECS, documentValues, fieldWarning } from '../../../domain/documents/index.js';
-import { createFactReader } from '../services/facts.js';
+import { createSituationReader } from '../services/situation.js';
 import { openBackend, policy } from './support.js';
 
 const RECORDS = [
@@ -64,7 +64,7 @@ for (const [place, values] of Object.entries(ODD_VALUES)) {
       await api.succeed('/assistant/messages', { text: 'How long can I stay?', language: 'en' }, grant);
       assert.notEqual((await api.get('/payments/offer', grant)).status, 500);
 
-      const facts = await createFactReader(api.services)(grant.user.id);
+      const facts = await createSituationReader(api.services)(grant.user.id);
       crossChecks(facts);
       for (const document of facts.documents) {
         for (const field of DOCUMENT_SPECS[document.type].fields)

@@ -222,5 +222,5 @@ test('a patent stops passing as paid once the worker takes a month back', async 
   assert.match((await open(token)).text, /09\.02\.2027/);
   assert.doesNotMatch((await open(token)).text, /исправил/);
   await paidFor(1, 3);
-  assert.match((await open(token)).text, /исправил этот срок на более ранний/);
+  assert.match((await open(token)).text, /срок этого документа стал короче/);
 });

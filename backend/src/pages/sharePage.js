@@ -74,8 +74,7 @@ const moscowMinute = (time) =>
 function expiryNote({ isExpired, isCutShort, lastDay }, today) {
   const note = (text) => html`<p class="expired">${text}</p>`;
   if (isExpired) return note(COPY_WORDS.expired);
-  if (isCutShort)
-    return note('После создания ссылки работник исправил этот срок на более ранний. Попросите новую.');
+  if (isCutShort) return note('После создания ссылки срок этого документа стал короче. Попросите новую.');
   if (!lastDay || lastDay >= today) return null;
   return note('Указанный срок истёк после создания ссылки. Попросите у работника новую.');
 }

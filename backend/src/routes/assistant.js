@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { questionSchema } from '../../../domain/assistant/index.js';
 import { jsonBody } from '../middleware/jsonBody.js';
+import { bodyWithOffset } from '../middleware/phoneClock.js';
 import { signedIn } from '../middleware/signedIn.js';
 
 // Room for the longest question with every character escaped.
@@ -11,5 +12,5 @@ export const assistantRoutes = ({ sessions, assistant }) =>
     '/messages',
     signedIn(sessions),
     jsonBody(questionSchema, { maxBytes: MAX_BYTES }),
-    async (c) => c.json(await assistant.ask(c.var.user.id, c.var.body)),
+    async (c) => c.json(await assistant.ask(c.var.user.id, bodyWithOffset(c))),
   );

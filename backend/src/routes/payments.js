@@ -4,6 +4,7 @@ import { confirmSchema } from '../../../domain/payments/offer.js';
 import { ApiError } from '../errors.js';
 import { jsonBody } from '../middleware/jsonBody.js';
 import { paced } from '../middleware/paced.js';
+import { bodyWithOffset, utcOffsetOf } from '../middleware/phoneClock.js';
 import { signedIn } from '../middleware/signedIn.js';
 
 function paymentId(c) {
@@ -15,9 +16,11 @@ function paymentId(c) {
 export const paymentRoutes = ({ sessions, payments, pacing }) =>
   new Hono()
     .use(signedIn(sessions))
-    .get('/offer', paced(pacing, 'facts'), async (c) => c.json(await payments.offer(c.var.user.id)))
+    .get('/offer', paced(pacing, 'facts'), async (c) =>
+      c.json(await payments.offer(c.var.user.id, utcOffsetOf(c))),
+    )
     .post('/', jsonBody(confirmSchema), async (c) =>
-      c.json(await payments.confirm(c.var.user.id, c.var.body)),
+      c.json(await payments.confirm(c.var.user.id, bodyWithOffset(c))),
     )
     .get('/:id', async (c) => c.json(await payments.status(c.var.user.id, paymentId(c))))
     .post('/:id/cancel', async (c) => c.json(await payments.cancel(c.var.user.id, paymentId(c))));

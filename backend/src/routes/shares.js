@@ -5,6 +5,7 @@ import { ApiError } from '../errors.js';
 import { originOf } from '../listen.js';
 import { jsonBody } from '../middleware/jsonBody.js';
 import { paced } from '../middleware/paced.js';
+import { bodyWithOffset } from '../middleware/phoneClock.js';
 import { signedIn } from '../middleware/signedIn.js';
 
 // Never from a header, which a client can write.
@@ -16,7 +17,7 @@ function publicOrigin(c, config) {
 export function shareRoutes({ sessions, shares, pacing }, config) {
   return new Hono()
     .post('/', signedIn(sessions), jsonBody(shareRequestSchema), paced(pacing, 'facts'), async (c) => {
-      return c.json(await shares.create(c.var.user.id, c.var.body, publicOrigin(c, config)));
+      return c.json(await shares.create(c.var.user.id, bodyWithOffset(c), publicOrigin(c, config)));
     })
     .post('/:id/revoke', signedIn(sessions), async (c) =>
       c.json(await shares.revoke(c.var.user.id, c.req.param('id'))),

@@ -10,7 +10,7 @@ import { ProviderError } from '../providers/gateway.js';
 const KEPT_MESSAGES = 200;
 const ARTICLES_FOR_MODEL = 4;
 
-export function createAssistant({ serverRecords, readFacts, model, log, now }) {
+export function createAssistant({ serverRecords, readSituation, model, log, now }) {
   const instant = () => new Date(now()).toISOString();
 
   /** Saving the question first takes its place in the day's allowance, whatever else is being asked. */
@@ -28,26 +28,26 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
       return add('chatMessage', { role: 'user', text, createdAt: instant(), order });
     });
 
-  async function answerTo({ text, language: asked }, facts) {
-    const language = asked ?? facts.profile.language ?? 'ru';
-    const topics = findTopics(text, language, facts.profile.status);
+  async function answerTo({ text, language: asked }, situation) {
+    const language = asked ?? situation.profile.language ?? 'ru';
+    const topics = findTopics(text, language, situation.profile.status);
     const [topic = UNKNOWN] = topics;
-    const dates = datesOn(topic, facts);
+    const dates = datesOn(topic, situation);
     const modelText = await model?.answer({
-      question: anonymous(text, facts.documents),
+      question: anonymous(text, situation.documents),
       language,
-      today: facts.today,
-      status: facts.profile.status,
-      dates: [...(topic.showsStay ? dates : []), ...allDates(facts)],
+      today: situation.today,
+      status: situation.profile.status,
+      dates: [...(topic.showsStay ? dates : []), ...allDates(situation)],
       articles: topics
         .slice(0, ARTICLES_FOR_MODEL)
-        .map((found) => articleOn(found, language, facts.reference)),
+        .map((found) => articleOn(found, language, situation.reference)),
     });
     return {
-      ...(modelText ? { text: modelText } : articleOn(topic, language, facts.reference)),
+      ...(modelText ? { text: modelText } : articleOn(topic, language, situation.reference)),
       topic: topic.id,
       dates,
-      rate: rateOn(topic, facts),
+      rate: rateOn(topic, situation),
       chips: topic.chips,
     };
   }
@@ -55,7 +55,7 @@ export function createAssistant({ serverRecords, readFacts, model, log, now }) {
   async function ask(userId, request) {
     const question = await saveQuestion(userId, request.text.trim());
     try {
-      const answer = await answerTo(request, await readFacts(userId));
+      const answer = await answerTo(request, await readSituation(userId, request.utcOffsetMinutes));
       const message = { role: 'assistant', ...answer, createdAt: instant(), order: question.order + 1 };
       return { ...(await serverRecords.change(userId, ({ add }) => add('chatMessage', message))), question };
     } catch (error) {

@@ -2,7 +2,7 @@ import { loadDataKey } from '../db/dataKey.js';
 import { createProviders } from '../providers/index.js';
 import { createAccounts } from './accounts.js';
 import { createAssistant } from './assistant.js';
-import { createFactReader } from './facts.js';
+import { createSituationReader } from './situation.js';
 import { createGuesses } from './guesses.js';
 import { createIdleSync } from './idleSync.js';
 import { createImageStore } from './imageStore.js';
@@ -32,7 +32,7 @@ export async function createServices({ db, config, log, now = Date.now }) {
   const imageStore = createImageStore({ db, config, now });
   const images = createImages({ db, key, imageStore, serverRecords, config, now });
   const reference = createReference({ db, now });
-  const readFacts = createFactReader({ serverRecords, reference, now });
+  const readSituation = createSituationReader({ serverRecords, reference, now });
   const lostVersions = createLostVersions({ db, serverRecords, now });
   const providers = createProviders({ config, now });
   return {
@@ -61,9 +61,9 @@ export async function createServices({ db, config, log, now = Date.now }) {
     accounts: createAccounts({ db, sessions, images, guesses, throttle, now }),
     images,
     reference,
-    shares: createShares({ db, key, serverRecords, images, readFacts, pacing, now }),
+    shares: createShares({ db, key, serverRecords, images, readSituation, pacing, now }),
     lostVersions,
-    assistant: createAssistant({ serverRecords, readFacts, model: providers.assistantModel, log, now }),
+    assistant: createAssistant({ serverRecords, readSituation, model: providers.assistantModel, log, now }),
     sync: createSync({ db, key, lostVersions, now }),
   };
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { ValidationError } from 'yup';
+import { withLaterAdditions } from '../../../domain/reference/editions.js';
 import { defaultReference } from '../../../domain/reference/index.js';
 import { referenceSchema } from '../../../domain/reference/schema.js';
 import { OperatorError } from '../errors.js';
@@ -34,7 +35,7 @@ export function createReference({ db, now, bundled = defaultReference }) {
 
   async function tables() {
     const row = await latest().selectAll().executeTakeFirst();
-    return row?.tables ? { version: row.version, ...JSON.parse(row.tables) } : bundled;
+    return row?.tables ? { version: row.version, ...withLaterAdditions(JSON.parse(row.tables)) } : bundled;
   }
 
   async function addEdition(json) {
@@ -51,8 +52,9 @@ export function createReference({ db, now, bundled = defaultReference }) {
       .execute();
   }
 
-  /** Puts `edited` in force under a new version. False when it is in force already. */
-  async function publish(edited) {
+  /** Puts the operator's tables in force under a new version. False when they are in force already. */
+  async function publish(given) {
+    const edited = withLaterAdditions(given);
     assertValid(edited);
     const current = await tables();
     if (isDeepStrictEqual({ ...edited, version: current.version }, current)) return false;

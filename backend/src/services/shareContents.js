@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { moscowDay } from '../../../domain/calendar/index.js';
+import { dayAt } from '../../../domain/calendar/index.js';
 import { isCutShort, isKept, sharedPage } from '../../../domain/shares/index.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { ownedRecords } from '../db/ownedRecords.js';
@@ -7,7 +7,7 @@ import { ownedRecords } from '../db/ownedRecords.js';
 const pagesIn = (copy) => copy.pages.map((page) => ({ ...page, documentId: copy.id }));
 
 /** What a link shows now. The cost follows the size of the share, not that of its account. */
-export function createShareContents({ db, key, serverRecords, readFacts, now }) {
+export function createShareContents({ db, key, serverRecords, readSituation, now }) {
   const cutShortIds = new LRUCache({ max: 10_000 });
 
   const hasDocument = async (userId, id) => isKept(await serverRecords.read(userId).get('document', id));
@@ -44,12 +44,12 @@ export function createShareContents({ db, key, serverRecords, readFacts, now }) 
   }
 
   /** This reads the whole account, so the answer is kept until a record other than a view count changes. */
-  async function findCutShort({ userId, tokenHash, copies }) {
+  async function findCutShort({ userId, tokenHash, copies, utcOffsetMinutes }) {
     const sequence = await ownedRecords(db, userId, key).lastSequenceApartFrom('share');
-    const state = `${tokenHash} ${sequence} ${moscowDay(now())}`;
+    const state = `${tokenHash} ${sequence} ${dayAt(now(), utcOffsetMinutes)}`;
     if (cutShortIds.has(state)) return cutShortIds.get(state);
-    const facts = await readFacts(userId);
-    const ids = copies.filter((copy) => isCutShort(copy, facts)).map((copy) => copy.id);
+    const situation = await readSituation(userId, utcOffsetMinutes);
+    const ids = copies.filter((copy) => isCutShort(copy, situation)).map((copy) => copy.id);
     cutShortIds.set(state, ids);
     return ids;
   }

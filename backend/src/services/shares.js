@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { moscowDay } from '../../../domain/calendar/index.js';
+import { dayAt } from '../../../domain/calendar/index.js';
 import { isActiveShare, isKept, MAX_ACTIVE_SHARES, sharedCopy } from '../../../domain/shares/index.js';
 import { unlessStorageFault } from '../db/faults.js';
 import { ownedImages } from '../db/ownedImages.js';
@@ -16,17 +16,17 @@ const TOKEN_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz01
 const newToken = () =>
   Array.from({ length: TOKEN_LENGTH }, () => TOKEN_CHARACTERS[randomInt(TOKEN_CHARACTERS.length)]).join('');
 
-export function createShares({ db, key, serverRecords, images, readFacts, pacing, now }) {
-  const shown = createShareContents({ db, key, serverRecords, readFacts, now });
+export function createShares({ db, key, serverRecords, images, readSituation, pacing, now }) {
+  const shown = createShareContents({ db, key, serverRecords, readSituation, now });
   const instant = (time = now()) => new Date(time).toISOString();
 
-  async function copiesOf(userId, documentIds) {
-    const facts = await readFacts(userId);
+  async function copiesOf(userId, documentIds, utcOffsetMinutes) {
+    const situation = await readSituation(userId, utcOffsetMinutes);
     const pages = await serverRecords.read(userId).list('page');
-    const documents = documentIds.map((id) => facts.documents.find((document) => document.id === id));
+    const documents = documentIds.map((id) => situation.documents.find((document) => document.id === id));
     if (!documents.every(isKept)) throw new ApiError(404, 'notFound', { field: 'documentIds' });
 
-    const copies = documents.map((document) => sharedCopy(document, pages, facts));
+    const copies = documents.map((document) => sharedCopy(document, pages, situation));
     const stored = new Set((await ownedImages(db, userId).list()).map(({ id }) => id));
     const isWhole = copies.every((copy) => copy.pages.every(({ imageId }) => stored.has(imageId)));
     if (!isWhole) throw new ApiError(409, 'pagesNotUploaded');
@@ -35,7 +35,8 @@ export function createShares({ db, key, serverRecords, images, readFacts, pacing
 
   async function create(userId, request, origin) {
     const documentIds = [...new Set(request.documentIds)];
-    const copies = await copiesOf(userId, documentIds);
+    const { utcOffsetMinutes } = request;
+    const copies = await copiesOf(userId, documentIds, utcOffsetMinutes);
     const token = newToken();
     const expiresAt = instant(now() + request.days * DAY_MS);
     const share = {
@@ -44,6 +45,7 @@ export function createShares({ db, key, serverRecords, images, readFacts, pacing
       documentIds,
       createdAt: instant(),
       expiresAt,
+      utcOffsetMinutes,
       revokedAt: null,
       viewCount: 0,
     };
@@ -92,7 +94,8 @@ export function createShares({ db, key, serverRecords, images, readFacts, pacing
   const view = (token, { isCounted }) =>
     withLiveLink(token, async (link) => {
       const { userId, id } = link;
-      const [share, copies] = [await serverRecords.read(userId).get('share', id), await shown.copies(link)];
+      const share = await serverRecords.read(userId).get('share', id);
+      const copies = await shown.copies({ ...link, utcOffsetMinutes: share?.utcOffsetMinutes });
       if (!share || copies.length === 0) return null;
       if (isCounted)
         await amend(userId, id, ({ viewCount }) => ({ viewCount: viewCount + 1 })).catch(unlessStorageFault);
@@ -101,7 +104,7 @@ export function createShares({ db, key, serverRecords, images, readFacts, pacing
         createdAt: share.createdAt,
         expiresAt: share.expiresAt,
         copies,
-        today: moscowDay(now()),
+        today: dayAt(now(), share.utcOffsetMinutes),
       };
     });
 

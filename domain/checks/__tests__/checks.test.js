@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { situationWith } from '../../path/__tests__/workers.js';
 import { documentFromValues } from '../../documents/index.js';
 import { findProblem } from '../../sync/problems.js';
 import { CHECK_KINDS, checkRequestSchema, prepareCheck } from '../index.js';
@@ -17,14 +18,14 @@ test('a worker with one name can make every check, and the server accepts each q
     paper('patent', { series: '77', number: '2600000001', blankNumber: 'АА0000001' }),
   ];
   for (const kind of CHECK_KINDS) {
-    const { query, missing } = prepareCheck(kind, { documents, profile: { region: '77' } });
+    const { query, missing } = prepareCheck(kind, situationWith({ documents, profile: { region: '77' } }));
     assert.deepEqual([missing, findProblem(checkRequestSchema, { kind, query })], [[], null], kind);
   }
 });
 
 test('what is missing names its document and field', () => {
   const documents = [paper('patent', { series: '77', number: '2600000001' })];
-  assert.deepEqual(prepareCheck('patentValidity', { documents, profile: {} }).missing, [
+  assert.deepEqual(prepareCheck('patentValidity', situationWith({ documents })).missing, [
     { name: 'patentBlank', type: 'patent', field: 'blankNumber' },
     { name: 'passportNumber', type: 'passport', field: 'number' },
   ]);

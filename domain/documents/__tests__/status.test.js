@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { situationWith } from '../../path/__tests__/workers.js';
 import {
-  DOCUMENT_TYPES,
   currentDocument,
-  documentExpiry,
-  documentStatus,
+  DOCUMENT_TYPES,
+  documentSummary,
   nextDocumentId,
-  readiness,
   requiredTypes,
   startingValues,
 } from '../index.js';
@@ -14,13 +13,10 @@ import { recordSchemas } from '../records.js';
 import { COMPLETE_VALUES, sampleBody } from './samples.js';
 
 const paper = (type, changes, edition = 1) => ({ id: `${type}-${edition}`, ...sampleBody(type, changes) });
-const factsOf = (documents, profile = { status: 'patent', citizenship: 'UZB' }) => ({
-  profile,
-  documents,
-  payments: [],
-  today: '2027-01-06',
-});
-const statusOf = (document, profile) => documentStatus(document, factsOf([], profile));
+const factsOf = (documents, profile = { status: 'patent', citizenship: 'UZB' }) =>
+  situationWith({ profile, documents });
+const statusOf = (document, profile) => factsOf([document], profile).inUse[document.type].status;
+const readiness = (situation) => situation.readiness;
 
 test('each type is complete with its required fields, and partial without any one of them', () => {
   for (const type of DOCUMENT_TYPES) {
@@ -35,7 +31,7 @@ test('each type is complete with its required fields, and partial without any on
     }
   }
   assert.equal(statusOf(paper('passport', { surname: '', givenNames: '' })), 'partial');
-  assert.equal(statusOf(null), 'missing');
+  assert.equal(documentSummary('visa', factsOf([])).status, 'missing');
 });
 
 test('a document is valid through its last day, and expired outranks partial', () => {
@@ -45,10 +41,14 @@ test('a document is valid through its last day, and expired outranks partial', (
 
 test("a patent's expiry follows the months typed and the payments that went through", () => {
   const patent = paper('patent', { issueDate: '2026-12-01', monthsPaid: 1 });
-  const payment = (state) => ({ state, months: 2, patentDocumentId: 'patent-1' });
+  const expiryWith = (state) =>
+    situationWith({
+      documents: [patent],
+      patentPayments: [{ state, months: 2, patentDocumentId: 'patent-1' }],
+    }).inUse.patent.expiryDate;
   assert.equal(statusOf(patent), 'expired');
-  assert.equal(documentExpiry(patent, [payment('pending')]), '2026-12-31');
-  assert.equal(documentExpiry(patent, [payment('paid')]), '2027-02-28');
+  assert.equal(expiryWith('pending'), '2026-12-31');
+  assert.equal(expiryWith('paid'), '2027-02-28');
   assert.equal(statusOf(paper('patent', { monthsPaid: 0 })), 'partial');
 });
 
@@ -86,13 +86,13 @@ test('readiness rounds down, ignores papers that are not required, and puts the 
   assert.equal(readiness(factsOf(DOCUMENT_TYPES.map((type) => paper(type)))).percent, 100);
 });
 
-test('the highest edition that is not in the trash is current', () => {
+test('of editions with the same dates, the last that is not in the trash is in use', () => {
   const documents = [
     paper('visa', {}, 10),
     paper('visa', {}, 9),
     { ...paper('visa', {}, 11), trashedAt: '2027-01-01T00:00:00Z' },
   ];
-  assert.equal(currentDocument(documents, 'visa').id, 'visa-10');
+  assert.equal(currentDocument(factsOf(documents), 'visa').id, 'visa-10');
   assert.equal(nextDocumentId(documents, 'visa'), 'visa-12');
   assert.equal(nextDocumentId(documents, 'patent'), 'patent-1');
 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { pagesOf } from '../../pages/index.js';
 import { withChanges } from '../../sync/fields.js';
 import { bodyProblem } from '../../sync/records.js';
+import { situationWith } from '../../path/__tests__/workers.js';
 import { currentDocument, nextDocumentId } from '../index.js';
 import { lostVersionsOf } from '../lostVersions.js';
 import { eraseItem, purgeEdits, restoreItem, trashDocument, trashItems, trashPage } from '../trash.js';
@@ -42,12 +43,12 @@ const VAULT = { documents: [visa(1)], pages: [page('a', 'visa-1'), page('b', 'vi
 
 test('a trashed document comes back whole, with its pages', () => {
   const trashed = after(VAULT, trashDocument(visa(1), day(1), VAULT.pages));
-  assert.equal(currentDocument(trashed.documents, 'visa'), null);
+  assert.equal(currentDocument(situationWith(trashed), 'visa'), null);
   const [item] = trashItems(trashed, day(2));
-  assert.deepEqual([item.daysLeft, item.returnsAsEarlier], [29, false]);
+  assert.equal(item.daysLeft, 29);
 
   const restored = after(trashed, restoreItem(item));
-  assert.deepEqual(currentDocument(restored.documents, 'visa'), { ...visa(1), updatedAt: day(1) });
+  assert.deepEqual(currentDocument(situationWith(restored), 'visa'), { ...visa(1), updatedAt: day(1) });
   assert.equal(pagesOf(restored.pages, 'visa-1').length, 2);
 });
 
@@ -63,8 +64,7 @@ test('restoring never displaces a newer document', () => {
     trashDocument(visa(1), day(1), VAULT.pages),
   );
   const [item] = trashItems(trashed, day(2));
-  assert.equal(item.returnsAsEarlier, true);
-  assert.equal(currentDocument(after(trashed, restoreItem(item)).documents, 'visa').id, 'visa-2');
+  assert.equal(currentDocument(situationWith(after(trashed, restoreItem(item))), 'visa').id, 'visa-2');
 });
 
 test('a trashed page waits in the trash while its document is there too', () => {

@@ -1,5 +1,7 @@
 import { documentFromValues } from '../../documents/index.js';
 import { factsFromRecords } from '../../facts.js';
+import { defaultReference } from '../../reference/index.js';
+import { deriveSituation } from '../../situation/index.js';
 import { withAnswers } from '../index.js';
 
 export const TODAY = '2027-01-06';
@@ -68,6 +70,6 @@ export function factsOf({ profile, cv, ...changes } = {}) {
   const records = [{ kind: 'user', id: 'profile', body: { ...PROFILE, ...profile } }, ...recordsOf(changes)];
   const list = (wanted) =>
     records.filter(({ kind }) => kind === wanted).map(({ id, body }) => ({ id, ...body }));
-  const facts = factsFromRecords(list, { regions: [] }, TODAY);
+  const facts = deriveSituation(factsFromRecords(list, defaultReference, TODAY));
   return withAnswers(facts, { drafts: list('formDraft'), cv: cv && { fields: cv } });
 }

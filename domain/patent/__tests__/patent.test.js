@@ -4,7 +4,7 @@ import { patent, payment } from '../../path/__tests__/workers.js';
 import { defaultReference } from '../../reference/index.js';
 import { monthlyRate, paidThrough, patentCover } from '../index.js';
 
-test('case 14: two single months cover the same days as one payment of two', () => {
+test('two single months cover the same days as one payment of two', () => {
   assert.equal(patentCover(patent('2027-01-31', 1), []).paidThrough, '2027-02-27');
   assert.equal(patentCover(patent('2027-01-31', 1), [payment(1)]).paidThrough, '2027-03-30');
   assert.equal(patentCover(patent('2027-01-31', 0), [payment(2)]).paidThrough, '2027-03-30');
@@ -26,6 +26,7 @@ test('cover ends twelve months from issue', () => {
     monthsLeft: 0,
     paidThrough: '2028-03-09',
     lastPossibleDay: '2028-03-09',
+    latePayments: [],
   });
 });
 

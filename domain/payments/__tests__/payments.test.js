@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listDeadlines } from '../../deadlines/index.js';
 import { paidMonths, patentCover } from '../../patent/index.js';
-import { buildPath } from '../../path/index.js';
+import { answering, worker } from '../../path/__tests__/workers.js';
+import { stepOf } from '../../path/index.js';
 import { defaultReference as reference } from '../../reference/index.js';
 import { findProblem } from '../../sync/problems.js';
 import { elsewhereSchema, likelyTwin, manualPaymentBody, manualPaymentId } from '../elsewhere.js';
-import { allPayments, latePayment, latestReceipts } from '../index.js';
+import { allPayments, latestReceipts } from '../index.js';
 import { knownRate, paymentOffer } from '../offer.js';
 
 const patent = {
@@ -36,17 +36,9 @@ const inApp = (paidAt, months, more) => ({
   months,
   ...more,
 });
-const factsOn = (today, payments = []) => ({
-  profile: { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-01-10' },
-  documents: [patent],
-  steps: [],
-  trips: [],
-  payments,
-  reference,
-  today,
-});
+const factsOn = (today, more) => worker({ entryDate: '2027-01-10' }, { documents: [patent], today, ...more });
 
-test('case 14: one month and then another end on the same day as two at once', () => {
+test('one month and then another end on the same day as two at once', () => {
   assert.equal(patentCover(patent).paidThrough, '2027-02-27');
   const { choices } = paymentOffer(factsOn('2027-02-20'), { allowOldRate: true });
   assert.deepEqual([choices[0].coversUntil, choices.length], ['2027-03-30', 11]);
@@ -60,11 +52,11 @@ test('case 14: one month and then another end on the same day as two at once', (
 
 test('the deadline and the patent step follow a recorded payment', () => {
   const standing = (facts) => [
-    buildPath(facts).steps.find(({ kind }) => kind === 'patent').state,
-    listDeadlines(facts).find(({ source }) => source === 'patentPayment').dueDate,
+    stepOf(facts, 'patent').state,
+    facts.deadlines.find(({ source }) => source === 'patentPayment').dueDate,
   ];
   assert.deepEqual(standing(factsOn('2027-03-05')), ['overdue', '2027-02-27']);
-  assert.deepEqual(standing(factsOn('2027-03-05', allPayments([], [elsewhere('2027-02-20', 1)]))), [
+  assert.deepEqual(standing(factsOn('2027-03-05', { manualPayments: [elsewhere('2027-02-20', 1)] })), [
     'done',
     '2027-03-30',
   ]);
@@ -85,14 +77,44 @@ test("payments outlive a corrected patent, but do not follow next year's typed o
   assert.equal(totalWith('2027-01-31', '2600000002'), 3);
   assert.equal(totalWith('2027-01-30', '2600000001'), 3);
   assert.equal(totalWith('2028-01-31', '2600000001'), 1);
-  assert.equal(totalWith('2027-02-10', '2700000009'), 1);
+  assert.equal(totalWith('2027-02-10', '2700000009'), 3);
 });
 
-test('a payment after the paid-through day, by Moscow time, is late until the gap is filled', () => {
+test("a payment after the paid-through day, by the worker's clock, extends nothing until the gap is filled", () => {
+  function standing(payment, manualPayments = []) {
+    const { patent } = factsOn('2027-03-01', { patentPayments: [payment], manualPayments });
+    return [patent.paidThrough, patent.standing];
+  }
   const afterMidnight = inApp('2027-02-27T21:30:00Z', 1);
-  assert.equal(latePayment(patent, allPayments([inApp('2027-02-27T20:30:00Z', 1)])), null);
-  assert.equal(latePayment(patent, allPayments([afterMidnight])).paidOn, '2027-02-28');
-  assert.equal(latePayment(patent, allPayments([afterMidnight], [elsewhere('2027-02-20', 1)])), null);
+  const [inTime, late] = [
+    ['2027-03-30', 'paid'],
+    ['2027-02-27', 'paidLate'],
+  ];
+  assert.deepEqual(standing(inApp('2027-02-27T20:30:00Z', 1)), inTime);
+  assert.deepEqual(standing(inApp('2027-02-27T20:30:00Z', 1, { utcOffsetMinutes: 300 })), late);
+  assert.deepEqual(standing(afterMidnight), late);
+  assert.deepEqual(standing(afterMidnight, [elsewhere('2027-02-20', 1)]), ['2027-04-29', 'paid']);
+});
+
+test('a payment in the app adds to one recorded earlier that day, and one recorded after it is a question', () => {
+  const paying = (coversUntil) =>
+    factsOn('2027-02-20', {
+      manualPayments: [elsewhere('2027-02-20', 2)],
+      patentPayments: [inApp('2027-02-20T09:00:00Z', 2, { coversUntil })],
+    });
+  assert.equal(paying('2027-06-29').patent.monthsPaid, 5);
+  const doubtful = paying('2027-04-29');
+  const { id } = doubtful.questions.find(({ kind }) => kind === 'repeatPayment');
+  const outcomes = [doubtful, answering(doubtful, id, true), answering(doubtful, id, false)];
+  assert.deepEqual(
+    outcomes.map(({ patent }) => patent.monthsPaid),
+    [3, 5, 3],
+  );
+});
+
+test('a second payment on one day gets an id of its own', () => {
+  const first = elsewhere('2027-02-20', 1);
+  assert.equal(manualPaymentId(patent, '2027-02-20', [first]), `${first.id}:2`);
 });
 
 test("a missing year's rate is named with its own year, and only the demo pays at it", () => {
@@ -104,13 +126,14 @@ test("a missing year's rate is named with its own year, and only the demo pays a
   });
   assert.equal(knownRate(tables, '77', '2024-01-06'), null);
   assert.equal(knownRate(tables, '00', '2026-01-06'), null);
-  const facts = { ...factsOn('2027-02-20'), reference: tables };
+  const facts = factsOn('2027-02-20', { reference: { ...reference, ...tables } });
   assert.deepEqual(paymentOffer(facts), { obstacle: 'noRate' });
   assert.equal(paymentOffer(facts, { allowOldRate: true }).choices[1].amountMinor, 2_000_000);
 });
 
-test('nothing is offered without a patent, or after its twelve months', () => {
-  assert.deepEqual(paymentOffer({ ...factsOn('2027-02-20'), documents: [] }), {
+test('nothing is offered without a patent, after a lapse, or after its twelve months', () => {
+  assert.deepEqual(paymentOffer(factsOn('2027-02-28')), { obstacle: 'patentLapsed' });
+  assert.deepEqual(paymentOffer(factsOn('2027-02-20', { documents: [] })), {
     obstacle: 'patentIncomplete',
   });
   assert.deepEqual(paymentOffer(factsOn('2028-01-31')), { obstacle: 'patentEnded' });
@@ -124,7 +147,7 @@ test('an entry that would count months twice, or past twelve, is refused with th
   assert.equal(problem('2027-04-20', 10), 'overTwelve');
   assert.equal(problem('2027-04-21', 1), 'inFuture');
   assert.equal(problem('20.13.2027', 1), 'invalidDate');
-  assert.equal(problem('2027-02-20', 1), 'sameDay');
+  assert.equal(problem('1927-02-20', 1, { amongTypedMonths: true }), 'longBeforeIssue');
   assert.equal(problem('2027-01-25', 1), 'beforeIssue');
   assert.equal(problem('2027-01-25', 1, { amongTypedMonths: true }), undefined);
   assert.equal(problem('2027-01-25', 2, { amongTypedMonths: true }), 'overTyped');

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DOCUMENT_SPECS } from '../../documents/index.js';
-import { defaultReference as reference } from '../../reference/index.js';
+import { situationWith } from '../../path/__tests__/workers.js';
 import { russianRows, russianValue } from '../index.js';
 
-const lines = (document, payments = []) =>
-  russianRows(document, { payments, reference }).map(({ label, value }) => `${label}: ${value}`);
+const lines = (document, manualPayments = []) =>
+  russianRows(document, situationWith({ manualPayments })).map(({ label, value }) => `${label}: ${value}`);
 
 test('a passport leads with the name in both spellings', () => {
   const fields = { citizenship: 'KGZ', surname: 'ULGUEV', surnameCyrillic: 'УЛГУЕВ', sex: 'M' };
@@ -35,7 +35,7 @@ test('a patent that was paid after its lapse does not pass as simply paid', () =
   const patent = { id: 'patent-1', type: 'patent', fields: { monthsPaid: 1 }, issueDate: '2027-01-31' };
   const late = { state: 'paid', patentDocumentId: 'patent-1', months: 1, paidOn: '2027-03-05' };
   assert.deepEqual(lines(patent, [late]).slice(1), [
-    'Оплачен по: 30.03.2027',
+    'Оплачен по: 27.02.2027',
     'Платёж после срока: 05.03.2027. Действие патента могло прекратиться',
   ]);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { documentFromValues, documentStatus } from '../../documents/index.js';
+import { documentFromValues, paperSummary } from '../../documents/index.js';
+import { situationWith } from '../../path/__tests__/workers.js';
 import { confident, HOLDER, misread, parse, printZone, TODAY } from '../../passport/__tests__/zones.js';
 import { refusalOf, reviewScan, stripOf, worstFirst } from '../index.js';
 
@@ -10,7 +11,7 @@ const STORED = { ...rest, number: documentNumber, kind: 'passport' };
 
 function factsWith(stored, profile = { status: 'patent', citizenship: 'UZB' }) {
   const documents = stored ? [{ id: 'passport-1', ...documentFromValues('passport', stored) }] : [];
-  return { profile, documents, payments: [], today: TODAY };
+  return situationWith({ profile, documents, today: TODAY });
 }
 
 const review = (lines, answers = {}, facts = factsWith()) => reviewScan(parse(lines), answers, facts);
@@ -27,7 +28,7 @@ function suggesting(values) {
 test('a clean zone gives a complete passport with nothing in the way', () => {
   const { document, cautions, needsAnswer, ...rows } = review(ZONE);
   assert.deepEqual(document, { id: 'passport-1', ...documentFromValues('passport', STORED) });
-  assert.equal(documentStatus(document, factsWith()), 'complete');
+  assert.equal(paperSummary(document, factsWith()).status, 'complete');
   assert.deepEqual([blockedBy(rows), cautions, needsAnswer], [[], [], false]);
 });
 
@@ -42,7 +43,7 @@ test('case 1: a holder with one name gets a complete passport', () => {
     [document.fields.surname, document.fields.givenNames, missing],
     [undefined, 'TESTRAJ', []],
   );
-  assert.equal(documentStatus(document, facts), 'complete');
+  assert.equal(paperSummary(document, facts).status, 'complete');
 });
 
 test('case 2: a red number blocks until it is corrected or accepted, and its repair is only offered', () => {
@@ -70,7 +71,7 @@ test('case 5: an impossible birth date is red and empty, comes first, and may be
 
   const { document, ...rows } = review(lines, { accepted: { birthDate: true } });
   assert.deepEqual([blockedBy(rows), document.fields.number], [[], 'FA0012345']);
-  assert.equal(documentStatus(document, factsWith()), 'partial');
+  assert.equal(paperSummary(document, factsWith()).status, 'partial');
 });
 
 test('case 6: an ID card is saved as one, and counts only for an EAEU worker', () => {

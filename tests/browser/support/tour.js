@@ -196,12 +196,9 @@ export const VISITS = {
   },
   Cv: plain('/cv', 'cv-editor'),
   CvPreview: plain('/cv/preview', 'cv-preview'),
-  async Stay({ open, tap, check, checkDialog }) {
-    await open('/stay', 'trip-leave');
-    await check('stay');
-    await tap('trip-leave');
-    await checkDialog('leaving');
-  },
+  Stay: plain('/stay', 'trip-leaving'),
+  Changes: plain('/changes', 'change-moved'),
+  Change: plain('/changes/moved', 'change-follows'),
   async Settings({ open, tap, check, checkDialog }) {
     await open('/settings', 'settings-delete');
     await tap('settings-language');

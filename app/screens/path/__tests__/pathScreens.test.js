@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/renderApp';
 
 const NEWCOMER = { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-01-11' };
@@ -37,32 +37,34 @@ describe('Home', () => {
     await open({ entryDate: null });
     expect(screen.getByText('Add your entry date to see deadlines')).toBeOnTheScreen();
     expect(screen.queryByTestId('next-step')).toBeNull();
-    await press('add-entry-date');
+    await press('question-entryDate-answer');
     expect(await screen.findByTestId('profile-entryDate')).toBeOnTheScreen();
   });
 
-  test('puts an expired document above the next step and the percentage', async () => {
+  test('leads with an expired document, and lists it once', async () => {
     await open({ records: [documentRecord('insurance', { expiryDate: '2027-01-13' })] });
-    expect(idsLike(/^(home-overdue|next-step|home-readiness)$/)).toEqual([
-      'home-overdue',
-      'next-step',
-      'home-readiness',
-    ]);
-    expect(await see('deadline-document-insurance', '1 day overdue')).toBeOnTheScreen();
+    expect(await see('next-step', '1 day overdue')).toBeOnTheScreen();
+    expect(screen.getAllByText('Insurance ends')).toHaveLength(1);
     expect(await see('home-readiness', 'Deal with what is overdue first.')).toBeOnTheScreen();
   });
 
   test('puts a payment that is due today above a step that is weeks away', async () => {
-    await open({ entryDate: '2026-11-20', holdsPermit: true, records: [patent('2026-12-15', 1)] });
-    expect(idsLike(/^(home-deadlines|next-step|home-add-dates)$/)).toEqual(['home-deadlines', 'next-step']);
-    expect(await see('deadline-patentPayment-patentPayment', /^Pay today/)).toBeOnTheScreen();
+    const about = {
+      entryDate: '2026-11-20',
+      holdsPermit: true,
+      disclaimerAcceptedAt: '2027-01-14T09:00:00Z',
+    };
+    await open({ ...about, records: [patent('2026-12-15', 1)] });
+    expect(await see('home-stay', 'Until 14 January 2027')).toBeOnTheScreen();
+    expect(await see('next-step', /^Pay today/)).toBeOnTheScreen();
+    await press('next-step-open');
+    expect(await screen.findByTestId('payment-screen')).toBeOnTheScreen();
   });
 
   test("asks a holder for the patent's dates, without which no payment is reminded", async () => {
     await open({ entryDate: '2026-11-20', holdsPermit: true });
-    expect(idsLike(/^(next-step|home-add-dates)$/)).toEqual(['home-add-dates', 'next-step']);
-    expect(await see('deadline-step-repeatMedical', 'The date is an estimate')).toBeOnTheScreen();
-    await press('home-add-dates');
+    expect(await see('home-stay', 'Not known yet')).toBeOnTheScreen();
+    await press('question-stayDates-patent-answer');
     expect(await screen.findByTestId('field-monthsPaid')).toBeOnTheScreen();
   });
 
@@ -74,7 +76,47 @@ describe('Home', () => {
   ])('questions a migration card of %s only if no trip began that day', async (entryDate, notices) => {
     const trip = { kind: 'trip', id: 'may', body: { entryDate: '2026-05-01', exitDate: '2026-05-20' } };
     await open({ records: [trip, documentRecord('migrationCard', { fields: { entryDate } })] });
-    expect(screen.queryAllByTestId('home-other-entry')).toHaveLength(notices);
+    expect(screen.queryAllByTestId('question-otherEntry-migrationCard-1')).toHaveLength(notices);
+  });
+
+  test('asks about a term that ended before the app, and "no" makes it overdue', async () => {
+    const about = {
+      entryDate: '2026-05-20',
+      holdsPermit: true,
+      disclaimerAcceptedAt: '2027-01-14T09:00:00Z',
+    };
+    await open({ ...about, records: [patent('2026-06-15', 8)] });
+    expect(screen.queryByText(/overdue/)).toBeNull();
+    await press('question-stepDone-employmentNotice-no');
+    expect(await see('next-step', '153 days overdue')).toBeOnTheScreen();
+  });
+
+  test('leads from "Registration ends" to how it is extended, and on to an empty renewal', async () => {
+    await open({ records: [documentRecord('registration', { expiryDate: '2027-01-18' })] });
+    await press('next-step-open');
+    expect(await see('step-extension', /lasts until 18 January 2027/)).toBeOnTheScreen();
+    await press('step-add-new');
+    expect(await screen.findByTestId('field-expiryDate')).toHaveDisplayValue('');
+  });
+});
+
+describe('something changed', () => {
+  test('a move says what follows, sets its deadline, and can be taken back', async () => {
+    await open();
+    await press('home-changes', 'change-moved', 'change-toHotel');
+    expect(await see('change-follows', '15 January 2027')).toBeOnTheScreen();
+    await press('change-save');
+    expect(await see('next-step', 'Registration at the new address')).toBeOnTheScreen();
+    await press('home-changes', 'change-undo-moved', 'confirm-yes');
+    await waitFor(() => expect(screen.queryByTestId('changes-reported')).toBeNull());
+  });
+
+  test('a lost paper must be named', async () => {
+    await open();
+    await press('home-changes', 'change-lostPaper', 'change-save');
+    expect(await see('change-form', 'Choose one.')).toBeOnTheScreen();
+    await press('change-subject-migrationCard', 'change-save');
+    expect(await see('next-step', 'A duplicate migration card')).toBeOnTheScreen();
   });
 });
 
@@ -112,7 +154,8 @@ describe('a step', () => {
     await open();
     await press('next-step-open', 'step-start');
     expect(await see('step-summary', 'In progress')).toBeOnTheScreen();
-    expect(await see('legal-basis', /109/)).toBeOnTheScreen();
+    await press('legal-basis');
+    expect(await screen.findByText(/109-ФЗ/)).toBeOnTheScreen();
     await press('step-done');
     expect(await see('step-summary', 'Done')).toBeOnTheScreen();
     await press('step-undo');
@@ -130,8 +173,8 @@ describe('a step', () => {
     await open();
     await press('tab-Path', 'step-medical');
     expect(await see('step-summary', 'in 26 days')).toBeOnTheScreen();
-    expect(await see('clinics', /Сахарово/)).toBeOnTheScreen();
-    expect(await see('clinics', /Source date: 2021/)).toBeOnTheScreen();
+    expect(await see('places', /Сахарово/)).toBeOnTheScreen();
+    expect(await see('places', /Source date: 2021/)).toBeOnTheScreen();
     const total = screen.getAllByTestId(/^check-/).length;
     await press('check-passport');
     expect(await screen.findByText(`Still missing: ${total - 1} of ${total}`)).toBeOnTheScreen();
@@ -140,11 +183,11 @@ describe('a step', () => {
 
   test.each([
     ['01', /We have no clinic list for this region/],
-    [null, 'Choose your region to see its clinics.'],
+    [null, 'Choose region'],
   ])('for the medical exam says why region %s shows no clinics', async (region, text) => {
     await open({ region });
     await press('tab-Path', 'step-medical');
-    expect(await see('clinics', text)).toBeOnTheScreen();
+    expect(await see('places', text)).toBeOnTheScreen();
   });
 
   test('for a lapsed patent asks about payment elsewhere, and can not be ticked away', async () => {

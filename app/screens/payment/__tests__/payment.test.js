@@ -104,17 +104,23 @@ test('recording a payment next to one made in the app asks whether it is the sam
   await screen.findByText('2 of 12');
 });
 
-test('offline after a lapse: paying needs a network, and a late payment keeps its warning', async () => {
+test('offline, paying in the app says that it needs a network', async () => {
+  await renderApp({ profile, records, now: '2027-02-20T12:00:00' });
+  await press('quick-pay');
+  expect(await screen.findByText(/^Paying needs a network/)).toBeTruthy();
+});
+
+test('after a lapse nothing is offered, and a late payment is kept but extends nothing', async () => {
   await renderApp({ profile, records, now: '2027-03-05T12:00:00' });
   await press('quick-pay');
-  await screen.findByText(/^Paying needs a network/);
-  expect(screen.getByTestId('step-lapsed')).toBeTruthy();
+  await screen.findByTestId('step-lapsed');
+  expect(screen.queryByText('Pay in the app')).toBeNull();
   await press('payment-elsewhere');
   await press('elsewhere-typed-false');
   await press('elsewhere-save');
   await screen.findByTestId('payment-row-entered');
   expect(screen.getByText('The patent may have ended')).toBeTruthy();
-  expect(within(screen.getByTestId('home', HIDDEN)).getByTestId('payment-late', HIDDEN)).toBeTruthy();
+  expect(screen.getByTestId('next-step', HIDDEN)).toHaveTextContent(/6 days overdue/);
 });
 
 test('a payment made elsewhere that was half entered comes back after a restart, until it is saved', async () => {
@@ -151,7 +157,9 @@ test('the Path, the stay calculator and the assistant warn of a late payment bes
   server.write('chatMessage', { id: 'answer', ...answer, dates, chips: ['stay'] });
   await renderApp({ profile, records, adapter: server.adapter, now: '2027-03-05T12:00:00' });
   await press('tab-Path');
-  await within(await screen.findByTestId('path')).findByTestId('payment-late');
+  await press('step-patent');
+  await screen.findByTestId('payment-late');
+  await press('header-back');
   await press('tab-More');
   await press('row-Assistant');
   expect(within(await screen.findByTestId('answer')).getByTestId('payment-late')).toBeTruthy();

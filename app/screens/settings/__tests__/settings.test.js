@@ -85,6 +85,6 @@ test('deletion needs the right password, and then leaves no reminder behind', as
 
 test("Home's empty state leads straight to the entry date", async () => {
   await renderInsuredWorker();
-  await pressEach('add-entry-date');
+  await pressEach('question-entryDate-answer');
   expect(await screen.findByTestId('profile-entryDate')).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { dayAt } from '../../../../domain/calendar/index.js';
 import { newestFirst, PENDING_MS } from '../../../../domain/payments/index.js';
 import { haveSameTerms, paymentOffer } from '../../../../domain/payments/offer.js';
 import { paymentWatches } from '../../db/paymentWatches.js';
 import { ApiError, tooManyAttempts } from '../../errors.js';
-import { factsOf } from '../facts.js';
+import { situationOf } from '../situation.js';
 import { createSettling } from './settling.js';
 import { isOpen, KIND, savePayment } from './states.js';
 
@@ -22,21 +23,28 @@ export function createPayments(parts) {
     if (!provider) throw new ApiError(409, 'notConfigured');
   }
 
-  async function offerFrom(records, tables) {
-    const facts = await factsOf(records, tables, now());
-    const { obstacle, ...offered } = paymentOffer(facts, { allowOldRate: config.demo });
+  async function offerFrom(records, tables, utcOffsetMinutes) {
+    const situation = await situationOf(records, tables, dayAt(now(), utcOffsetMinutes));
+    const { obstacle, ...offered } = paymentOffer(situation, { allowOldRate: config.demo });
     if (obstacle) throw new ApiError(409, obstacle);
     return offered;
   }
 
-  async function offer(userId) {
+  async function offer(userId, utcOffsetMinutes) {
     requireProvider();
-    return offerFrom(serverRecords.read(userId), await reference.tables());
+    return offerFrom(serverRecords.read(userId), await reference.tables(), utcOffsetMinutes);
   }
 
   async function termsFor(request, records, tables) {
-    const { choices, rate, ...patent } = await offerFrom(records, tables);
-    const terms = { ...patent, ...choices[request.months - 1], rateYear: rate.year, currency: 'RUB' };
+    const { months, utcOffsetMinutes } = request;
+    const { choices, rate, ...patent } = await offerFrom(records, tables, utcOffsetMinutes);
+    const terms = {
+      ...patent,
+      ...choices[months - 1],
+      rateYear: rate.year,
+      currency: 'RUB',
+      utcOffsetMinutes,
+    };
     if (!haveSameTerms(terms, request)) throw new ApiError(409, 'offerChanged');
     return terms;
   }

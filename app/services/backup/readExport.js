@@ -1,0 +1,41 @@
+import { strFromU8 } from 'fflate';
+import { DATA_FILE, dataProblem } from '../../../domain/backup/format.js';
+import { codedError } from '../../utils/codedError.js';
+import { listZip, readEntry } from './zip.js';
+
+const MIB = 1024 * 1024;
+const MAX_FILE_BYTES = 2048 * MIB;
+export const MAX_DATA_BYTES = 32 * MIB;
+const ID_IN_NAME = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+
+/** By the file's name alone, so that folders may be added or moved. macOS adds a `._` twin to each file. */
+const namedEntries = (entries) =>
+  entries
+    .map((entry) => ({ ...entry, name: entry.path.split(/[/\\]/).pop().toLowerCase() }))
+    .filter(({ name }) => !name.startsWith('._'));
+
+function parse(bytes) {
+  try {
+    return JSON.parse(strFromU8(bytes));
+  } catch {
+    throw codedError('exportDamaged');
+  }
+}
+
+/** The content of a data.json. */
+export function readData(bytes) {
+  const data = parse(bytes);
+  const problem = dataProblem(data);
+  if (problem) throw codedError(problem);
+  return data;
+}
+
+/** The `data` of an export's ZIP, and its `imageEntries` by id. */
+export async function readExport(file) {
+  if (file.size > MAX_FILE_BYTES) throw codedError('exportTooLarge');
+  const entries = namedEntries(await listZip(file));
+  const dataEntries = entries.filter(({ name }) => name === DATA_FILE);
+  if (dataEntries.length !== 1) throw codedError('notAnExport');
+  const data = readData(await readEntry(file, dataEntries[0], MAX_DATA_BYTES));
+  return { data, imageEntries: new Map(entries.map((entry) => [ID_IN_NAME.exec(entry.name)?.[0], entry])) };
+}

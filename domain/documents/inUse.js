@@ -1,0 +1,82 @@
+// Which edition of each paper is in use. Dates decide, not the order of entry, and the worker can overrule them.
+import { compareDays } from '../calendar/index.js';
+import { eventEdit, eventsOf } from '../events/index.js';
+import { placeOf } from './editions.js';
+import { PAPER_TYPES } from './specs.js';
+import { describePaper, needsPassportInstead } from './status.js';
+
+const RANKS = ['valid', 'undated', 'ended', 'upcoming', 'superseded'];
+
+// Two policies can run side by side, where a new patent, contract or passport ends the one before.
+const supersedes = (one, other) =>
+  one.type !== 'insurance' &&
+  one.document.fields.kind !== 'idCard' &&
+  ['valid', 'ended'].includes(one.phase) &&
+  one.startDate > other.startDate;
+
+function rankOf(paper, editions, profile) {
+  if (editions.some((other) => supersedes(other, paper))) return RANKS.indexOf('superseded');
+  const isDoubtful = paper.inDoubtSince || needsPassportInstead(paper.document.fields, profile);
+  return RANKS.indexOf(paper.phase === 'valid' && isDoubtful ? 'undated' : paper.phase);
+}
+
+const lastEnteredFirst = ({ document: a }, { document: b }) =>
+  placeOf(b).edition - placeOf(a).edition || (a.id < b.id ? 1 : -1);
+
+/** By a date that all of them have. Of those that have not begun, the one that begins first leads. */
+function latestFirst(papers) {
+  const dates = ['startDate', 'expiryDate'].filter((name) => papers.every((paper) => paper[name]));
+  const sign = papers[0]?.phase === 'upcoming' ? -1 : 1;
+  return papers.sort(
+    (a, b) =>
+      dates.map((name) => sign * compareDays(b[name], a[name])).find(Boolean) ?? lastEnteredFirst(a, b),
+  );
+}
+
+/** A choice holds until the dates favour yet another edition, or the chosen one ends. */
+function withChoice(ordered, known) {
+  const holdsFor = (paper) => (choice) =>
+    choice.documentId === paper.document.id &&
+    choice.insteadOf === ordered[0].document.id &&
+    !(paper.phase === 'ended' && paper.expiryDate >= choice.day);
+  const chosen = ordered.find((paper) => eventsOf(known, 'chosen').some(holdsFor(paper))) ?? ordered[0];
+  return [chosen, ...ordered.filter((paper) => paper !== chosen)].map((paper) => ({
+    ...paper,
+    isInUse: paper === chosen,
+    isFirstByDates: paper === ordered[0],
+  }));
+}
+
+function inOrder(editions, known) {
+  const ranks = editions.map((paper) => rankOf(paper, editions, known.profile));
+  const ordered = RANKS.flatMap((_, rank) => latestFirst(editions.filter((paper, at) => ranks[at] === rank)));
+  return withChoice(ordered, known);
+}
+
+function papersOfType(type, known) {
+  const byStem = new Map();
+  for (const document of known.documents.filter((each) => each.type === type && !each.trashedAt)) {
+    const { stem } = placeOf(document);
+    byStem.set(stem, [...(byStem.get(stem) ?? []), describePaper(document, known)]);
+  }
+  return [...byStem.values()]
+    .map((editions) => inOrder(editions, known))
+    .sort(([a], [b]) => compareDays(b.startDate, a.startDate) || lastEnteredFirst(a, b))
+    .flat();
+}
+
+/** `papers` has all that are not in the trash, each one in use before its other editions. `inUse` is by type. */
+export function papersOf(known) {
+  const lists = PAPER_TYPES.map((type) => papersOfType(type, known)).filter(({ length }) => length > 0);
+  return { papers: lists.flat(), inUse: Object.fromEntries(lists.map(([first]) => [first.type, first])) };
+}
+
+/** The edits that put `document` in use. */
+export function choiceEdits({ papers, today }, document) {
+  const { stem } = placeOf(document);
+  const byDates = papers.find(
+    (paper) => paper.isFirstByDates && paper.type === document.type && placeOf(paper.document).stem === stem,
+  );
+  const choice = { type: 'chosen', day: today, documentId: document.id, insteadOf: byDates.document.id };
+  return [eventEdit(['chosen', stem], choice)];
+}
