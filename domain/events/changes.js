@@ -60,14 +60,15 @@ export const CHANGES = {
     ],
   },
   lostJob: {
-    fields: (situation) => ({
-      day: pastDay(situation).test(
-        ...bound('beforeContract', (day) => {
-          const { startDate } = situation.inUse.contract ?? {};
-          return !(startDate > day && startDate <= situation.today);
-        }),
-      ),
-    }),
+    fields(situation) {
+      const { inUse, stay, today } = situation;
+      // While the stay needs dates, the job that ended is not the saved one.
+      const { startDate, document } = (!stay.needsDates && inUse.contract) || {};
+      const day = pastDay(situation)
+        .test(...bound('beforeContract', (end) => !(startDate > end && startDate <= today)))
+        .test(...bound('afterContract', (end) => !(document?.expiryDate <= end)));
+      return { day };
+    },
     edits: ({ inUse }, { day }) => [
       eventEdit(['contractEnd', day], {
         type: 'contractCutShort',

@@ -78,9 +78,11 @@ function onVisa(known) {
 function afterPaper(type, step, known) {
   const search = type === 'contract' ? known.allSteps.find(({ kind }) => kind === 'newContract') : null;
   const lastDay = search?.dueDate ?? step.lapsedOn;
-  // Once both are over, the missed payment is the reason to give.
-  const toOutlast = type === 'patent' ? known.today : lastDay;
-  if (!known.inRussia || !(known.visaFree.leaveBy < toOutlast)) return onVisaFreeDays(known, lastDay);
+  const { inRussia, visaFree, today } = known;
+  // A sure day comes before a doubtful later one. Once all are over, a missed payment is the reason to give.
+  const outlastsIt = visaFree.lastPermittedDay >= lastDay && type !== 'patent';
+  const isAllThatIsLeft = lastDay < today && visaFree.leaveBy >= today;
+  if (!inRussia || outlastsIt || isAllThatIsLeft) return onVisaFreeDays(known, lastDay);
   if (!search?.dueDate) return onPaper(type, lastDay, known);
   const stay = onPaper('newContract', lastDay, known);
   return known.contractEnd.isEarly ? stay : inDoubt(stay, 'contractEnd');

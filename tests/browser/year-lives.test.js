@@ -111,7 +111,7 @@ test('in Tajik: a builder waits for the patent, goes home, pays from there, and 
   await recordPayment(1);
   await shows(page, 'payment-late', day('2027-10-05'));
   await tap(page, 'header-back');
-  await homeSays(text('stay.ended'), day('2027-09-09'));
+  await homeSays(text('stay.inDoubt'), day('2027-09-09'));
   await recordPayment(4, '05.09.2027');
   await visible(page, 'payment-full').waitFor();
 

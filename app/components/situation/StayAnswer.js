@@ -23,12 +23,9 @@ function wordsFor({ stay, leftOn, today }, t, { day }) {
   if (!standing) return [t('stay.unknownLead'), t('stay.unknown')];
   if (standing === 'over') return [t('stay.ended'), day(lastPermittedDay), reason];
   if (isOpenEnded) return [t('stay.mayStay'), t('stay.openEnded')];
-  const doubt = caution && t(`stay.caution.${caution}`, { day: day(lastPermittedDay) });
-  return [
-    t('stay.mayStay'),
-    t('stay.until', { day: day(caution ? dueDate : lastPermittedDay) }),
-    doubt ?? reason,
-  ];
+  if (!caution) return [t('stay.mayStay'), t('stay.until', { day: day(lastPermittedDay) }), reason];
+  const doubt = t(`stay.caution.${caution}`, { day: day(lastPermittedDay) });
+  return [t('stay.inDoubt'), t('stay.atMost', { day: day(dueDate) }), doubt];
 }
 
 /** Until when the worker may stay, and why. */

@@ -1,19 +1,21 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CHANGES, changeSchema } from '../../../domain/events/changes.js';
+import { stepOf } from '../../../domain/path/index.js';
 import { STEP_KINDS } from '../../../domain/path/kinds.js';
 import { situationAfter } from '../../../domain/situation/index.js';
 import { Card, ListRow, Text } from '../../components/kit';
 import { useDeadlineLink } from '../../hooks/useDeadlineLink';
 import { useFormat } from '../../hooks/useFormat';
 
-function textKeysOf(name, { subject, isHeld }, { status }) {
-  if (name === 'lostJob') return [`changes.follows.lostJob.${status}`];
+// What is added for a worker who has a certain step.
+const FURTHER = { leaving: ['patent', 'keepPaying'], moved: ['amina', 'moveInAmina'] };
+
+function textKeysOf(name, { subject, isHeld }, situation) {
+  if (name === 'lostJob') return [`changes.follows.lostJob.${situation.profile.status}`];
   if (name !== 'lostPaper') {
-    return [
-      `changes.follows.${name}`,
-      ...(name === 'leaving' && status === 'patent' ? ['changes.follows.keepPaying'] : []),
-    ];
+    const [kind, further] = FURTHER[name] ?? [];
+    return (stepOf(situation, kind) ? [name, further] : [name]).map((key) => `changes.follows.${key}`);
   }
   const isAbout = ({ loss }) => loss?.type === (isHeld ? 'held' : 'lost') && loss.subjects.includes(subject);
   return Object.keys(STEP_KINDS)
@@ -35,7 +37,7 @@ export function Consequences({ name, control, situation }) {
   const format = useFormat();
   const { titleOf } = useDeadlineLink();
   const values = useWatch({ control });
-  const textKeys = textKeysOf(name, values, situation.profile);
+  const textKeys = textKeysOf(name, values, situation);
   if (textKeys.length === 0) return null;
   return (
     <Card testID="change-follows">

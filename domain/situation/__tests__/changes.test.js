@@ -106,10 +106,18 @@ test('a contract that ends early leaves 15 days, and the next one sets the stay 
   assert.deepEqual(asked(doing(jobless, 'newContract')), ['stayDates-contract']);
 });
 
+test('after a trip home, those 15 days come before visa-free days that are in doubt', () => {
+  const back = reporting(courier(), 'back', '2027-08-15', { exitDate: '2027-08-01' });
+  const jobless = reporting(back, 'lostJob', '2027-09-30');
+  assert.deepEqual([jobless.stay.setBy, jobless.stay.dueDate], ['newContract', '2027-10-14']);
+  assert.deepEqual(stay(on('2027-10-15', jobless)), ['2027-10-14', 'caution']);
+});
+
 test('a contract that reached its agreed end leaves no such days', () => {
   const ended = on('2027-10-01', courier('2027-09-30'));
   assert.deepEqual(stay(ended), ['2027-10-14', 'caution']);
   assert.deepEqual(stay(answering(ended, 'contractEnd-contract-1', true)), ['2027-10-14', 'within']);
+  assert.throws(() => reporting(ended, 'lostJob', '2027-10-01'), /afterContract/);
   const ranOut = answering(ended, 'contractEnd-contract-1', false);
   assert.deepEqual([stay(ranOut), subjects(ranOut.overdue)], [['2027-09-30', 'over'], ['contract']]);
 });
