@@ -1,6 +1,6 @@
 import { latestDay } from '../calendar/index.js';
 import { STAY_PAPER_OF_STATUS } from '../path/kinds.js';
-import { paperOfStay } from '../path/starts.js';
+import { paperOfStay, termOf } from '../path/starts.js';
 import { ruleFor } from '../reference/terms.js';
 
 /**
@@ -76,14 +76,14 @@ function onVisa(known) {
 
 /** After a patent or contract: the visa-free days that remain, or the days for finding another contract. */
 function afterPaper(type, step, known) {
-  const search = type === 'contract' ? known.allSteps.find(({ kind }) => kind === 'newContract') : null;
-  const lastDay = search?.dueDate ?? step.lapsedOn;
+  const searchEnd = type === 'contract' ? termOf('newContract', known)?.day : null;
+  const lastDay = searchEnd ?? step.lapsedOn;
   const { inRussia, visaFree, today } = known;
   // A sure day comes before a doubtful later one. Once all are over, a missed payment is the reason to give.
   const outlastsIt = visaFree.lastPermittedDay >= lastDay && type !== 'patent';
   const isAllThatIsLeft = lastDay < today && visaFree.leaveBy >= today;
   if (!inRussia || outlastsIt || isAllThatIsLeft) return onVisaFreeDays(known, lastDay);
-  if (!search?.dueDate) return onPaper(type, lastDay, known);
+  if (!searchEnd) return onPaper(type, lastDay, known);
   const stay = onPaper('newContract', lastDay, known);
   return known.contractEnd.isEarly ? stay : inDoubt(stay, 'contractEnd');
 }
