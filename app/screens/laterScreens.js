@@ -14,6 +14,7 @@ export { default as ShowDocumentsScreen } from './show/ShowDocumentsScreen';
 export { default as StayScreen } from './stay/StayScreen';
 export { ShareScreen } from './share/ShareScreen';
 export { default as DocumentEditScreen } from './documents/DocumentEditScreen';
+export { default as ConflictsScreen } from './documents/ConflictsScreen';
 export { default as TrashScreen } from './documents/TrashScreen';
 export { default as FormsScreen } from './forms/FormsScreen';
 export { default as FormScreen } from './forms/FormScreen';

@@ -3,6 +3,9 @@ import { documentValues } from './values.js';
 const KEPT_DAYS = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** The keys that only a record in the trash has. */
+export const TRASH_KEYS = ['trashedAt', 'trashedPageIds', 'wasRescued'];
+
 /**
  * An erased document stays as an empty marker. That keeps its id taken, so the next document inherits no
  * late page or payment. One that is merely in the trash always has `updatedAt`, even with no values.
@@ -30,7 +33,7 @@ export function trashDocument(document, now, pages) {
 }
 export const trashPage = ({ id }, now) => [{ kind: 'page', id, changes: { trashedAt: now } }];
 export const restoreItem = ({ kind, record: { id } }) => [
-  { kind, id, changes: { trashedAt: undefined, trashedPageIds: undefined, wasRescued: undefined } },
+  { kind, id, changes: Object.fromEntries(TRASH_KEYS.map((key) => [key, undefined])) },
 ];
 
 export function eraseItem({ kind, record }, pages) {

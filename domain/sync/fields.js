@@ -1,5 +1,6 @@
 // A field is the unit of merging: a top-level key of a body, or one entry of a collection, as in `fields.address`.
 import { dequal } from 'dequal/lite';
+import { TRASH_KEYS } from '../documents/trash.js';
 import { lookUp } from '../lookUp.js';
 import { PICTURE_KEYS } from '../pages/records.js';
 import { RECEIPT_KEYS, SLIP_KEYS } from '../payments/records.js';
@@ -31,10 +32,11 @@ const RULES = {
     },
     computed: ['lastAnswer', 'firstAnswer'],
   },
+  event: { together: { paper: ['documentId', 'insteadOf'] } },
   formDraft: { computed: ['generatedAt'] },
 };
 const MAPS = ['fields', 'values'];
-const ALWAYS_COMPUTED = ['updatedAt', 'trashedAt', 'trashedPageIds', 'wasRescued'];
+const ALWAYS_COMPUTED = ['updatedAt', ...TRASH_KEYS];
 
 const rulesOf = (kind) => ({ together: {}, sets: [], computed: [], ...lookUp(RULES, kind) });
 const isMap = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);

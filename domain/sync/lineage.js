@@ -1,3 +1,4 @@
+import { lookUp } from '../lookUp.js';
 import { differingFields, fieldsOf } from './fields.js';
 import { MAX_HEARD, MAX_STAMPED_FIELDS } from './limits.js';
 import { stampDevice } from './stamps.js';
@@ -21,13 +22,17 @@ export const heardBy = (version) => (version ? [...(version.lineage?.heard ?? []
 export const hasHeard = (version, stamp) =>
   heardBy(version).some((known) => stampDevice(known) === stampDevice(stamp) && known >= stamp);
 
+/** The stamp of the edit that wrote a field. */
+export const fieldStamp = ({ stamp, lineage }, field) => lookUp(lineage?.fieldStamps, field) ?? stamp;
+
 /** The version's fields as a Map to `{value, stamp}`. */
-export function stampedFields({ kind, body, stamp, lineage }) {
-  const stamps = new Map(Object.entries(lineage?.fieldStamps ?? {}));
-  return new Map(
-    [...fieldsOf(kind, body)].map(([field, value]) => [field, { value, stamp: stamps.get(field) ?? stamp }]),
+export const stampedFields = (version) =>
+  new Map(
+    [...fieldsOf(version.kind, version.body)].map(([field, value]) => [
+      field,
+      { value, stamp: fieldStamp(version, field) },
+    ]),
   );
-}
 
 /** The lineage of the version `stamp`, which has these stamped fields and builds on the `heard` stamps. */
 export function lineageOf(stamp, fields, heard) {

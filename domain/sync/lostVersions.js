@@ -2,6 +2,7 @@ import { array, mixed, object, string } from 'yup';
 import { instantSchema } from '../calendar/schemas.js';
 import { imageIdsOf } from '../pages/index.js';
 import { withFields } from './fields.js';
+import { MAX_ID_LENGTH } from './limits.js';
 
 export const LOST_VERSION = 'lostVersion';
 
@@ -18,6 +19,9 @@ export const recordSchemas = {
     settledAt: instantSchema,
   }),
 };
+
+/** The id of the lost version that a device makes when it meets this version. */
+export const lostVersionId = ({ kind, id, stamp }) => `${stamp}.${kind}.${id}`.slice(0, MAX_ID_LENGTH);
 
 /** The body of the record that keeps a `loser`'s beaten fields, now that `winner` stands. */
 export function lostVersionBody(winner, loser, lostAt) {

@@ -4,10 +4,13 @@ import { bodyOf, isBlank, isComputed, namesIn } from './fields.js';
 import { editedVersion, hasHeard, heardBy, lineageOf, stampedFields } from './lineage.js';
 import { bodyProblem } from './records.js';
 
-export const KINDS_WITH_TRASH = ['document', 'page'];
+const KINDS_WITH_TRASH = ['document', 'page'];
 
 /** Deleted, or emptied for good. */
 export const isGone = ({ kind, body }) => !body || (kind === 'document' && isErased(body));
+
+/** A paper or page that is deleted for good. Its lost versions go with it. */
+export const isErasure = (version) => KINDS_WITH_TRASH.includes(version.kind) && isGone(version);
 
 /** The `{value, stamp}` that stands for one field, given each side's version and its entry for the field. */
 function winnerOf([one, mine], [other, theirs]) {
@@ -35,12 +38,11 @@ function fieldByField(one, other) {
 
 const asWhole = (version) => ({ body: version.body, fields: stampedFields(version) });
 
-/** The fields in which the worker entered something that `other` has not heard of. */
-const unseenWork = (version, other) =>
-  [...stampedFields(version)].filter(
-    ([name, { value, stamp }]) =>
-      !isBlank(value) && !isComputed(version.kind, name) && !hasHeard(other, stamp),
-  );
+/** The stamped fields in which the worker entered something. */
+const workIn = (version) =>
+  [...stampedFields(version)].filter(([name, { value }]) => !isBlank(value) && !isComputed(version.kind, name));
+
+const unseenWork = (version, other) => workIn(version).filter(([, { stamp }]) => !hasHeard(other, stamp));
 
 /** A paper or page that one phone went on with while the `other` deleted it. */
 function needsRescue(version, other) {
@@ -67,17 +69,18 @@ export function mergeVersions(one, other, { stamp, now }) {
   ];
   const [toRescue] = sides.find((pair) => needsRescue(...pair)) ?? [];
   const later = one.stamp > other.stamp ? one : other;
-  const { body, fields } =
-    (![one, other].some(isGone) && fieldByField(one, other)) || asWhole(toRescue ?? later);
+  const byField = ![one, other].some(isGone) && fieldByField(one, other);
+  const { body, fields } = byField || asWhole(toRescue ?? later);
   const joined = { kind, id, body, stamp, lineage: lineageOf(stamp, fields, [one, other].flatMap(heardBy)) };
   const merged = toRescue ? editedVersion(joined, { ...joined, body: rescued(body, now) }) : joined;
 
   const standing = new Map(fields);
-  const losers = sides.map(([version, rival]) => ({
-    body: version.body,
-    fields: unseenWork(version, rival)
-      .filter(([name, { value }]) => !dequal(value, standing.get(name)?.value))
-      .map(([name]) => name),
-  }));
+  const isBeaten = ([name, { value }]) => !dequal(value, standing.get(name)?.value);
+  const losers = sides.map(([version, rival]) => {
+    const beaten = unseenWork(version, rival).filter(isBeaten);
+    // What could not be merged can only be restored whole.
+    const lost = beaten.length > 0 && !byField ? workIn(version).filter(isBeaten) : beaten;
+    return { body: version.body, fields: lost.map(([name]) => name) };
+  });
   return { merged, losers: losers.filter((loser) => loser.fields.length > 0) };
 }

@@ -91,9 +91,8 @@ test('a version that lost a sync conflict is pointed out and restored', async (t
   await comeOnline(loser);
   await shows(loser, 'document-visa', /2222222.*Changed on two phones/);
   await tap(loser, 'document-visa');
-  await shows(loser, 'lost-version', /1111111.*Saved now: 2222222/);
-  await tap(loser, 'lost-restore');
-  await Promise.all([nextPush(loser, 'visa-1'), saveDocument(loser)]);
+  await shows(loser, 'lost-version', /Saved now.*2222222.*Other version.*1111111/);
+  await Promise.all([nextPush(loser, 'visa-1'), tap(loser, 'lost-restore')]);
   await comeOnline(winner);
   await shows(winner, 'document-visa', '1111111');
   assert.doesNotMatch(await winner.getByTestId('document-visa').innerText(), /two phones/);

@@ -1,4 +1,5 @@
 import common from './common.json';
+import conflicts from './conflicts.json';
 import cv from './cv.json';
 import demo from './demo.json';
 import payment from './payment.json';
@@ -27,6 +28,7 @@ export default {
   changes,
   checks,
   payment,
+  conflicts,
   cv,
   demo,
   documents,

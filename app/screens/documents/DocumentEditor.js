@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
 import { Notice } from '../../components/kit';
+import { useConflicts } from '../../hooks/sync/useConflicts';
+import { useNewsFromElsewhere } from '../../hooks/sync/useNewsFromElsewhere';
 import { Deferred } from '../../templates/Deferred';
 import { FieldSheet } from '../../templates/FieldSheet';
 import { Page } from '../../templates/Page';
 import { PagesCard } from '../pages/PagesCard';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { AccountFullNotice } from './AccountFullNotice';
+import { ConflictCard } from './ConflictCard';
 import { EditionCard } from './EditionCard';
 import { Finding } from './Finding';
-import { LostVersions } from './LostVersions';
+import { Meanwhile } from './Meanwhile';
 import { SaveBar } from './SaveBar';
 import { SavedActions } from './SavedActions';
 import { useDocumentForm } from './useDocumentForm';
@@ -25,14 +28,25 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const { t } = useTranslation();
   const { id, document, replaced } = edition;
   const stored = document ? documentValues(document) : startingValues(type, facts.profile, replaced);
-  const { form, changes, fill, isDirty } = useDocumentForm({ type, stored, draft, today: facts.today });
+  const { form, changes, fill, noteDraft, seenValues, overtaken, isDirty } = useDocumentForm({
+    type,
+    id,
+    stored,
+    draft,
+    today: facts.today,
+  });
   const findings = useMemo(() => crossChecks(facts).filter((finding) => finding.id === id), [facts, id]);
   const sections = useSheetSections(type);
   const statesOf = useFieldStates(type, facts, document);
+  const conflicts = useConflicts({ kind: 'document', id }).open;
+  const news = useNewsFromElsewhere(edition);
   const renewalPages = useRenewalPages(edition);
   const { keepDraft, afterAsking, close } = useLeaving({
     isDirty: isDirty || renewalPages.areUnsaved,
-    onDraft,
+    onDraft(typed) {
+      noteDraft(typed);
+      onDraft(typed);
+    },
     onDiscard: renewalPages.discard,
   });
   // The sheet is drawn anew for each jump to a field. The form keeps what was typed.
@@ -54,8 +68,15 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   return (
     <Page
       testID="document-editor"
-      footer={<SaveBar {...{ type, edition, facts, stored, form, changes, isDirty }} onSaved={close} />}
+      footer={
+        <SaveBar
+          {...{ type, edition, facts, stored, seenValues, conflicts, form, changes, isDirty }}
+          hasNews={Boolean(news) || overtaken.length > 0}
+          onSaved={close}
+        />
+      }
     >
+      <Meanwhile {...{ news, overtaken, stored }} />
       {document?.type === 'patent' && !edition.isEarlier ? <LatePaymentNotice facts={facts} /> : null}
       <EditionCard
         {...{ type, edition, facts }}
@@ -66,7 +87,9 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
         <Notice testID="document-draft" tone="warning" text={t('documents.edit.draftRestored')} />
       ) : null}
       <AccountFullNotice testID="document-accountFull" />
-      <LostVersions document={document} onRestore={takeValues} />
+      {conflicts.map((conflict) => (
+        <ConflictCard key={conflict.id} conflict={conflict} title={t('conflicts.question')} />
+      ))}
       {findings.map((finding) => (
         <Finding key={finding.kind} {...{ finding, document, onField }} />
       ))}

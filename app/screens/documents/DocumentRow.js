@@ -7,8 +7,8 @@ import {
 } from '../../../domain/documents/index.js';
 import { Badge, ListRow, Row, Text } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useConflicts } from '../../hooks/sync/useConflicts';
 import { useDelivery } from '../../hooks/useDelivery';
-import { useLostVersions } from '../../hooks/useLostVersions';
 import { usePages } from '../../hooks/usePages';
 import { ExpiryLine } from './ExpiryLine';
 import { PaperPicture } from './PaperPicture';
@@ -44,7 +44,7 @@ export function DocumentRow({ summary, facts, isRuledOff, onPress, testID }) {
   const pages = usePages(id);
   const status = !document && pages.length > 0 ? 'partial' : summary.status;
   const delivery = useDelivery(id, pages);
-  const { versions } = useLostVersions(document);
+  const hasConflict = useConflicts({ kind: 'document', id }).open.length > 0;
   const isEarlier = Boolean(document) && isReplaced(facts, document);
   // A series stays on one line with its number.
   const detail = document && paperDetail(document)?.replace(/ (?=\d)/g, '\u00a0');
@@ -69,7 +69,7 @@ export function DocumentRow({ summary, facts, isRuledOff, onPress, testID }) {
       </Row>
       <ExpiryLine summary={summary} isQuiet={isEarlier} />
       <Line>{status === 'partial' && !isEarlier && whyPartial(t, summary, profile)}</Line>
-      <Line tone="warning">{versions.some(({ isNew }) => isNew) && t('documents.lost.row')}</Line>
+      <Line tone="warning">{hasConflict && t('conflicts.row')}</Line>
     </ListRow>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES, documentSummary, requiredTypes } from '../../../domain/documents/index.js';
+import { ConflictNotices } from '../../components/ConflictNotices';
 import { IconButton, Stack, TextField } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { Deferred } from '../../templates/Deferred';
@@ -30,6 +31,7 @@ function Overview({ facts }) {
   return (
     <>
       <AccountFullNotice testID="documents-accountFull" />
+      <ConflictNotices testID="documents" />
       <TransferNotice />
       <LatePaymentNotice facts={facts} />
       <ReadinessCard facts={facts} />

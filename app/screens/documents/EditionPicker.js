@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
+import { heldEdition } from '../../../domain/documents/holding.js';
 import { begunRenewalId, editionToEdit, openingId } from '../../../domain/documents/opening.js';
+import { useOwnPages } from '../../hooks/sync/useOwnPages';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useFacts } from '../../hooks/useFacts';
-import { useRecords } from '../../hooks/useRecords';
 import { DocumentEditor } from './DocumentEditor';
 import { NoSuchDocument } from './NoSuchDocument';
 import { placeTitle } from './wording';
@@ -16,7 +17,7 @@ export function EditionPicker({ type, askedId, focus, renew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const facts = useFacts();
-  const pages = useRecords('page');
+  const pages = useOwnPages();
   const [foundDrafts, keepDraft] = useDrafts(`documentDraft:${type}`);
   const [drafts, setDrafts] = useState(foundDrafts);
   const draftIds = Object.keys(foundDrafts);
@@ -26,7 +27,9 @@ export function EditionPicker({ type, askedId, focus, renew }) {
   const [renewalId, setRenewalId] = useState(() =>
     begunRenewalId(facts, { pages, draftIds, isAskedFor }, { type, ...opened }),
   );
-  const edition = editionToEdit(facts, { type, ...opened, renewalId });
+  const latest = editionToEdit(facts, { type, ...opened, renewalId });
+  const [typedIn, setTypedIn] = useState(drafts[latest.id] ? latest : null);
+  const edition = typedIn ? heldEdition(facts, type, typedIn) : latest;
 
   const title = placeTitle(t, { type, document: edition.document ?? edition.replaced }, facts.profile);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -36,12 +39,16 @@ export function EditionPicker({ type, askedId, focus, renew }) {
     setDrafts({ ...drafts, [edition.id]: null });
     setRenewalId(edition.replaced ? null : edition.nextId);
   }
+  function onDraft(typed) {
+    keepDraft(edition.id, typed);
+    if (Boolean(typed) !== Boolean(typedIn)) setTypedIn(typed && edition);
+  }
   return (
     <DocumentEditor
       key={edition.id}
       {...{ type, edition, facts, focus }}
       draft={drafts[edition.id]}
-      onDraft={(typed) => keepDraft(edition.id, typed)}
+      onDraft={onDraft}
       onSwitch={switchEdition}
     />
   );

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_SPECS, documentFromValues } from '../../../domain/documents/index.js';
+import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
+import { savingEdits } from '../../../domain/documents/saving.js';
 import { PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -12,9 +13,22 @@ import { monthsQuestion } from './patentMonths';
 import { fieldList } from './wording';
 
 /** The editor's footer: saves the form, or says why it did not. */
-export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, onSaved }) {
+export function SaveBar({
+  type,
+  edition,
+  facts,
+  stored,
+  seenValues,
+  hasNews,
+  conflicts,
+  form,
+  changes,
+  isDirty,
+  onSaved,
+}) {
   const { t } = useTranslation();
   const { id, document } = edition;
+  const wasDeleted = edition.news === 'deleted';
   const writer = useRecordWriter();
   const format = useFormat();
   const confirm = useConfirm();
@@ -24,13 +38,13 @@ export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, 
   const { errors, submitCount } = useFormState({ control: form.control });
 
   const save = form.handleSubmit(async (values) => {
-    if (!changes() && document) return onSaved();
-    if (!changes() && !hasPages) return setTriedEmpty(true);
+    if (!changes() && document && !wasDeleted) return onSaved();
+    if (!changes() && !document && !hasPages) return setTriedEmpty(true);
     const question = monthsQuestion({ t, format }, document, values, facts.payments);
     if (question && !(await confirm({ ...question, confirmLabel: t('common.save') }))) return;
-    const edited = documentFromValues(type, { ...stored, ...values });
-    const body = { ...document, ...edited, updatedAt: new Date().toISOString() };
-    if (await attempt(() => writer.save('document', id, body), t('documents.edit.saved'))) onSaved();
+    const typed = { seen: seenValues(), values: { ...stored, ...values } };
+    const edits = savingEdits({ type, id, document, wasDeleted, conflicts }, typed, new Date().toISOString());
+    if (await attempt(() => writer.saveAll(edits), t('documents.edit.saved'))) onSaved();
   });
 
   const malformed = DOCUMENT_SPECS[type].fields.filter(({ name }) => errors[name]);
@@ -40,6 +54,11 @@ export function SaveBar({ type, edition, facts, stored, form, changes, isDirty, 
       : triedEmpty && !isDirty && !hasPages && t('documents.edit.nothingTyped');
   return (
     <>
+      {hasNews ? (
+        <Text variant="caption" tone="warning">
+          {t('conflicts.meanwhile.seeAbove')}
+        </Text>
+      ) : null}
       {refusal ? (
         <Text testID="document-refusal" role="alert" variant="caption" tone="danger">
           {refusal}

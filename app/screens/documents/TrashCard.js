@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isReplaced } from '../../../domain/documents/index.js';
 import { restoreItem } from '../../../domain/documents/trash.js';
 import { situationAfter } from '../../../domain/situation/index.js';
-import { Card, IconButton, ListRow, PillButton, Row, Stack, Text } from '../../components/kit';
+import { Card, IconButton, ListRow, Notice, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
 import { useSituation } from '../../hooks/useSituation';
@@ -34,6 +34,9 @@ export function TrashCard({ item, onRestore, onErase }) {
           tone: daysLeft <= LAST_DAYS ? 'warning' : 'muted',
         }}
       />
+      {record.wasRescued ? (
+        <Notice testID={`${testID}-rescued`} tone="warning" text={t('conflicts.rescued.card')} />
+      ) : null}
       {returnsAsEarlier ? (
         <Text variant="caption" tone="muted">
           {t('documents.trash.returnsAsEarlier')}

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PillButton, Text } from '../../components/kit';
+import { useRescued } from '../../hooks/sync/useRescued';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTrash } from '../../hooks/useTrash';
@@ -11,6 +13,10 @@ export default function TrashScreen() {
   const { items, restore, erase } = useTrash();
   const confirm = useConfirm();
   const [attempt] = useAttempt();
+  const { hasUnseen, markSeen } = useRescued();
+  useEffect(() => {
+    if (hasUnseen) markSeen();
+  }, [hasUnseen, markSeen]);
 
   async function eraseAfterAsking(chosen, titleKey) {
     const agreed = await confirm({

@@ -10,6 +10,7 @@ export default {
       titleKey: 'documents.edit.title',
       screen: later('DocumentEditScreen'),
     },
+    { name: 'Conflicts', path: 'versions', titleKey: 'conflicts.title', screen: later('ConflictsScreen') },
     { name: 'Trash', path: 'trash', titleKey: 'documents.trash.title', screen: later('TrashScreen') },
   ],
 };

@@ -1,10 +1,11 @@
+import { pagesOf } from '../../../domain/pages/index.js';
+import { useOwnPages } from '../../hooks/sync/useOwnPages';
 import { useAttempt } from '../../hooks/useAttempt';
-import { usePages } from '../../hooks/usePages';
 import { useTrash } from '../../hooks/useTrash';
 
 /** The pages of a renewal are stored at once, but no list shows them until the renewal itself is saved. */
 export function useRenewalPages({ id, replaced }) {
-  const pages = usePages(replaced && id);
+  const pages = pagesOf(useOwnPages(), replaced && id);
   const { trashPages } = useTrash();
   const [attempt] = useAttempt();
   const areUnsaved = pages.length > 0;

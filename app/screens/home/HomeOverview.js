@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isSoon } from '../../../domain/calendar/index.js';
 import { stepOf } from '../../../domain/path/index.js';
+import { ConflictNotices } from '../../components/ConflictNotices';
 import {
   Card,
   EmptyState,
@@ -101,6 +102,7 @@ export default function HomeOverview() {
       {reference.needsNewerApp ? (
         <Notice testID="home-update" tone="warning" text={t('home.needsUpdate')} />
       ) : null}
+      <ConflictNotices testID="home" />
       {leading ? <QuestionCard question={leading} situation={situation} /> : null}
       {leading || (leftOn && !next) ? null : <NextCard situation={situation} />}
       {leftOn ? <Abroad situation={situation} /> : null}

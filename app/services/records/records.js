@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { PAPER_TYPES } from '../../../domain/documents/index.js';
-import { MAX_ID_LENGTH } from '../../../domain/sync/limits.js';
-import { editedVersion } from '../../../domain/sync/lineage.js';
-import { LOST_VERSION, lostVersionBody } from '../../../domain/sync/lostVersions.js';
-import { nextStamp } from '../../../domain/sync/stamps.js';
+import { editedVersion, fieldStamp } from '../../../domain/sync/lineage.js';
+import { LOST_VERSION, lostVersionBody, lostVersionId } from '../../../domain/sync/lostVersions.js';
+import { isErasure } from '../../../domain/sync/merge.js';
+import { nextStamp, stampDevice } from '../../../domain/sync/stamps.js';
 import { requeueRejected } from '../sync/syncEngine.js';
 import { checkedEdit } from './checkedEdit.js';
 import { rowKey } from './replica.js';
@@ -61,8 +61,18 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
     if (beaten.length === 0) return [row];
 
     const lost = lostVersionBody(row, { body: previous.body, fields: beaten }, serverNow());
-    const lostId = `${stamp}.${kind}.${id}`.slice(0, MAX_ID_LENGTH);
-    return [...editedRows({ kind: LOST_VERSION, id: lostId, body: lost }, null, { clockOffset }), row];
+    return [
+      ...editedRows({ kind: LOST_VERSION, id: lostVersionId(row), body: lost }, null, { clockOffset }),
+      row,
+    ];
+  }
+
+  function withLostVersionsRemoved(edit) {
+    if (edit.changes || !isErasure(edit)) return [edit];
+    const lost = list(LOST_VERSION).filter(
+      ({ recordKind, recordId }) => recordKind === edit.kind && recordId === edit.id,
+    );
+    return [edit, ...lost.map(({ id }) => ({ kind: LOST_VERSION, id, body: null }))];
   }
 
   /**
@@ -72,7 +82,7 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
   async function saveAll(edits) {
     await replica.change(({ rows, progress }) => {
       const written = new Map();
-      for (const edit of edits) {
+      for (const edit of edits.flatMap(withLostVersionsRemoved)) {
         const previous = written.get(rowKey(edit)) ?? rows.get(rowKey(edit));
         for (const row of editedRows(edit, previous, progress)) written.set(rowKey(row), row);
       }
@@ -104,6 +114,8 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
   return {
     now: serverNow,
     stateOf: (kind, id) => ROW_STATES[replica.get().rows.get(rowKey({ kind, id }))?.state],
+    wasWrittenHere: (kind, id, field) =>
+      stampDevice(fieldStamp(replica.get().rows.get(rowKey({ kind, id })), field)) === deviceId,
     hasRefusal: (code) =>
       [...replica.get().rows.values()].some(({ state, refusal }) => state === 'rejected' && refusal === code),
     resendRefused,

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { LOST_VERSION as KIND, lostVersionBody } from '../../../domain/sync/lostVersions.js';
-import { isGone, KINDS_WITH_TRASH } from '../../../domain/sync/merge.js';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 
 const KEEP_MS = 30 * 24 * 60 * 60 * 1000;
-
-export const isErasure = (version) => KINDS_WITH_TRASH.includes(version.kind) && isGone(version);
 
 /** The records that keep what `winner` has beaten. Two phones that settle one conflict don't make another. */
 export const lostVersionsOf = (winner, losers, now) =>

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { believedVersion, correctedStamp, restamped } from '../../../domain/sync/futureStamps.js';
 import { MAX_SYNC_BYTES, MAX_SYNC_CHANGES } from '../../../domain/sync/limits.js';
 import { hasHeard, heardBy, lineageOf, stampedFields } from '../../../domain/sync/lineage.js';
-import { mergeVersions } from '../../../domain/sync/merge.js';
+import { isErasure, mergeVersions } from '../../../domain/sync/merge.js';
 import { recordProblem } from '../../../domain/sync/records.js';
 import { nextStamp } from '../../../domain/sync/stamps.js';
 import { ownedRecords, toRow } from '../db/ownedRecords.js';
-import { isErasure, lostVersionsOf } from './lostVersions.js';
+import { lostVersionsOf } from './lostVersions.js';
 import { isResent, withLineage } from './wholeRecords.js';
 
 /** Sign-up is open, so one account must not be able to fill the disk. */
@@ -49,7 +49,7 @@ function judge(stored, change, { epoch, now }) {
   if (stored && hasHeard(stored, pushed.stamp)) return { merged: stored, losers: [] };
   if (!stored || hasHeard(pushed, stored.stamp)) {
     const lineage = lineageOf(pushed.stamp, stampedFields(pushed), [stored, pushed].flatMap(heardBy));
-    return { merged: { ...pushed, lineage }, losers: [], hasSeenAll: true };
+    return { merged: { ...pushed, lineage }, losers: [] };
   }
   // A restored server has forgotten its own merges, so in each epoch it is another device.
   const after = stored.stamp > pushed.stamp ? stored.stamp : pushed.stamp;
@@ -74,7 +74,7 @@ async function push(records, changes, { cursor, epoch, lastSequence, maxBytes, n
       refused.push(rejection(change, { field: 'stamp', code: 'stampAhead', stamp: present }));
       continue;
     }
-    const { merged, losers, hasSeenAll } = judge(stored, present ? restamped(change, present) : change, {
+    const { merged, losers } = judge(stored, present ? restamped(change, present) : change, {
       epoch,
       now,
     });
@@ -95,7 +95,8 @@ async function push(records, changes, { cursor, epoch, lastSequence, maxBytes, n
       continue;
     }
     freeBytes -= growth;
-    if (hasSeenAll && isErasure(merged)) erasedIds.push(change.id);
+    // Later apps remove an erased record's lost versions themselves, and only those that they have shown.
+    if (!change.lineage && isErasure(merged)) erasedIds.push(change.id);
     for (const row of rows) await records.put({ ...row, sequence: ++sequence });
   }
   return { sequence, refused, erasedIds };

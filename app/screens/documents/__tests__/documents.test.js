@@ -166,7 +166,7 @@ test("another phone's edit of a different field survives an open editor", async 
 
 test('a failed save is shown and keeps what was typed', async () => {
   const { account } = await openDocuments();
-  jest.spyOn(account.records, 'save').mockRejectedValueOnce(new Error('disk full'));
+  jest.spyOn(account.records, 'saveAll').mockRejectedValueOnce(new Error('disk full'));
   await press('document-visa');
   await fill({ number: '1234567' });
   await press('document-save');

@@ -1,0 +1,8 @@
+import { useAccount } from '../useAccount';
+import { useRecords } from '../useRecords';
+
+/** The pages that were added on this phone. Another phone's unsaved renewal is not this one's to take up or discard. */
+export function useOwnPages() {
+  const records = useAccount()?.records;
+  return useRecords('page').filter(({ id }) => records.wasWrittenHere('page', id, 'documentId'));
+}
