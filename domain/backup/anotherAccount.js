@@ -1,26 +1,35 @@
 // An export from another account. There `passport-1` may be another passport than it is here, and
 // what the server wrote for that account can't be written for this one.
 import { DOCUMENT_TYPES, documentValues } from '../documents/index.js';
-import { isFilled } from '../documents/values.js';
+import { isErased } from '../documents/trash.js';
 import { likelyTwin } from '../payments/elsewhere.js';
 import { allPayments } from '../payments/index.js';
 import { countedPayments } from '../patent/index.js';
+import { differingFields, fieldsOf, isBlank, isComputed, withFields } from '../sync/fields.js';
+import { stampedFields } from '../sync/lineage.js';
+
+/** Whether `our` row began as an import of `their` row. */
+export const isCopyOf = (our, their) =>
+  [...stampedFields(our).values()].some(({ stamp }) => stamp === their.stamp);
 
 const recordOf = ({ id, body }) => ({ ...body, id });
 
-/** By their numbers, or else by there being nothing on which they disagree. */
+const LINKS_TO_DOCUMENTS = ['documentId', 'patentDocumentId', 'insteadOf', 'recordId'];
+
+/** By their numbers, unless both dates tell of a renewal. Lacking numbers, by agreeing in all that both have. */
 function isSamePaper(one, other) {
   const [these, those] = [documentValues(one), documentValues(other)];
-  if (these.number && those.number) return these.number === those.number;
-  return Object.keys(these).every(
-    (name) => name === 'monthsPaid' || !(name in those) || these[name] === those[name],
-  );
+  const disagreeOn = (name) => name in these && name in those && these[name] !== those[name];
+  if (these.number && those.number)
+    return !disagreeOn('number') && !['issueDate', 'expiryDate'].every(disagreeOn);
+  const shared = Object.keys(these).filter((name) => name in those && name !== 'monthsPaid');
+  return shared.length > 0 && !shared.some(disagreeOn);
 }
 
 /** Maps the ids of one type's documents in the file to those that they get here. */
-function placeEditions(theirs, ours, sourceId) {
-  // An id with no edition number at its end ranks below all others: it joins the history.
-  const asEarlier = (id) => `${id}.${sourceId.slice(0, 8)}`;
+function placeEditions(theirs, ours, { sourceId, isTaken, wasImported }) {
+  // With no edition number at its end, such an id is never one that a later paper would get.
+  const aside = (id) => `${id}.${sourceId.slice(0, 8)}`;
   const unmatched = new Set(ours);
   const places = new Map();
 
@@ -31,26 +40,48 @@ function placeEditions(theirs, ours, sourceId) {
       unmatched.delete(twin);
     }
   }
-  match((their, our) => our.id === asEarlier(their.id));
-  match((their, our) => our.id === their.id && our.stamp === their.stamp);
-  const areAlike = (their, our) => !their.body.trashedAt && isSamePaper(their.body, our.body);
+  match((their, our) => our.id === aside(their.id));
+  match(
+    (their, our) =>
+      our.id === their.id && (isCopyOf(our, their) || (isErased(our.body) && wasImported(their))),
+  );
+  const areAlike = (their, our) =>
+    !their.body.trashedAt && !our.body.trashedAt && isSamePaper(their.body, our.body);
   match((their, our) => our.id === their.id && areAlike(their, our));
-  match((their, our) => !our.body.trashedAt && areAlike(their, our));
+  match(areAlike);
 
   const keepsIds = unmatched.size === 0 && [...places].every(([from, to]) => from === to);
-  return theirs.map(({ id }) => [id, places.get(id) ?? (keepsIds ? id : asEarlier(id))]);
+  return theirs.map(({ id }) => [id, places.get(id) ?? (keepsIds && !isTaken(id) ? id : aside(id))]);
 }
 
 /** The rows with their documents, and all that points at those, under the ids that they get here. */
 export function placeDocuments(incoming, own, sourceId) {
   const ofType = (rows, type) => rows.filter(({ kind, body }) => kind === 'document' && body?.type === type);
+  // Pages can be photographed before their paper is saved.
+  const takenIds = new Set(
+    own.flatMap(({ kind, id, body }) => (kind === 'page' ? [id, body?.documentId] : id)),
+  );
+  const context = {
+    sourceId,
+    isTaken: (id) => takenIds.has(id),
+    wasImported: (their) =>
+      incoming.some(
+        ({ kind, id, body }) => kind === 'page' && body.documentId === their.id && takenIds.has(id),
+      ),
+  };
   const places = new Map(
-    DOCUMENT_TYPES.flatMap((type) => placeEditions(ofType(incoming, type), ofType(own, type), sourceId)),
+    DOCUMENT_TYPES.flatMap((type) => placeEditions(ofType(incoming, type), ofType(own, type), context)),
   );
   return incoming.map((row) => {
     if (row.kind === 'document') return { ...row, id: places.get(row.id) ?? row.id };
-    const link = ['documentId', 'patentDocumentId'].find((name) => places.has(row.body[name]));
-    return link ? { ...row, body: { ...row.body, [link]: places.get(row.body[link]) } } : row;
+    const { id, body } = row;
+    const links = LINKS_TO_DOCUMENTS.filter((name) => places.has(body[name])).map((name) => [
+      name,
+      places.get(body[name]),
+    ]);
+    // An event about a document has that one's id within its own.
+    const ownId = places.has(body.documentId) ? id.replace(body.documentId, places.get(body.documentId)) : id;
+    return { ...row, id: row.kind === 'event' ? ownId : id, body: { ...body, ...Object.fromEntries(links) } };
   });
 }
 
@@ -66,29 +97,39 @@ export function paymentsEnteredAgain(incoming, own) {
   });
 }
 
-function withBlanksFilled(newer, older) {
-  const fillers = Object.entries(older).filter(([name, value]) => !isFilled(newer[name]) && isFilled(value));
-  return { ...newer, ...Object.fromEntries(fillers) };
-}
-
 /** A worker who typed the patent anew has already counted the payments that now arrive. */
 function typedMonths(their, our, arrivingPayments) {
   const arriving = countedPayments(recordOf(their), allPayments([], arrivingPayments.map(recordOf)));
-  if (arriving.length === 0) return {};
+  if (arriving.length === 0) return null;
   const months = arriving.reduce((sum, payment) => sum + payment.months, 0);
   return {
     monthsPaid: Math.max(their.body.fields.monthsPaid ?? 0, (our.body.fields.monthsPaid ?? 0) - months),
   };
 }
 
-/** One body from a profile or a paper that was typed in both accounts. Null for other kinds. */
-export function combinedBody(their, our, arrivingPayments) {
-  if (their.kind === 'user') return withBlanksFilled(our.body, their.body);
-  if (their.kind !== 'document' || their.body.trashedAt) return null;
-  const [newer, older] = their.stamp > our.stamp ? [their.body, our.body] : [our.body, their.body];
-  const months = newer.type === 'patent' ? typedMonths(their, our, arrivingPayments) : {};
+/**
+ * One `body` from a record that was filled in in both accounts. The newer one leads, or in the profile this
+ * account's, and the other fills its blanks. The other is also the `loser` of the fields on which they disagree.
+ */
+export function combined(their, our, arrivingPayments) {
+  const { kind } = their;
+  const [leading, other] =
+    kind !== 'user' && their.stamp > our.stamp ? [their.body, our.body] : [our.body, their.body];
+  const [led, others] = [fieldsOf(kind, leading), fieldsOf(kind, other)];
+  const differing = differingFields(kind, leading, other).filter((field) => !isBlank(others.get(field)));
+  const body = withFields(
+    kind,
+    leading,
+    other,
+    differing.filter((field) => isBlank(led.get(field))),
+  );
+  const months = body.type === 'patent' && typedMonths(their, our, arrivingPayments);
+  const fields = differing.filter(
+    (field) =>
+      !isBlank(led.get(field)) && !isComputed(kind, field) && !(months && field === 'fields.monthsPaid'),
+  );
   return {
-    ...withBlanksFilled(newer, older),
-    fields: { ...withBlanksFilled(newer.fields, older.fields), ...months },
+    body: months ? { ...body, fields: { ...body.fields, ...months } } : body,
+    loser: { body: other, fields },
   };
 }

@@ -1,10 +1,14 @@
-import { isErased } from '../documents/trash.js';
-import { imageIdsOf } from '../pages/index.js';
+import { dequal } from 'dequal/lite';
+import { TRASH_KEYS } from '../documents/trash.js';
+import { imageIdsOf, IMAGE_ID as UUID } from '../pages/index.js';
 import { asPaidElsewhere } from '../payments/index.js';
+import { withFields } from '../sync/fields.js';
 import { recordSchemas } from '../sync/kinds.js';
+import { LOST_VERSION, lostVersionBody, lostVersionId } from '../sync/lostVersions.js';
+import { isGone } from '../sync/merge.js';
 import { bodyProblem, RECORD_ID_PATTERN } from '../sync/records.js';
 import { STAMP_PATTERN, stampTime } from '../sync/stamps.js';
-import { combinedBody, paymentsEnteredAgain, placeDocuments } from './anotherAccount.js';
+import { combined, isCopyOf, paymentsEnteredAgain, placeDocuments } from './anotherAccount.js';
 import { rowsIn } from './format.js';
 
 const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
@@ -33,19 +37,12 @@ const believedStamp = (stamp, now) =>
     ? stamp
     : '';
 
-function sortKeys(_, value) {
-  if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
-}
-const isSameBody = (a, b) => JSON.stringify(a, sortKeys) === JSON.stringify(b, sortKeys);
-
-/** A page is nothing without its image. Any other absent image costs only the link to it. */
+/** A record loses the link to an image that is not at hand. Null if it is nothing without that, as a page is. */
 function withImagesAtHand(row, hasImage) {
   const absent = imageIdsOf(row.body).filter((id) => !hasImage(id));
   if (absent.length === 0) return row;
-  if (row.kind === 'page' && absent.includes(row.body.imageId)) return null;
-  const kept = Object.entries(row.body).filter(([, value]) => !absent.includes(value));
-  return { ...row, body: Object.fromEntries(kept) };
+  const body = Object.fromEntries(Object.entries(row.body).filter(([, value]) => !absent.includes(value)));
+  return row.kind === LOST_VERSION || bodyProblem(row.kind, body) ? null : { ...row, body };
 }
 
 /** The file's rows that a device may write, and counts of the others. */
@@ -63,30 +60,54 @@ function usableRows(data, { own, isForeign, now }) {
   const rows = valid.filter(({ kind, id }) => kind !== 'manualPayment' || !paidHere.has(id));
   const placed = isForeign ? placeDocuments(rows, own, data.account.id) : rows;
   const twins = isForeign ? paymentsEnteredAgain(placed, own) : [];
+  const serverOnly = all.filter((row) => !isWritable(row) && !here.has(keyOf(row)));
   return {
     rows: placed.filter((row) => !twins.includes(row)),
     twinPayments: twins.length,
     ...unreadable,
-    serverOnly: all.filter((row) => !isWritable(row) && !here.has(keyOf(row))).length,
+    serverOnly: serverOnly.length,
+    serverOnlyKinds: [...new Set(serverOnly.map(({ kind }) => kind))],
   };
 }
 
+const asNewEdit = (row, body) => ({ ...row, body, stamp: '' });
+
+/** For a record that both accounts have filled in: its combined row, and one that keeps what was beaten. */
+function combinedVerdicts(their, our, { arriving, ours, now }) {
+  const { body, loser } = combined(their, our, arriving);
+  const lost = {
+    kind: LOST_VERSION,
+    // The same at each repeat of this import.
+    id: lostVersionId(their),
+    body: lostVersionBody({ ...their, body }, loser, new Date(now).toISOString()),
+  };
+  return [
+    dequal(body, our.body) ? { verdict: 'same' } : { verdict: 'write', row: asNewEdit(their, body) },
+    ...(loser.fields.length > 0 && !ours.has(keyOf(lost)) ? [{ verdict: 'write', row: lost }] : []),
+  ];
+}
+
 /** What becomes of one row: `write` (as `row`), `deleted` (and `row` would bring it back), `newer` or `same`. */
-function verdictOn(their, our, combine) {
+function verdictsOn(their, context) {
+  const our = context.ours.get(keyOf(their));
   if (!our) return { verdict: 'write', row: their };
-  if (their.stamp === our.stamp || isSameBody(their.body, our.body)) return { verdict: 'same' };
+  if (their.kind === LOST_VERSION || their.stamp === our.stamp || dequal(their.body, our.body))
+    return { verdict: 'same' };
   const isTheirsNewer = their.stamp > our.stamp;
-  const asNewEdit = (body) => ({ ...their, body, stamp: '' });
+  // Only a predictable id can stand for another record in another account.
+  const isAnother = context.isForeign && !UUID.test(their.id) && !isCopyOf(our, their);
 
   if (our.body && !our.body.trashedAt) {
-    const body = combine(their, our);
-    if (body && !isSameBody(body, our.body)) return { verdict: 'write', row: asNewEdit(body) };
-    return isTheirsNewer && !body ? { verdict: 'write', row: their } : { verdict: 'newer' };
+    if (isAnother && !their.body.trashedAt) return combinedVerdicts(their, our, context);
+    if (!isTheirsNewer) return { verdict: 'newer' };
+    // The file can't have seen an edit that has not left this phone.
+    return { verdict: 'write', row: our.state === 'synced' ? their : { ...their, base: null } };
   }
-  if (isTheirsNewer) return { verdict: 'write', row: their };
   if (their.body.trashedAt) return { verdict: 'same' };
-  const isGone = !our.body || (our.kind === 'document' && isErased(our.body));
-  return { verdict: 'deleted', row: asNewEdit(isGone ? their.body : { ...our.body, trashedAt: undefined }) };
+  if (isTheirsNewer) return { verdict: 'write', row: their };
+  const row = asNewEdit(their, isGone(our) ? their.body : withFields(our.kind, our.body, null, TRASH_KEYS));
+  // Documents have been given ids of their own, so one that is still deleted here is the file's.
+  return { verdict: isAnother && their.kind !== 'document' ? 'write' : 'deleted', row };
 }
 
 /**
@@ -100,22 +121,24 @@ export function planImport(data, { own, userId, hasImage, bringBack, now }) {
   const ours = new Map(own.map((row) => [keyOf(row), row]));
   const theirs = [...new Map(rows.map((row) => [keyOf(row), row])).values()];
   const arriving = theirs.filter((row) => row.kind === 'manualPayment' && !ours.has(keyOf(row)));
-  const combine = (their, our) => (isForeign ? combinedBody(their, our, arriving) : null);
 
-  const verdicts = theirs.map((their) => verdictOn(their, ours.get(keyOf(their)), combine));
+  const verdicts = theirs.flatMap((their) => verdictsOn(their, { isForeign, ours, arriving, now }));
   const given = (...wanted) => verdicts.filter(({ verdict }) => wanted.includes(verdict));
   const wanted = given('write', bringBack && 'deleted').map(({ row }) => row);
   const edits = wanted.map((row) => withImagesAtHand(row, hasImage)).filter(Boolean);
   const live = edits.filter(({ body }) => !body.trashedAt);
   const count = (kind) => live.filter((row) => row.kind === kind).length;
+  const conflicts = edits.filter(({ kind, body }) => kind === LOST_VERSION && !body.settledAt).length;
 
   return {
-    edits: edits.map(({ kind, id, body, stamp }) => ({ kind, id, body, stamp })),
+    edits: edits.map(({ kind, id, body, base, stamp }) => ({ kind, id, body, base, stamp })),
     summary: {
       isForeign,
       documents: count('document'),
       pages: count('page'),
-      others: edits.length - count('document') - count('page'),
+      others: live.length - count('document') - count('page') - conflicts,
+      inTrash: edits.length - live.length,
+      conflicts,
       newerHere: given('newer').length,
       deletedHere: given('deleted').length,
       absentImages: wanted.flatMap(({ body }) => imageIdsOf(body)).filter((id) => !hasImage(id)).length,

@@ -66,6 +66,8 @@ test('every kind of record that a device writes comes back from an export, with 
     ['photo', 'photo', { imageId, background: 'white' }],
     ['manualPayment', 'paid', manualPaymentBody(old.records.get('document', 'patent-1'), payment)],
     ['lostVersion', 'lost', { recordKind: 'examPlan', recordId: 'plan', body: {}, lostAt: finishedAt }],
+    ['event', 'moved', { type: 'moved', day: '2027-01-05' }],
+    ['paymentSlip', 'slip', { oktmo: '45000000', scannedOn: '2027-01-05' }],
     ['examPlan', 'plan', { examDate: '2027-02-01' }],
     ['examProgress', 'item', { flagged: true }],
     ['examAttempt', 'round', { mode: 'practice', score: 1, total: 2, startedAt: finishedAt, finishedAt }],
@@ -191,7 +193,9 @@ test('payments for an earlier patent do not extend another one that has its id',
   const old = await furnishedPhone();
   await payTwoMonths(old);
   const fresh = await openPhone();
-  await fresh.records.saveAll([sampleRecord('patent', { number: '2700999999', monthsPaid: 1 })]);
+  await fresh.records.saveAll([
+    sampleRecord('patent', { number: '2700999999', issueDate: '2027-01-02', monthsPaid: 1 }),
+  ]);
   await fresh.importZip(await old.exportZip());
   assert.equal(monthsPaid(fresh), 1);
 });

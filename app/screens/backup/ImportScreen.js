@@ -12,20 +12,28 @@ const REMARK_TONES = {
   absentImages: 'warning',
   invalid: 'warning',
   twinPayments: 'warning',
+  conflicts: 'warning',
   paidMonths: 'muted',
   newerHere: 'muted',
   serverOnly: 'muted',
 };
 
-const countsOf = ({ documents, pages, images, others }) => ({
+const countsOf = ({ documents, pages, images, others, inTrash, conflicts }) => ({
   documents,
   images: Math.max(pages, images),
   others,
+  ...(inTrash > 0 && { inTrash }),
+  ...(conflicts > 0 && { conflicts }),
 });
 const changesNothing = (summary) => Object.values(countsOf(summary)).every((count) => count === 0);
 
 function Remarks({ summary }) {
   const { t } = useTranslation();
+  const kinds = [
+    ...new Set(
+      summary.serverOnlyKinds.map((kind) => t([`backup.serverKinds.${kind}`, 'backup.serverKinds.other'])),
+    ),
+  ].join(', ');
   return Object.entries(REMARK_TONES)
     .filter(([name]) => summary[name] > 0)
     .map(([name, tone]) => (
@@ -33,7 +41,7 @@ function Remarks({ summary }) {
         key={name}
         testID={`import-${name}`}
         tone={tone}
-        text={t(`backup.import.${name}`, { ...summary, number: summary[name] })}
+        text={t(`backup.import.${name}`, { ...summary, kinds, number: summary[name] })}
       />
     ));
 }
