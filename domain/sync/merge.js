@@ -40,7 +40,9 @@ const asWhole = (version) => ({ body: version.body, fields: stampedFields(versio
 
 /** The stamped fields in which the worker entered something. */
 const workIn = (version) =>
-  [...stampedFields(version)].filter(([name, { value }]) => !isBlank(value) && !isComputed(version.kind, name));
+  [...stampedFields(version)].filter(
+    ([name, { value }]) => !isBlank(value) && !isComputed(version.kind, name),
+  );
 
 const unseenWork = (version, other) => workIn(version).filter(([, { stamp }]) => !hasHeard(other, stamp));
 

@@ -26,13 +26,18 @@ async function imported(phone, zip) {
 async function deleteOn({ records }, id, isForGood) {
   const pages = records.list('page');
   await records.saveAll(trashDocument(records.get('document', id), records.now(), pages));
-  if (isForGood) await records.saveAll(eraseItem({ kind: 'document', record: records.get('document', id) }, pages));
+  if (isForGood)
+    await records.saveAll(eraseItem({ kind: 'document', record: records.get('document', id) }, pages));
 }
 
 for (const number of ['ANOTHER', 'SAME']) {
   test(`a valid policy from the file takes the place of an expired one with ${number.toLowerCase()} number`, async () => {
-    const old = await phoneWith(sampleRecord('insurance', { number, issueDate: '2026-12-01', expiryDate: '2027-11-30' }));
-    const fresh = await phoneWith(sampleRecord('insurance', { number: 'SAME', issueDate: '2025-12-01', expiryDate: '2026-11-30' }));
+    const old = await phoneWith(
+      sampleRecord('insurance', { number, issueDate: '2026-12-01', expiryDate: '2027-11-30' }),
+    );
+    const fresh = await phoneWith(
+      sampleRecord('insurance', { number: 'SAME', issueDate: '2025-12-01', expiryDate: '2026-11-30' }),
+    );
     assert.equal((await imported(fresh, await old.exportZip())).documents, 1);
     assert.equal(currentDocument(fresh.facts(), 'insurance').expiryDate, '2027-11-30');
     assert.equal(fresh.records.list('document').length, 2);
@@ -43,7 +48,11 @@ for (const isForGood of [false, true]) {
   test(`a paper arrives although another of its type was ${isForGood ? 'erased' : 'trashed'} here`, async () => {
     const old = await phoneWith(sampleRecord('registration'));
     await old.addPage('registration-1');
-    const fresh = await phoneWith({ kind: 'document', id: 'registration-1', body: { type: 'registration', fields: {} } });
+    const fresh = await phoneWith({
+      kind: 'document',
+      id: 'registration-1',
+      body: { type: 'registration', fields: {} },
+    });
     await deleteOn(fresh, 'registration-1', isForGood);
 
     const { documents, pages, deletedHere } = await imported(fresh, await old.exportZip());
@@ -65,8 +74,14 @@ test('an imported paper that was then erased comes back only when asked for', as
 
 test('where both accounts filled in one record, blanks are filled and a disagreement is kept', async () => {
   const draft = (values) => ({ kind: 'formDraft', id: 'shared', body: { template: 'shared', values } });
-  const old = await phoneWith(sampleRecord('passport', { birthPlace: 'Xiva' }), draft({ phone: '+79000001122' }));
-  const fresh = await phoneWith(sampleRecord('passport', { birthPlace: 'Urganch' }), draft({ trade: 'Повар' }));
+  const old = await phoneWith(
+    sampleRecord('passport', { birthPlace: 'Xiva' }),
+    draft({ phone: '+79000001122' }),
+  );
+  const fresh = await phoneWith(
+    sampleRecord('passport', { birthPlace: 'Urganch' }),
+    draft({ trade: 'Повар' }),
+  );
   const { conflicts, newerHere } = await imported(fresh, await old.exportZip());
   assert.deepEqual([conflicts, newerHere], [1, 0]);
 

@@ -32,7 +32,8 @@ async function openWith(t, ...shared) {
     return onFirst;
   }
   async function apart(...edits) {
-    for (const [index, changes] of edits.entries()) await account.phones[index].records.update(kind, id, changes);
+    for (const [index, changes] of edits.entries())
+      await account.phones[index].records.update(kind, id, changes);
     return stored();
   }
   return { ...account, stored, apart };
@@ -71,10 +72,18 @@ test('a paper that two phones each begin keeps the values of both, and a blank b
 
 test('restoring a beaten value touches no other field, and can be undone on either phone', async (t) => {
   const { apart, stored, phones } = await openWith(t, sampleRecord('passport'));
-  await apart({ fields: { authority: 'IIV 1', number: 'FA1111111' } }, { fields: { birthPlace: 'Xiva', number: 'FA2222222' } });
-  assert.deepEqual(differencesOn(phones[1]), [{ field: 'fields.number', lost: 'FA1111111', kept: 'FA2222222' }]);
+  await apart(
+    { fields: { authority: 'IIV 1', number: 'FA1111111' } },
+    { fields: { birthPlace: 'Xiva', number: 'FA2222222' } },
+  );
+  assert.deepEqual(differencesOn(phones[1]), [
+    { field: 'fields.number', lost: 'FA1111111', kept: 'FA2222222' },
+  ]);
 
-  for (const [phone, number] of [[phones[0], 'FA1111111'], [phones[1], 'FA2222222']]) {
+  for (const [phone, number] of [
+    [phones[0], 'FA1111111'],
+    [phones[1], 'FA2222222'],
+  ]) {
     await phone.records.saveAll(restoreEdits(conflictsOn(phone)[0], phone.records.now()));
     const { fields } = await stored();
     assert.deepEqual([fields.authority, fields.birthPlace, fields.number], ['IIV 1', 'Xiva', number]);
@@ -84,10 +93,14 @@ test('restoring a beaten value touches no other field, and can be undone on eith
 test('a conflict that two phones settle stays settled through later edits', async (t) => {
   const { apart, phones, syncAll } = await openWith(t, PROFILE);
   await apart({ entryDate: '2026-12-01' }, { entryDate: '2026-12-02' });
-  for (const phone of phones) await phone.records.saveAll([settleEdit(conflictsOn(phone)[0], phone.records.now())]);
+  for (const phone of phones)
+    await phone.records.saveAll([settleEdit(conflictsOn(phone)[0], phone.records.now())]);
   await syncAll();
   await apart({ entryDate: '2026-12-03' });
-  assert.deepEqual(phones.flatMap(conflictsOn).map(({ settledAt }) => Boolean(settledAt)), [true, true]);
+  assert.deepEqual(
+    phones.flatMap(conflictsOn).map(({ settledAt }) => Boolean(settledAt)),
+    [true, true],
+  );
 });
 
 test('of two crops of one page the beaten image is kept whole', async (t) => {
@@ -107,7 +120,10 @@ test('two edits that would make an impossible trip conflict', async (t) => {
 });
 
 test('a corrected trip that another phone deleted can be brought back', async (t) => {
-  const { phones: [first, second], stored } = await openWith(t, TRIP);
+  const {
+    phones: [first, second],
+    stored,
+  } = await openWith(t, TRIP);
   await first.records.update('trip', 'trip', { exitDate: '2026-05-01' });
   await second.records.remove('trip', 'trip');
   assert.equal(await stored(), null);
@@ -125,14 +141,21 @@ const LATE_WORK = {
 for (const [name, [edit, isKept]] of Object.entries(LATE_WORK)) {
   for (const isForGood of [false, true]) {
     test(`${name} added offline to a paper that was ${isForGood ? 'erased' : 'trashed'} rests in the trash, marked`, async (t) => {
-      const { phones: [first, second], syncAll, stored } = await openWith(t, sampleRecord('passport'), PAGE);
+      const {
+        phones: [first, second],
+        syncAll,
+        stored,
+      } = await openWith(t, sampleRecord('passport'), PAGE);
       const pages = first.records.list('page');
       await first.records.saveAll(trashDocument(await stored(), first.records.now(), pages));
       if (isForGood) await first.records.saveAll(eraseItem(trashOf(first)[0], pages));
       await second.records.saveAll([edit]);
       await syncAll();
 
-      assert.deepEqual(trashOf(second).map(({ record, daysLeft }) => [record.wasRescued, daysLeft]), [[true, 30]]);
+      assert.deepEqual(
+        trashOf(second).map(({ record, daysLeft }) => [record.wasRescued, daysLeft]),
+        [[true, 30]],
+      );
       await second.records.saveAll(restoreItem(trashOf(second)[0]));
       assert.equal((await stored()).trashedAt, undefined);
       assert.ok(isKept(first));
@@ -149,7 +172,12 @@ test('a phone with release 0.2.0 takes turns with a newer one, and a value that 
   }
 
   await pushWhole(await pulled(), { region: '77' });
-  assert.deepEqual(await apart({ language: 'uz' }), { id: 'profile', ...PROFILE.body, region: '77', language: 'uz' });
+  assert.deepEqual(await apart({ language: 'uz' }), {
+    id: 'profile',
+    ...PROFILE.body,
+    region: '77',
+    language: 'uz',
+  });
   assert.deepEqual(differencesOn(phones[0]), []);
 
   const outdated = await pulled();
@@ -157,5 +185,7 @@ test('a phone with release 0.2.0 takes turns with a newer one, and a value that 
   api.clock.time += 1000;
   await pushWhole(outdated, { language: 'tg' });
   await stored();
-  assert.deepEqual(differencesOn(phones[0]), [{ field: 'entryDate', lost: '2026-12-15', kept: '2026-10-28' }]);
+  assert.deepEqual(differencesOn(phones[0]), [
+    { field: 'entryDate', lost: '2026-12-15', kept: '2026-10-28' },
+  ]);
 });
