@@ -42,14 +42,14 @@ function SheetSection({ form, section: { name, title, fields, startOpen }, focus
 /**
  * Draws a react-hook-form `form` from a description, and knows no field by name. `sections` is
  * `[{name, title, startOpen, fields}]`, and a field is `{name, input, label, hint, options, masks}`.
- * What depends on the typed values, `{needed, absent, tidied, hint, warning}`, comes by field name from
+ * What depends on the typed values, `{needed, absent, tidied, hint, spot, warning}`, comes by field name from
  * `statesOf(typed)`, or else stands on the field itself. `focus` names the field to open at.
  * `onTyped(name)` is called when a field is left after typing, and answers true if it has rewritten that field.
  */
 export function FieldSheet({ form, sections, statesOf, focus, describeError, onEdit, onTyped }) {
   function stateOf(field, typed) {
-    const { needed, absent, tidied, hint, warning } = statesOf ? statesOf(typed)[field.name] : field;
-    return { needed, absent, tidied, hint, warning };
+    const { needed, absent, tidied, hint, spot, warning } = statesOf ? statesOf(typed)[field.name] : field;
+    return { needed, absent, tidied, hint, spot, warning };
   }
   const sheets = sections.map((section) => (
     <SheetSection key={section.name} {...{ form, section, focus, stateOf }}>

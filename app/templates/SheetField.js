@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { CheckRow, ChoiceField, DateField, SearchSelect, TextField } from '../components/kit';
 import { masked } from '../components/kit/masks';
+import { SpotOnPaper } from '../components/papers/SpotOnPaper';
 import { Revealed } from './Revealed';
 import { useLiveValues } from './useLiveValues';
 
@@ -61,7 +62,9 @@ function TypedInput({ field, tidied, value, warning, onChange, onTyped, onBlur, 
 /** One field of a FieldSheet. It follows the form by itself, so typing in it renders no other field. */
 export function SheetField({ form, field, isFocused, stateOf, describeError, onEdit, onTyped }) {
   const { field: bound, fieldState } = useController({ control: form.control, name: field.name });
-  const { needed, absent, tidied, hint, warning } = useLiveValues(form, (typed) => stateOf(field, typed));
+  const { needed, absent, tidied, hint, spot, warning } = useLiveValues(form, (typed) =>
+    stateOf(field, typed),
+  );
   if (absent) return null;
 
   function change(value) {
@@ -80,6 +83,7 @@ export function SheetField({ form, field, isFocused, stateOf, describeError, onE
     testID: `field-${field.name}`,
     label: needed ? `${field.label}\u00a0*` : field.label,
     hint: hint || field.hint,
+    picture: spot && <SpotOnPaper testID={`spot-${field.name}`} {...spot} />,
     error: fieldState.error && describeError(fieldState.error.message),
     value: bound.value,
   };

@@ -49,3 +49,18 @@ export const viewfinder = {
   glass: 'rgba(255, 255, 255, 0.35)',
   ink: '#FFFFFF',
 };
+
+// A paper keeps its colour in both themes, and white text is readable on each. Red and amber are left to urgency.
+export const paperHues = {
+  navy: '#1F3A68',
+  blue: '#1463B8',
+  teal: '#0B6B73',
+  forest: '#1D6B45',
+  olive: '#586421',
+  clay: '#77503A',
+  plum: '#7B3B7F',
+  indigo: '#4B45A1',
+  slate: '#4A5461',
+};
+
+export const paperInks = { paper: '#FFFFFF', faint: '#E6EAF0', watermark: 'rgba(255, 255, 255, 0.12)' };

@@ -1,6 +1,7 @@
 import { addMonths } from '../calendar/index.js';
 import { currentDocument, editionsOf, otherPapers } from './editions.js';
 import { holderFindings } from './holderChecks.js';
+import { DOCUMENT_SPECS, DOCUMENT_TYPES } from './specs.js';
 import { paperSummary, requiredTypes } from './status.js';
 import { documentValues } from './values.js';
 
@@ -50,7 +51,7 @@ const CHECKS = [
     field: 'issueDate',
     fails: ({ issueDate }, { today }) => issueDate > today,
   },
-  ...['visa', 'registration', 'workPermit', 'insurance'].map(endsTooLate),
+  ...DOCUMENT_TYPES.filter((type) => DOCUMENT_SPECS[type].hasShortTerm).map(endsTooLate),
   { kind: 'passportIssueNeeded', type: 'passport', field: 'issueDate', fails: lacksIssueForPatent },
   {
     ...againstProfile('otherEntryDate', 'migrationCard', 'entryDate'),

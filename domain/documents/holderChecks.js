@@ -1,9 +1,8 @@
 import { isCyrillic } from './reading.js';
+import { DOCUMENT_SPECS } from './specs.js';
 import { documentValues } from './values.js';
 
 const LATIN_NAME_FIELDS = ['surname', 'givenNames', 'patronymic'];
-// These record a past event, so they rightly keep the number of the passport that was shown then.
-const KEEP_OLD_NUMBER = ['migrationCard', 'medicalCertificate', 'fingerprintCard'];
 
 /** A visa prints a name in both alphabets, so only the words in the name's main one are compared. */
 function wordsOf(name) {
@@ -63,7 +62,7 @@ function numberFindings([passport, ...earlier], papers) {
     const number = paper.fields.passportNumber;
     if (!expected || !number || number === expected) return [];
     const isOld = earlier.some(({ fields }) => fields.number === number);
-    if (isOld && KEEP_OLD_NUMBER.includes(paper.type)) return [];
+    if (isOld && DOCUMENT_SPECS[paper.type].keepsOldPassport) return [];
     return finding(isOld ? 'oldPassport' : 'passportNumberDiffers', paper, 'passportNumber', { expected });
   });
 }

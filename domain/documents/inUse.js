@@ -2,15 +2,13 @@
 import { compareDays } from '../calendar/index.js';
 import { eventEdit, eventsOf } from '../events/index.js';
 import { placeOf } from './editions.js';
-import { PAPER_TYPES } from './specs.js';
+import { PAPER_TYPES, specOf } from './specs.js';
 import { describePaper, needsPassportInstead } from './status.js';
 
 const RANKS = ['valid', 'undated', 'ended', 'upcoming', 'superseded'];
 
-// Two policies can run side by side, where a new patent, contract or passport ends the one before.
 const supersedes = (one, other) =>
-  one.type !== 'insurance' &&
-  one.document.fields.kind !== 'idCard' &&
+  !specOf(one.document).canOverlap &&
   ['valid', 'ended'].includes(one.phase) &&
   one.startDate > other.startDate;
 

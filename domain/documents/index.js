@@ -14,6 +14,8 @@ export {
   officialName,
   OTHER_TYPES,
   PAPER_TYPES,
+  placeOfField,
+  specOf,
 } from './specs.js';
 export { documentSummary, needsPassportInstead, paperSummary, requiredTypes } from './status.js';
 export {

@@ -1,18 +1,12 @@
-import { fieldSpec } from './specs.js';
+import { DOCUMENT_SPECS, DOCUMENT_TYPES, fieldSpec } from './specs.js';
 import { validityOf } from './validity.js';
 import { documentValues, missingFields } from './values.js';
 
-const REQUIRED_TYPES = {
-  patent: ['passport', 'migrationCard', 'registration', 'patent', 'insurance', 'contract'],
-  visa: ['passport', 'visa', 'migrationCard', 'registration', 'workPermit', 'insurance', 'contract'],
-  eaeu: ['passport', 'migrationCard', 'registration', 'insurance', 'contract'],
-};
-
-export function requiredTypes({ status, citizenship }) {
-  const types = REQUIRED_TYPES[status] ?? [];
-  const entersWithoutCard = status === 'eaeu' && citizenship === 'BLR';
-  return entersWithoutCard ? types.filter((type) => type !== 'migrationCard') : types;
-}
+export const requiredTypes = (profile) =>
+  DOCUMENT_TYPES.filter((type) => {
+    const { appliesTo, isWaivedFor } = DOCUMENT_SPECS[type];
+    return appliesTo.includes(profile.status) && !isWaivedFor?.(profile);
+  });
 
 /** A national ID card stands in for a passport only for EAEU workers. */
 export const needsPassportInstead = (values, profile) =>
@@ -46,7 +40,8 @@ export function describePaper(document, known) {
   const values = documentValues(document);
   const validity = validityOf(document, known);
   const emptyFields = missingFields(type, values);
-  const lacksTerm = type === 'patent' || emptyFields.some(({ name }) => TERM_FIELDS.includes(name));
+  const runsWhilePaid = DOCUMENT_SPECS[type].endsBy === 'payments';
+  const lacksTerm = runsWhilePaid || emptyFields.some(({ name }) => TERM_FIELDS.includes(name));
   const isDated = Boolean(validity.expiryDate || values.term || (validity.startDate && !lacksTerm));
   const phase = phaseOf(validity, isDated, known.today);
   if (validity.inDoubtSince) emptyFields.push(fieldSpec(type, 'issueDate'));
@@ -54,7 +49,7 @@ export function describePaper(document, known) {
   function status() {
     if (known.lostIds.includes(id)) return 'missing';
     if (phase === 'ended') return 'expired';
-    const isUnpaid = type === 'patent' && !isDated;
+    const isUnpaid = runsWhilePaid && !isDated;
     return emptyFields.length > 0 || isUnpaid || needsPassportInstead(values, known.profile)
       ? 'partial'
       : 'complete';

@@ -2,11 +2,12 @@
 import { addDays, addMonths, compareDays, earliestDay, latestDay } from '../calendar/index.js';
 import { eventsOf } from '../events/index.js';
 import { patentCover } from '../patent/index.js';
+import { DOCUMENT_SPECS } from './specs.js';
 
-const START_FIELDS = { visa: 'validFrom', migrationCard: 'entryDate', contract: 'startDate' };
 const LONGEST_REGISTRATION_MONTHS = 12;
 
-export const startOf = ({ type, fields, issueDate }) => fields[START_FIELDS[type]] ?? issueDate ?? null;
+export const startOf = ({ type, fields, issueDate }) =>
+  fields[DOCUMENT_SPECS[type].startField] ?? issueDate ?? null;
 
 /** Each exit as `{by, day, since}`. It ends the papers from before `since`, the next entry, or all while abroad. */
 const exitsOf = ({ stays }) =>
@@ -42,19 +43,20 @@ function endOfUndatedRegistration(document, last, known) {
   return isNewer ? {} : { inDoubtSince: last.since };
 }
 
+// By a paper's `endsBy`.
 const ENDS = {
-  patent(document, { payments }) {
+  payments(document, { payments }) {
     const cover = patentCover(document, payments);
     return { cover, expiryDate: cover?.paidThrough ?? null };
   },
-  migrationCard: (document, known) => (startOf(document) ? endOfDated(document, exitsOf(known), known) : {}),
-  registration(document, known) {
+  exit: (document, known) => (startOf(document) ? endOfDated(document, exitsOf(known), known) : {}),
+  exitOrMove(document, known) {
     const breaks = [...movesOf(known), ...exitsOf(known)].sort((a, b) => compareDays(a.day, b.day));
     return startOf(document)
       ? endOfDated(document, breaks, known)
       : endOfUndatedRegistration(document, breaks.pop(), known);
   },
-  contract(document, known) {
+  earlyEnd(document, known) {
     const start = startOf(document);
     // The next contract may begin on the day that this one ends.
     const isAbout = ({ day, documentId }) => start < day || (!(start > day) && documentId === document.id);
@@ -73,5 +75,5 @@ export const validityOf = (document, known) => ({
   expiryDate: document.expiryDate ?? null,
   endedBy: null,
   inDoubtSince: null,
-  ...ENDS[document.type]?.(document, known),
+  ...ENDS[DOCUMENT_SPECS[document.type].endsBy]?.(document, known),
 });

@@ -32,20 +32,5 @@ export function missingFields(type, values) {
 }
 
 /** What a new document's form opens with: what the profile knows, and what a renewal rarely changes. */
-export function startingValues(type, { citizenship, region, entryDate }, replaced) {
-  const earlier = documentValues(replaced);
-  const { sections } = DOCUMENT_SPECS[type];
-  const aboutHolder = sections
-    .filter(({ name }) => name === 'holder' || name === 'cyrillicName')
-    .flatMap(({ fields }) => fields.map(({ name }) => [name, earlier[name]]));
-  const known = {
-    passport: { kind: earlier.kind ?? 'passport', citizenship, ...Object.fromEntries(aboutHolder) },
-    // A new card comes from a new entry, which the profile may not have heard of.
-    migrationCard: replaced && !(entryDate > earlier.entryDate) ? {} : { entryDate },
-    registration: { address: earlier.address, host: earlier.host },
-    workPermit: { region, trade: earlier.trade },
-    patent: { region, trade: earlier.trade },
-    insurance: { insurer: earlier.insurer },
-  };
-  return filledOnly(known[type] ?? { title: earlier.title });
-}
+export const startingValues = (type, profile, replaced) =>
+  filledOnly(DOCUMENT_SPECS[type].startsWith(profile, replaced && documentValues(replaced)));

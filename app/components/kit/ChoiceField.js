@@ -2,9 +2,9 @@ import { CheckRow } from './CheckRow';
 import { FieldFrame } from './FieldFrame';
 import { Stack } from './layout';
 
-export function ChoiceField({ label, hint, error, warning, options, value, onChange, testID }) {
+export function ChoiceField({ label, hint, picture, error, warning, options, value, onChange, testID }) {
   return (
-    <FieldFrame {...{ label, hint, error, warning }}>
+    <FieldFrame {...{ label, hint, picture, error, warning }}>
       <Stack testID={testID} role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <CheckRow

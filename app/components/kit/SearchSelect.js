@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
-export function SearchSelect({ label, hint, error, warning, options, value, onChange, testID }) {
+export function SearchSelect({ label, hint, picture, error, warning, options, value, onChange, testID }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(null);
   const chosen = options.find((option) => option.value === value)?.label;
@@ -20,7 +20,7 @@ export function SearchSelect({ label, hint, error, warning, options, value, onCh
     onChange(option.value);
   };
   return (
-    <FieldFrame {...{ label, hint, error, warning }}>
+    <FieldFrame {...{ label, hint, picture, error, warning }}>
       <Touchable
         testID={testID}
         aria-label={`${label}: ${chosen ?? t('common.choose')}`}

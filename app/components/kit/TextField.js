@@ -11,10 +11,13 @@ import { describedBy } from './screenReader';
 export function TextField({
   label,
   hint,
+  picture,
   error: ownError,
   warning: ownWarning,
   value,
   onChange,
+  onFocus,
+  onBlur,
   secret,
   accessory,
   ...input
@@ -26,11 +29,16 @@ export function TextField({
   const warning = straySpace || ownWarning;
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
+  const [isFocused, setFocused] = useState(false);
+  const noting = (hasFocus, listener) => (event) => {
+    setFocused(hasFocus);
+    listener?.(event);
+  };
   const id = useId();
   const problem = error || warning;
   return (
-    <FieldFrame {...{ id, label, hint, error, warning }}>
-      <FieldBox invalid={error}>
+    <FieldFrame {...{ id, label, hint, picture, error, warning }}>
+      <FieldBox invalid={error} isFocused={isFocused}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -38,6 +46,8 @@ export function TextField({
           maxFontSizeMultiplier={typeScale.large.maxFontSizeMultiplier}
           value={String(value ?? '')}
           onChangeText={onChange}
+          onFocus={noting(true, onFocus)}
+          onBlur={noting(false, onBlur)}
           secureTextEntry={secret && !revealed}
           autoCapitalize={secret ? 'none' : undefined}
           autoCorrect={false}
@@ -67,6 +77,9 @@ const styles = StyleSheet.create({
     fontSize: typeScale.large.fontSize,
     minHeight: CONTROL_HEIGHT,
     minWidth: 0,
+    // The box shows the focus. A browser's own ring can be amber, which reads as a warning.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     paddingHorizontal: 12,
   },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { paperSummary } from '../../../domain/documents/index.js';
+import { paperSummary, specOf } from '../../../domain/documents/index.js';
 import { choiceEdits } from '../../../domain/documents/inUse.js';
 import { Card, Icon, Row, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
@@ -9,9 +9,6 @@ import { ActionTiles } from './ActionTiles';
 import { endsSoon, ExpiryLine } from './ExpiryLine';
 import { paperIcon } from './PaperPicture';
 import { paperDetail, russianName, statusBadge, unusedStatus } from './wording';
-
-// These are issued once, or never replace one another.
-const NEVER_RENEWED = ['inn', 'snils', 'receipt'];
 
 function guidanceKey({ document, replaced, isEarlier }, { status, phase } = {}) {
   if (isEarlier) return phase === 'upcoming' ? 'isUpcoming' : 'isEarlier';
@@ -28,7 +25,7 @@ function useActions({ type, edition: { document, replaced, isEarlier }, facts, i
   return [
     isInUse && type === 'passport' && action('scan', 'scan', 'scan.open', () => go('Scan')),
     isAboutPayment && action('pay', 'wallet', 'payment.title', () => go('Payment')),
-    isInUse && !NEVER_RENEWED.includes(type) && action('renew', 'plus', 'documents.edit.renew', onSwitch),
+    isInUse && !specOf(document).isNeverRenewed && action('renew', 'plus', 'documents.edit.renew', onSwitch),
     isEarlier &&
       action('use', 'check', 'documents.edit.useThis', () => saveEdits(choiceEdits(facts, document))),
     replaced && action('keepOld', 'undo', 'documents.edit.keepOld', onSwitch),

@@ -1,27 +1,10 @@
+import { specOf } from '../../../domain/documents/index.js';
 import { Icon, Stack } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
 
-const ICONS = {
-  passport: 'passport',
-  visa: 'visa',
-  migrationCard: 'card',
-  registration: 'building',
-  workPermit: 'briefcase',
-  patent: 'briefcase',
-  insurance: 'shield',
-  contract: 'contract',
-  translation: 'language',
-  medicalCertificate: 'medical',
-  fingerprintCard: 'fingerprint',
-  examCertificate: 'exam',
-  inn: 'card',
-  snils: 'card',
-  receipt: 'receipt',
-  other: 'documents',
-};
 const FRAME = { width: 48, height: 60, borderRadius: '$input', flexShrink: 0 };
 
-export const paperIcon = ({ type, fields }) => (fields?.kind === 'idCard' ? 'card' : ICONS[type]);
+export const paperIcon = (paper) => specOf(paper).look.icon;
 
 /** The thumbnail of `page`, or the paper's icon where it has none. */
 export function PaperPicture({ paper, page }) {

@@ -5,20 +5,21 @@ import {
   fieldWarning,
   isAbsent,
   isNeeded,
+  placeOfField,
   readValue,
+  specOf,
 } from '../../../domain/documents/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { monthsHint } from './patentMonths';
-import { ON_BACK_OF_ID_CARD } from './places';
 
 /** FieldSheet's `statesOf` for a document: what the typed values mean for each field. */
 export function useFieldStates(type, { profile, payments }, document) {
   const { t } = useTranslation();
   const format = useFormat();
   return useMemo(() => {
-    function hintOf({ name, input }, values) {
-      if (input === 'months') return monthsHint({ t, format }, document, values, payments);
-      return values.kind === 'idCard' && ON_BACK_OF_ID_CARD.includes(name) && t('documents.places.back');
+    function spotOf({ name }, fields) {
+      const place = placeOfField({ type, fields }, name);
+      return place && { place, look: specOf({ type, fields }).look };
     }
     function stateOf(field, values) {
       const warning = fieldWarning(field, values, { profile });
@@ -26,7 +27,8 @@ export function useFieldStates(type, { profile, payments }, document) {
         needed: isNeeded(field, values),
         absent: isAbsent(field, values),
         tidied: String(values[field.name]),
-        hint: hintOf(field, values),
+        hint: field.input === 'months' && monthsHint({ t, format }, document, values, payments),
+        spot: spotOf(field, values),
         warning: warning && t(`documents.warnings.${warning}`),
       };
     }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { NOT_PRINTED, PLACES } from './places';
 import { fieldLabel, textKeyOf } from './wording';
 
 const LISTS = { country: 'countryOptions', region: 'regionOptions' };
@@ -16,12 +15,8 @@ export function useSheetSections(type) {
   function describe(field) {
     const label = fieldLabel(t, field);
     const hintKey = `documents.hints.${textKeyOf(field)}`;
-    const place = PLACES[type][field.name];
-    const whereToLook = [
-      showsCaptions && !NOT_PRINTED.includes(field.name) && field.labelRu !== label && `«${field.labelRu}»`,
-      place && t(`documents.places.${place}`),
-    ];
-    const hints = [whereToLook.filter(Boolean).join(' · '), i18n.exists(hintKey) && t(hintKey)];
+    const hasCaption = showsCaptions && !field.isNotPrinted && field.labelRu !== label;
+    const hints = [hasCaption && `«${field.labelRu}»`, i18n.exists(hintKey) && t(hintKey)];
     return {
       name: field.name,
       input: field.input,

@@ -1,5 +1,4 @@
-import { fieldSpec, officialName } from '../../../domain/documents/index.js';
-import { lookUp } from '../../../domain/lookUp.js';
+import { fieldSpec, officialName, specOf } from '../../../domain/documents/index.js';
 import { masked } from '../../components/kit/masks';
 
 const STATUS_TONES = {
@@ -22,11 +21,9 @@ export const statusBadge = (t, status) => ({
   tone: STATUS_TONES[status],
 });
 
-const KIND_TITLES = { idCard: 'documents.options.idCard', civil: 'documents.civilContract' };
-
 /** What the worker calls a paper (`{type, fields?}`): its own title, its kind or its type. */
 export const paperTitle = (t, paper) =>
-  paper.fields?.title || t(lookUp(KIND_TITLES, paper.fields?.kind) ?? `documents.types.${paper.type}`);
+  paper.fields?.title || t(specOf(paper).titleKey ?? `documents.types.${paper.type}`);
 
 /** The same for a paper that may be yet to add, which for an EAEU worker can be an ID card. */
 export function placeTitle(t, { type, document }, profile) {

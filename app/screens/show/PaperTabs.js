@@ -1,29 +1,18 @@
 import { papersAtHand } from '../../../domain/documents/atHand.js';
-import { currentDocument, paperSummary } from '../../../domain/documents/index.js';
+import { currentDocument, OTHER_TYPES, paperSummary, specOf } from '../../../domain/documents/index.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName } from '../../../domain/russian/index.js';
 import { Icon, Row, Text, Touchable } from '../../components/kit';
 import { receiptsToShow } from './ShownReceipts';
 
-// Medical certificates and free papers are the worker's private business, and stay out of an official's hands.
-const OTHERS_SHOWN = ['translation', 'fingerprintCard'];
-
-// Short, so that every paper is one tap away and its first page still fits on a small screen.
-const SHORT_NAMES = {
-  migrationCard: 'Мигр. карта',
-  workPermit: 'Разрешение',
-  insurance: 'Полис',
-  contract: 'Договор',
-  translation: 'Перевод',
-  fingerprintCard: 'Дактилоскопия',
-};
+const OTHERS_SHOWN = OTHER_TYPES.filter((type) => !specOf({ type }).isPrivate);
 
 /** Each has a `document`, or else `receipts`, which follow the patent. */
 export function tabsOf(facts, pages) {
   const others = OTHERS_SHOWN.flatMap((type) => currentDocument(facts, type) ?? []);
   const tabs = [...papersAtHand({ ...facts, pages }), ...others].map((document) => ({
     name: document.type,
-    label: SHORT_NAMES[document.type] ?? russianName(document),
+    label: specOf(document).shortNameRu ?? russianName(document),
     isExpired: paperSummary(document, facts).status === 'expired',
     document,
   }));
