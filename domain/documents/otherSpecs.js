@@ -103,10 +103,6 @@ export const OTHER_SPECS = {
     isPrivate: true,
     sections: {
       details: [
-        optional('paidFor', 'choice', 'Назначение', {
-          options: ['patent'],
-          optionsRu: { patent: 'Оплата патента' },
-        }),
         title(optional),
         required('issueDate', 'date', 'Дата платежа', { past: true, textKey: 'paidOn' }),
         optional('amount', 'text', 'Сумма'),
