@@ -1,10 +1,9 @@
 import { cacheDirectory, deleteAsync, moveAsync } from 'expo-file-system/legacy';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
-import bold from '../../../assets/fonts/NotoSans-Bold.ttf';
-import regular from '../../../assets/fonts/NotoSans-Regular.ttf';
 import { readBundled } from '../../utils/readBundled';
 import { sendFile } from '../platform/fileDestinations';
+import { fontsOf } from './fonts';
 import { paperOf, printoutHtml } from './printout';
 
 // Where expo-print writes on both systems.
@@ -13,7 +12,7 @@ const FOLDER = `${cacheDirectory}Print/`;
 const MAX_CHARACTERS = 15_000_000;
 
 const points = (millimetres) => Math.round((millimetres * 72) / 25.4);
-const fontUri = async (file) => `data:font/ttf;base64,${await readBundled(file)}`;
+const inlined = async (font) => ({ ...font, url: `data:font/ttf;base64,${await readBundled(font.url)}` });
 
 /** The recipient sees the file's name. 60 letters stay under a file system's 255 bytes in any script. */
 function fileName(title) {
@@ -35,7 +34,7 @@ function marginsFor(paper) {
 export async function print(printout, destination) {
   const paper = paperOf(printout.size);
   const { styled, margins } = marginsFor(paper);
-  const fonts = { regular: await fontUri(regular), bold: await fontUri(bold) };
+  const fonts = await Promise.all(fontsOf(printout).map(inlined));
   const html = printoutHtml(printout, { paper: styled, fonts });
   if (html.length > MAX_CHARACTERS) throw new Error('The printout is too long');
   const { uri } = await printToFileAsync({

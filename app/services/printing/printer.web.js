@@ -1,5 +1,4 @@
-import bold from '../../../assets/fonts/NotoSans-Bold.ttf';
-import regular from '../../../assets/fonts/NotoSans-Regular.ttf';
+import { fontsOf } from './fonts';
 import { paperOf, printoutHtml } from './printout';
 
 const FRAME_ID = 'printout';
@@ -12,7 +11,7 @@ export async function print(printout) {
     tabIndex: -1,
     ariaHidden: 'true',
     // The app's own copies of the fonts, which the service worker keeps for use offline.
-    srcdoc: printoutHtml(printout, { paper: paperOf(printout.size), fonts: { regular, bold } }),
+    srcdoc: printoutHtml(printout, { paper: paperOf(printout.size), fonts: fontsOf(printout) }),
   });
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   await new Promise((resolve) => {

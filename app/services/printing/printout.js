@@ -5,14 +5,13 @@ const A4 = { widthMm: 210, heightMm: 297, marginMm: 15 };
 /** `{widthMm, heightMm, marginMm}` for 'A4', or for a size of one's own, which has no margin by default. */
 export const paperOf = (size = 'A4') => (size === 'A4' ? A4 : { marginMm: 0, ...size });
 
-const fontFace = (url, weight) =>
-  `@font-face { font-family: Printout; font-weight: ${weight}; font-display: swap; src: url(${url}); }`;
+const fontFace = ({ family, weight, url }) =>
+  `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(${url}); }`;
 
 /** The whole HTML document that a phone or a browser prints. It runs no script and loads nothing foreign. */
 export function printoutHtml({ title, body, css = '', lang = 'ru' }, { paper, fonts }) {
   const style = `
-    ${fontFace(fonts.regular, 400)}
-    ${fontFace(fonts.bold, 700)}
+    ${fonts.map(fontFace).join('')}
     @page { size: ${paper.widthMm}mm ${paper.heightMm}mm; margin: ${paper.marginMm}mm; }
     * { box-sizing: border-box; }
     html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
