@@ -1,15 +1,17 @@
 import { readValue } from '../documents/index.js';
 import { answerOf, questionRow } from '../forms/index.js';
-import { valuesOf } from '../forms/questions.js';
-import { russianCountry, russianDay } from '../russian/index.js';
+import { russianCountry } from '../russian/index.js';
+import { jobsOf } from './jobs.js';
+
+export { JOB_PARTS, jobChanges, jobsOf } from './jobs.js';
 
 export const CV_QUESTIONS = ['name', 'citizenship', 'phone', 'trades', 'languages'];
-export const JOB_PARTS = ['trade', 'employer', 'period'];
 
 /** How a CV is worded by default: the agencies that read it are Russian. */
 export const RUSSIAN_WORDING = {
   lang: 'ru',
   country: russianCountry,
+  present: 'по настоящее время',
   headings: {
     title: 'Резюме',
     citizenship: 'Гражданство',
@@ -20,29 +22,19 @@ export const RUSSIAN_WORDING = {
   },
 };
 
-/** The jobs that the worker listed. Until there is such a list, it is their contract's, once it has begun. */
-export function jobsOf(facts) {
-  if (facts.answers.experience) return facts.answers.experience;
-  const { employerName, trade = '', startDate, expiryDate } = valuesOf('contract', facts);
-  if (!employerName || startDate > facts.today) return [];
-  const end = expiryDate < facts.today ? russianDay(expiryDate) : '…';
-  return [{ trade, employer: employerName, period: startDate ? `${russianDay(startDate)} – ${end}` : '' }];
-}
-
-export const cvGaps = (facts) =>
-  CV_QUESTIONS.map((name) => questionRow(name, facts)).filter(({ gap }) => gap);
+export const cvRows = (facts) => CV_QUESTIONS.map((name) => questionRow(name, facts));
 
 const tidy = (typed) => readValue({ input: 'text' }, typed);
 
 /** The CV as the preview and the PDF both show it: sections of `{lead, text}` entries, none of them empty. */
-export function buildCv(facts, { lang, country, headings }) {
+export function buildCv(facts, { lang, country, present, headings }) {
   const citizenship = answerOf('citizenship', facts);
   const answer = (name) => [{ text: questionRow(name, facts).text }];
   const entriesByName = {
     citizenship: [{ text: citizenship && country(citizenship) }],
     phone: answer('phone'),
     trades: answer('trades'),
-    experience: jobsOf(facts).map(({ trade, employer, period }) => ({
+    experience: jobsOf(facts, present).map(({ trade, employer, period }) => ({
       lead: tidy(trade),
       text: [employer, period].map(tidy).filter(Boolean).join(', '),
     })),

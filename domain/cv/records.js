@@ -1,9 +1,16 @@
 import { array, object, string } from 'yup';
+import { textByName } from '../forms/records.js';
 
 export const CV_ID = 'cv';
 export const MAX_JOBS = 10;
 
-const job = object({ trade: string(), employer: string(), period: string() }).required();
+// A contract's job holds only the parts that the worker retyped.
+const job = object({
+  contractId: string(),
+  trade: string(),
+  employer: string(),
+  period: string(),
+}).required();
 
 export const recordSchemas = {
   cv: object({
@@ -14,6 +21,9 @@ export const recordSchemas = {
       languages: string(),
       experience: array(job).max(MAX_JOBS),
     }).required(),
+    grounds: textByName,
+    // Those that had begun when the worker last changed the list, so that a removed job stays removed.
+    seenContracts: array(string().defined()),
     updatedAt: string().nullable().max(40),
   }),
 };

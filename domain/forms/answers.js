@@ -1,27 +1,55 @@
 import { CV_ID } from '../cv/records.js';
 import { fieldProblem } from '../documents/index.js';
+import { isRestatedIn, isSameText } from './papers.js';
 import { QUESTIONS } from './questions.js';
 
-/** `facts` with the worker's drafts and CV, and `answers`: all that was typed into them, by name. */
-export function withAnswers(facts, { drafts, cv }) {
+/**
+ * The situation with the worker's `drafts` and `cv`. By question, `answers` has all that was typed into them,
+ * and `grounds` what the papers said at the time.
+ */
+export function withAnswers(situation, { drafts, cv }) {
   const answers = Object.assign({}, ...drafts.map(({ values }) => values), cv?.fields);
-  return { ...facts, drafts, cv, answers };
+  const grounds = Object.assign({}, ...[...drafts, cv].map((record) => record?.grounds));
+  return { ...situation, drafts, cv, answers, grounds };
 }
 
-export const answerOf = (name, facts) => facts.answers[name] || QUESTIONS[name].known?.(facts)?.trim() || '';
-
 /** A code for why a read answer cannot be printed, or null. An empty one has no problem. */
-export function answerProblem(question, value, { today, profile }) {
+export function answerProblem(question, value, { today, entryDate }) {
   const problem = fieldProblem(question, { [question.name]: value }, today);
   if (problem || !value) return problem;
   // A draft can be half typed, or months old.
-  if (question.input === 'phone' && !question.usual.test(value)) return 'notPhone';
-  if (question.sinceEntry && value < profile.entryDate) return 'before.entryDate';
+  if (question.usual?.test(value) === false) return question.input === 'phone' ? 'notPhone' : 'notTenDigits';
+  if (question.sinceEntry && value < entryDate) return 'before.entryDate';
   return question.ahead && value < today ? 'passed' : null;
 }
 
-function cvEdit(fields, { cv }, now) {
-  return { kind: 'cv', id: CV_ID, body: { fields: { ...cv?.fields, ...fields }, updatedAt: now } };
+const groundOf = ({ onPapers, about }, facts) => onPapers?.(facts) || about?.(facts) || '';
+
+/**
+ * A paper has said otherwise since the answer was typed, or the answer was about something else. One that was
+ * saved with no ground is doubted if papers can answer its question.
+ */
+export function isOutdated(question, facts) {
+  const answer = facts.answers[question.name];
+  const ground = answer && groundOf(question, facts);
+  if (!ground || isSameText(answer, ground)) return false;
+  const earlierGround = facts.grounds[question.name];
+  if (question.onPapers) return earlierGround === undefined || !isSameText(earlierGround, ground);
+  return earlierGround !== undefined && !isRestatedIn(earlierGround, ground);
+}
+
+/** The grounds of one record once `changes` are made. A change is an answer given today, even if it is the same. */
+function groundsAfter(home, changes, facts) {
+  const changed = { ...facts, answers: { ...facts.answers, ...changes } };
+  function groundAfter(question) {
+    if (question.name in changes) return groundOf(question, changed);
+    return facts.grounds[question.name] ?? (isOutdated(question, facts) ? '' : groundOf(question, facts));
+  }
+  const grounded = Object.values(QUESTIONS).filter(
+    (question) =>
+      question.home === home && changed.answers[question.name] && (question.onPapers || question.about),
+  );
+  return Object.fromEntries(grounded.map((question) => [question.name, groundAfter(question)]));
 }
 
 /** The edit that adds `values`, or the time of a PDF, to a draft and keeps the rest of it. */
@@ -31,14 +59,18 @@ export function draftEdit(template, { values, ...more }, { drafts }) {
   return { kind: 'formDraft', id: template, body };
 }
 
-/** The record edits that put each of the `changes` into its question's home, and a list of jobs into the CV. */
+/** The record edits that put each of the `changes` into its question's home, and the list of jobs into the CV. */
 export function answerEdits(changes, facts, now) {
   const byHome = {};
   for (const [name, value] of Object.entries(changes)) {
-    const home = name === 'experience' ? CV_ID : QUESTIONS[name].home;
+    const home = QUESTIONS[name]?.home ?? CV_ID;
     byHome[home] = { ...byHome[home], [name]: value };
   }
-  return Object.entries(byHome).map(([home, values]) =>
-    home === CV_ID ? cvEdit(values, facts, now) : draftEdit(home, { values }, facts),
-  );
+  return Object.entries(byHome).map(([home, values]) => {
+    const grounds = groundsAfter(home, changes, facts);
+    if (home !== CV_ID) return draftEdit(home, { values, grounds }, facts);
+    const { seenContracts = facts.cv?.seenContracts, ...fields } = values;
+    const body = { fields: { ...facts.cv?.fields, ...fields }, grounds, seenContracts, updatedAt: now };
+    return { kind: 'cv', id: CV_ID, body };
+  });
 }

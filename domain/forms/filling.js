@@ -1,29 +1,49 @@
-import { DOCUMENT_SPECS, documentSummary, isAbsent } from '../documents/index.js';
+import { DOCUMENT_SPECS, documentSummary, fieldSpec, isAbsent } from '../documents/index.js';
 import { russianValue } from '../russian/index.js';
-import { answerOf, answerProblem } from './answers.js';
-import { fieldOf, QUESTIONS, valuesOf } from './questions.js';
+import { answerProblem, isOutdated } from './answers.js';
+import { letterBlank } from './blanks/lettering.js';
+import { valuesOf } from './papers.js';
+import { answerOf, QUESTIONS } from './questions.js';
 import { FORMS } from './templates.js';
+
+/**
+ * @typedef {object} Row A row of a form, filled for one worker.
+ * @property {string} id
+ * @property {string} [paper] The type of the document that holds it. A question has none.
+ * @property {object} field Its spec.
+ * @property {string} value As it is stored, where `text` is as it is printed.
+ * @property {?string} gap `missing`, or a code for what is wrong with the value.
+ * @property {?{onPapers: string}} [outdated] The answer is in doubt (answers.js). The papers may offer another.
+ */
 
 const textOf = (field, value, { reference }) => (value ? russianValue(field, value, reference) : '');
 
-/** A question as a filled row. Its `gap` is `missing`, a code for what is wrong with the answer, or null. */
+/** @returns {Row} */
 export function questionRow(name, facts) {
   const field = QUESTIONS[name];
   const value = answerOf(name, facts);
-  const gap = field.required && !value ? 'missing' : answerProblem(field, value, facts);
-  return { id: name, field, labelRu: field.labelRu, text: textOf(field, value, facts), gap };
+  return {
+    id: name,
+    field,
+    value,
+    labelRu: field.labelRu,
+    text: textOf(field, value, facts),
+    gap: field.required && !value ? 'missing' : answerProblem(field, value, facts),
+    outdated: isOutdated(field, facts) ? { onPapers: textOf(field, field.onPapers?.(facts), facts) } : null,
+  };
 }
 
 function paperRow({ paper, name, needs, known, sinceEntry, labelRu }, facts) {
   const values = valuesOf(paper, facts);
   // A paper with no expiry says so in that field's place.
-  const field = fieldOf(paper, isAbsent(fieldOf(paper, name), values) ? 'term' : name);
+  const field = fieldSpec(paper, isAbsent(fieldSpec(paper, name), values) ? 'term' : name);
   const value = values[field.name] ?? known?.(facts);
-  const staleness = sinceEntry && value < facts.profile.entryDate ? 'earlierStay' : null;
+  const staleness = sinceEntry && value < facts.entryDate ? 'earlierStay' : null;
   return {
     id: `${paper}.${name}`,
     paper,
     field,
+    value,
     labelRu: labelRu ?? field.labelRu,
     text: textOf(field, value, facts),
     gap: !value && needs(values) ? 'missing' : staleness,
@@ -50,20 +70,36 @@ const isNotRussian = ({ field, text }) =>
   ['text', 'cyrillicName'].includes(field.input) &&
   (/[\u0900-\u097F]/.test(text) || (/[a-z]/i.test(text) && !/[Ѐ-ӿ]/.test(text)));
 
-/** A template with this worker's values. It may be printed once `gaps` is empty. `facts` come `withAnswers`. */
+function fillRow(spec, facts) {
+  const { printsAs, byHand, problem } = spec;
+  const row = spec.paper ? paperRow(spec, facts) : questionRow(spec.name, facts);
+  return { ...row, printsAs, byHand, gap: row.gap || (row.text && problem?.(row.text, facts)) || null };
+}
+
+/**
+ * A template with this worker's values. It may be printed once `gaps` and `outdated` are empty. The boxes of the
+ * rows in `tooLong` and `byHand` then stay empty. `facts` come `withAnswers`.
+ */
 export function fillForm(template, facts) {
+  const form = FORMS[template];
   const applies = ({ when }) => when?.(facts) ?? true;
-  const fill = (row) => (row.paper ? paperRow(row, facts) : questionRow(row.name, facts));
-  const sections = FORMS[template].sections
+  const sections = form.sections
     .filter(applies)
-    .map((section) => ({ ...section, rows: section.rows.filter(applies).map(fill) }));
+    .map((section) => ({ ...section, rows: section.rows.filter(applies).map((row) => fillRow(row, facts)) }));
   const rows = sections.flatMap((section) => section.rows);
+  const { letters, overflows = {} } = form.blank ? letterBlank(form.blank, rows) : {};
   // An earlier patent is named precisely because it has ended.
   const papers = new Set(rows.map(({ paper }) => paper).filter((paper) => paper && paper !== 'patent'));
   return {
-    ...FORMS[template],
+    ...form,
     sections,
+    letters,
     gaps: byPlace(rows.filter(({ gap }) => gap)),
+    outdated: rows.filter(({ outdated }) => outdated),
+    tooLong: rows
+      .filter(({ id, gap }) => overflows[id] && !gap)
+      .map((row) => ({ ...row, overflow: overflows[row.id] })),
+    byHand: rows.filter(({ byHand, text }) => byHand && !text),
     notRussian: byPlace(rows.filter(isNotRussian)),
     questions: rows.filter(({ paper }) => !paper).map(({ field }) => field),
     expiredPapers: [...papers].filter((paper) => documentSummary(paper, facts).status === 'expired'),

@@ -1,5 +1,5 @@
-export { answerEdits, answerOf, answerProblem, draftEdit, withAnswers } from './answers.js';
+export { answerEdits, answerProblem, draftEdit, withAnswers } from './answers.js';
 export { fillForm, questionRow } from './filling.js';
 export { formPrintout } from './printout.js';
-export { QUESTIONS } from './questions.js';
+export { answerOf, QUESTIONS } from './questions.js';
 export { FORM_NAMES } from './records.js';

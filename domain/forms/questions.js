@@ -2,90 +2,159 @@
  * What the forms and the CV need and no document holds. Each question is a field spec (see
  * documents/fieldSpecs.js) with more properties:
  * - `home`: the one record that keeps its answer, so that it is asked once however many forms print it.
- * - `known(facts)`: what the profile or a document already says. It stands until the worker types otherwise.
+ * - `onPapers(facts)`: what a document says. It stands until the worker types otherwise.
+ * - `known(facts)`: what stands in while neither the worker nor a document says anything.
+ * - `about(facts)`: the place, person or paper that the answer describes. When that changes, it is asked again.
  * - `ahead`, `sinceEntry`: the date cannot precede today, or the worker's last entry.
  */
 import { CV_ID } from '../cv/records.js';
 import { optional, required } from '../documents/fieldSpecs.js';
-import { currentDocument, DOCUMENT_SPECS, documentValues } from '../documents/index.js';
+import { fieldSpec } from '../documents/index.js';
+import {
+  addressBefore,
+  hostKindOnPapers,
+  lastArrival,
+  nameInPassport,
+  presentRegistration,
+  tradeOnPapers,
+  valuesOf,
+} from './papers.js';
 import { SHARED_DRAFT } from './records.js';
 
-export const valuesOf = (type, situation) => documentValues(currentDocument(situation, type));
-export const fieldOf = (type, name) => DOCUMENT_SPECS[type].fields.find((field) => field.name === name);
+export function answerOf(name, facts) {
+  const { onPapers, known } = QUESTIONS[name];
+  return facts.answers[name] || (onPapers?.(facts) || known?.(facts))?.trim() || '';
+}
 
 const from = (type, name) => (facts) => valuesOf(type, facts)[name];
-const phone = (name, labelRu) => ({ ...fieldOf('contract', 'employerPhone'), name, labelRu, required: true });
+const phone = (name, labelRu) => ({
+  ...fieldSpec('contract', 'employerPhone'),
+  name,
+  labelRu,
+  required: true,
+});
 const choice = (name, labelRu, optionsRu, more) =>
   required(name, 'choice', labelRu, { options: Object.keys(optionsRu), optionsRu, ...more });
 
-const tradeOnPapers = (facts) =>
-  ['contract', 'workPermit', 'patent'].map((type) => valuesOf(type, facts).trade).find(Boolean);
+const YES_OR_NO = { yes: 'Да', no: 'Нет' };
 
-function nameInPassport(facts) {
-  const passport = valuesOf('passport', facts);
-  const parts = ['surname', 'givenNames', 'patronymic'];
-  const isWholeInCyrillic = parts.every((part) => passport[`${part}Cyrillic`] || !passport[part]);
-  return parts
-    .map((part) => passport[isWholeInCyrillic ? `${part}Cyrillic` : part])
-    .filter(Boolean)
-    .join(' ');
+const isHostedAtWork = (facts) => answerOf('hostKind', facts) === 'employer';
+const hostName = (facts) =>
+  isHostedAtWork(facts) ? valuesOf('contract', facts).employerName : answerOf('hostName', facts);
+
+// A sole trader has a person's INN, and may host as either.
+function evidentHostType(facts) {
+  const hasCompanyInn = isHostedAtWork(facts) && valuesOf('contract', facts).employerInn?.length === 10;
+  return hasCompanyInn || /^(ООО|[ЗОП]?АО)[ «"]/i.test(hostName(facts)) ? 'organisation' : undefined;
 }
 
-const lettersOf = (name = '') => name.toLowerCase().replace(/[\s"'«»“”.,-]/g, '');
+const previousAddress = (facts) => addressBefore(answerOf('stayAddress', facts), facts);
 
-// The address of stay comes from the registration, so its host must too.
-function hostOnPapers(facts) {
-  const host = lettersOf(valuesOf('registration', facts).host);
-  return !host || host === lettersOf(valuesOf('contract', facts).employerName) ? 'employer' : 'someoneElse';
-}
+const aboutHost = { about: hostName };
+const aboutPlace = { about: (facts) => answerOf('stayAddress', facts) };
+const aboutPatent = { about: from('patent', 'number') };
 
 const BY_HOME = {
   [SHARED_DRAFT]: [
     phone('phone', 'Телефон'),
     required('trade', 'text', 'Профессия', {
-      known: (facts) => tradeOnPapers(facts) ?? facts.answers.trades?.split(/[,;]/)[0],
+      onPapers: tradeOnPapers,
+      known: ({ answers }) => answers.trades?.split(/[,;]/)[0],
     }),
+    required('birthCountry', 'country', 'Государство рождения'),
     required('homeAddress', 'text', 'Адрес постоянного проживания'),
     required('workUntil', 'date', 'Планируемая дата окончания работы', {
       ahead: true,
-      known: from('contract', 'expiryDate'),
+      onPapers: from('contract', 'expiryDate'),
     }),
   ],
   arrival: [
     // Asked only of those who enter without a migration card.
-    { ...fieldOf('migrationCard', 'purpose'), known: () => 'work' },
-    { ...fieldOf('migrationCard', 'entryDate'), sinceEntry: true, known: ({ profile }) => profile.entryDate },
+    { ...fieldSpec('migrationCard', 'purpose'), known: () => 'work' },
+    { ...fieldSpec('migrationCard', 'entryDate'), sinceEntry: true, known: ({ entryDate }) => entryDate },
     // A notification comes before its registration, and may name a new address and a longer stay.
     required('stayUntil', 'date', 'Заявленный срок пребывания до', {
       ahead: true,
-      known: from('migrationCard', 'stayUntil'),
+      onPapers: from('migrationCard', 'stayUntil'),
     }),
-    required('stayAddress', 'text', 'Адрес места пребывания', { known: from('registration', 'address') }),
+    required('stayAddress', 'text', 'Адрес места пребывания', {
+      onPapers: (facts) => presentRegistration(facts).address,
+      about: lastArrival,
+    }),
+    choice('hasMoved', 'Переезд после въезда', YES_OR_NO, {
+      known: (facts) => (previousAddress(facts) || lastArrival(facts) > facts.entryDate ? 'yes' : 'no'),
+      about: (facts) => `${facts.entryDate} ${answerOf('stayAddress', facts)}`,
+    }),
+    required('previousAddress', 'text', 'Адрес прежнего места пребывания', {
+      onPapers: previousAddress,
+      about: lastArrival,
+    }),
+    choice(
+      'placeKind',
+      'Место пребывания',
+      { home: 'Жилое помещение', otherPremises: 'Иное помещение', workplace: 'Организация' },
+      aboutPlace,
+    ),
+    optional('placeDocument', 'text', 'Документ о праве пользования помещением', aboutPlace),
+    optional('cadastralNumber', 'freeCode', 'Кадастровый номер участка', aboutPlace),
+    required('actualPlace', 'text', 'Фактическое место нахождения', aboutPlace),
+    optional('actualCadastralNumber', 'freeCode', 'Кадастровый номер участка', aboutPlace),
     choice(
       'hostKind',
       'Принимает',
       { employer: 'Работодатель', someoneElse: 'Другое лицо или организация' },
-      { known: hostOnPapers },
+      { onPapers: hostKindOnPapers, known: () => 'employer', about: lastArrival },
     ),
-    required('hostName', 'text', 'Наименование или ФИО', { known: from('registration', 'host') }),
-    optional('hostInn', 'digits', 'ИНН', { check: 'inn' }),
-    required('hostAddress', 'text', 'Адрес'),
-    phone('hostPhone', 'Телефон'),
+    choice(
+      'hostType',
+      'Вид принимающей стороны',
+      { organisation: 'Организация', individual: 'Физическое лицо' },
+      { known: evidentHostType, ...aboutHost },
+    ),
+    required('hostName', 'text', 'Наименование или ФИО', {
+      onPapers: (facts) => presentRegistration(facts).host,
+      about: lastArrival,
+    }),
+    optional('hostInn', 'digits', 'ИНН', { check: 'inn', ...aboutHost }),
+    required('hostAddress', 'text', 'Адрес', aboutHost),
+    { ...phone('hostPhone', 'Телефон'), required: false, ...aboutHost },
+    optional('signerName', 'text', 'ФИО ответственного лица', aboutHost),
+    optional('signerAddress', 'text', 'Место жительства ответственного лица', aboutHost),
+    optional('hostPassport', 'digits', 'Серия и номер паспорта', {
+      usual: /^\d{10}$/,
+      masks: ['#### ######'],
+      ...aboutHost,
+    }),
+    optional('hostPassportDate', 'date', 'Дата выдачи паспорта', { past: true, ...aboutHost }),
   ],
   patent: [
-    required('office', 'text', 'Территориальный орган МВД России'),
-    optional('earlierNames', 'text', 'Прежние фамилия, имя, отчество'),
+    required('office', 'text', 'Территориальный орган МВД России', {
+      about: ({ profile }) => profile.region,
+    }),
+    optional('earlierNames', 'text', 'Сведения об изменении ФИО'),
+    choice('purposeChanged', 'Цель визита изменена на «работа»', YES_OR_NO, {
+      about: from('migrationCard', 'number'),
+    }),
     choice('employerKind', 'Работа планируется', {
       company: 'У юридического лица или индивидуального предпринимателя',
       person: 'У физического лица, для его личных и домашних нужд',
+    }),
+    choice('forAnotherRegion', 'Патент для работы в другом субъекте', YES_OR_NO, aboutPatent),
+    required('patentOffice', 'text', 'Кем выдан', aboutPatent),
+    required('patentUntil', 'date', 'Срок действия по', {
+      onPapers: ({ inUse }) => inUse.patent?.expiryDate,
+    }),
+    choice('filedThrough', 'Заявление подаётся', {
+      inPerson: 'Лично',
+      centre: 'Через уполномоченную организацию',
     }),
   ],
   workPermit: [
     optional('hiringPermitNumber', 'freeCode', 'Номер'),
     optional('hiringPermitDate', 'date', 'Дата выдачи', { past: true }),
-  ],
+  ].map((field) => ({ ...field, about: from('contract', 'employerName') })),
   [CV_ID]: [
-    required('name', 'text', 'ФИО', { known: nameInPassport }),
+    required('name', 'text', 'ФИО', { onPapers: nameInPassport }),
     required('citizenship', 'country', 'Гражданство', { known: ({ profile }) => profile.citizenship }),
     required('trades', 'text', 'Профессии', {
       known: (facts) => facts.answers.trade || tradeOnPapers(facts),

@@ -6,10 +6,18 @@
  * - `known(facts)`: what stands in while the paper lacks the value.
  * - `sinceEntry`: a date before the last entry shows that the paper belongs to an earlier stay.
  * - `when(facts)`: rows and sections that apply only to some workers.
+ * - `problem(text, facts)`: a code for why the blank cannot take this value.
+ * - `printsAs`: the name under which the blank reads a row that has several sources.
+ * - `byHand`: the host can write it in, if the worker does not know it.
+ * A form with a `blank` is printed on it (see blanks/), and one without as a draft.
  * A section is titled by its `name`, or else by its `paper`. A form with a `status` is for those workers alone.
  */
 import { currentDocument, requiredTypes } from '../documents/index.js';
-import { answerOf } from './answers.js';
+import { addressProblem } from './address.js';
+import { ARRIVAL_BLANK } from './blanks/arrival.js';
+import { PATENT_BLANK } from './blanks/patent.js';
+import { fullNameProblem } from './fullName.js';
+import { answerOf } from './questions.js';
 
 const need = (paper, name, more) => ({ paper, name, needs: () => true, ...more });
 const may = (paper, name, more) => ({ paper, name, needs: () => false, ...more });
@@ -19,7 +27,10 @@ const has = (type) => (facts) => Boolean(currentDocument(facts, type));
 const holds = (type) => (facts) => requiredTypes(facts.profile).includes(type) || has(type)(facts);
 const hasCard = holds('migrationCard');
 const hasNoCard = (facts) => !hasCard(facts);
-const hostIs = (kind) => (facts) => answerOf('hostKind', facts) === kind;
+const answered = (wanted) => (facts) =>
+  Object.entries(wanted).every(([name, option]) => answerOf(name, facts) === option);
+const onlyIf = (applies, rows) =>
+  rows.map((row) => ({ ...row, when: (facts) => applies(facts) && (row.when?.(facts) ?? true) }));
 
 // Some people have one name only. A Cyrillic spelling is asked for, never derived from the Latin one.
 const NAME_PARTS = {
@@ -65,26 +76,58 @@ const migrationCard = (...lastRows) => ({
 const entryOnCard = need('migrationCard', 'entryDate', {
   when: hasCard,
   sinceEntry: true,
-  known: ({ profile }) => profile.entryDate,
+  printsAs: 'entryDate',
+  known: ({ entryDate }) => entryDate,
 });
-const employer = (more) => [
-  need('contract', 'employerName', { labelRu: 'Наименование или ФИО', ...more }),
-  need('contract', 'employerInn', more),
-  need('contract', 'employerAddress', { labelRu: 'Адрес', ...more }),
-  need('contract', 'employerPhone', more),
+const EMPLOYER = {
+  name: need('contract', 'employerName', { labelRu: 'Наименование или ФИО' }),
+  inn: need('contract', 'employerInn'),
+  address: need('contract', 'employerAddress', { labelRu: 'Адрес' }),
+  phone: need('contract', 'employerPhone'),
+};
+const OTHER_HOST = {
+  name: ask('hostName'),
+  inn: ask('hostInn', { byHand: true }),
+  address: ask('hostAddress'),
+  phone: ask('hostPhone'),
+};
+
+const AS_HOST_PERSON = { printsAs: 'hostPerson', problem: fullNameProblem };
+const asAddress = (printsAs) => ({ printsAs, problem: (text) => addressProblem(text) });
+const isIndividual = answered({ hostType: 'individual' });
+
+// The blank names a person in any case: the host, or whoever signs for the organisation.
+const hostRows = ({ name, inn, address, phone }) => [
+  ...onlyIf(isIndividual, [
+    { ...name, ...AS_HOST_PERSON },
+    { ...address, ...asAddress('hostPersonAddress') },
+  ]),
+  ...onlyIf(
+    (facts) => !isIndividual(facts),
+    [
+      { ...name, printsAs: 'hostOrganisation' },
+      { ...inn, printsAs: 'hostInn' },
+      { ...address, ...asAddress('hostOrganisationAddress') },
+      ask('signerName', { ...AS_HOST_PERSON, byHand: true }),
+      ask('signerAddress', { ...asAddress('hostPersonAddress'), byHand: true }),
+    ],
+  ),
+  ask('hostPassport', { byHand: true }),
+  ask('hostPassportDate', { byHand: true }),
+  { ...phone, printsAs: 'hostPhone' },
 ];
 
-const UNCONFIRMED = 'Действует ли этот приказ сейчас, уточните в подразделении по вопросам миграции.';
+// A site hut has a plot's cadastral number in place of a house.
+const isOtherPremises = answered({ placeKind: 'otherPremises' });
+const stayAddressProblem = (text, facts) =>
+  addressProblem(text, { needsHouse: !(isOtherPremises(facts) && facts.answers.cadastralNumber) });
 
 export const FORMS = {
   arrival: {
     nameRu: 'Уведомление о прибытии',
-    titleRu: 'Уведомление о прибытии иностранного гражданина в место пребывания',
-    filedByRu: 'Подаёт принимающая сторона.',
-    orderRu: 'Порядок сведений — по приказу МВД России № 856 (2020) с изменениями приказа № 628 (2024).',
-    signerRu: 'Подпись принимающей стороны',
+    blank: ARRIVAL_BLANK,
     sections: [
-      person(...nameInBothScripts, citizenship, birthDate, birthPlace, sex),
+      person(...nameInBothScripts, citizenship, birthDate, sex, ask('birthCountry'), birthPlace),
       identity(need('passport', 'expiryDate')),
       {
         paper: 'visa',
@@ -93,7 +136,6 @@ export const FORMS = {
         rows: [
           may('visa', 'series'),
           need('visa', 'number'),
-          may('visa', 'visaId'),
           need('visa', 'issueDate'),
           need('visa', 'expiryDate'),
         ],
@@ -102,7 +144,7 @@ export const FORMS = {
         name: 'visit',
         titleRu: 'Въезд и пребывание',
         rows: [
-          need('migrationCard', 'purpose', { when: hasCard }),
+          need('migrationCard', 'purpose', { when: hasCard, printsAs: 'purpose' }),
           ask('purpose', { when: hasNoCard }),
           ask('phone'),
           ask('trade'),
@@ -112,16 +154,30 @@ export const FORMS = {
         ],
       },
       migrationCard(),
-      { name: 'place', titleRu: 'Место пребывания', rows: [ask('stayAddress')] },
+      {
+        name: 'place',
+        titleRu: 'Место пребывания',
+        rows: [
+          ask('stayAddress', { problem: stayAddressProblem }),
+          ask('placeKind'),
+          ask('placeDocument'),
+          ask('cadastralNumber', { when: isOtherPremises }),
+          ...onlyIf(answered({ placeKind: 'workplace' }), [
+            ask('actualPlace', { problem: (text) => addressProblem(text, { needsHouse: false }) }),
+            ask('actualCadastralNumber'),
+          ]),
+          ask('hasMoved'),
+          ask('previousAddress', { ...asAddress('previousAddress'), when: answered({ hasMoved: 'yes' }) }),
+        ],
+      },
       {
         name: 'host',
         titleRu: 'Принимающая сторона',
         rows: [
           ask('hostKind'),
-          ...employer({ when: hostIs('employer') }),
-          ...['hostName', 'hostInn', 'hostAddress', 'hostPhone'].map((name) =>
-            ask(name, { when: hostIs('someoneElse') }),
-          ),
+          ask('hostType'),
+          ...onlyIf(answered({ hostKind: 'employer' }), hostRows(EMPLOYER)),
+          ...onlyIf(answered({ hostKind: 'someoneElse' }), hostRows(OTHER_HOST)),
         ],
       },
     ],
@@ -129,25 +185,22 @@ export const FORMS = {
   patent: {
     status: 'patent',
     nameRu: 'Заявление об оформлении патента',
-    titleRu: 'Заявление об оформлении патента',
-    filedByRu: 'Подаёт сам иностранный гражданин.',
-    orderRu: `Порядок сведений — по приказу МВД России № 635 (2017). ${UNCONFIRMED}`,
-    consentRu: 'Даю согласие на обработку моих персональных данных. Указанные сведения достоверны.',
-    signerRu: 'Подпись заявителя',
+    blank: PATENT_BLANK,
     hasPhoto: true,
     sections: [
-      { name: 'office', titleRu: 'Куда подаётся', rows: [ask('office')] },
+      { name: 'office', titleRu: 'Куда подаётся', rows: [ask('office'), ask('filedThrough')] },
       person(
         ...cyrillicName,
         ask('earlierNames'),
         citizenship,
+        ask('birthCountry'),
         birthPlace,
         birthDate,
         sex,
         ask('homeAddress'),
       ),
       identity(need('passport', 'authority')),
-      migrationCard(entryOnCard),
+      migrationCard(entryOnCard, ask('purposeChanged')),
       {
         paper: 'registration',
         titleRu: 'Учёт по месту пребывания',
@@ -172,7 +225,14 @@ export const FORMS = {
         name: 'earlierPatent',
         titleRu: 'Ранее выданный патент',
         when: has('patent'),
-        rows: ['series', 'number', 'issueDate'].map((name) => need('patent', name)),
+        rows: [
+          ask('forAnotherRegion'),
+          ...onlyIf(answered({ forAnotherRegion: 'yes' }), [
+            ask('patentOffice'),
+            ...['series', 'number', 'blankNumber', 'issueDate'].map((name) => need('patent', name)),
+            ask('patentUntil'),
+          ]),
+        ],
       },
       { name: 'contact', titleRu: 'Связь', rows: [ask('phone')] },
     ],
@@ -182,7 +242,9 @@ export const FORMS = {
     nameRu: 'Заявление о выдаче разрешения на работу',
     titleRu: 'Заявление о выдаче иностранному гражданину разрешения на работу',
     filedByRu: 'Подаёт работодатель.',
-    orderRu: `Форму устанавливает приказ МВД России № 533 (2020); состав сведений взят из прежних правил. ${UNCONFIRMED}`,
+    orderRu:
+      'Форму устанавливает приказ МВД России № 533 (2020); состав сведений взят из прежних правил. ' +
+      'Действует ли этот приказ сейчас, уточните в подразделении по вопросам миграции.',
     signerRu: 'Подпись работодателя',
     sections: [
       person(...cyrillicName, birthDate, citizenship),
@@ -193,7 +255,7 @@ export const FORMS = {
         titleRu: 'Работа',
         rows: [ask('trade'), need('contract', 'startDate'), ask('workUntil')],
       },
-      { name: 'employer', titleRu: 'Работодатель', rows: employer() },
+      { name: 'employer', titleRu: 'Работодатель', rows: Object.values(EMPLOYER) },
       {
         name: 'hiringPermit',
         titleRu: 'Разрешение на привлечение и использование иностранных работников',

@@ -33,7 +33,8 @@ const RULES = {
     computed: ['lastAnswer', 'firstAnswer'],
   },
   event: { together: { paper: ['documentId', 'insteadOf'] } },
-  formDraft: { computed: ['generatedAt'] },
+  formDraft: { computed: ['generatedAt', 'grounds'] },
+  cv: { computed: ['grounds', 'seenContracts'] },
 };
 const MAPS = ['fields', 'values'];
 const ALWAYS_COMPUTED = ['updatedAt', ...TRASH_KEYS];

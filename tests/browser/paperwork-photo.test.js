@@ -59,8 +59,8 @@ test('a front camera shot becomes four unmirrored 30×40 mm copies, and goes on 
   await press('header-back', 'step-form');
   await shown('form-photo').getByText('It will be printed').waitFor();
   const form = await (await exportPdf('form-photo')).pixels(1, DPI);
-  assertLengths(inkAlong(form, { y: 50 }).slice(-1), [30]);
-  assertLengths(inkAlong(form, { x: 180 }).slice(0, 1), [40]);
+  assertLengths(inkAlong(form, { y: 50 }).slice(0, 1), [30]);
+  assertLengths(inkAlong(form, { x: 35 }).slice(0, 1), [40]);
 
   await press('form-photo', 'photo-new');
   async function choose(file) {

@@ -116,14 +116,17 @@ export async function storeServices(site, phone, grant) {
   const { client, records } = phone;
   await storeVault(site, phone, grant);
   await storePayments(phone);
-  const { answerEdits } = await site.load('domain/forms/index.js');
   const { QUESTIONS } = await site.load('domain/forms/questions.js');
-  const asked = Object.values(QUESTIONS).filter(({ input }) => input === 'text');
-  const answers = Object.fromEntries(asked.map(({ name }) => [name, `Ответ ${name}`]));
+  function answersIn(record) {
+    const asked = Object.values(QUESTIONS).filter(({ input, home }) => input === 'text' && home === record);
+    return Object.fromEntries(asked.map(({ name }) => [name, `Ответ ${name}`]));
+  }
+  for (const template of ['shared', 'arrival', 'patent']) {
+    await records.save('formDraft', template, { template, values: answersIn(template) });
+  }
   const experience = [{ trade: 'Повар', employer: 'Чайхана', period: '2021 – 2024' }];
-  await records.saveAll(
-    answerEdits({ ...answers, experience }, { drafts: [] }, new Date(site.now()).toISOString()),
-  );
+  const updatedAt = new Date(site.now()).toISOString();
+  await records.save('cv', 'cv', { fields: { ...answersIn('cv'), experience }, updatedAt });
   await records.save('photo', 'photo', { imageId: (await addImage(phone)).imageId, background: 'white' });
   await phone.syncAll();
 

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildCv, cvGaps, RUSSIAN_WORDING } from '../../../domain/cv/index.js';
+import { buildCv, cvRows, RUSSIAN_WORDING } from '../../../domain/cv/index.js';
 import { cvPrintout } from '../../../domain/cv/printout.js';
+import { OutdatedAnswers } from '../../components/forms/OutdatedAnswers';
 import { Card, CheckRow, Stack, Text } from '../../components/kit';
+import { useSaveAnswers } from '../../hooks/forms/useSaveAnswers';
 import { useFormat } from '../../hooks/useFormat';
 import { usePaperwork } from '../../hooks/usePaperwork';
 import { usePrinter } from '../../hooks/usePrinter';
@@ -39,10 +41,17 @@ export default function CvPreviewScreen({ navigation }) {
   const { country } = useFormat();
   const facts = usePaperwork();
   const print = usePrinter();
+  const saveAnswers = useSaveAnswers(facts);
   const [isRussian, setRussian] = useState(true);
-  const ownWording = { lang: i18n.language, country, headings: t('cv.headings', { returnObjects: true }) };
+  const ownWording = {
+    lang: i18n.language,
+    country,
+    present: t('cv.present'),
+    headings: t('cv.headings', { returnObjects: true }),
+  };
   const cv = buildCv(facts, isRussian ? RUSSIAN_WORDING : ownWording);
-  const rows = cvGaps(facts);
+  const answered = cvRows(facts);
+  const rows = answered.filter(({ gap }) => gap);
   return (
     <Page
       testID="cv-preview"
@@ -53,6 +62,7 @@ export default function CvPreviewScreen({ navigation }) {
         />
       }
     >
+      <OutdatedAnswers rows={answered.filter(({ outdated }) => outdated)} onAnswer={saveAnswers} />
       {rows.length > 0 ? (
         <GapList places={[{ rows }]} onOpen={({ id }) => navigation.popTo('Cv', { focus: id })} />
       ) : null}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CV_QUESTIONS, jobsOf } from '../../../domain/cv/index.js';
+import { CV_QUESTIONS, jobChanges, jobsOf } from '../../../domain/cv/index.js';
 import { QUESTIONS } from '../../../domain/forms/index.js';
 import { Notice } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
@@ -18,6 +18,7 @@ export default function CvScreen({ route }) {
   const go = useGo();
   const facts = usePaperwork();
   const { keep, hasFailed } = useKeeping(facts);
+  const present = t('cv.present');
   return (
     <Page
       testID="cv-editor"
@@ -34,7 +35,10 @@ export default function CvScreen({ route }) {
       <Notice text={t('cv.intro')} />
       <QuestionSheet questions={ASKED} facts={facts} focus={route.params?.focus} onChange={keep} />
       <Deferred>
-        <JobList startingJobs={jobsOf(facts)} onChange={(experience) => keep({ experience })} />
+        <JobList
+          startingJobs={jobsOf(facts, present)}
+          onChange={(jobs) => keep(jobChanges(jobs, facts, present))}
+        />
       </Deferred>
     </Page>
   );

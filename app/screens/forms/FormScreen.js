@@ -1,9 +1,11 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentDocument } from '../../../domain/documents/index.js';
 import { draftEdit, fillForm, formPrintout } from '../../../domain/forms/index.js';
+import { OutdatedAnswers } from '../../components/forms/OutdatedAnswers';
 import { Card, ListRow, Notice, Text } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
+import { useSaveAnswers } from '../../hooks/forms/useSaveAnswers';
 import { useGo } from '../../hooks/useGo';
 import { usePaperwork } from '../../hooks/usePaperwork';
 import { usePortrait } from '../../hooks/usePortrait';
@@ -14,7 +16,9 @@ import { Page } from '../../templates/Page';
 import { ExportFooter } from './ExportFooter';
 import { FormSection } from './FormSection';
 import { GapList } from './GapList';
+import { TooLongList } from './TooLongList';
 import { withTemplate } from './withTemplate';
+import { rowLabel } from './wording';
 
 function PhotoCard({ portrait: { photo, isHere } }) {
   const { t } = useTranslation();
@@ -34,6 +38,17 @@ function PhotoCard({ portrait: { photo, isHere } }) {
   );
 }
 
+function PrintingAdvice({ template, form: { byHand } }) {
+  const { t } = useTranslation();
+  const emptyRows = byHand.map((row) => rowLabel(t, row)).join(', ');
+  return (
+    <>
+      <Notice text={t(`forms.printing.${template}`)} />
+      {emptyRows ? <Notice testID="by-hand" title={t('forms.byHand')} text={emptyRows} /> : null}
+    </>
+  );
+}
+
 export default withTemplate(function FormScreen({ template }) {
   const { t } = useTranslation();
   const go = useGo();
@@ -41,8 +56,12 @@ export default withTemplate(function FormScreen({ template }) {
   const portrait = usePortrait();
   const print = usePrinter();
   const writer = useRecordWriter();
+  const saveAnswers = useSaveAnswers(facts);
+  const [isLeftOut, setLeftOut] = useState(false);
   const form = fillForm(template, facts);
   const isBlocked = form.gaps.length > 0;
+  const isUnsettled = form.outdated.length > 0 || (form.tooLong.length > 0 && !isLeftOut);
+  const blocker = isBlocked ? t('forms.blocked') : isUnsettled && t('forms.unsettled');
   const toPutRight = isBlocked ? 'gaps' : 'notRussian';
 
   function open({ paper, field, gap }) {
@@ -73,9 +92,11 @@ export default withTemplate(function FormScreen({ template }) {
           <Text tone="muted">{t(`forms.filedBy.${template}`)}</Text>
         </>
       }
-      footer={<ExportFooter blocker={isBlocked && t('forms.blocked')} onExport={exportPdf} />}
+      footer={<ExportFooter blocker={blocker} onExport={exportPdf} />}
     >
+      <OutdatedAnswers rows={form.outdated} onAnswer={saveAnswers} />
       <GapList name={toPutRight} places={form[toPutRight]} onOpen={open} />
+      <TooLongList rows={form.tooLong} onOpen={open} isLeftOut={isLeftOut} onLeaveOut={setLeftOut} />
       {form.expiredPapers.map((paper) => (
         <Notice
           key={paper}
@@ -85,12 +106,12 @@ export default withTemplate(function FormScreen({ template }) {
           text={t('forms.expired')}
         />
       ))}
+      {blocker ? null : <PrintingAdvice {...{ template, form }} />}
       {form.hasPhoto ? <PhotoCard portrait={portrait} /> : null}
       <Deferred after={1}>
         {form.sections.map((section) => (
           <FormSection key={section.titleRu} section={section} onOpen={open} />
         ))}
-        <Notice text={t('forms.notOfficial')} />
       </Deferred>
     </Page>
   );

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { fillForm, FORM_NAMES } from '../../../domain/forms/index.js';
-import { Card, ListRow, Notice, Text } from '../../components/kit';
+import { Card, ListRow, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { usePaperwork } from '../../hooks/usePaperwork';
 import { Page } from '../../templates/Page';
 import { russianBeside } from '../../i18n/russianBeside';
 
-function badgeOf(t, { status, gaps, notRussian, expiredPapers }, profile) {
+function badgeOf(t, { status, gaps, outdated, tooLong, notRussian, expiredPapers }, profile) {
   if (status && status !== profile.status) return { label: t('forms.otherStatus') };
   const missing = gaps.flatMap(({ rows }) => rows).length;
   if (missing) return { tone: 'warning', label: t('forms.toFill', { missing }) };
-  if (notRussian.length + expiredPapers.length > 0) return { tone: 'warning', label: t('forms.toCheck') };
+  const doubts = [outdated, tooLong, notRussian, expiredPapers].flat();
+  if (doubts.length > 0) return { tone: 'warning', label: t('forms.toCheck') };
   return { tone: 'brand', label: t('forms.ready') };
 }
 
@@ -44,14 +45,12 @@ function FormCard({ template, facts }) {
 }
 
 export default function FormsScreen() {
-  const { t } = useTranslation();
   const facts = usePaperwork();
   return (
     <Page testID="forms">
       {FORM_NAMES.map((template) => (
         <FormCard key={template} {...{ template, facts }} />
       ))}
-      <Notice text={t('forms.notOfficial')} />
     </Page>
   );
 }

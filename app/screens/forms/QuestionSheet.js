@@ -1,11 +1,12 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldWarning, readValue } from '../../../domain/documents/index.js';
 import { answerOf, answerProblem, QUESTIONS } from '../../../domain/forms/index.js';
+import { questionLabel } from '../../components/forms/questionLabel';
 import { useFormat } from '../../hooks/useFormat';
 import { FieldSheet } from '../../templates/FieldSheet';
-import { problemText, questionLabel } from './wording';
+import { problemText } from './wording';
 
 const byName = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
 
@@ -33,12 +34,24 @@ export function QuestionSheet({ questions, facts, focus, onChange }) {
 
   // Only what the worker changed is stored, so the rest goes on following the documents.
   const reported = useRef(form.formState.defaultValues);
+  const edited = useRef(new Set());
   function onEdit() {
     const current = form.getValues();
     const changed = Object.keys(current).filter((name) => current[name] !== reported.current[name]);
     reported.current = { ...current };
+    changed.forEach((name) => edited.current.add(name));
     onChange(byName(changed, (name) => read(name, current[name])));
   }
+
+  // One answer can change what stands in for another, as a new address does the previous one.
+  useEffect(() => {
+    for (const name of Object.keys(QUESTIONS)) {
+      const value = answerOf(name, facts);
+      if (edited.current.has(name) || facts.answers[name] || value === reported.current[name]) continue;
+      reported.current = { ...reported.current, [name]: value };
+      form.setValue(name, value);
+    }
+  }, [facts, form]);
 
   function describe(question) {
     const { name, input, options } = question;

@@ -1,6 +1,6 @@
+import { questionLabel } from '../../components/forms/questionLabel';
 import { fieldLabel } from '../documents/wording';
 
-export const questionLabel = (t, { name }) => t([`forms.questions.${name}`, `documents.fields.${name}`]);
 export const rowLabel = (t, { paper, field }) => (paper ? fieldLabel : questionLabel)(t, field);
 export const problemText = (t, code) => t([`forms.problems.${code}`, `documents.errors.${code}`]);
 export const sectionTitle = (t, { name, paper }) =>

@@ -45,8 +45,19 @@ export const PAPERS = {
 };
 
 export const DRAFTS = {
-  shared: { phone: '+79000000001', homeAddress: 'Таджикистан, Худжанд, ул. Намуна, д. 3' },
-  patent: { office: 'ГУ МВД России по г. Москве', employerKind: 'company' },
+  shared: {
+    phone: '+79000000001',
+    birthCountry: 'TJK',
+    homeAddress: 'Таджикистан, Худжанд, ул. Намуна, д. 3',
+  },
+  arrival: { placeKind: 'home' },
+  patent: {
+    office: 'ГУ МВД России по г. Москве',
+    filedThrough: 'centre',
+    purposeChanged: 'no',
+    employerKind: 'company',
+    forAnotherRegion: 'no',
+  },
 };
 
 /** Records as they are synced. A paper or a draft that is null is left out. */
@@ -66,10 +77,23 @@ export function recordsOf({ papers, drafts } = {}) {
   ];
 }
 
-export function factsOf({ profile, cv, ...changes } = {}) {
-  const records = [{ kind: 'user', id: 'profile', body: { ...PROFILE, ...profile } }, ...recordsOf(changes)];
+/** The second edition of a paper, as a record. */
+export const renewal = (type, values) => ({
+  kind: 'document',
+  id: `${type}-2`,
+  body: documentFromValues(type, { ...PAPERS[type], ...values }),
+});
+
+/** `records` are saved over the worker's own, in their order. */
+export function factsOf({ profile, cv, records = [], ...changes } = {}) {
+  const saved = [
+    { kind: 'user', id: 'profile', body: { ...PROFILE, ...profile } },
+    ...recordsOf(changes),
+    ...records,
+  ];
+  const latest = [...new Map(saved.map((record) => [record.id, record])).values()];
   const list = (wanted) =>
-    records.filter(({ kind }) => kind === wanted).map(({ id, body }) => ({ id, ...body }));
+    latest.filter(({ kind }) => kind === wanted).map(({ id, body }) => ({ id, ...body }));
   const facts = deriveSituation(factsFromRecords(list, defaultReference, TODAY));
-  return withAnswers(facts, { drafts: list('formDraft'), cv: cv && { fields: cv } });
+  return withAnswers(facts, { drafts: list('formDraft'), cv: cv ? { fields: cv } : list('cv')[0] });
 }

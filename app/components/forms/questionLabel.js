@@ -1,0 +1,1 @@
+export const questionLabel = (t, { name }) => t([`forms.questions.${name}`, `documents.fields.${name}`]);
