@@ -5,7 +5,7 @@ import { HOSTILE_NAME, openPaperwork } from './support/paperwork.js';
 
 const NAME = 'Ҷӯраев Өмүрбек Gʻulom किरण';
 
-test('case 19: the first PDF of a fresh install, offline, shows a name in four scripts whole', async (t) => {
+test('the first PDF of a fresh install, offline, shows a name in four scripts whole', async (t) => {
   const site = await openSite(t);
   const { page, shown, press, exportPdf } = await openPaperwork(site, { serviceWorkers: 'allow' });
   await press('tab-More', 'row-Cv');
