@@ -46,7 +46,7 @@ test('documents and pages rest in the trash, come back, or are deleted for good'
   await tap(page, 'header-back', 'document-delete', 'confirm-yes');
   await shows(page, 'document-visa', 'Not added');
   await tap(page, 'document-visa');
-  await saveDocument(page, { number: '7654321' });
+  await saveDocument(page, { number: '7654321', validFrom: '01.12.2026', expiryDate: '30.11.2027' });
 
   await tap(page, 'documents-trash');
   await shows(page, 'trash-visa-1', /1234567.*Erased in 30 days.*You have a newer one/);
