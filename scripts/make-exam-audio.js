@@ -6,7 +6,7 @@ import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSyn
 import { tmpdir } from 'node:os';
 import { dirname, join, posix } from 'node:path';
 import { format, resolveConfig } from 'prettier';
-import { clips, readExamData } from './lib/examBank.js';
+import { clips, courseSounds, readExamData } from './lib/examBank.js';
 import { ROOT } from './lib/run.js';
 
 const DATA_DIR = 'app/data/exam';
@@ -27,7 +27,7 @@ const BASE64_GROUP_BYTES = 3;
 /** Short sounds go into packs, because a file for each would slow the web app's offline download. */
 const SHORT_SOUNDS = {
   words: () => readExamData('words/deck.json').map(({ word, stressed }) => ({ id: word, spoken: stressed })),
-  sounds: () => readExamData('sounds.json'),
+  sounds: courseSounds,
 };
 
 /** Returns one line as raw 16-bit mono samples. */

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_SCHEDULED } from '../../domain/reminders/index.js';
+import { useStudyReminders } from './exam/useStudyReminders';
 import { useReminderSettings } from './reminders/useReminderSettings';
 import { useGo } from './useGo';
 import { useReminderPlan } from './useReminderPlan';
@@ -22,16 +24,19 @@ export function useReminderDelivery() {
   const describe = useReminderText();
   const go = useGo();
 
+  const ofDeadlines = [...passed, ...upcoming].map(({ id, day, deadline, daysBefore }) => ({
+    id,
+    day,
+    dueDate: deadline.dueDate,
+    ...describe(deadline, Math.min(daysBefore, deadline.daysLeft)),
+  }));
+  const ofStudy = useStudyReminders(MAX_SCHEDULED - upcoming.length);
+
   // Compared as text, so that an edit which moves no reminder costs no call to the system.
   const planJson = JSON.stringify({
     today,
     channelName: t('reminders.channel'),
-    reminders: (notificationsOn ? [...passed, ...upcoming] : []).map(({ id, day, deadline, daysBefore }) => ({
-      id,
-      day,
-      dueDate: deadline.dueDate,
-      ...describe(deadline, Math.min(daysBefore, deadline.daysLeft)),
-    })),
+    reminders: notificationsOn ? [...ofDeadlines, ...ofStudy] : [],
   });
 
   useEffect(() => {

@@ -18,9 +18,6 @@ export const TOPICS = ['language', 'history', 'law'];
 export const FIRST_LEVEL = 1;
 export const EXAM_LEVEL = 2;
 
-/** Our own limit for a mock: the test centre's is not published. */
-export const PLAYS_PER_CLIP = 2;
-
 const SLOT_GROUPS = [
   { skill: 'listening', topic: 'language', slots: [1, 2, 3, 4] },
   { skill: 'reading', topic: 'language', slots: [5, 6] },
@@ -30,6 +27,7 @@ const SLOT_GROUPS = [
   { skill: 'law', topic: 'law', slots: [17, 18, 19, 20, 21, 22] },
 ];
 
+export const SKILLS = SLOT_GROUPS.map(({ skill }) => skill);
 export const SLOTS = SLOT_GROUPS.flatMap(({ slots }) => slots);
 
 /** The second task of each pair asks about the clip of the first. */
@@ -38,6 +36,10 @@ export const SHARES_CLIP_WITH = { 2: 1, 4: 3 };
 const GROUPS = new Map(SLOT_GROUPS.flatMap((group) => group.slots.map((slot) => [slot, group])));
 export const skillOf = (slot) => GROUPS.get(slot).skill;
 export const topicOf = (slot) => GROUPS.get(slot).topic;
+
+/** Task 7 is typed, task 22 is true or false, and the others have three options. */
+const GUESS_CHANCES = { 7: 0, 22: 1 / 2 };
+export const guessChance = (slot) => GUESS_CHANCES[slot] ?? 1 / 3;
 
 /** A scope is a topic or a skill. */
 export const isInScope = (slot, scope) => topicOf(slot) === scope || skillOf(slot) === scope;

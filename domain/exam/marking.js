@@ -1,6 +1,13 @@
+import { readText } from '../typing.js';
 import { EXAM_BLUEPRINT, isInScope } from './blueprint.js';
 
-export const normalizeTyped = (text) => text.normalize('NFC').trim().toLowerCase().replace(/ё/g, 'е');
+const OUTER_MARKS = /^[\s.,;:!?…«»"'“”„()।-]+|[\s.,;:!?…«»"'“”„()।-]+$/g;
+
+export const withoutStress = (text) => text.replace(/\u0301/g, '');
+
+/** Keyboards add a capital, a space or a full stop by themselves. */
+export const normalizeTyped = (text) =>
+  readText(withoutStress(text)).replace(OUTER_MARKS, '').toLowerCase().replace(/ё/g, 'е');
 
 /** Latin letters can look exactly like Cyrillic ones, and the exam does not accept them. */
 export const latinLettersIn = (text) => [...new Set(text.match(/[a-z]/gi))];

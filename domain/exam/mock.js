@@ -1,34 +1,47 @@
-import { EXAM_BLUEPRINT, SHARES_CLIP_WITH, SLOTS } from './blueprint.js';
-import { isAnswered, isRight, markExam } from './marking.js';
+import { EXAM_LEVEL, SHARES_CLIP_WITH, SLOTS } from './blueprint.js';
+import { isRight, markExam } from './marking.js';
+import { MOCK_SECONDS } from './mockClock.js';
+import { best } from './numbers.js';
 import { progressAfter } from './progress.js';
 import { shuffled, withShuffledOptions } from './shuffle.js';
 
-export const MOCK_SECONDS = EXAM_BLUEPRINT.minutes * 60;
+/** Half an exam, with every skill but typing, and reading before listening. */
+const PLACEMENT_SLOTS = [5, 8, 10, 1, 2, 3, 12, 13, 14, 17, 20, 21];
 
-/** A mock carries the Russian of its items, so it can be finished and reviewed after the bank changes. */
-const snapshotOf = ({ translations, explanation, ...russian }) => russian;
-
-/** One item a slot, the least seen first. */
-export function startMock({ id, items, progress, now, random = Math.random }) {
-  const timesSeen = (item) => progress.get(item.id)?.seen ?? 0;
+/** One exam-like item for each slot, the least seen first, and no fact twice. */
+function examLikeItems(slots, { items, progress }, random) {
   const chosen = new Map();
-  for (const slot of SLOTS) {
+  for (const slot of slots) {
     const clip = chosen.get(SHARES_CLIP_WITH[slot])?.clip;
-    const candidates = items.filter((item) => item.slot === slot && (!clip || item.clip === clip));
-    chosen.set(slot, shuffled(candidates, random).sort((a, b) => timesSeen(a) - timesSeen(b))[0]);
+    const facts = [...chosen.values()].flatMap(({ fact }) => fact ?? []);
+    const candidates = items.filter(
+      (item) =>
+        item.slot === slot &&
+        item.level === EXAM_LEVEL &&
+        (!clip || item.clip === clip) &&
+        !facts.includes(item.fact),
+    );
+    chosen.set(
+      slot,
+      best(shuffled(candidates, random), ({ id }) => -(progress.get(id)?.seen ?? 0)),
+    );
   }
+  return [...chosen.values()].map((item) => withShuffledOptions(item, random));
+}
+
+export const placementRound = (study, random = Math.random) => examLikeItems(PLACEMENT_SLOTS, study, random);
+
+/** A mock carries its items, so it can be finished and reviewed after the bank changes. */
+export function startMock({ id, items, progress, now, random = Math.random }) {
   return {
     id,
     startedAt: new Date(now).toISOString(),
     endsAt: new Date(now + MOCK_SECONDS * 1000).toISOString(),
-    tasks: [...chosen.values()].map((item) => ({ item: snapshotOf(withShuffledOptions(item, random)) })),
+    tasks: examLikeItems(SLOTS, { items, progress }, random).map((item) => ({ item })),
     position: 0,
     plays: {},
   };
 }
-
-export const secondsLeft = (mock, now) =>
-  Math.min(MOCK_SECONDS, Math.max(0, Math.ceil((Date.parse(mock.endsAt) - now) / 1000)));
 
 export const withTask = (mock, patch) => ({
   ...mock,
@@ -42,13 +55,14 @@ export function finishedRecords(mock, progress, now) {
   const times = { startedAt: mock.startedAt, finishedAt: new Date(finished).toISOString() };
   return [
     { kind: 'examAttempt', id: mock.id, body: { mode: 'mock', ...times, ...markExam(tasks), tasks } },
-    ...tasks
-      .filter(({ given }) => isAnswered(given))
-      .map(({ item, right }) => ({
-        kind: 'examProgress',
-        id: item.id,
-        body: progressAfter(progress.get(item.id), right, finished),
-      })),
+    ...mock.tasks.map(({ item, flagged }, position) => ({
+      kind: 'examProgress',
+      id: item.id,
+      body: {
+        ...progressAfter(progress.get(item.id), tasks[position], finished),
+        ...(flagged && { flagged }),
+      },
+    })),
   ];
 }
 

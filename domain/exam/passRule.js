@@ -1,4 +1,4 @@
-import { EXAM_BLUEPRINT, isInScope, slotsOf } from './blueprint.js';
+import { EXAM_BLUEPRINT, isInScope, slotsOf, TOPICS } from './blueprint.js';
 import { sum } from './numbers.js';
 
 const passMarkOf = (name) => EXAM_BLUEPRINT.parts.find((part) => part.name === name).passMark;
@@ -7,16 +7,16 @@ const WRITTEN_SLOTS = PART_SLOTS.language.filter((slot) => !isInScope(slot, 'lis
 
 /** The chance of each score, from 0 up, on tasks with these chances. */
 function scoreChances(chances) {
-  return chances.reduce(
-    (scores, chance) =>
-      [...scores, 0].map((stay, score) => stay * (1 - chance) + (scores[score - 1] ?? 0) * chance),
-    [1],
-  );
+  const scores = [1, ...chances.map(() => 0)];
+  for (const chance of chances)
+    for (let score = chances.length; score >= 0; score -= 1)
+      scores[score] = scores[score] * (1 - chance) + (score > 0 ? scores[score - 1] * chance : 0);
+  return scores;
 }
 
 const chanceOfAtLeast = (mark, scores) => sum(scores.slice(Math.max(0, mark)));
 
-/** The chance of passing the exam, and each part alone, given `chanceAt(slot)`. */
+/** The chance of passing the exam, each part alone, and each topic with its parts, given `chanceAt(slot)`. */
 export function passChances(chanceAt) {
   const scoresOn = (slots) => scoreChances(slots.map(chanceAt));
   const parts = EXAM_BLUEPRINT.parts.map(({ name, passMark }) => ({
@@ -31,5 +31,6 @@ export function passChances(chanceAt) {
       heard < passMarkOf('listening') ? 0 : chance * chanceOfAtLeast(passMarkOf('language') - heard, written),
     ),
   );
-  return { chance: language * chanceOf('history') * chanceOf('law'), parts };
+  const topics = TOPICS.map((name) => ({ name, chance: name === 'language' ? language : chanceOf(name) }));
+  return { chance: topics.reduce((product, { chance }) => product * chance, 1), parts, topics };
 }

@@ -1,38 +1,48 @@
 import { isInScope } from './blueprint.js';
-import { isDue } from './progress.js';
+import { dueTest } from './repeats.js';
 import { shuffled, withShuffledOptions } from './shuffle.js';
 
-const ROUND_LENGTH = 10;
+export const ROUND_LENGTH = 10;
 
-const MODE_FILTERS = {
-  due: isDue,
-  new: (record) => !record?.seen,
-  mistakes: (record) => record?.lastRight === false,
-  flagged: (record) => Boolean(record?.flagged),
+/** Each gives a test of progress records. */
+const MODE_TESTS = {
+  due: dueTest,
+  new: () => (record) => !record?.seen,
+  mistakes: () => (record) => record?.lastRight === false,
+  flagged: () => (record) => Boolean(record?.flagged),
 };
-export const PRACTICE_MODES = Object.keys(MODE_FILTERS);
+export const PRACTICE_MODES = Object.keys(MODE_TESTS);
 
-/** `study` is `{items, progress, now, examDate}`. Every filter that is given must hold. */
-export function matchingItems(study, { mode, scope, ids }) {
+/** Every filter that is given must hold. */
+export function matchingItems(study, { mode, scope, level, ids }) {
+  const isInMode = PRACTICE_MODES.includes(mode) ? MODE_TESTS[mode](study) : () => true;
   return study.items.filter(
-    ({ id, slot }) =>
-      (!scope || isInScope(slot, scope)) &&
-      (!ids || ids.includes(id)) &&
-      (!PRACTICE_MODES.includes(mode) || MODE_FILTERS[mode](study.progress.get(id), study)),
+    (item) =>
+      (!scope || isInScope(item.slot, scope)) &&
+      (!level || item.level === level) &&
+      (!ids || ids.includes(item.id)) &&
+      isInMode(study.progress.get(item.id)),
   );
 }
 
-/** Due items come first, then the least seen. A list of ids is practised whole. */
-export function buildRound(study, filters, random = Math.random) {
-  const rank = ({ id }) => (isDue(study.progress.get(id), study) ? -1 : (study.progress.get(id)?.seen ?? 0));
-  return shuffled(matchingItems(study, filters), random)
-    .sort((a, b) => rank(a) - rank(b))
-    .slice(0, filters.ids?.length ?? ROUND_LENGTH)
-    .map((item) => withShuffledOptions(item, random));
+/** Due ones first, then the least seen, and otherwise in the order given. */
+export function inStudyOrder(study, list) {
+  const isDue = dueTest(study);
+  const rankOf = (record) => (isDue(record) ? -1 : (record?.seen ?? 0));
+  return list
+    .map((entry) => ({ entry, rank: rankOf(study.progress.get(entry.id)) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ entry }) => entry);
 }
 
-/** How many of a scope's items were last answered right. */
-export function scopeScore(study, scope) {
-  const items = matchingItems(study, { scope });
-  return { score: items.filter(({ id }) => study.progress.get(id)?.lastRight).length, total: items.length };
-}
+/** A list of ids is practised whole. */
+export const buildRound = (study, filters, random = Math.random) =>
+  inStudyOrder(study, shuffled(matchingItems(study, filters), random))
+    .slice(0, filters.ids?.length ?? ROUND_LENGTH)
+    .map((item) => withShuffledOptions(item, random));
+
+/** How many of these items or cards were last answered right. */
+export const scoreOn = ({ progress }, list) => ({
+  score: list.filter(({ id }) => progress.get(id)?.lastRight).length,
+  total: list.length,
+});

@@ -30,7 +30,7 @@ export const recordSchemas = {
     parts: neededInMock(array(part).max(10)),
     tasks: neededInMock(array(task).max(50)),
   }),
-  // Its id is the item's.
+  // Its id is the item's or the card's.
   examProgress: object({
     card: object({
       due: instant.required(),
@@ -42,9 +42,14 @@ export const recordSchemas = {
     lastRight: boolean(),
     firstRight: boolean(),
     firstAt: instant,
+    answers: array(object({ at: instant.required(), right: boolean().required(), helped: boolean() })).max(
+      20,
+    ),
     flagged: boolean(),
   }),
   examPlan: object({
     examDate: daySchema.nullable(),
+    readsCyrillic: boolean(),
+    reminderHour: number().integer().min(1).max(23).nullable(),
   }),
 };

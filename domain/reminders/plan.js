@@ -1,7 +1,7 @@
 import { addDays } from '../calendar/index.js';
 
 /** iOS keeps this many local notifications and drops the rest without a word. */
-const MAX_SCHEDULED = 64;
+export const MAX_SCHEDULED = 64;
 export const REMINDER_HOUR = 9;
 export const LEAD_DAY_CHOICES = [30, 14, 7, 3, 1];
 

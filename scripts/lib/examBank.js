@@ -16,6 +16,17 @@ export const itemTexts = (language) =>
   Object.assign({}, ...TOPICS.map((topic) => readExamData(`texts/${language}/${topic}.json`)));
 export const clips = readExamData('clips.json');
 
+/** What the alphabet and the drills say, as `{id, spoken}`. */
+export function courseSounds() {
+  const letters = readExamData('alphabet.json').flatMap((lesson) => lesson.letters);
+  const phrases = readExamData('drills.json').flatMap(({ sets }) => sets.flat());
+  return [
+    ...letters.flatMap(({ sound, syllables }) => (sound ? { id: sound, spoken: syllables } : [])),
+    ...letters.map(({ wordSound, word }) => ({ id: wordSound, spoken: word })),
+    ...phrases.map(({ sound, russian }) => ({ id: sound, spoken: russian })),
+  ];
+}
+
 /** The Russian that an item shows, apart from its options. */
 export function shownPrompt({ passage, prompt, form }) {
   const formLines = form ? [form.title, ...form.rows.map((row) => row.filter(Boolean).join(': '))] : [];

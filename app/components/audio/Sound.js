@@ -2,35 +2,31 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { readBundled } from '../../utils/readBundled';
+import { playerPage } from './playerPage';
 
-const playerPage = (base64, rate) => `<audio src="data:audio/mpeg;base64,${base64}"></audio><script>
-const audio = document.querySelector('audio');
-const tell = (news) => () => window.ReactNativeWebView.postMessage(news);
-audio.onended = tell('ended');
-audio.onerror = tell('failed');
-audio.playbackRate = ${Number(rate)};
-audio.play().catch(tell('failed'));
-</script>`;
-
-/** Plays a bundled MP3 once, for as long as it is mounted. `onError` must keep its identity. */
-export function Sound({ file, rate, onEnd, onError }) {
+/**
+ * Plays a bundled MP3, or the bytes in `range`, once, for as long as it is mounted.
+ * `onStop` gets `ended`, `interrupted` or `failed`, and must keep its identity.
+ */
+export function Sound({ file, range, rate, onStop }) {
   const [base64, setBase64] = useState(null);
+  const fail = () => onStop('failed');
   useEffect(() => {
-    readBundled(file).then(setBase64, onError);
-  }, [file, onError]);
+    readBundled(file).then(setBase64, () => onStop('failed'));
+  }, [file, onStop]);
   if (!base64) return null;
   return (
     <View aria-hidden style={styles.unseen}>
       <WebView
         testID="sound"
         originWhitelist={['*']}
-        source={{ html: playerPage(base64, rate) }}
+        source={{ html: playerPage({ base64, range, rate }) }}
         allowsInlineMediaPlayback
         mediaPlaybackRequiresUserAction={false}
-        onMessage={({ nativeEvent }) => (nativeEvent.data === 'ended' ? onEnd() : onError())}
-        onError={onError}
-        onRenderProcessGone={onError}
-        onContentProcessDidTerminate={onError}
+        onMessage={({ nativeEvent }) => onStop(nativeEvent.data)}
+        onError={fail}
+        onRenderProcessGone={fail}
+        onContentProcessDidTerminate={fail}
       />
     </View>
   );

@@ -1,10 +1,30 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
-export function Sound({ file, rate, onEnd, onError }) {
-  const audio = useRef(null);
+async function fetchSound(file, offset, length) {
+  const pack = await (await fetch(file)).blob();
+  return URL.createObjectURL(pack.slice(offset, offset + (length ?? pack.size), 'audio/mpeg'));
+}
+
+export function Sound({ file, range: [offset, length] = [0], rate, onStop }) {
+  const [url, setUrl] = useState(null);
   useEffect(() => {
-    audio.current.playbackRate = rate;
-    audio.current.play().catch((error) => error.name !== 'AbortError' && onError());
-  }, [file, rate, onError]);
-  return <audio ref={audio} src={file} onEnded={onEnd} onError={onError} />;
+    const fetching = fetchSound(file, offset, length);
+    fetching.then(setUrl, () => onStop('failed'));
+    return () => void fetching.then(URL.revokeObjectURL, () => {});
+  }, [file, offset, length, onStop]);
+  if (!url) return null;
+
+  function start({ target: audio }) {
+    audio.playbackRate = rate;
+    audio.play().catch((error) => error.name !== 'AbortError' && onStop('failed'));
+  }
+  return (
+    <audio
+      src={url}
+      onLoadStart={start}
+      onPause={({ target }) => target.ended || onStop('interrupted')}
+      onEnded={() => onStop('ended')}
+      onError={() => onStop('failed')}
+    />
+  );
 }

@@ -21,12 +21,13 @@ import slot20 from './bank/slot-20.json';
 import slot21 from './bank/slot-21.json';
 import slot22 from './bank/slot-22.json';
 import clips from './clips.json';
-import history from './lessons/history.json';
-import instructions from './lessons/instructions.json';
-import law from './lessons/law.json';
 
-export { CLIP_FILES } from './audio';
+export { default as ALPHABET } from './alphabet.json';
+export { default as DRILLS } from './drills.json';
+export { default as FACTS } from './facts.json';
+export { default as LESSONS } from './lessons.json';
 export { default as PICTURES } from './pictures.json';
+export { default as DECK } from './words/deck.json';
 
 export const ITEMS = [
   slot01,
@@ -53,4 +54,3 @@ export const ITEMS = [
   slot22,
 ].flat();
 export const CLIP_LINES = Object.fromEntries(clips.map(({ id, lines }) => [id, lines]));
-export const LESSONS = { instructions, history, law };

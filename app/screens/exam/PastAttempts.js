@@ -23,7 +23,7 @@ function AttemptRow({ attempt }) {
     return (
       <ListRow
         testID="attempt-practice"
-        title={topic ? `${t('exam.practice')}: ${t(`exam.parts.${topic}`)}` : t('exam.practice')}
+        title={t(topic ? `exam.parts.${topic}` : 'exam.practice')}
         subtitle={subtitle}
       />
     );

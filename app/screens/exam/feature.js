@@ -1,6 +1,6 @@
+import { RUNNING_MOCK } from '../../hooks/exam/localKeys';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { createOnDemand } from '../createOnDemand';
-import { RUNNING_MOCK } from './mock/storageKey';
 
 // A chunk of its own, since it holds the question bank.
 const { onDemand } = createOnDemand(() => import('./screens'));
@@ -33,6 +33,12 @@ export default {
       path: 'exam/lessons',
       titleKey: 'exam.lessons',
       screen: onDemand('LessonsScreen'),
+    },
+    {
+      name: 'ExamAlphabet',
+      path: 'exam/alphabet',
+      titleKey: 'exam.parts.alphabet',
+      screen: onDemand('AlphabetScreen'),
     },
   ],
   Companion,

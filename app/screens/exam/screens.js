@@ -1,3 +1,4 @@
+export { AlphabetScreen } from './AlphabetScreen';
 export { PastAttempts } from './PastAttempts';
 export { LessonsScreen } from './LessonsScreen';
 export { MockScreen } from './mock/MockScreen';

@@ -12,6 +12,7 @@ export const securityHeaders = ({ sentryOrigin }) =>
       styleSrc: [SELF, "'unsafe-inline'"],
       workerSrc: [SELF, 'blob:'],
       imgSrc: [SELF, 'blob:', 'data:'],
+      mediaSrc: ['blob:'],
       connectSrc: [SELF, 'blob:', 'data:', ...(sentryOrigin ? [sentryOrigin] : [])],
       objectSrc: [NONE],
       baseUri: [NONE],

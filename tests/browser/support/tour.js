@@ -64,6 +64,9 @@ async function sitMock({ open, tap, see, check, checkDialog }) {
   await tap('mock-grid');
   await checkDialog('mock-grid');
   await tap('mock-grid', 'mock-finish');
+  await see('hand-in');
+  await check('mock-hand-in');
+  await tap('hand-in');
   await see('mock-result');
   await check('mock-result');
   await tap('cell-6');
@@ -133,9 +136,11 @@ export const VISITS = {
     await tap('shown-viewer-close');
   },
   Trash: plain('/trash', 'trash-visa-1'),
+  Conflicts: plain('/versions', 'conflicts-screen'),
   DocumentsPdf: plain('/pdf', 'pdf-screen'),
   Export: plain('/settings/export', 'export-screen'),
   Import: plain('/settings/import', 'import-screen'),
+  ExamAlphabet: plain('/exam/alphabet', 'alphabet'),
   async ExamLessons({ page, open, check }) {
     await open('/exam/lessons', /^lesson-/);
     await page

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
-import { MOCK_SECONDS } from '../../../../domain/exam/mock.js';
+import { MOCK_SECONDS } from '../../../../domain/exam/mockClock.js';
 import { Stack, Text } from '../../../components/kit';
+import { useSecondsLeft } from '../../../hooks/exam/useRunningMock';
 import { useColors } from '../../../hooks/useColors';
 import { minutesAndSeconds } from '../../../utils/minutesAndSeconds';
-import { useSecondsLeft } from './useRunningMock';
 
 const HURRY_MINUTES = 5;
 

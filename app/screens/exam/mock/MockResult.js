@@ -1,26 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentEdition } from '../../../../domain/exam/mock.js';
-import {
-  Card,
-  Dialog,
-  Icon,
-  PillButton,
-  Row,
-  Scroller,
-  Stack,
-  TAKES_FOCUS,
-  Text,
-} from '../../../components/kit';
+import { ranOutOfTime } from '../../../../domain/exam/mockClock.js';
+import { Card, Dialog, Icon, PillButton, Row, Stack, TAKES_FOCUS, Text } from '../../../components/kit';
 import { ITEMS } from '../../../data/exam';
+import { UNSEEN_RESULT } from '../../../hooks/exam/localKeys';
+import { useAttempt } from '../../../hooks/useAttempt';
 import { useGo } from '../../../hooks/useGo';
+import { useLocalValue } from '../../../hooks/useLocalValue';
 import { Page } from '../../../templates/Page';
 import { isTextLarge } from '../../../theme/typeScale';
-import { Feedback, Transcript, verdictKey } from '../task/Feedback';
-import { Task } from '../task/Task';
+import { lookOf, verdictKey } from '../task/Feedback';
+import { WithExamTexts } from '../WithExamTexts';
 import { TaskGrid } from './TaskGrid';
-
-const lookOf = (isGood) => (isGood ? { tone: 'brand', icon: 'check' } : { tone: 'danger', icon: 'close' });
+import { TaskReview } from './TaskReview';
 
 function PartScore({ part }) {
   const { t } = useTranslation();
@@ -42,23 +35,15 @@ function PartScore({ part }) {
   );
 }
 
-function TaskReview({ task: { item: saved, given, right } }) {
-  const item = { ...saved, isRetired: !currentEdition(saved, ITEMS) };
-  return (
-    <Scroller>
-      <Stack gap="$md">
-        <Feedback {...{ item, given, right }} />
-        <Task item={item} given={given ?? undefined} isMarked />
-        <Transcript clip={item.clip} />
-      </Stack>
-    </Scroller>
-  );
-}
-
 export function MockResult({ attempt }) {
   const { t } = useTranslation();
   const go = useGo();
   const [reviewed, setReviewed] = useState(null);
+  const [unseenId, setUnseenId] = useLocalValue(UNSEEN_RESULT);
+  const [tryTo] = useAttempt();
+  useEffect(() => {
+    if (unseenId === attempt.id) tryTo(() => setUnseenId(null));
+  }, [unseenId, attempt.id, setUnseenId, tryTo]);
   const { passed, parts, tasks } = attempt;
   const { tone } = lookOf(passed);
   const missed = parts
@@ -86,6 +71,7 @@ export function MockResult({ attempt }) {
         <Text variant="label" role="status">
           {t('exam.score', attempt)}
         </Text>
+        {ranOutOfTime(attempt) ? <Text>{t('exam.timeIsUp')}</Text> : null}
         <Text>{passed ? t('exam.onlyAMock') : t('exam.missed', { parts: missed.join(', ') })}</Text>
       </Card>
       <Card gap={12}>
@@ -104,7 +90,9 @@ export function MockResult({ attempt }) {
           title={t('exam.taskOf', { number: reviewed + 1, total: tasks.length })}
           onClose={() => setReviewed(null)}
         >
-          <TaskReview key={reviewed} task={tasks[reviewed]} />
+          <WithExamTexts>
+            <TaskReview key={reviewed} task={tasks[reviewed]} />
+          </WithExamTexts>
           {reviewed + 1 < tasks.length ? (
             <PillButton
               variant="outline"

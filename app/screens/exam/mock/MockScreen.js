@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PillButton } from '../../../components/kit';
+import { useRunningMock } from '../../../hooks/exam/useRunningMock';
 import { useGo } from '../../../hooks/useGo';
 import { useRecord } from '../../../hooks/useRecord';
 import { Page } from '../../../templates/Page';
 import { MockResult } from './MockResult';
 import { MockSitting } from './MockSitting';
-import { useRunningMock } from './useRunningMock';
 
 /** One address shows a mock while it runs and its result afterwards. */
 export function MockScreen({ route: { params } }) {

@@ -1,39 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLAYS_PER_CLIP } from '../../../../domain/exam/blueprint.js';
-import { isAnswered } from '../../../../domain/exam/marking.js';
 import { withTask } from '../../../../domain/exam/mock.js';
-import {
-  Dialog,
-  IconButton,
-  Notice,
-  PillButton,
-  Row,
-  Scroller,
-  Stack,
-  TAKES_FOCUS,
-  Text,
-} from '../../../components/kit';
+import { IconButton, PillButton, Row, Stack, TAKES_FOCUS, Text } from '../../../components/kit';
 import { Page } from '../../../templates/Page';
 import { FlagButton } from '../task/FlagButton';
 import { Task } from '../task/Task';
 import { Countdown } from './Countdown';
-import { TaskGrid } from './TaskGrid';
-
-function cellOf({ given, flagged }, t) {
-  const description = t(isAnswered(given) ? 'exam.answered' : 'exam.noAnswer');
-  if (flagged)
-    return { tone: 'warning', icon: 'flag', description: `${description}. ${t('exam.modes.flagged')}` };
-  return isAnswered(given) ? { tone: 'brand', icon: 'check', description } : { tone: 'muted', description };
-}
+import { TaskList } from './TaskList';
 
 export function MockSitting({ mock, store, finish }) {
   const { t } = useTranslation();
   const [showsGrid, setShowsGrid] = useState(false);
   const { tasks, position, plays } = mock;
   const { item, given, flagged } = tasks[position];
-  const played = plays[item.clip] ?? 0;
-  const unanswered = tasks.filter((task) => !isAnswered(task.given)).length;
+  const examRules = {
+    isHeard: plays[item.clip] > 0,
+    onHeard: () => store({ ...mock, plays: { ...plays, [item.clip]: 1 } }),
+  };
 
   function moveTo(next) {
     setShowsGrid(false);
@@ -79,33 +62,11 @@ export function MockSitting({ mock, store, finish }) {
           item={item}
           given={given}
           onAnswer={(answer) => store(withTask(mock, { given: answer }))}
-          examRules={{
-            playsLeft: PLAYS_PER_CLIP - played,
-            onPlay: () => store({ ...mock, plays: { ...plays, [item.clip]: played + 1 } }),
-          }}
+          player={{ examRules }}
         />
       </Page>
       {showsGrid ? (
-        <Dialog title={t('exam.allTasks')} onClose={() => setShowsGrid(false)}>
-          <Scroller>
-            <Stack gap={12}>
-              <TaskGrid cells={tasks.map((task) => cellOf(task, t))} current={position} onPick={moveTo} />
-              {unanswered > 0 ? (
-                <Notice
-                  testID="unanswered"
-                  tone="warning"
-                  text={t('exam.unanswered', { tasks: unanswered })}
-                />
-              ) : null}
-            </Stack>
-          </Scroller>
-          <PillButton
-            testID="mock-finish"
-            variant={unanswered > 0 ? 'danger' : 'primary'}
-            label={t('exam.finish')}
-            onPress={finish}
-          />
-        </Dialog>
+        <TaskList mock={mock} onPick={moveTo} onHandIn={finish} onClose={() => setShowsGrid(false)} />
       ) : null}
     </>
   );

@@ -1,78 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EXAM_BLUEPRINT, TOPICS } from '../../../../domain/exam/blueprint.js';
-import { matchingItems, PRACTICE_MODES, scopeScore } from '../../../../domain/exam/practice.js';
-import { Card, FoldingSection, ListRow, Text } from '../../../components/kit';
-import { useFacts } from '../../../hooks/useFacts';
+import { EXAM_BLUEPRINT } from '../../../../domain/exam/blueprint.js';
+import { forecastExam } from '../../../../domain/exam/forecast.js';
+import { Card, FoldingSection, ListRow, Notice, Text } from '../../../components/kit';
+import { useStudy } from '../../../hooks/exam/useStudy';
 import { useGo } from '../../../hooks/useGo';
+import { useSituation } from '../../../hooks/useSituation';
 import { Deferred } from '../../../templates/Deferred';
 import { Page } from '../../../templates/Page';
-import { useStudy } from '../useStudy';
+import { preloadExamTexts } from '../WithExamTexts';
+import { BasicsMenu } from './BasicsMenu';
 import { ExamDate } from './ExamDate';
+import { ForecastCard } from './ForecastCard';
 import { MockCard } from './MockCard';
-import { ReadinessEstimate } from './ReadinessEstimate';
+import { PracticeMenu } from './PracticeMenu';
+import { StudyReminder } from './StudyReminder';
+import { TodayCard } from './TodayCard';
+import { UnseenResult } from './UnseenResult';
 
-const LANGUAGE_SKILLS = ['listening', 'reading', 'writing', 'grammar'];
-const ICONS = {
-  language: 'language',
-  history: 'building',
-  law: 'shield',
-  due: 'clock',
-  new: 'plus',
-  mistakes: 'undo',
-  flagged: 'flag',
-};
+function TextsPreloader() {
+  const { language } = useTranslation().i18n;
+  useEffect(() => void preloadExamTexts(language), [language]);
+  return null;
+}
 
-export function ExamScreen() {
+const Overview = memo(function Overview({ study }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { profile } = useFacts();
-  const study = useStudy();
-
-  const scopeRow = (scope) => (
-    <ListRow
-      key={scope}
-      testID={`practice-${scope}`}
-      icon={ICONS[scope]}
-      title={t(`exam.parts.${scope}`)}
-      subtitle={t('exam.score', scopeScore(study, scope))}
-      onPress={() => go('ExamPractice', { scope })}
-    />
-  );
-  const modeRow = (mode) => (
-    <ListRow
-      key={mode}
-      testID={`practice-${mode}`}
-      icon={ICONS[mode]}
-      title={t(`exam.modes.${mode}`)}
-      subtitle={t('exam.taskCount', { tasks: matchingItems(study, { mode }).length })}
-      onPress={() => go('ExamPractice', { mode })}
-    />
-  );
+  const { status } = useSituation().profile;
+  const forecast = useMemo(() => forecastExam(study), [study]);
   return (
     <Page title={t('common.tabs.Exam')} subtitle={t('exam.format', EXAM_BLUEPRINT)}>
-      <ReadinessEstimate study={study} />
-      <MockCard study={study} />
-      <Text variant="subheading">{t('exam.practice')}</Text>
+      {status === 'eaeu' ? <Notice testID="exam-not-needed" tone="brand" text={t('exam.notNeeded')} /> : null}
+      <UnseenResult />
+      {status === 'eaeu' ? null : <TodayCard {...{ study, forecast }} />}
+      <ForecastCard forecast={forecast} />
       <Deferred>
-        <Card>{TOPICS.map(scopeRow)}</Card>
-        <FoldingSection testID="by-task-type" title={t('exam.byTaskType')}>
-          {LANGUAGE_SKILLS.map(scopeRow)}
-        </FoldingSection>
-        <Card>{PRACTICE_MODES.map(modeRow)}</Card>
+        <MockCard study={study} />
+        <PracticeMenu {...{ study, forecast }} />
+        <BasicsMenu study={study} />
         <Card>
-          <ListRow
-            testID="exam-lessons"
-            icon="exam"
-            title={t('exam.lessons')}
-            onPress={() => go('ExamLessons')}
-          />
           <ListRow
             testID="exam-history"
             icon="calendar"
             title={t('exam.results')}
             onPress={() => go('ExamHistory')}
           />
-          {profile.status === 'patent' ? (
+          {status === 'patent' ? (
             <ListRow
               testID="exam-step"
               icon="path"
@@ -82,7 +57,8 @@ export function ExamScreen() {
           ) : null}
         </Card>
         <Card>
-          <ExamDate examDate={study.examDate} />
+          <ExamDate />
+          <StudyReminder />
         </Card>
         <FoldingSection title={t('exam.toPass')}>
           {EXAM_BLUEPRINT.parts.map((part) => (
@@ -97,7 +73,16 @@ export function ExamScreen() {
           variant="caption"
           tone="muted"
         >{`${t('exam.unofficial')} ${t('exam.source', EXAM_BLUEPRINT)}`}</Text>
+        <TextsPreloader />
       </Deferred>
     </Page>
   );
+});
+
+/** Under a round the overview is out of sight, and is not worked out again after each answer. */
+export function ExamScreen() {
+  const study = useStudy();
+  const [shown, setShown] = useState(study);
+  if (useIsFocused() && shown !== study) setShown(study);
+  return <Overview study={shown} />;
 }

@@ -1,24 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
-import { startMock } from '../../../../domain/exam/mock.js';
 import { Card, PillButton, Row, Text } from '../../../components/kit';
-import { useGo } from '../../../hooks/useGo';
+import { useOpenMock } from '../../../hooks/exam/useOpenMock';
+import { useRunningMock } from '../../../hooks/exam/useRunningMock';
 import { Countdown } from '../mock/Countdown';
-import { useRunningMock } from '../mock/useRunningMock';
 
 export function MockCard({ study }) {
   const { t } = useTranslation();
-  const go = useGo();
-  const { mock, store } = useRunningMock();
+  const open = useOpenMock(study);
+  const { mock } = useRunningMock();
   // Under the mock itself, a second countdown would be drawn every second for no one.
   const isInSight = useIsFocused();
-
-  function open() {
-    const id = mock?.id ?? uuid();
-    if (!mock) store(startMock({ ...study, id, now: Date.now() }));
-    go('ExamMock', { id });
-  }
   return (
     <Card>
       <Row>

@@ -1,63 +1,81 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { buildRound } from '../../../../domain/exam/practice.js';
-import { Card, EmptyState, PillButton, Ring, TAKES_FOCUS, Text } from '../../../components/kit';
+import { withShuffledOptions } from '../../../../domain/exam/shuffle.js';
+import { EmptyState, PillButton } from '../../../components/kit';
+import { useExamTexts } from '../../../hooks/exam/useExamTexts';
+import { useStudy } from '../../../hooks/exam/useStudy';
+import { useAttempt } from '../../../hooks/useAttempt';
 import { useGo } from '../../../hooks/useGo';
+import { useRecordWriter } from '../../../hooks/useRecordWriter';
 import { Page } from '../../../templates/Page';
-import { useStudy } from '../useStudy';
-import { PracticeRound } from './PracticeRound';
+import { WithExamTexts } from '../WithExamTexts';
+import { PracticeTurn } from './PracticeTurn';
+import { RoundResult } from './RoundResult';
+import { roundFor } from './rounds';
 
-/** Params: `mode`, `scope`, or `ids` joined by commas. */
-export function PracticeScreen({ route }) {
-  const { t } = useTranslation();
+const started = (round) => ({ ...round, id: uuid(), startedAt: new Date().toISOString(), outcomes: [] });
+
+function Practice({ params }) {
+  const { t, i18n } = useTranslation();
   const go = useGo();
-  const study = useStudy();
-  const { mode, scope, ids } = route.params ?? {};
-  const newRound = () => ({
-    id: uuid(),
-    topic: scope,
-    startedAt: new Date().toISOString(),
-    items: buildRound(study, { mode, scope, ids: ids?.split(',') }),
-  });
+  const learner = { study: useStudy(), texts: useExamTexts(), language: i18n.language };
+  const { save } = useRecordWriter();
+  const [attempt] = useAttempt();
+  const newRound = () => started(roundFor(params, learner));
   const [round, setRound] = useState(newRound);
-  const [result, setResult] = useState(null);
-  const leave = (
-    <PillButton
-      testID="practice-leave"
-      variant="outline"
-      label={t('common.done')}
-      onPress={() => go('Exam')}
-    />
-  );
+  const { id, topic, startedAt, items, outcomes } = round;
+  const total = items.length;
+  const isPlacement = topic === 'placement';
+  const leave = () => go('Exam');
 
-  if (round.items.length === 0)
+  async function next(right) {
+    const all = [...outcomes, right];
+    if (all.length === total) {
+      const times = { startedAt, finishedAt: new Date().toISOString() };
+      const result = { mode: 'practice', topic, score: all.filter(Boolean).length, total, ...times };
+      if (!(await attempt(() => save('examAttempt', id, result)))) return;
+    }
+    setRound({ ...round, outcomes: all });
+  }
+
+  if (total === 0)
     return (
       <Page>
         <EmptyState icon="check" text={t('exam.nothingToPractise')}>
-          {leave}
+          <PillButton testID="practice-leave" variant="outline" label={t('common.done')} onPress={leave} />
         </EmptyState>
       </Page>
     );
-  if (!result) return <PracticeRound key={round.id} round={round} onFinished={setResult} />;
+  const item = items[outcomes.length];
+  if (item)
+    return (
+      <PracticeTurn
+        key={item.id}
+        {...{ item, total }}
+        number={outcomes.length + 1}
+        givesHints={!isPlacement}
+        onNext={next}
+      />
+    );
 
-  function again() {
-    setRound(newRound());
-    setResult(null);
-  }
+  const mistakes = items.filter((_, index) => !outcomes[index]);
+  const repeat = () =>
+    setRound(started({ items: mistakes.map((each) => withShuffledOptions(each, Math.random)) }));
   return (
-    <Page>
-      <Card alignItems="center">
-        <Ring percent={Math.round((100 * result.score) / result.total)} label={t('exam.score', result)} />
-        <Text testID="round-score" variant="heading" role="status" {...TAKES_FOCUS}>
-          {t('exam.score', result)}
-        </Text>
-        <Text tone="muted" textAlign="center">
-          {t('exam.roundDone')}
-        </Text>
-      </Card>
-      <PillButton testID="practice-again" label={t('exam.anotherRound')} onPress={again} />
-      {leave}
-    </Page>
+    <RoundResult
+      {...{ total, mistakes }}
+      onRepeatMistakes={repeat}
+      onAgain={params.step === 'placement' ? undefined : () => setRound(newRound())}
+      onLeave={leave}
+    />
+  );
+}
+
+export function PracticeScreen({ route: { params = {} } }) {
+  return (
+    <WithExamTexts>
+      <Practice params={params} />
+    </WithExamTexts>
   );
 }

@@ -1,33 +1,37 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Sound } from '../../../components/audio/Sound';
 import { Notice, PillButton, Row, Stack, Text } from '../../../components/kit';
-import { CLIP_FILES } from '../../../data/exam';
+import { usePlayback } from '../../../hooks/exam/usePlayback';
 
 const SLOW_RATE = 0.75;
 
-/** With `playsLeft` it keeps exam rules: one speed, no stopping, and `onPlay` counts each play. A retry after a failure is free. */
-export function ClipPlayer({ clip, playsLeft, onPlay }) {
+/** `examRules` is `{isHeard, onHeard}`: one play at one speed, which counts once it is heard to its end. */
+export function ClipPlayer({ sound, startsAtOnce, examRules, onSlowed }) {
   const { t } = useTranslation();
-  const [{ rate, failed }, setPlayback] = useState({});
-  const fail = useCallback(() => setPlayback({ failed: true }), []);
-  const stop = () => setPlayback({});
-  const isLimited = playsLeft !== undefined;
-  function play(speed) {
-    onPlay?.();
-    setPlayback({ rate: speed });
+  const [outcome, setOutcome] = useState(null);
+  const { isPlaying, play, stop, player } = usePlayback(sound, {
+    startsAtOnce,
+    onStop(how) {
+      setOutcome(how);
+      if (how === 'ended') examRules?.onHeard();
+    },
+  });
+  function start(rate) {
+    setOutcome(null);
+    if (rate === SLOW_RATE) onSlowed?.();
+    play(rate);
   }
   return (
     <Stack gap="$xs">
-      <Row gap="$sm" flexWrap="wrap">
-        {rate ? (
+      <Row columnGap="$sm" flexWrap="wrap">
+        {isPlaying ? (
           <PillButton
             testID="clip-playing"
             variant="outline"
-            icon={isLimited ? 'sound' : 'close'}
-            label={t(isLimited ? 'exam.playing' : 'exam.stop')}
-            disabled={isLimited}
+            icon={examRules ? 'sound' : 'close'}
+            label={t(examRules ? 'exam.playing' : 'exam.stop')}
+            disabled={Boolean(examRules)}
             onPress={stop}
           />
         ) : (
@@ -36,21 +40,21 @@ export function ClipPlayer({ clip, playsLeft, onPlay }) {
             variant="outline"
             icon="sound"
             label={t('exam.play')}
-            disabled={playsLeft === 0 && !failed}
-            onPress={() => (failed ? setPlayback({ rate: 1 }) : play(1))}
+            disabled={examRules?.isHeard}
+            onPress={() => start(1)}
           />
         )}
-        {rate || isLimited ? null : (
+        {isPlaying || examRules ? null : (
           <PillButton
             testID="clip-slow"
             variant="ghost"
             label={t('exam.slower')}
-            onPress={() => play(SLOW_RATE)}
+            onPress={() => start(SLOW_RATE)}
           />
         )}
-        {isLimited ? (
-          <Text testID="plays-left" variant="caption" tone="muted">
-            {t('exam.playsLeft', { plays: playsLeft })}
+        {examRules ? (
+          <Text testID="clip-rule" variant="caption" tone="muted">
+            {t(examRules.isHeard ? 'exam.alreadyHeard' : 'exam.playsOnce')}
           </Text>
         ) : null}
       </Row>
@@ -59,8 +63,11 @@ export function ClipPlayer({ clip, playsLeft, onPlay }) {
           {t('exam.silentSwitch')}
         </Text>
       ) : null}
-      {failed ? <Notice tone="danger" text={t('exam.soundFailed')} /> : null}
-      {rate ? <Sound file={CLIP_FILES[clip]} rate={rate} onEnd={stop} onError={fail} /> : null}
+      {outcome === 'failed' ? <Notice tone="danger" text={t('exam.soundFailed')} /> : null}
+      {outcome === 'interrupted' ? (
+        <Notice testID="clip-interrupted" tone="warning" isAlert text={t('exam.interrupted')} />
+      ) : null}
+      {player}
     </Stack>
   );
 }

@@ -1,62 +1,60 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, PillButton, Stack, Text } from '../../../components/kit';
-import { CLIP_FILES } from '../../../data/exam';
-import { useExamTexts } from '../../../hooks/exam/useExamTexts';
+import { Card, Stack } from '../../../components/kit';
+import { CLIP_LINES } from '../../../data/exam';
+import { Revealed } from '../../../templates/Revealed';
 import { ClipPlayer } from './ClipPlayer';
+import { FormTable } from './FormTable';
 import { instructionOf, RUSSIAN_INSTRUCTIONS } from './instructions';
 import { Options } from './Options';
+import { RussianText } from './RussianText';
 import { TypedAnswer } from './TypedAnswer';
 
-/** One item, in Russian. `examRules` (the clip's play limit) marks a mock, which offers no translation. */
-export function Task({ item, given, isMarked, onAnswer, examRules }) {
-  const { t, i18n } = useTranslation();
-  const [isTranslated, setTranslated] = useState(false);
+/** In letters. A statute's sentence in heading type would fill a small phone. */
+const LONG_PROMPT = 70;
+
+/** One item, in Russian, and under each part its `translation` if one is given. `player` goes to the clip. */
+export function Task({ item, given, isMarked, onAnswer, translation, player, showsQuestion }) {
+  const { t } = useTranslation();
   const instruction = instructionOf(item);
-  const texts = useExamTexts();
-  const translation = isTranslated ? texts?.items[item.id] : undefined;
   const trueFalse = { true: t('exam.true'), false: t('exam.false') };
   return (
     <Stack testID={`task-${item.id}`} gap={12}>
       <Card>
-        <Text variant="caption" tone="muted" lang="ru">
+        <RussianText
+          variant="caption"
+          tone="muted"
+          translation={translation && t(`exam.instructions.${instruction}`)}
+        >
           {RUSSIAN_INSTRUCTIONS[instruction]}
-        </Text>
-        {isTranslated ? (
-          <Text variant="caption" tone="link">
-            {t(`exam.instructions.${instruction}`)}
-          </Text>
-        ) : null}
-        {CLIP_FILES[item.clip] ? <ClipPlayer clip={item.clip} {...examRules} /> : null}
+        </RussianText>
+        {CLIP_LINES[item.clip] ? <ClipPlayer key={item.clip} sound={item.clip} {...player} /> : null}
         {item.passage ? (
-          <Text lang="ru" variant="large" backgroundColor="$page" borderRadius="$input" padding={12}>
-            {item.passage}
-          </Text>
+          <Stack backgroundColor="$page" borderRadius="$input" padding={12}>
+            <RussianText testID="task-passage" variant="large" translation={translation?.passage}>
+              {item.passage}
+            </RussianText>
+          </Stack>
         ) : null}
-        <Text testID="task-prompt" variant="subheading" lang="ru">
-          {item.prompt}
-        </Text>
-        {translation?.prompt ? (
-          <Text testID="task-translation" tone="link">
-            {translation.prompt}
-          </Text>
-        ) : null}
+        <Stack>
+          {showsQuestion ? <Revealed /> : null}
+          <RussianText
+            testID="task-prompt"
+            role="heading"
+            variant={item.prompt.length > LONG_PROMPT ? 'label' : 'subheading'}
+            translation={translation?.prompt}
+          >
+            {item.prompt.replace(' …', '\u00a0…')}
+          </RussianText>
+        </Stack>
+        {item.form ? <FormTable form={item.form} translation={translation?.form} given={given} /> : null}
       </Card>
       {item.kind === 'typed' ? (
         <TypedAnswer {...{ given, isMarked, onAnswer }} />
       ) : (
         <Options
           {...{ item, given, isMarked, onAnswer }}
-          translations={isTranslated ? { ...trueFalse, ...translation?.options } : undefined}
-        />
-      )}
-      {examRules || isTranslated || i18n.language === 'ru' ? null : (
-        <PillButton
-          testID="translate"
-          variant="ghost"
-          icon="language"
-          label={t('exam.translate')}
-          onPress={() => setTranslated(true)}
+          label={item.prompt}
+          translations={translation && { ...translation.options, ...trueFalse }}
         />
       )}
     </Stack>

@@ -1,5 +1,6 @@
+import course from './course.json';
 import history from './history.json';
 import language from './language.json';
 import law from './law.json';
 
-export default { items: { ...language, ...history, ...law }, clips: {}, words: {} };
+export default { items: { ...language, ...history, ...law }, clips: {}, words: {}, lessons: {}, course };

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { lemmaFinder } from '../../../domain/exam/glossary.js';
+import { TEXT_LOADERS } from '../../data/exam/texts';
+import { ExamTextsContext } from '../../hooks/exam/useExamTexts';
+import { rememberLast } from '../../utils/rememberLast';
+import { createOnDemand } from '../createOnDemand';
+
+async function loadProvider(language) {
+  const [own, forms] = await Promise.all([
+    TEXT_LOADERS[language](),
+    import('../../data/exam/words/wordForms'),
+  ]);
+  const texts = { ...own.default, lemmaOf: lemmaFinder(forms.default) };
+  return { Provider: ({ children }) => <ExamTextsContext value={texts}>{children}</ExamTextsContext> };
+}
+
+const textsIn = rememberLast((language) => {
+  const { onDemand, load } = createOnDemand(() => loadProvider(language));
+  return { Provider: onDemand('Provider'), load };
+});
+
+/** Ahead of the first task. If this fails, the screen that needs the texts asks again and reports. */
+export const preloadExamTexts = (language) =>
+  textsIn(language)
+    .load()
+    .catch(() => {});
+
+/** Shows its children once the bank's texts in the worker's language are loaded. */
+export function WithExamTexts({ children }) {
+  const { Provider } = textsIn(useTranslation().i18n.language);
+  return <Provider>{children}</Provider>;
+}
