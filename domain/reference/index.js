@@ -6,6 +6,7 @@ import fees from './tables/fees.json' with { type: 'json' };
 import regions from './tables/regions.json' with { type: 'json' };
 import sources from './tables/sources.json' with { type: 'json' };
 import stayLimits from './tables/stayLimits.json' with { type: 'json' };
+import treasury from './tables/treasury.json' with { type: 'json' };
 
 /** The tables bundled with the app. Raise `version` with every change: the higher version wins. */
 export const defaultReference = {
@@ -17,5 +18,6 @@ export const defaultReference = {
   regions,
   clinics,
   fees,
+  treasury,
   sources,
 };

@@ -136,6 +136,29 @@ const fee = closed({
   sourceDate: text,
 });
 
+const digits = (count) => text.matches(new RegExp(`^\\d{${count}}$`), `\${path} must be ${count} digits`);
+// The bank QR has these limits, and a bar would end the value there.
+const codeText = (max) => text.max(max).matches(/^[^|]*$/, '${path} must not contain "|"');
+
+/** Where the patent advance goes. The keys of `details` are those of GOST R 56042-2014. */
+const treasuryDetails = closed({
+  ...dated,
+  details: closed({
+    Name: codeText(160),
+    PayeeINN: digits(10),
+    KPP: digits(9),
+    BankName: codeText(160),
+    BIC: digits(9),
+    CorrespAcc: digits(20),
+    PersonalAcc: digits(20),
+    CBC: digits(20),
+    DrawerStatus: digits(2),
+    Purpose: codeText(210),
+  }),
+  source: text,
+  checkedOn: day,
+});
+
 function clinicsHaveRegions(reference, context) {
   const { regions, clinics } = reference ?? {};
   if (!Array.isArray(regions) || !Array.isArray(clinics)) return true;
@@ -156,6 +179,7 @@ export const referenceSchema = closed({
   regions: table(region, 'code').min(1),
   clinics: table(clinic, 'id'),
   fees: table(fee, 'id'),
+  treasury: table(treasuryDetails, 'from').min(1),
   sources: closed({ rules: text, calendar: text, regions: text, clinics: text }),
 })
   .test(clinicsHaveRegions)

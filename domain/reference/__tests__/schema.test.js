@@ -28,6 +28,8 @@ const MISTAKES = [
   ['a repeated region', (tables) => tables.regions.push(tables.regions[0]), /repeats/],
   ['a clinic in no region', (tables) => (tables.clinics[0].region = '00'), /clinics\[0\]\.region/],
   ['a window shorter than its limit', (tables) => (tables.stayLimits[2].window = 60), /window/],
+  ['a short account number', (tables) => (tables.treasury[0].details.PersonalAcc = '0310'), /20 digits/],
+  ['a bar in the payee', (tables) => (tables.treasury[0].details.Name = 'ФНС|Sum=1'), /details\.Name/],
   ['a missing table', (tables) => delete tables.calendar, /calendar/],
 ];
 
