@@ -1,10 +1,11 @@
-const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
+const { AndroidConfig, withEntitlementsPlist } = require('expo/config-plugins');
 
 // The template and the libraries ask for these, and the app uses none.
 const UNUSED = [
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
   // expo-secure-store's fingerprint prompt
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
@@ -27,16 +28,6 @@ const UNUSED = [
   'me.everything.badger.permission.BADGE_COUNT_READ',
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
-const STORAGE = 'android.permission.WRITE_EXTERNAL_STORAGE';
-
-/** Up to Android 9, expo-image-picker refuses to open the camera without this permission. */
-function limitStorageToAndroid9(config) {
-  const { manifest } = config.modResults;
-  const others = manifest['uses-permission'].filter(({ $ }) => $['android:name'] !== STORAGE);
-  const limit = { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' };
-  manifest['uses-permission'] = [...others, { $: { 'android:name': STORAGE, ...limit } }];
-  return config;
-}
 
 /** Reminders are local, and a build that claims push needs a provisioning profile for it. */
 function dropPush(config) {
@@ -46,10 +37,4 @@ function dropPush(config) {
 
 /** Changes run last to first, so app.json must list this plugin before those whose work it undoes. */
 module.exports = (config) =>
-  withEntitlementsPlist(
-    withAndroidManifest(
-      AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED),
-      limitStorageToAndroid9,
-    ),
-    dropPush,
-  );
+  withEntitlementsPlist(AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED), dropPush);

@@ -1,5 +1,5 @@
 import { currentDocument, nextDocumentId } from '../../domain/documents/index.js';
-import { lastPageEdit } from '../services/images/addPage';
+import { lastPageEdit } from '../services/images/lastPageEdit';
 import { useAccount } from './useAccount';
 import { useDrafts } from './useDrafts';
 import { useLocalValue } from './useLocalValue';

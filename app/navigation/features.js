@@ -8,6 +8,7 @@ import documents from '../screens/documents/feature';
 import exam from '../screens/exam/feature';
 import forms from '../screens/forms/feature';
 import home from '../screens/home/feature';
+import intake from '../screens/intake/feature';
 import lock from '../screens/lock/feature';
 import more from '../screens/more/feature';
 import pages from '../screens/pages/feature';
@@ -29,6 +30,7 @@ const features = [
   checks,
   documents,
   pages,
+  intake,
   scan,
   show,
   exam,

@@ -27,3 +27,8 @@ export { AssistantScreen } from './assistant/AssistantScreen';
 export { default as ScanScreen } from './scan/ScanScreen';
 export { default as SettingsScreen } from './settings/SettingsScreen';
 export { default as StepDetails } from './path/StepDetails';
+export { AddPapersScreen } from './intake/AddPapersScreen';
+export { IntakeCompanion } from './intake/IntakeCompanion';
+export { PaperCameraScreen } from './intake/PaperCameraScreen';
+export { SheetScreen } from './intake/SheetScreen';
+export { SearchResults } from './documents/SearchResults';

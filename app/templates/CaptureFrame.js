@@ -66,19 +66,31 @@ function NoCamera({ isGalleryDenied, notice, children }) {
 }
 
 /**
- * A screen that takes one photo, by camera or from the gallery.
+ * A screen that takes photos, by camera or from the gallery.
  *
- * `guide` is the window to fill: `{width, aspectRatio, drawing}`. `onPhoto` gets `{uri, release}`, and
- * the frame is busy until it settles. A `notice` takes the place of the `hint`. `children` are further ways on.
+ * `guide` is the window to fill, if any: `{width, aspectRatio, drawing}`. `onPhoto` gets `{uri, release}`, and
+ * the frame is busy until it settles. `ownGallery`, as `{pick, isDenied}`, takes the place of picking one photo,
+ * and a `notice` that of the `hint`. `children` are further ways on.
  */
-export function CaptureFrame({ facing = 'back', guide, hint, busyText, notice, onPhoto, children, testID }) {
+export function CaptureFrame({
+  facing = 'back',
+  guide,
+  hint,
+  busyText,
+  notice,
+  onPhoto,
+  ownGallery,
+  children,
+  testID,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [torch, setTorch] = useState(false);
   const [busy, setBusy] = useState(false);
   const [hasMisfired, setMisfired] = useState(false);
   const camera = useCameraFeed({ facing, torch });
-  const gallery = useGalleryPhoto();
+  const onePhoto = useGalleryPhoto();
+  const gallery = ownGallery ?? onePhoto;
 
   async function handOver(getPhoto) {
     setBusy(true);

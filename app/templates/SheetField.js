@@ -10,6 +10,7 @@ const CAPITALS = { autoCapitalize: 'characters' };
 export const KEYBOARDS = {
   digits: { inputMode: 'numeric' },
   months: { inputMode: 'numeric' },
+  money: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
   latinCode: CAPITALS,
   cyrillicCode: CAPITALS,

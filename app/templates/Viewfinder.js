@@ -13,7 +13,26 @@ const Mask = (props) => (
   <Stack position="relative" flexGrow={1} backgroundColor={viewfinder.mask} {...props} />
 );
 
-/** A camera's `preview` under a dark mask, with a corner-marked window in its middle and `children` or a `hint` above. */
+const Marks = () => CORNERS.map((corner, index) => <Stack key={index} {...MARK} {...corner} />);
+
+function Window({ guide }) {
+  return (
+    <>
+      <Mask minHeight={8} />
+      <Row position="relative" zIndex={1} alignItems="stretch">
+        <Mask />
+        <Stack testID="capture-guide" position="relative" width={guide.width} aspectRatio={guide.aspectRatio}>
+          {guide.drawing}
+          <Marks />
+        </Stack>
+        <Mask />
+      </Row>
+      <Mask minHeight={8} />
+    </>
+  );
+}
+
+/** A camera's `preview` with `children` or a `hint` above it. A `guide` masks all but a window in its middle. */
 export function Viewfinder({ preview, guide, hint, children }) {
   return (
     <Stack flexGrow={1} backgroundColor={viewfinder.ground}>
@@ -26,23 +45,13 @@ export function Viewfinder({ preview, guide, hint, children }) {
       </Stack>
       <Stack flexGrow={1} position="relative" overflow="hidden">
         {preview}
-        <Mask minHeight={8} />
-        <Row position="relative" zIndex={1} alignItems="stretch">
-          <Mask />
-          <Stack
-            testID="capture-guide"
-            position="relative"
-            width={guide.width}
-            aspectRatio={guide.aspectRatio}
-          >
-            {guide.drawing}
-            {CORNERS.map((corner, index) => (
-              <Stack key={index} {...MARK} {...corner} />
-            ))}
+        {guide ? (
+          <Window guide={guide} />
+        ) : (
+          <Stack position="relative" flexGrow={1} minHeight={160} margin={14}>
+            <Marks />
           </Stack>
-          <Mask />
-        </Row>
-        <Mask minHeight={8} />
+        )}
       </Stack>
     </Stack>
   );

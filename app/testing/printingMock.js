@@ -2,6 +2,7 @@
 const files = new Map();
 
 export const sharedPdfs = [];
+export const incomingShare = [];
 export const cachedFiles = () => [...files.keys()];
 
 export function resetPrinting() {
@@ -19,6 +20,9 @@ export const print = {
 };
 
 export const sharing = {
+  getSharedPayloads: () => [...incomingShare],
+  getResolvedSharedPayloadsAsync: async () => [...incomingShare],
+  clearSharedPayloads: () => void incomingShare.splice(0),
   shareAsync: jest.fn(async (uri) => void sharedPdfs.push({ uri, ...files.get(uri) })),
 };
 

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import notifications from './notificationsMock';
+import { resetPaperReader } from './paperReaderMock';
 import { resetPrinting } from './printingMock';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -20,6 +21,7 @@ jest.mock('expo-print', () => require('./printingMock').print);
 jest.mock('expo-sharing', () => require('./printingMock').sharing);
 jest.mock('expo-file-system/legacy', () => require('./printingMock').legacyFiles);
 jest.mock('../utils/readBundled', () => ({ readBundled: async () => 'AAEAAA==' }));
+jest.mock('../services/recognition/paperReader', () => require('./paperReaderMock'));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-sqlite', () => require('./sqliteOnNode'));
 jest.mock('expo-secure-store', () => {
@@ -45,6 +47,7 @@ beforeEach(async () => {
   jest.requireMock('expo-secure-store').clear();
   jest.requireMock('expo-sqlite').forgetDatabases();
   notifications.phone.reset();
+  resetPaperReader();
   resetPrinting();
 });
 

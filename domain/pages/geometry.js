@@ -1,5 +1,3 @@
-const SMALLEST_CROP = 0.1;
-
 export const WHOLE_PICTURE = { left: 0, top: 0, right: 1, bottom: 1 };
 
 export const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
@@ -25,20 +23,5 @@ export function pixelsInFrame({ left, top, right, bottom }, { width, height }) {
     originY,
     width: Math.ceil(right * width) - originX,
     height: Math.ceil(bottom * height) - originY,
-  };
-}
-
-/** Drags a corner, such as `['left', 'top']`, keeping the frame inside the picture and right side out. */
-export function dragCorner(frame, [side, end], { x, y }) {
-  const limits = {
-    left: [0, frame.right - SMALLEST_CROP],
-    right: [frame.left + SMALLEST_CROP, 1],
-    top: [0, frame.bottom - SMALLEST_CROP],
-    bottom: [frame.top + SMALLEST_CROP, 1],
-  };
-  return {
-    ...frame,
-    [side]: clamp(frame[side] + x, ...limits[side]),
-    [end]: clamp(frame[end] + y, ...limits[end]),
   };
 }

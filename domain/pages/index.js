@@ -1,5 +1,8 @@
 export const IMAGE_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+/** The longest side of a stored page, in pixels. */
+export const PAGE_SIDE = 2000;
+
 /** A record refers to images by top-level `imageId`, `...ImageId` or `imageIds` keys. */
 export function imageIdsOf(body) {
   return Object.entries(body ?? {})

@@ -1,9 +1,10 @@
 import { addMonths, dayAt, daysBetween, isDay } from '../calendar/index.js';
 import { addsMonths, isPaymentFor, MAX_PATENT_MONTHS, paidMonths, patentNumberOf } from '../patent/index.js';
 import { paidInAppOn } from './index.js';
+import { receiptOf } from './receipts.js';
 import { recordSchemas } from './records.js';
 
-const TWIN_WITHIN_DAYS = 14;
+export const TWIN_WITHIN_DAYS = 14;
 // The first advance is paid shortly before the patent is handed over. An earlier day is a slip.
 const LONGEST_ADVANCE_MONTHS = 3;
 
@@ -19,11 +20,7 @@ export function manualPaymentId(patent, paidOn, others = []) {
 const sameDayInApp = (patent, others, paidOn) => paidInAppOn(others, { patentDocumentId: patent.id, paidOn });
 
 /** `others` are the payments that the worker has said this one is not. */
-export const manualPaymentBody = (
-  patent,
-  { paidOn, months, amongTypedMonths, receiptImageId },
-  others = [],
-) => ({
+export const manualPaymentBody = (patent, { paidOn, months, amongTypedMonths, ...receipt }, others = []) => ({
   patentDocumentId: patent.id,
   patentNumber: patentNumberOf(patent),
   patentIssueDate: patent.issueDate,
@@ -31,7 +28,7 @@ export const manualPaymentBody = (
   months,
   amongTypedMonths,
   besidesAppPayment: Boolean(sameDayInApp(patent, others, paidOn)),
-  receiptImageId,
+  ...receiptOf(receipt),
 });
 
 /** A listed payment that the one being entered may well be: a pending one, or one made about that day. */
@@ -49,7 +46,7 @@ export function likelyTwin(patent, others, paidOn) {
 
 /** The rules for what the worker enters. `others` are all payments but the one being corrected. */
 export function elsewhereSchema({ patent, others, today }) {
-  const stored = recordSchemas.manualPayment.pick(['paidOn', 'months', 'amongTypedMonths', 'receiptImageId']);
+  const stored = recordSchemas.manualPayment.pick(['paidOn', 'months', 'amongTypedMonths']);
   const { typed, total } = paidMonths(patent, others);
   const onDay =
     (holds) =>

@@ -6,7 +6,7 @@ export const PENDING_MS = 24 * 60 * 60 * 1000;
 
 const dayPaid = ({ paidAt, utcOffsetMinutes }) => paidAt && dayAt(paidAt, utcOffsetMinutes);
 const fromServer = (payment) => ({ ...payment, paidOn: dayPaid(payment) });
-const fromWorker = (payment) => ({
+export const fromWorker = (payment) => ({
   ...payment,
   state: 'paid',
   paidAt: payment.paidOn,

@@ -109,7 +109,7 @@ test('case 7: a typed number is back after the app is killed behind the camera, 
   await page.evaluate(() => history.back());
   await tap(page, 'confirm-no');
   await page.waitForURL(/documents\/visa/);
-  await Promise.all([page.waitForEvent('filechooser'), tap(page, 'pages-camera')]);
+  await Promise.all([page.waitForEvent('filechooser'), tap(page, 'pages-gallery')]);
   const { origin } = new URL(page.url());
 
   await page.goto(origin);
@@ -118,7 +118,7 @@ test('case 7: a typed number is back after the app is killed behind the camera, 
   await page.getByTestId('document-keepOld').waitFor();
   const number = page.getByTestId('field-number');
   assert.equal(await number.inputValue(), '7654321');
-  assert.ok(await page.getByTestId('pages-camera').isEnabled());
+  assert.ok(await page.getByTestId('pages-gallery').isEnabled());
 
   await page.getByTestId('header-back').click();
   await page.getByTestId('confirm-yes').click();

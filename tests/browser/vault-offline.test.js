@@ -28,7 +28,7 @@ async function signOutFromEditor(page) {
 test('cases 8 and 11: a page opens after the cache is cleared, with no signal to renew an old token', async (t) => {
   const page = await (await openVault(t)).openPhone({ now: new Date() });
   await openPassport(page);
-  await addPhotos(page, await photos(500), 'camera');
+  await addPhotos(page, await photos(500));
   await reaches(page, 1, 'synced');
   const saved = await bytesOfPage(page, 1, 500);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { tap, visible } from './support/documents.js';
+import { tap } from './support/documents.js';
 import {
   addPhotos,
   bytesOfPage,
@@ -68,12 +68,16 @@ test('pages are swiped, pinched, rotated, cropped, moved and deleted', async (t)
   assert.equal(await redCorner(await shownBytes(page, 800)), 'topRight');
 
   await page.getByTestId('viewer-crop').click();
-  const handle = await page.getByTestId('crop-right-top').boundingBox();
-  const [x, y] = [handle.x + 24, handle.y + 24];
-  // The picture is 312 px wide between its handles, so this keeps the left half.
-  await touch(page, [[x, y]], [[x - 60, y]], [[x - 156, y]]);
+  for (const corner of ['corner-1', 'corner-2']) {
+    const handle = await page.getByTestId(corner).boundingBox();
+    const [x, y] = [handle.x + 24, handle.y + 24];
+    // The picture is 312 px wide between its handles, so this keeps the left half.
+    await touch(page, [[x, y]], [[x - 60, y]], [[x - 156, y]]);
+  }
   await page.getByTestId('crop-save').click();
-  assert.equal(await redCorner(await shownBytes(page, 400)), undefined);
+  const half = await shownBytes(page);
+  const { width, height } = await sharp(half).metadata();
+  assert.deepEqual([(width / height).toFixed(1), await redCorner(half)], ['0.7', undefined]);
 
   await page.getByTestId('viewer-earlier').click();
   await isAt('Page 1 of 2');
@@ -82,13 +86,18 @@ test('pages are swiped, pinched, rotated, cropped, moved and deleted', async (t)
   await isAt('Page 1 of 1');
   await shownBytes(page, 500);
 
-  // The trash holds the deleted half, and then the photo as it was before the crop.
-  await tap(page, 'header-back', 'header-back', 'documents-trash');
-  await visible(page, /-restore$/)
-    .nth(1)
-    .click();
-  await tap(page, 'header-back', 'document-passport');
-  assert.equal(await redCorner(await bytesOfPage(page, 2, 800)), 'topRight');
+  await tap(page, 'header-back', 'header-back', 'documents-trash', /-restore$/);
+  await tap(
+    page,
+    'header-back',
+    'document-passport',
+    'page-1',
+    'viewer-crop',
+    'viewer-wholePhoto',
+    'crop-save',
+  );
+  assert.equal(await redCorner(await shownBytes(page, 800)), 'topRight');
+  await goBack(page);
 
   await page.getByTestId('document-delete').click();
   await page.getByTestId('confirm-yes').click();

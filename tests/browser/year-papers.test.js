@@ -29,7 +29,7 @@ async function beginYear(t, language, profile) {
       await page.goto(`${site.url}/documents`);
     },
     async photograph() {
-      await addPhotos(page, [{ name: 'page.jpg', mimeType: 'image/jpeg', buffer }], 'camera');
+      await addPhotos(page, [{ name: 'page.jpg', mimeType: 'image/jpeg', buffer }]);
       await visible(page, 'page-1').waitFor();
     },
     async enter(taps, values) {

@@ -13,7 +13,7 @@ import { usePrinter } from '../../hooks/usePrinter';
 import { useRecords } from '../../hooks/useRecords';
 import { Page } from '../../templates/Page';
 import { DocumentChecklist } from '../documents/DocumentChecklist';
-import { paperDetail, paperTitle } from '../documents/wording';
+import { paperDetail, paperTitle } from '../../components/papers/wording';
 
 // A PDF is made from one string that holds every image, which a cheap phone must fit in memory.
 const MAX_PAGES = 40;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { Card, Icon, ListRow } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { paperTitle } from './wording';
+import { paperTitle } from '../../components/papers/wording';
 
 /** A line for each finding, so that the papers stay in sight. The paper's editor says what to do. */
 export function CrossCheckList({ facts }) {

@@ -4,7 +4,7 @@ import { otherPapers } from '../../../domain/documents/index.js';
 import { Card, CheckRow, EmptyState, PillButton } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { useSituation } from '../../hooks/useSituation';
-import { paperDetail, paperTitle } from './wording';
+import { paperDetail, paperTitle } from '../../components/papers/wording';
 
 /**
  * Picks among the documents in use and the other papers. `value` is a list of their ids. Given `pages`, it

@@ -17,6 +17,8 @@ import { Finding } from './Finding';
 import { Meanwhile } from './Meanwhile';
 import { SaveBar } from './SaveBar';
 import { SavedActions } from './SavedActions';
+import { ReceiptAsPayment } from './ReceiptAsPayment';
+import { Suggestions } from './Suggestions';
 import { useDocumentForm } from './useDocumentForm';
 import { useFieldStates } from './useFieldStates';
 import { useLeaving } from './useLeaving';
@@ -94,6 +96,14 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
         <Finding key={finding.kind} {...{ finding, document, onField }} />
       ))}
       <PagesCard type={type} documentId={id} />
+      <Suggestions
+        guessed={document ? undefined : stored}
+        {...{ type, form }}
+        documentId={id}
+        today={facts.today}
+        onTake={takeValues}
+      />
+      {document?.type === 'receipt' && facts.inUse.patent ? <ReceiptAsPayment document={document} /> : null}
       <Deferred after={focus ? 1 : 0}>
         <FieldSheet
           key={jumps.length}

@@ -11,7 +11,7 @@ import { useConflicts } from '../../hooks/sync/useConflicts';
 import { useDelivery } from '../../hooks/useDelivery';
 import { usePages } from '../../hooks/usePages';
 import { ExpiryLine } from './ExpiryLine';
-import { PaperPicture } from './PaperPicture';
+import { PaperPicture } from '../../components/papers/PaperPicture';
 import {
   fieldList,
   pageCount,
@@ -20,7 +20,7 @@ import {
   russianName,
   statusBadge,
   unusedStatus,
-} from './wording';
+} from '../../components/papers/wording';
 
 function whyPartial(t, { document, emptyFields }, profile) {
   if (needsPassportInstead(documentValues(document), profile)) return t('documents.warnings.needsPassport');

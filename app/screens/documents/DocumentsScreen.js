@@ -6,16 +6,19 @@ import { IconButton, Stack, TextField } from '../../components/kit';
 import { useFacts } from '../../hooks/useFacts';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
+import { later } from '../later';
 import { TransferNotice } from '../pages/TransferNotice';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
 import { AccountFullNotice } from './AccountFullNotice';
+import { AddPapersButton } from './AddPapersButton';
 import { CrossCheckList } from './CrossCheckList';
 import { ListFooter } from './ListFooter';
 import { OtherPapers } from './OtherPapers';
 import { PaperGroup } from './PaperGroup';
 import { ReadinessCard } from './ReadinessCard';
-import { SearchResults } from './SearchResults';
+
+const SearchResults = later('SearchResults');
 
 function Overview({ facts }) {
   const { t } = useTranslation();
@@ -62,6 +65,7 @@ export default function DocumentsScreen() {
   const header = (
     <Stack gap="$sm" paddingTop="$xs">
       <ShowDocumentsButton testID="documents-show" variant="primary" />
+      <AddPapersButton />
       <TextField
         testID="documents-search"
         aria-label={t('documents.list.search')}

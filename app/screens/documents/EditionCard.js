@@ -5,10 +5,10 @@ import { Card, Icon, Row, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import { ScanButton } from '../scan/ScanButton';
-import { ActionTiles } from './ActionTiles';
+import { ActionTiles } from '../../components/ActionTiles';
 import { endsSoon, ExpiryLine } from './ExpiryLine';
-import { paperIcon } from './PaperPicture';
-import { paperDetail, russianName, statusBadge, unusedStatus } from './wording';
+import { paperIcon } from '../../components/papers/PaperPicture';
+import { paperDetail, russianName, statusBadge, unusedStatus } from '../../components/papers/wording';
 
 function guidanceKey({ document, replaced, isEarlier }, { status, phase } = {}) {
   if (isEarlier) return phase === 'upcoming' ? 'isUpcoming' : 'isEarlier';

@@ -10,7 +10,7 @@ import { useDrafts } from '../../hooks/useDrafts';
 import { useFacts } from '../../hooks/useFacts';
 import { DocumentEditor } from './DocumentEditor';
 import { NoSuchDocument } from './NoSuchDocument';
-import { placeTitle } from './wording';
+import { placeTitle } from '../../components/papers/wording';
 
 /** Chooses the record to edit: the paper that was asked for, or its next edition while it is being renewed. */
 export function EditionPicker({ type, askedId, focus, renew }) {

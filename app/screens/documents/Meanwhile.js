@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../components/kit';
-import { useValueText } from './useValueText';
-import { fieldLabel } from './wording';
+import { useValueText } from '../../hooks/useValueText';
+import { fieldLabel } from '../../components/papers/wording';
 
 /** What another phone did while the worker typed: to the paper as a whole (`news`), and to the `overtaken` fields. */
 export function Meanwhile({ news, overtaken, stored }) {

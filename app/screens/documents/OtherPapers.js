@@ -5,8 +5,8 @@ import { NEW_PAPER } from '../../../domain/documents/opening.js';
 import { Dialog, ListRow, PillButton, Scroller, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { PaperGroup } from './PaperGroup';
-import { paperIcon } from './PaperPicture';
-import { paperTitle, russianName } from './wording';
+import { paperIcon } from '../../components/papers/PaperPicture';
+import { paperTitle, russianName } from '../../components/papers/wording';
 
 function KindDialog({ onClose }) {
   const { t } = useTranslation();

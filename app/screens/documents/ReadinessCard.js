@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Beside, Card, Icon, Ring, Row, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { placeTitle } from './wording';
+import { placeTitle } from '../../components/papers/wording';
 
 export function ReadinessCard({ facts }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { monthsQuestion } from './patentMonths';
-import { fieldList } from './wording';
+import { fieldList } from '../../components/papers/wording';
 
 /** The editor's footer: saves the form, or says why it did not. */
 export function SaveBar({

@@ -7,10 +7,13 @@ import {
   paperSummary,
 } from '../../../domain/documents/index.js';
 import { matchesSearch, searchableValues } from '../../../domain/documents/search.js';
+import { latestReceipts } from '../../../domain/payments/index.js';
 import { toLatin } from '../../../domain/toLatin.js';
 import { EmptyState } from '../../components/kit';
+import { useFormat } from '../../hooks/useFormat';
+import { FoundReceipts } from './FoundReceipts';
 import { PaperGroup } from './PaperGroup';
-import { paperTitle } from './wording';
+import { paperTitle } from '../../components/papers/wording';
 
 /** The rows of the list, and then every replaced document. */
 function allSummaries(facts) {
@@ -24,20 +27,35 @@ function allSummaries(facts) {
 
 export function SearchResults({ query, facts }) {
   const { t } = useTranslation();
+  const format = useFormat();
   function textsOf({ type, document }) {
     const nameRu = officialName(document ?? { type });
     const names = [t(`documents.types.${type}`), nameRu, toLatin(nameRu)];
     return document ? [...names, paperTitle(t, document), ...searchableValues(document)] : names;
   }
+  const receiptTexts = ({ paidOn, amountMinor, operationId = '' }) => [
+    ...['receipt', 'patent'].flatMap((type) => textsOf({ type })),
+    'чек',
+    format.day(paidOn),
+    paidOn.split('-').reverse().join('.'),
+    amountMinor ? format.money(amountMinor) : '',
+    operationId,
+  ];
+  const receipts = latestReceipts(facts).filter((payment) => matchesSearch(query, receiptTexts(payment)));
   const found = allSummaries(facts).filter((summary) => matchesSearch(query, textsOf(summary)));
-  if (found.length === 0)
+  if (found.length + receipts.length === 0)
     return <EmptyState testID="documents-notFound" icon="search" text={t('common.nothingFound')} />;
   return (
-    <PaperGroup
-      testID="documents-found"
-      title={t('documents.list.found', { number: found.length })}
-      summaries={found}
-      facts={facts}
-    />
+    <>
+      {found.length > 0 ? (
+        <PaperGroup
+          testID="documents-found"
+          title={t('documents.list.found', { number: found.length })}
+          summaries={found}
+          facts={facts}
+        />
+      ) : null}
+      {receipts.length > 0 ? <FoundReceipts payments={receipts} /> : null}
+    </>
   );
 }

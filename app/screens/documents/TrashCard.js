@@ -6,8 +6,8 @@ import { Card, IconButton, ListRow, Notice, PillButton, Row, Stack, Text } from 
 import { useFormat } from '../../hooks/useFormat';
 import { usePages } from '../../hooks/usePages';
 import { useSituation } from '../../hooks/useSituation';
-import { PaperPicture } from './PaperPicture';
-import { pageCount, paperDetail, paperTitle } from './wording';
+import { PaperPicture } from '../../components/papers/PaperPicture';
+import { pageCount, paperDetail, paperTitle } from '../../components/papers/wording';
 
 const LAST_DAYS = 3;
 

@@ -5,8 +5,8 @@ import { lookUp } from '../../../domain/lookUp.js';
 import { isBlank } from '../../../domain/sync/fields.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
-import { useValueText } from './useValueText';
-import { fieldLabel, paperDetail, paperTitle } from './wording';
+import { useValueText } from '../../hooks/useValueText';
+import { fieldLabel, paperDetail, paperTitle } from '../../components/papers/wording';
 
 /**
  * For each kind of record: its `name`, the `labelKeys` under which a field's label may stand, and `texts` for

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_SPECS } from '../../../domain/documents/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { fieldLabel, textKeyOf } from './wording';
+import { fieldLabel, textKeyOf } from '../../components/papers/wording';
 
 const LISTS = { country: 'countryOptions', region: 'regionOptions' };
 

@@ -1,5 +1,5 @@
 import { questionLabel } from '../../components/forms/questionLabel';
-import { fieldLabel } from '../documents/wording';
+import { fieldLabel } from '../../components/papers/wording';
 
 export const rowLabel = (t, { paper, field }) => (paper ? fieldLabel : questionLabel)(t, field);
 export const problemText = (t, code) => t([`forms.problems.${code}`, `documents.errors.${code}`]);

@@ -1,48 +1,18 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
-import { Card, Notice, PillButton, Text } from '../../components/kit';
-import { usePageImport } from '../../hooks/usePageImport';
+import { Card, Notice, Text } from '../../components/kit';
+import { IntakeProgress } from '../../components/pages/IntakeProgress';
+import { PageSources } from '../../components/pages/PageSources';
+import { Refusals } from '../../components/pages/Refusals';
+import { useSheets } from '../../hooks/intake/useSheets';
 import { usePages } from '../../hooks/usePages';
-import { errorText } from '../../i18n/errorText';
-import { ActionTiles } from '../documents/ActionTiles';
 import { PageTiles } from './PageTiles';
-
-const SOURCE_ICONS = { camera: 'camera', gallery: 'image' };
-
-function DeniedNotice({ denied }) {
-  const { t } = useTranslation();
-  const sources = Object.keys(SOURCE_ICONS).filter((source) => denied[source]);
-  if (sources.length === 0) return null;
-  return (
-    <Notice
-      testID="pages-denied"
-      tone="warning"
-      text={t(`pages.denied.${sources.length > 1 ? 'both' : sources[0]}`)}
-    >
-      {Platform.OS === 'web' ? null : (
-        <PillButton
-          testID="pages-settings"
-          variant="ghost"
-          icon="settings"
-          label={t('pages.openSettings')}
-          onPress={() => Linking.openSettings()}
-        />
-      )}
-    </Notice>
-  );
-}
 
 export const PagesCard = memo(function PagesCard({ type, documentId }) {
   const { t } = useTranslation();
   const pages = usePages(documentId);
-  const { addFrom, progress, failures, denied } = usePageImport({ type, id: documentId });
-  const sources = Object.entries(SOURCE_ICONS).map(([source, icon]) => ({
-    icon,
-    testID: `pages-${source}`,
-    label: t(`pages.${source}`),
-    onPress: () => addFrom(source),
-  }));
+  const { sheets, storing, refusals } = useSheets(documentId);
+  const blurred = pages.flatMap(({ isBlurred }, index) => (isBlurred ? index + 1 : []));
   return (
     <Card testID="pages">
       <Text variant="subheading">{t('pages.title')}</Text>
@@ -53,16 +23,16 @@ export const PagesCard = memo(function PagesCard({ type, documentId }) {
       ) : (
         <PageTiles pages={pages} />
       )}
-      {progress ? (
-        <Text role="status" tone="muted">
-          {t('pages.adding', progress)}
-        </Text>
+      {blurred.length > 0 ? (
+        <Notice
+          testID="pages-blurred"
+          tone="warning"
+          text={t('pages.blurredPages', { numbers: blurred.join(', ') })}
+        />
       ) : null}
-      {failures.map(({ name, code }, index) => (
-        <Notice key={index} testID="pages-failure" tone="danger" title={name} text={errorText(t, code)} />
-      ))}
-      <DeniedNotice denied={denied} />
-      <ActionTiles actions={sources} disabled={Boolean(progress)} />
+      <Refusals refusals={refusals} />
+      <PageSources testID="pages" target={{ type, id: documentId }} />
+      <IntakeProgress {...{ sheets, storing }} />
     </Card>
   );
 });

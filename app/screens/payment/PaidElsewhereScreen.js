@@ -1,14 +1,17 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addsMonths, MAX_PATENT_MONTHS, paidMonths, paidThrough } from '../../../domain/patent/index.js';
 import { likelyTwin, manualPaymentBody, manualPaymentId } from '../../../domain/payments/elsewhere.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, ChoiceField, DateField, EmptyState, Notice, PillButton, Text } from '../../components/kit';
+import { useFormReceipt } from '../../hooks/intake/useFormReceipt';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
+import { useRecord } from '../../hooks/useRecord';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Page } from '../../templates/Page';
 import { MonthsField } from './MonthsField';
@@ -31,12 +34,16 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const [attempt, busy] = useAttempt();
   const others = payments.filter(({ id }) => id !== entry?.id);
   const { typed, total } = paidMonths(patent, others);
+  const [opened] = useState(useRecord('manualPayment', entry?.id));
+  const receipt = useFormReceipt(entry);
   const { control, handleSubmit, formState, close, isRestored } = useEntryForm({
     patent,
     entry,
     others,
     today,
+    hasNewReceipt: receipt.sheets.length > 0,
   });
+  const dayField = useField(control, 'paidOn');
   const monthsField = useField(control, 'months');
   const dayAfter = (count) => format.day(paidThrough(patent.issueDate, Math.min(count, MAX_PATENT_MONTHS)));
 
@@ -56,7 +63,14 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const save = handleSubmit(async (values) => {
     if (!(await isAnother(values))) return;
     const id = manualPaymentId(patent, values.paidOn, others);
-    const edits = [{ kind: 'manualPayment', id, body: manualPaymentBody(patent, values, others) }];
+    const edits = [
+      {
+        kind: 'manualPayment',
+        id,
+        base: entry?.id === id ? opened : null,
+        body: manualPaymentBody(patent, { ...values, ...receipt.keptWith(values) }, others),
+      },
+    ];
     if (entry && entry.id !== id) edits.push({ kind: 'manualPayment', id: entry.id, body: null });
     if (await attempt(() => writer.saveAll(edits), t('payment.elsewhere.saved'))) close();
   });
@@ -84,7 +98,12 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
           {t('common.errors.invalidField')}
         </Text>
       ) : null}
-      <PillButton testID="elsewhere-save" label={t('common.save')} busy={busy} onPress={save} />
+      <PillButton
+        testID="elsewhere-save"
+        label={t('common.save')}
+        busy={busy || receipt.isOpening}
+        onPress={save}
+      />
     </>
   );
   return (
@@ -93,11 +112,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
         <Notice testID="elsewhere-draft" tone="warning" text={t('documents.edit.draftRestored')} />
       ) : null}
       <Card gap="$md">
-        <DateField
-          testID="elsewhere-paidOn"
-          label={t('payment.elsewhere.paidOn')}
-          {...useField(control, 'paidOn')}
-        />
+        <DateField testID="elsewhere-paidOn" label={t('payment.elsewhere.paidOn')} {...dayField} />
         <MonthsField max={MAX_PATENT_MONTHS} {...monthsField} />
         <ChoiceField
           testID="elsewhere-typed"
@@ -107,7 +122,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
         />
       </Card>
       <Card>
-        <ReceiptField {...{ attempt, busy }} {...useField(control, 'receiptImageId')} />
+        <ReceiptField receipt={receipt} day={dayField} months={monthsField} />
       </Card>
       <Text variant="caption" tone="muted">
         {t('payment.outcomes.entered')}

@@ -125,7 +125,7 @@ export function PaymentDetailsScreen({ route, navigation }) {
       </Card>
       {payment.state === 'paid' ? <LatePaymentNotice facts={facts} /> : null}
       <Particulars {...{ payment, patent, cover }} />
-      {payment.receiptImageId ? <ReceiptImage imageId={payment.receiptImageId} height={340} /> : null}
+      {payment.receiptImageId ? <ReceiptImage receipt={payment} height={340} /> : null}
       {state === 'paid' && !payment.receiptImageId ? (
         <Notice text={t('payment.details.noReceiptYet')} />
       ) : null}

@@ -5,16 +5,13 @@ import { elsewhereSchema } from '../../../domain/payments/elsewhere.js';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useLeaving } from '../documents/useLeaving';
 
-/**
- * The form for a new payment or for the `entry` being corrected. Its draft leaves out the receipt, since an
- * image that no record names does not outlive a restart.
- */
-export function useEntryForm({ patent, entry, others, today }) {
+/** The form for a new payment or for the `entry` being corrected. */
+export function useEntryForm({ patent, entry, others, today, hasNewReceipt }) {
   // Whether it adds months has no default: a guess could show a later day than the legal one.
-  const { paidOn = today, months = 1, amongTypedMonths = null, receiptImageId = null } = entry ?? {};
+  const { paidOn = today, months = 1, amongTypedMonths = null } = entry ?? {};
   const { control, handleSubmit, formState, setValue, subscribe } = useForm({
     resolver: yupResolver(elsewhereSchema({ patent, others, today })),
-    defaultValues: { paidOn, months, amongTypedMonths, receiptImageId },
+    defaultValues: { paidOn, months, amongTypedMonths },
   });
 
   const id = entry?.id ?? patent.id;
@@ -22,7 +19,7 @@ export function useEntryForm({ patent, entry, others, today }) {
   // An older draft's date would make today's late payment look as if it were in time.
   const draft = kept?.day === today ? kept.typed : null;
   const { keepDraft, close } = useLeaving({
-    isDirty: formState.isDirty,
+    isDirty: formState.isDirty || hasNewReceipt,
     onDraft: (typed) => setDraft(id, typed && { day: today, typed }),
   });
   const keep = useRef(keepDraft);
@@ -32,7 +29,7 @@ export function useEntryForm({ patent, entry, others, today }) {
     Object.entries(draft ?? {}).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
     return subscribe({
       formState: { values: true },
-      callback: ({ values: { receiptImageId: _, ...typed } }) => keep.current(typed),
+      callback: ({ values }) => keep.current({ ...values }),
     });
   }, [draft, setValue, subscribe]);
 

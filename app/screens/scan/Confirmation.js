@@ -9,13 +9,13 @@ import { useScanSaving } from '../../hooks/useScanSaving';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { useLeaving } from '../documents/useLeaving';
-import { useValueText } from '../documents/useValueText';
-import { fieldList } from '../documents/wording';
+import { useValueText } from '../../hooks/useValueText';
+import { fieldList } from '../../components/papers/wording';
 import { Cautions } from './Cautions';
 import { PagePicture } from './PhotoStrip';
 import { RescanQuestion } from './RescanQuestion';
 import { ReviewRow } from './ReviewRow';
-import { ScrolledTo } from './ScrolledTo';
+import { ScrolledTo } from '../../templates/ScrolledTo';
 
 const ROWS_IN_SIGHT = 4;
 
@@ -40,7 +40,7 @@ function AttachedPage({ page }) {
 }
 
 /** Shows what a scan read, for the worker to correct and confirm. Until then nothing is stored. */
-export function Confirmation({ scan, onRetake }) {
+export function Confirmation({ scan, onRetake, onSaved }) {
   const { t } = useTranslation();
   const facts = useFacts();
   const valueText = useValueText();
@@ -73,7 +73,10 @@ export function Confirmation({ scan, onRetake }) {
   async function confirm() {
     if (refusal) return setObstacle({ name: review.needsAnswer ? 'question' : blocking[0].name });
     const saved = t('scan.review.saved', { percent: readinessWith(document, facts) });
-    if (await attempt(async () => save(document, await scan.straightening), saved)) close();
+    if (await attempt(async () => save(document, await scan.straightening), saved)) {
+      onSaved();
+      close();
+    }
   }
 
   const rowOf = (row) => (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isDay } from '../../../domain/calendar/index.js';
 import { Card, ChoiceField, Stack, Text } from '../../components/kit';
-import { fieldLabel } from '../documents/wording';
-import { useValueText } from '../documents/useValueText';
+import { fieldLabel } from '../../components/papers/wording';
+import { useValueText } from '../../hooks/useValueText';
 
 const ANSWERS = { new: true, same: false };
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stripOf } from '../../../domain/scan/index.js';
 import { Card, CheckRow, Icon, IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
-import { fieldLabel } from '../documents/wording';
+import { fieldLabel } from '../../components/papers/wording';
+import { ValueInput } from '../../templates/ValueInput';
 import { MarkedValue } from './MarkedValue';
 import { PhotoStrip, STRIP_HEIGHT } from './PhotoStrip';
-import { RowInput } from './RowInput';
 
 const LOOKS = {
   sure: { icon: 'check', tone: 'brand' },
@@ -121,8 +121,11 @@ export function ReviewRow({ row, page, valueText, isWaiting, typed, onType, onAc
         />
       ) : null}
       {isOpen ? (
-        <RowInput
-          row={row}
+        <ValueInput
+          testID={`scan-input-${name}`}
+          field={field}
+          error={row.error}
+          warning={row.warning}
           label={t('scan.review.asPrinted', { label })}
           value={typed ?? value}
           autoFocus={wasTapped}

@@ -1,12 +1,14 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHandedSheet } from '../../hooks/intake/useHandedSheet';
 import { usePassportScan } from '../../hooks/usePassportScan';
 import { Confirmation } from './Confirmation';
 import { PassportCamera } from './PassportCamera';
 
-export default function ScanScreen({ navigation }) {
+export default function ScanScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { Stage, scan, refusal, scanPhoto, scanSample, startOver } = usePassportScan();
+  const dropSheet = useHandedSheet(route.params?.sheetId, scanPhoto);
   const title = t(scan ? 'scan.review.title' : 'scan.title');
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -14,7 +16,7 @@ export default function ScanScreen({ navigation }) {
     <>
       <Stage />
       {scan ? (
-        <Confirmation scan={scan} onRetake={startOver} />
+        <Confirmation scan={scan} onRetake={startOver} onSaved={dropSheet} />
       ) : (
         <PassportCamera
           refusal={refusal}

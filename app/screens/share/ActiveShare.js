@@ -5,7 +5,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
-import { paperTitle } from '../documents/wording';
+import { paperTitle } from '../../components/papers/wording';
 
 export function ActiveShare({ share, onShow, onRevoke }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { fromByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
-import { isPdf } from '../../../domain/pages/index.js';
+import { isPdf, PAGE_SIDE } from '../../../domain/pages/index.js';
 import { codedError } from '../../utils/codedError.js';
 import { openImageStore } from './imageStore.js';
 import { createImageTransfers } from './imageTransfers.js';
 
-const PAGE = { maxSide: 2000, quality: 0.85 };
+const PAGE = { maxSide: PAGE_SIDE, quality: 0.85 };
 const THUMBNAIL = { maxSide: 240, quality: 0.7 };
 const NO_THUMBNAIL = { bytes: new Uint8Array(1) };
 

@@ -38,20 +38,20 @@ export async function openPassport(page) {
   await page.getByTestId('document-passport').click();
 }
 
-export async function addPhotos(page, files, source = 'gallery') {
+export async function addPhotos(page, files) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByTestId(`pages-${source}`).click(),
+    page.getByTestId('pages-gallery').click(),
   ]);
   await chooser.setFiles(files);
 }
 
-/** The bytes on the viewer's screen, once they are an image of this width. */
-export async function shownBytes(page, width) {
+/** The bytes on the viewer's screen, once they are an image of this width, if one is given. */
+export async function shownBytes(page, width = null) {
   const source = await page.waitForFunction(
     (wanted) =>
       [...document.querySelectorAll('[data-testid="viewer-image"] img')].find(
-        (image) => image.naturalWidth === wanted,
+        ({ naturalWidth }) => naturalWidth > 0 && naturalWidth === (wanted ?? naturalWidth),
       )?.src,
     width,
   );

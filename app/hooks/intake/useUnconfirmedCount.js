@@ -1,0 +1,8 @@
+import { SHEETS } from '../../services/intake/storageKeys';
+import { useLocalValue } from '../useLocalValue';
+
+/** How many sheets wait in "Add papers". Start-up uses this, so it leaves the intake's own code unloaded. */
+export function useUnconfirmedCount() {
+  const [sheets = []] = useLocalValue(SHEETS);
+  return sheets.filter(({ target }) => !target).length;
+}

@@ -1,0 +1,28 @@
+import { PAYEE_KEYS } from '../payments/records.js';
+import { fieldsOf } from './fields.js';
+import { warningsOf } from './receipts.js';
+import { reviewFields } from './rows.js';
+import { suggestionsOf, valuesOf } from './sheets.js';
+
+/** A group of sheets as an unpaid slip: its `rows` and `warnings`, and the `slip` for the payment screen. */
+export function reviewSlip(group, { today, ownInns }) {
+  const { sheets, answers } = group;
+  const suggestions = suggestionsOf(sheets, 'paymentSlip');
+  const { rows, values } = reviewFields(fieldsOf('paymentSlip'), {
+    suggestions,
+    typed: answers.typed,
+    today,
+  });
+  const read = { ...valuesOf(suggestions), ...values };
+  const code = sheets.find(({ reading }) => reading?.code)?.reading.code ?? {};
+  const filled = (entries) => Object.fromEntries(entries.filter(([, value]) => value));
+  const slip = {
+    ...filled(Object.entries({ ...values, kbk: read.kbk })),
+    payee: filled(PAYEE_KEYS.map((key) => [key, code[key.toLowerCase()]])),
+    imageId: sheets[0].imageId,
+    scannedOn: today,
+  };
+  const warnings = warningsOf(read, ownInns);
+  const isForPatent = answers.isForPatent ?? warnings.length === 0;
+  return { ...group, rows, read, warnings, slip, keptBecause: isForPatent ? null : 'notForPatent' };
+}
