@@ -12,7 +12,10 @@ function onlyPhotographed(type, { documents, pages }) {
 export const papersAtHand = (vault) =>
   DOCUMENT_TYPES.flatMap((type) => currentDocument(vault, type) ?? onlyPhotographed(type, vault));
 
-/** The images that an official may ask for: the first page of each of the eight papers, and then each second page. */
+/**
+ * The images that an official may ask for: the first page of each of the eight papers, then each second page,
+ * then any page. The whole photos and PDFs behind them can wait.
+ */
 export function urgentImageIds(vault) {
   const editions = (type) =>
     vault.documents.filter((document) => document.type === type && !document.trashedAt);
@@ -20,5 +23,6 @@ export function urgentImageIds(vault) {
     [...editions(type).reverse(), onlyPhotographed(type, vault)].flat(),
   );
   const pageLists = papers.map(({ id }) => pagesOf(vault.pages, id));
-  return [0, 1].flatMap((place) => pageLists.flatMap((pages) => pages[place]?.imageId ?? []));
+  const leading = [0, 1].flatMap((place) => pageLists.flatMap((pages) => pages[place] ?? []));
+  return [...leading, ...vault.pages.filter(({ trashedAt }) => !trashedAt)].map(({ imageId }) => imageId);
 }

@@ -25,6 +25,10 @@ function problemOf(field, values, today) {
   return isFilled(values[field.name]) && !Number.isInteger(values[field.name]) ? 'money' : null;
 }
 
+/** Why this text can't be stored in a field, whatever the other fields hold, or null. */
+export const typedProblem = (field, text, today) =>
+  problemOf(field, { [field.name]: readTyped(field, text) }, today);
+
 /** A value that the worker could not have typed is not suggested. */
 function suggestedValue(field, suggestions, today) {
   const read = suggestions[field.name]?.value;

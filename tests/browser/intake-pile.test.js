@@ -38,7 +38,7 @@ async function enter(page, { name, input }, value) {
 }
 
 /** As a careful worker would: compares each value with the paper, and types what is wrong or was not read. */
-async function correct(page, card, { type, fields: truth }) {
+async function correct(t, page, card, { type, fields: truth }) {
   const dialog = page.getByRole('dialog');
   for (const field of fieldsOf(type).filter(({ name }) => name in truth)) {
     const { name, input } = field;
@@ -46,6 +46,7 @@ async function correct(page, card, { type, fields: truth }) {
     if ((await row.count()) === 0) continue;
     const [shown = ''] = await card.getByTestId(`value-${name}`).allInnerTexts();
     if (lettersOf(shown) === lettersOf(SHOWN[input]?.(truth[name]) ?? truth[name])) continue;
+    t.diagnostic(`${type}.${name}: read "${shown}" for "${truth[name]}"`);
     const isOpen = await visible(page, `value-input-${name}`).count();
     if (!isOpen && (await dialog.count())) await dialog.getByLabel('Close').click();
     if (!isOpen) await (input === 'region' ? card.getByTestId('offer-region') : row).click();
@@ -70,9 +71,9 @@ test('a pile of photos and PDFs becomes a complete vault offline, within 30 taps
   const truths = files.map(({ truth }) => truth);
   const [front, back, ...others] = truths.filter(({ type }) => type !== 'receipt');
   for (const paper of [{ ...front, fields: { ...front.fields, ...back.fields } }, ...others])
-    await correct(page, page.getByTestId(`item-${paper.type}`), paper);
+    await correct(t, page, page.getByTestId(`item-${paper.type}`), paper);
   for (const [index, receipt] of truths.filter(({ type }) => type === 'receipt').entries())
-    await correct(page, page.getByTestId('item-receipt').nth(index), receipt);
+    await correct(t, page, page.getByTestId('item-receipt').nth(index), receipt);
   assert.equal(await page.getByTestId('item-patent').getByTestId('sheet-page').count(), 2);
   assert.match(await page.getByTestId('intake-review').innerText(), /paid through\s+14 January 2027/);
   await tap(page, 'intake-confirm');

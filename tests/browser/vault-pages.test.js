@@ -25,7 +25,8 @@ async function redCorner(bytes) {
 
 test('a sideways 48-megapixel photo comes out upright, small and without its location', async (t) => {
   const page = await (await openVault(t)).openPhone();
-  const sideways = sheet(800, 600)
+  const sideways = sheet(600, 800)
+    .rotate(-90)
     .resize(8000, 6000, { kernel: 'nearest' })
     .jpeg()
     .withMetadata({ orientation: 6 })
@@ -48,7 +49,7 @@ test('a sideways 48-megapixel photo comes out upright, small and without its loc
 
   const bytes = await bytesOfPage(page, 1, 1500);
   const { height, exif } = await sharp(bytes).metadata();
-  assert.deepEqual([height, exif, await redCorner(bytes)], [2000, undefined, 'topRight']);
+  assert.deepEqual([height, exif, await redCorner(bytes)], [2000, undefined, 'topLeft']);
 });
 
 test('pages are swiped, pinched, rotated, cropped, moved and deleted', async (t) => {

@@ -32,7 +32,7 @@ function Offer({ type, sheets, isAllRead, form, guessed, today, onTake }) {
   return (
     <Card testID="suggestions">
       <Text variant="subheading">{t('intake.suggestions')}</Text>
-      <ValueRows {...{ type, rows, sheets, typed }} onType={(texts) => setTyped({ ...typed, ...texts })} />
+      <ValueRows {...{ type, rows, sheets }} onType={(texts) => setTyped({ ...typed, ...texts })} />
       <PillButton testID="suggestions-take" icon="check" label={t('intake.takeSuggestions')} onPress={take} />
       <PillButton testID="suggestions-dismiss" variant="ghost" label={t('common.close')} onPress={dismiss} />
     </Card>

@@ -95,7 +95,6 @@ export function ItemCard({ item, review, actions }) {
       ) : null}
       <ValueRows
         {...{ type, rows, sheets }}
-        typed={answers.typed}
         onType={(texts) => answer({ typed: { ...answers.typed, ...texts } })}
       />
       {item.question === 'isSame' ? <SameQuestion item={item} onAnswer={answer} /> : null}

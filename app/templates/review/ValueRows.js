@@ -8,7 +8,7 @@ import { CONTROL_HEIGHT } from '../../theme/metrics';
 import { Strip } from './Strip';
 import { ValueDialog } from './ValueDialog';
 
-function ValueRow({ row: { field, value, source, offer, problem }, onOpen, onType }) {
+function ValueRow({ row: { field, value, source, offer, problem, warning }, onOpen, onType }) {
   const { t } = useTranslation();
   const valueText = useValueText();
   const { name } = field;
@@ -33,9 +33,9 @@ function ValueRow({ row: { field, value, source, offer, problem }, onOpen, onTyp
                 <Strip testID={`strip-${name}`} source={source} />
               ) : null}
             </Row>
-            {problem ? (
-              <Text variant="caption" tone="danger">
-                {t(`documents.errors.${problem}`)}
+            {problem || warning ? (
+              <Text variant="caption" tone={problem ? 'danger' : 'warning'}>
+                {t(problem ? `documents.errors.${problem}` : `documents.warnings.${warning}`)}
               </Text>
             ) : null}
           </Stack>
@@ -55,7 +55,7 @@ function ValueRow({ row: { field, value, source, offer, problem }, onOpen, onTyp
 }
 
 /** Rows, each value beside its strip. A tap opens it for typing, under the `sheets`. `onType` gets `{name: text}`. */
-export function ValueRows({ type, rows, sheets, typed, onType }) {
+export function ValueRows({ type, rows, sheets, onType }) {
   const [openName, setOpenName] = useState(null);
   return (
     <Stack>
@@ -63,7 +63,7 @@ export function ValueRows({ type, rows, sheets, typed, onType }) {
         <ValueRow key={row.field.name} {...{ row, onType }} onOpen={() => setOpenName(row.field.name)} />
       ))}
       {rows.some(({ field }) => field.name === openName) ? (
-        <ValueDialog name={openName} {...{ type, rows, sheets, typed, onType }} onOpen={setOpenName} />
+        <ValueDialog name={openName} {...{ type, rows, sheets, onType }} onOpen={setOpenName} />
       ) : null}
     </Stack>
   );
