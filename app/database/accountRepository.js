@@ -1,11 +1,13 @@
 import { blobReading } from './blobReading.js';
+import { withoutBlanking } from './freeSpace.js';
 import { createImageRepository } from './imageRepository.js';
 import { OWNED_TABLES } from './migrations.js';
+import { NO_CIPHER } from './noCipher.js';
 
-const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, lineage, state }) => ({
+const rowFromColumns = ({ kind, id, stamp, base_stamp: baseStamp, lineage, state }, body) => ({
   kind,
   id,
-  body: JSON.parse(body),
+  body,
   stamp,
   baseStamp,
   lineage: JSON.parse(lineage),
@@ -16,18 +18,24 @@ const rowFromColumns = ({ kind, id, body, stamp, base_stamp: baseStamp, lineage,
  * All that one account keeps on this phone. A row is `{kind, id, body, stamp, baseStamp, lineage, state}`,
  * with a null body once deleted.
  */
-export function createAccountRepository(database, owner, blobs = blobReading) {
+export function createAccountRepository(database, owner, { blobs = blobReading, cipher = NO_CIPHER } = {}) {
   // The one place where the owner is enforced: it is bound as the first parameter of every statement.
   const asOwner = (work) =>
     database.transaction((sql) =>
       work({
         all: (statement, ...values) => sql.getAllAsync(statement, [owner, ...values]),
         run: (statement, ...values) => sql.runAsync(statement, [owner, ...values]),
+        withoutBlanking: (deletion) => withoutBlanking(sql, deletion),
       }),
     );
 
+  const images = createImageRepository({ asOwner, shrink: database.shrink, cipher, blobs });
+  const encrypt = (value) => cipher.encryptText(JSON.stringify(value));
+  const decryptColumn = async (rows, column) =>
+    (await cipher.decryptTexts(rows.map((row) => row[column]))).map((text) => JSON.parse(text));
+
   return {
-    images: createImageRepository(asOwner, blobs),
+    images,
 
     load: () =>
       asOwner(async ({ all }) => {
@@ -36,9 +44,11 @@ export function createAccountRepository(database, owner, blobs = blobReading) {
           all('SELECT key, value FROM local_values WHERE owner = ?'),
           all('SELECT value FROM sync_progress WHERE owner = ?'),
         ]);
+        const bodies = await decryptColumn(rows, 'body');
+        const contents = await decryptColumn(values, 'value');
         return {
-          rows: rows.map(rowFromColumns),
-          localValues: Object.fromEntries(values.map(({ key, value }) => [key, JSON.parse(value)])),
+          rows: rows.map((row, index) => rowFromColumns(row, bodies[index])),
+          localValues: Object.fromEntries(values.map(({ key }, index) => [key, contents[index]])),
           progress: progress ? JSON.parse(progress.value) : null,
         };
       }),
@@ -52,7 +62,7 @@ export function createAccountRepository(database, owner, blobs = blobReading) {
              VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
             kind,
             id,
-            body && JSON.stringify(body),
+            body && (await encrypt(body)),
             stamp,
             baseStamp,
             lineage ? JSON.stringify(lineage) : null,
@@ -68,19 +78,23 @@ export function createAccountRepository(database, owner, blobs = blobReading) {
       }),
 
     saveLocalValue: (key, value) =>
-      asOwner(({ run }) =>
+      asOwner(async ({ run }) =>
         value === undefined
           ? run('DELETE FROM local_values WHERE owner = ? AND key = ?', key)
           : run(
               'INSERT OR REPLACE INTO local_values (owner, key, value) VALUES (?, ?, ?)',
               key,
-              JSON.stringify(value),
+              await encrypt(value),
             ),
       ),
 
-    wipe: () =>
-      asOwner(async ({ run }) => {
+    /** The images go first, which on a full phone makes room for the rest. */
+    async wipe() {
+      await images.removeAll((await images.loadIndex()).keys());
+      await asOwner(async ({ run }) => {
         for (const table of OWNED_TABLES) await run(`DELETE FROM ${table} WHERE owner = ?`);
-      }),
+      });
+      await database.shrink();
+    },
   };
 }

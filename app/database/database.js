@@ -1,5 +1,6 @@
 import { codedError } from '../utils/codedError.js';
 import { createSerialQueue } from '../utils/serialQueue.js';
+import { allowShrinking, shrink } from './freeSpace.js';
 import { MIGRATIONS } from './migrations.js';
 
 // expo-sqlite passes on only SQLite's words. A browser over its quota gives the second.
@@ -30,6 +31,7 @@ export async function createDatabase(connection, migrations = MIGRATIONS) {
   await connection.execAsync('PRAGMA secure_delete = ON');
   const [{ user_version: applied }] = await connection.getAllAsync('PRAGMA user_version', []);
   if (applied > migrations.length) throw codedError('storeTooNew');
+  await allowShrinking(connection);
   for (let number = applied + 1; number <= migrations.length; number += 1) {
     await transaction(async (sql) => {
       await sql.execAsync(migrations[number - 1]);
@@ -37,5 +39,6 @@ export async function createDatabase(connection, migrations = MIGRATIONS) {
     });
   }
 
-  return { transaction };
+  // What was deleted stays deleted if this fails, and the next call frees its pages too.
+  return { transaction, shrink: () => enqueue(() => shrink(connection)).catch(() => {}) };
 }

@@ -30,7 +30,26 @@ export const MIGRATIONS = [
      PRIMARY KEY (owner, id)
    );`,
   'ALTER TABLE records ADD COLUMN lineage TEXT;',
+  // `images.sent_epoch` is left unused: changing or dropping it rewrites the whole image, which a full phone can't.
+  `CREATE TABLE sent_images (
+     owner TEXT NOT NULL,
+     id TEXT NOT NULL,
+     epoch TEXT NOT NULL,
+     PRIMARY KEY (owner, id)
+   ) WITHOUT ROWID;
+   INSERT INTO sent_images SELECT owner, id, sent_epoch FROM images WHERE sent_epoch IS NOT NULL;
+   CREATE TABLE account_copies (
+     owner TEXT NOT NULL PRIMARY KEY,
+     value TEXT NOT NULL
+   );`,
 ];
 
-/** Every table that holds an account's data. The wipe routine empties these. */
-export const OWNED_TABLES = ['records', 'local_values', 'sync_progress', 'images'];
+/** Every table that holds an account's data. The wipe routine empties these, in this order. */
+export const OWNED_TABLES = [
+  'images',
+  'sent_images',
+  'records',
+  'local_values',
+  'sync_progress',
+  'account_copies',
+];

@@ -1,25 +1,9 @@
 import { useObserved } from './useObserved';
 import { useServices } from './useServices';
 
+/** Who is signed in or why nobody is, and the session's actions. `owner` stays when a local start gets its account. */
 export function useSession() {
-  const { session } = useServices();
-  const { user, tokenRefused, deletedElsewhere, lastLogin, recoveryCode } = useObserved(session);
-  const { signUp, signIn, recover, signInDemo, signOut, deleteAccount, dismissRecoveryCode } = session;
-  return {
-    user,
-    tokenRefused,
-    deletedElsewhere,
-    lastLogin,
-    recoveryCode,
-    signUp,
-    signIn,
-    recover,
-    signInDemo,
-    signOut,
-    deleteAccount,
-    replaceRecoveryCode: session.replaceRecoveryCode,
-    signOutOthers: session.signOutOthers,
-    provePassword: session.provePassword,
-    dismissRecoveryCode,
-  };
+  const { get, subscribe, ...actions } = useServices().session;
+  const { account, ...state } = useObserved({ get, subscribe });
+  return { ...state, owner: account?.owner, ...actions };
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROFILE_ID } from '../../domain/accounts/records.js';
 import { ConfirmProvider } from '../components/ConfirmProvider';
+import { useRecoveryCode } from '../hooks/account/useRecoveryCode';
 import { useAttempt } from '../hooks/useAttempt';
 import { useRecord } from '../hooks/useRecord';
 import { useSession } from '../hooks/useSession';
@@ -12,8 +13,9 @@ import { RootStack } from './RootStack';
 
 export function AppRoot() {
   const { i18n } = useTranslation();
-  const [{ language }] = useSettings();
-  const { user, recoveryCode } = useSession();
+  const [{ language, wasStoreLost }] = useSettings();
+  const { owner } = useSession();
+  const isCodeDue = useRecoveryCode().isDue;
   const profile = useRecord('user', PROFILE_ID);
   const [attempt] = useAttempt();
 
@@ -21,6 +23,6 @@ export function AppRoot() {
     if (language && language !== i18n.language) attempt(() => switchLanguage(language));
   }, [language, i18n, attempt]);
 
-  const isOnboarded = user && profile?.status && !recoveryCode;
-  return <ConfirmProvider>{isOnboarded ? <RootStack key={user.id} /> : <OnboardingFlow />}</ConfirmProvider>;
+  const isOnboarded = owner && profile?.status && !isCodeDue && !wasStoreLost;
+  return <ConfirmProvider>{isOnboarded ? <RootStack key={owner} /> : <OnboardingFlow />}</ConfirmProvider>;
 }

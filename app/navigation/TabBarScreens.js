@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { AccountPrompt } from './AccountPrompt';
 import { tabRoutes } from './features';
 import { TabBar } from './TabBar';
 
@@ -17,7 +18,12 @@ function TabContent({ children }) {
   );
 }
 const screenLayout = ({ children }) => <TabContent>{children}</TabContent>;
-const tabBar = (props) => <TabBar {...props} />;
+const tabBar = (props) => (
+  <>
+    <AccountPrompt />
+    <TabBar {...props} />
+  </>
+);
 
 export function TabBarScreens() {
   const { t } = useTranslation();

@@ -14,6 +14,8 @@ import { createSyncScheduler } from './sync/syncScheduler.js';
 export async function openAccount({
   database,
   user,
+  owner = user.id,
+  cipher,
   client,
   deviceId,
   isNew,
@@ -22,7 +24,7 @@ export async function openAccount({
   blobReading,
   now = Date.now,
 }) {
-  const repository = createAccountRepository(database, user.id, blobReading);
+  const repository = createAccountRepository(database, owner, { blobs: blobReading, cipher });
   const loaded = await repository.load();
   const replica = createReplica(repository, loaded);
   // An account made a moment ago has nothing to wait for.
@@ -58,10 +60,5 @@ export async function openAccount({
     await replica.close();
   }
 
-  async function wipe() {
-    await close();
-    await repository.wipe();
-  }
-
-  return { client, records, localValues, images, sync, close, wipe };
+  return { owner, client, records, localValues, images, sync, close };
 }

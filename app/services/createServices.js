@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { accountKeys } from '../database/accountKeys';
 import { blobReading } from '../database/blobReading';
+import { createCopyRepository } from '../database/copyRepository';
 import { createDatabase } from '../database/database';
 import { openConnection } from '../database/openConnection';
 import { openAccount } from './account';
@@ -16,7 +18,10 @@ import { createReference } from './reference';
 import { inheritReminderSettings } from './reminders/reminderSettings';
 import { remindersOf } from './reminders/remindersOf';
 import { createServerConfig } from './serverConfig';
-import { createSession, forgetSession } from './session/session';
+import { createAccountCopies } from './session/accountCopies';
+import { forgetSession } from './session/openSession';
+import { createRecoveryCode } from './session/recoveryCode';
+import { createSession } from './session/session';
 import { createSettings } from './settings';
 import { createToday } from './today';
 
@@ -36,29 +41,44 @@ export async function createServices({ apiUrl, adapter }) {
   const storage = createJsonStorage(AsyncStorage);
   const keychain = createJsonStorage(secrets);
   const backend = createBackendClient({ apiUrl, adapter });
-  const [database, deviceId, settings, reference, serverConfig] = await Promise.all([
-    openConnection(DATABASE_NAME, secrets).then(createDatabase),
+  const loadingSettings = createSettings(storage);
+  const noteLoss = async () => (await loadingSettings).update({ wasStoreLost: true });
+  const [database, phoneId, settings, reference, serverConfig] = await Promise.all([
+    openConnection(DATABASE_NAME, secrets, noteLoss).then(createDatabase),
     loadDeviceId(storage, keychain),
-    createSettings(storage),
+    loadingSettings,
     createReference({ storage, backend }),
     createServerConfig({ storage, backend }),
   ]);
+
+  async function openUnlocked({ unlocked, isRestored, deviceId = phoneId, ...entry }) {
+    const account = await openAccount({
+      ...entry,
+      owner: unlocked.owner,
+      cipher: await accountKeys.cipherOf(unlocked.key),
+      database,
+      deviceId,
+      renderPicture,
+      blobReading,
+      onReferenceVersion: reference.refreshTo,
+    });
+    await inheritReminderSettings(account, settings.get());
+    await settings.claimDisclaimer(account.owner);
+    const recoveryCode = createRecoveryCode(account);
+    // A sync that gets through is the first news that the signal is back.
+    account.sync.subscribe(({ state }) => state === 'synced' && recoveryCode.sendConfirmation());
+    const lock = createLock({ localValues: account.localValues, isRestored });
+    return { ...account, unlocked, recoveryCode, lock };
+  }
+
+  const repository = createCopyRepository(database, blobReading);
   const session = await createSession({
     backend,
-    secrets: keychain,
-    async openAccount({ isRestored, ...entry }) {
-      const onReferenceVersion = reference.refreshTo;
-      const account = await openAccount({
-        ...entry,
-        database,
-        deviceId,
-        renderPicture,
-        blobReading,
-        onReferenceVersion,
-      });
-      await inheritReminderSettings(account, settings.get());
-      return { ...account, lock: createLock({ localValues: account.localValues, isRestored }) };
-    },
+    secrets: { ...keychain, listNames: secrets.listNames },
+    copies: await createAccountCopies({ repository, keys: accountKeys }),
+    openAccount: openUnlocked,
+    onCopyLost: noteLoss,
+    onErased: (user) => remindersOf(session).forget(user.id),
   });
   // Before any screen, since the first sync may find the account deleted, and its reminders must go too.
   remindersOf(session);
@@ -69,10 +89,13 @@ export async function createServices({ apiUrl, adapter }) {
     serverConfig.refresh();
     session.get().account?.sync.syncNow();
     session.get().account?.images.syncNow();
+    session.get().account?.recoveryCode.sendConfirmation();
+    session.checkStanding();
   }
 
   const unsubscribers = [onForeground(catchUp), onOnline(catchUp), clearTemporaryFilesWith(session)];
   serverConfig.refresh();
+  session.checkStanding();
 
   function stop() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -6,6 +6,7 @@ const DEFAULTS = {
   language: null,
   disclaimerAcceptedAt: null,
   disclaimerAcceptedBy: null,
+  wasStoreLost: false,
 };
 
 /** This phone's settings, whichever account is open. */
@@ -28,5 +29,11 @@ export async function createSettings(storage) {
     });
   }
 
-  return { get, subscribe, update };
+  /** The disclaimer is accepted before there is an account, and stands only for the first that opens. */
+  async function claimDisclaimer(owner) {
+    // A full phone must still open the account.
+    if (!get().disclaimerAcceptedBy) await update({ disclaimerAcceptedBy: owner }).catch(() => {});
+  }
+
+  return { get, subscribe, update, claimDisclaimer };
 }

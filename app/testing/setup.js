@@ -36,6 +36,8 @@ jest.mock('expo-secure-store', () => {
     setItemAsync: async (key, value) => void items.set(checked(key), value),
     deleteItemAsync: async (key) => void items.delete(checked(key)),
     clear: () => items.clear(),
+    // As in SecureStoreModule.kt, an entry that the Keystore can't decrypt is deleted, and reads as null.
+    failKeystore: (keys = [...items.keys()]) => keys.forEach((key) => items.delete(key)),
   };
 });
 

@@ -1,4 +1,5 @@
 import { secrets } from '../../services/platform/secrets';
+import { fileKeys } from '../../testing/sqliteOnNode';
 import { createDatabase } from '../database';
 import { OWNED_TABLES } from '../migrations';
 import { openConnection } from '../openConnection';
@@ -40,9 +41,10 @@ test('transactions that overlap take turns, and a failed one undoes only its own
   ]);
 });
 
-test('the store reopens with its key, and a silent keychain never starts an empty one', async () => {
+test('the store is keyed before it is first read, and a silent keychain never starts an empty one', async () => {
   await createDatabase(await openConnection('keyed.db', secrets), [FIRST]);
   expect(await secrets.getItem('storeKey')).toMatch(/^[0-9a-f]{64}$/);
+  expect([...fileKeys.values()]).toEqual([`"x'${await secrets.getItem('storeKey')}'"`]);
 
   const failing = { ...secrets, getItem: () => Promise.reject(new Error('keychain is busy')) };
   await expect(openConnection('keyed.db', failing)).rejects.toThrow('keychain is busy');

@@ -9,6 +9,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useLock } from '../../hooks/useLock';
 import { useSession } from '../../hooks/useSession';
 import { Page } from '../../templates/Page';
+import { maskedLogin } from './maskedLogin';
 import { PinCheck } from './PinCheck';
 
 export function LockScreen() {
@@ -45,7 +46,7 @@ export function LockScreen() {
     <Page testID="lock-screen">
       <Row justifyContent="center" gap="$sm">
         <Icon name="lock" tone="brand" />
-        <Text tone="muted">{user.login}</Text>
+        <Text tone="muted">{maskedLogin(user.login)}</Text>
       </Row>
       <PinCheck title={t('lock.enter')} onPin={lock.unlock} onPassword={removePin} />
       <PillButton

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/kit';
+import { PasswordDialog } from '../../components/PasswordDialog';
 import { useLock } from '../../hooks/useLock';
 import { useSession } from '../../hooks/useSession';
 import { minutesAndSeconds } from '../../utils/minutesAndSeconds';
-import { PasswordDialog } from '../settings/PasswordDialog';
 import { PinPad } from './PinPad';
 
 const secondsToWait = (lock) => Math.ceil(lock.waitLeft() / 1000);

@@ -72,15 +72,23 @@ function SampleWorkerButton() {
 
 export function AccountStage({ onChangeLanguage }) {
   const { t } = useTranslation();
-  const { tokenRefused, deletedElsewhere } = useSession();
+  const { tokenRefused, passwordChanged, deletedElsewhere } = useSession();
   const { demo } = useServerConfig();
-  const { mode, changeMode, control, submit, busy, failure } = useAccountForm();
+  const { mode, changeMode, control, submit, startLocally, busy, failure } = useAccountForm();
   useBackButton(mode === 'recover' && (() => changeMode('signIn')));
   const canRetry = RETRYABLE_FAILURES.includes(failure);
+  const canStartLocally = canRetry && mode === 'signUp';
 
   return (
     <Page title={t(`onboarding.account.${mode}.title`)} subtitle={t(`onboarding.account.${mode}.text`)}>
-      {tokenRefused && (
+      {passwordChanged && (
+        <Notice
+          testID="auth-password-changed"
+          tone="warning"
+          text={t('onboarding.account.passwordChanged')}
+        />
+      )}
+      {tokenRefused && !passwordChanged && (
         <Notice testID="auth-refused" tone="warning" text={t('onboarding.account.tokenRefused')} />
       )}
       {deletedElsewhere && (
@@ -96,11 +104,21 @@ export function AccountStage({ onChangeLanguage }) {
               testID="auth-failure"
               isAlert
               tone={canRetry ? 'warning' : 'danger'}
-              text={t(`onboarding.account.failures.${failure}`)}
+              text={t(
+                canStartLocally ? 'onboarding.account.local.offer' : `onboarding.account.failures.${failure}`,
+              )}
+            />
+          )}
+          {canStartLocally && (
+            <PillButton
+              testID="auth-start-locally"
+              label={t('onboarding.account.local.start')}
+              onPress={startLocally}
             />
           )}
           <PillButton
             testID="auth-submit"
+            variant={canStartLocally ? 'outline' : 'primary'}
             label={canRetry ? t('common.retry') : t(`onboarding.account.${mode}.submit`)}
             busy={busy}
             onPress={submit}

@@ -1,19 +1,35 @@
 import { useState } from 'react';
+import { PROFILE_ID } from '../../../domain/accounts/records.js';
+import { useRecoveryCode } from '../../hooks/account/useRecoveryCode';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { AccountStage } from './AccountStage';
 import { DisclaimerStage } from './DisclaimerStage';
 import { LanguageStage } from './LanguageStage';
 import { ProfileStage } from './ProfileStage';
 import { RecoveryCodeStage } from './RecoveryCodeStage';
+import { StoreLostStage } from './StoreLostStage';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** A new profile takes its first day from this, so another worker's acceptance won't do, nor an old one. */
+const isAcceptedBy = (owner, { disclaimerAcceptedBy, disclaimerAcceptedAt }) =>
+  disclaimerAcceptedBy === owner && Date.now() - Date.parse(disclaimerAcceptedAt) < DAY_MS;
 
 /** The stage follows from what is stored, so a worker who leaves half way resumes there. */
-function stageOf({ language, disclaimerAcceptedAt }, { user, recoveryCode }) {
-  if (!language) return 'language';
-  if (!disclaimerAcceptedAt) return 'disclaimer';
-  if (!user) return 'account';
-  return recoveryCode ? 'recoveryCode' : 'profile';
+function useStoredStage(settings, { owner }) {
+  const { firstSyncDone } = useSyncStatus();
+  const isNewWorker = !useRecord('user', PROFILE_ID)?.status && firstSyncDone;
+  const isCodeDue = useRecoveryCode().isDue;
+  if (!settings.language) return 'language';
+  if (settings.wasStoreLost) return 'storeLost';
+  if (!settings.disclaimerAcceptedAt) return 'disclaimer';
+  if (!owner) return 'account';
+  if (isNewWorker && !isAcceptedBy(owner, settings)) return 'disclaimer';
+  return isCodeDue ? 'recoveryCode' : 'profile';
 }
 
 export default function OnboardingFlow() {
@@ -21,7 +37,8 @@ export default function OnboardingFlow() {
   const session = useSession();
   // An earlier stage, reached by Back or, as a `detour`, by its own button.
   const [revisit, setRevisit] = useState(null);
-  const stage = (!session.user && revisit?.stage) || stageOf(settings, session);
+  const storedStage = useStoredStage(settings, session);
+  const stage = revisit?.stage ?? storedStage;
   const changeLanguage = () => setRevisit({ stage: 'language', isDetour: true });
 
   const waysBack = {
@@ -29,7 +46,7 @@ export default function OnboardingFlow() {
     disclaimer: () => setRevisit({ stage: 'language' }),
     // A worker who has only signed out came through no earlier stage.
     account: !session.lastLogin && (() => setRevisit({ stage: 'disclaimer' })),
-    // The code is shown once, so a stray Back must not close the app on it.
+    // A stray Back must not close the app while the code is being copied.
     recoveryCode: () => {},
   };
   useBackButton(waysBack[stage]);
@@ -43,9 +60,10 @@ export default function OnboardingFlow() {
     return <LanguageStage current={settings.language} onChoose={(language) => pass({ language })} />;
   if (stage === 'disclaimer') {
     const accept = () =>
-      pass({ disclaimerAcceptedAt: settings.disclaimerAcceptedAt ?? new Date().toISOString() });
+      pass({ disclaimerAcceptedAt: new Date().toISOString(), disclaimerAcceptedBy: session.owner ?? null });
     return <DisclaimerStage onAccept={accept} onChangeLanguage={changeLanguage} />;
   }
+  if (stage === 'storeLost') return <StoreLostStage onContinue={() => pass({ wasStoreLost: false })} />;
   if (stage === 'account') return <AccountStage onChangeLanguage={changeLanguage} />;
   return stage === 'recoveryCode' ? <RecoveryCodeStage /> : <ProfileStage />;
 }

@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CheckRow, Notice, PillButton, Stack, Text } from '../../components/kit';
+import { useRecoveryCode } from '../../hooks/account/useRecoveryCode';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useSession } from '../../hooks/useSession';
 import { Page } from '../../templates/Page';
 import { Emblem } from './Emblem';
 
 export function RecoveryCodeStage() {
   const { t } = useTranslation();
-  const { user, recoveryCode, dismissRecoveryCode } = useSession();
+  const { user } = useSession();
+  const { code, confirm } = useRecoveryCode();
+  const [attempt] = useAttempt();
   const [kept, setKept] = useState(false);
   return (
     <Page
@@ -25,7 +29,7 @@ export function RecoveryCodeStage() {
             testID="recovery-continue"
             label={t('common.next')}
             disabled={!kept}
-            onPress={dismissRecoveryCode}
+            onPress={() => attempt(confirm)}
           />
         </Stack>
       }
@@ -40,7 +44,7 @@ export function RecoveryCodeStage() {
             textAlign="center"
             userSelect="text"
           >
-            {recoveryCode}
+            {code}
           </Text>
           <Text tone="muted" textAlign="center">
             {t('onboarding.recoveryCode.login', { login: user.login })}

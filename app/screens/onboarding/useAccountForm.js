@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { recoverSchema, signInSchema, signUpSchema } from '../../../domain/accounts/index.js';
+import { useForgettingPassword } from '../../hooks/account/useForgettingPassword';
 import { useSession } from '../../hooks/useSession';
 
 // Each mode is named after the session call that it makes.
@@ -25,13 +26,18 @@ export function useAccountForm() {
   const { schema, fields } = MODES[mode];
   const form = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { login: session.lastLogin ?? '', password: '', recoveryCode: '' },
+    defaultValues: {
+      login: (!session.isLoginHidden && session.lastLogin) || '',
+      password: '',
+      recoveryCode: '',
+    },
   });
+  useForgettingPassword(form);
 
-  async function send(values) {
+  async function send(action, values) {
     setFailure(null);
     try {
-      await session[mode](Object.fromEntries(fields.map((name) => [name, values[name]])));
+      await action(Object.fromEntries(fields.map((name) => [name, values[name]])));
     } catch (error) {
       if (error.code === 'loginTaken') form.setError('login', { message: error.code });
       else setFailure(failureCode(error, mode));
@@ -47,6 +53,15 @@ export function useAccountForm() {
   }
 
   const busy = form.formState.isSubmitting;
-  const submit = () => (busy ? undefined : form.handleSubmit(send)());
-  return { mode, changeMode, control: form.control, submit, busy, failure };
+  const submitTo = (action) => () =>
+    busy ? undefined : form.handleSubmit((values) => send(action, values))();
+  return {
+    mode,
+    changeMode,
+    control: form.control,
+    submit: submitTo(session[mode]),
+    startLocally: submitTo(session.startLocally),
+    busy,
+    failure,
+  };
 }

@@ -1,20 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changePasswordSchema, MIN_PASSWORD_LENGTH } from '../../../domain/accounts/index.js';
 import { Card, ListRow, PillButton, Text } from '../../components/kit';
+import { PasswordDialog } from '../../components/PasswordDialog';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useRecoveryCode } from '../../hooks/account/useRecoveryCode';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { PasswordDialog } from './PasswordDialog';
+import { ConnectAccountDialog } from './ConnectAccountDialog';
 
-export function AccountSection() {
+// Each opens the dialog of its name.
+const LOCAL_ACTIONS = [{ name: 'connect', icon: 'cloud', testID: 'settings-connect' }];
+const ACCOUNT_ACTIONS = [
+  { name: 'password', icon: 'lock', testID: 'settings-password' },
+  { name: 'recovery', icon: 'key', testID: 'settings-recovery' },
+  { name: 'otherPhones', icon: 'phone', testID: 'settings-other-phones' },
+];
+
+const passwordFields = (t) => [
+  { name: 'password', label: t('settings.password.current'), autoComplete: 'current-password' },
+  {
+    name: 'newPassword',
+    label: t('onboarding.account.newPassword'),
+    hint: t('onboarding.account.passwordHint', { min: MIN_PASSWORD_LENGTH }),
+    autoComplete: 'new-password',
+  },
+];
+
+export function AccountSection({ firstDialog }) {
   const { t } = useTranslation();
-  const { user, signOut, signOutOthers, deleteAccount, replaceRecoveryCode } = useSession();
+  const { user, signOut, signOutOthers, deleteAccount, changePassword } = useSession();
+  const recoveryCode = useRecoveryCode();
   const { state } = useSyncStatus();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
-  const [dialog, setDialog] = useState(null);
+  const [dialog, setDialog] = useState(firstDialog);
   const close = () => setDialog(null);
   const saying = (doneKey, action) => (proof) => action(proof).then(() => attempt(close, t(doneKey)));
 
@@ -37,20 +59,15 @@ export function AccountSection() {
       <ListRow icon="user" title={user?.login}>
         <SyncBadge state={state} />
       </ListRow>
-      <PillButton
-        variant="outline"
-        icon="key"
-        label={t('settings.recovery.title')}
-        onPress={() => setDialog('recovery')}
-        testID="settings-recovery"
-      />
-      <PillButton
-        variant="outline"
-        icon="phone"
-        label={t('settings.otherPhones.title')}
-        onPress={() => setDialog('otherPhones')}
-        testID="settings-other-phones"
-      />
+      {(user?.isLocal ? LOCAL_ACTIONS : ACCOUNT_ACTIONS).map(({ name, ...button }) => (
+        <PillButton
+          key={name}
+          {...button}
+          variant="outline"
+          label={t(`settings.${name}.title`)}
+          onPress={() => setDialog(name)}
+        />
+      ))}
       <PillButton
         variant="outline"
         icon="logOut"
@@ -66,13 +83,26 @@ export function AccountSection() {
         onPress={() => setDialog('deletion')}
         testID="settings-delete"
       />
+      {dialog === 'connect' && user?.isLocal && <ConnectAccountDialog onClose={close} />}
+      {dialog === 'password' && (
+        <PasswordDialog
+          testID="change"
+          title={t('settings.password.title')}
+          notice={{ text: t('settings.password.explanation') }}
+          schema={changePasswordSchema}
+          fields={passwordFields(t)}
+          actionLabel={t('settings.password.title')}
+          onSubmit={saying('settings.password.done', changePassword)}
+          onClose={close}
+        />
+      )}
       {dialog === 'recovery' && (
         <PasswordDialog
           testID="new-code"
           title={t('settings.recovery.title')}
           notice={{ text: t('settings.recovery.explanation') }}
           actionLabel={t('common.next')}
-          onSubmit={replaceRecoveryCode}
+          onSubmit={recoveryCode.replace}
           onClose={close}
         />
       )}

@@ -21,7 +21,7 @@ export default function SettingsScreen({ route }) {
         <ScheduledList />
         <BatterySaverHelp />
         <VaultSection />
-        <AccountSection />
+        <AccountSection firstDialog={route.params?.dialog} />
         <Text variant="caption" tone="muted">
           {t('common.privateService')}
         </Text>

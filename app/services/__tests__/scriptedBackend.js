@@ -14,6 +14,7 @@ export function createScriptedBackend() {
     accessTokens: new Map(),
     refreshTokens: new Map(),
     deletedLogins: [],
+    standing: 'current',
     requests: [],
     beforeAnswer: async () => {},
     pushedBy: (login) =>
@@ -30,12 +31,19 @@ export function createScriptedBackend() {
     const tokens = { accessToken: `access-${++tokenCount}`, refreshToken: `refresh-${tokenCount}` };
     backend.accessTokens.set(tokens.accessToken, login);
     backend.refreshTokens.set(tokens.refreshToken, login);
-    return { ...tokens, user: { id: `id-${login}`, login } };
+    return {
+      ...tokens,
+      standingToken: login,
+      storeSecret: `secret-${login}`,
+      user: { id: `id-${login}`, login },
+    };
   }
 
   function answer({ url, data, login }) {
     if (url === '/config') return { demo: true };
     if (url === '/reference') return backend.reference;
+    if (url === '/auth/standing')
+      return { standing: backend.deletedLogins.includes(data.standingToken) ? 'deleted' : backend.standing };
     if (url === '/auth/sign-up') return { ...grant(data.login), recoveryCode: 'AAAA-BBBB' };
     if (url === '/auth/sign-in') {
       if (data.password !== PASSWORD) throw refusal(401, 'wrongCredentials');

@@ -21,6 +21,7 @@ export function createAccountClient({ backend, tokens: firstTokens, renew, onRef
   }
 
   async function sendRenewing(send) {
+    if (!tokens.accessToken) await renewOnce();
     const used = tokens;
     try {
       return await send(used.accessToken);
@@ -38,6 +39,9 @@ export function createAccountClient({ backend, tokens: firstTokens, renew, onRef
     });
 
   return {
+    setTokens(granted) {
+      tokens = granted;
+    },
     get: (url) => authorized((accessToken) => backend.get(url, accessToken)),
     getBytes: (url) => authorized((accessToken) => backend.getBytes(url, accessToken)),
     putBytes: (url, bytes) => authorized((accessToken) => backend.putBytes(url, bytes, accessToken)),

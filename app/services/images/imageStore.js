@@ -1,5 +1,6 @@
 import { codedError } from '../../utils/codedError.js';
 import { createObservable } from '../../utils/observable.js';
+import { unlessStorageFull } from '../../utils/unlessStorageFull.js';
 
 /** The repository with a live index: a Map of each image on this phone to its `sentEpoch`. */
 export async function openImageStore(repository) {
@@ -27,7 +28,8 @@ export async function openImageStore(repository) {
       ),
     markSent: (id, epoch) =>
       write(
-        () => repository.markSent(id, epoch),
+        // A full phone still knows it until the next launch, and so doesn't upload it over and over.
+        () => repository.markSent(id, epoch).catch(unlessStorageFull),
         (next) => next.set(id, epoch),
       ),
     remove: (id) =>

@@ -103,7 +103,8 @@ export function createImageTransfers({ store, replica, client, keep, urgentIds, 
       try {
         await job();
       } catch (error) {
-        if (['offline', 'timeout', 'unauthorized', 'storageFull'].includes(error.code)) throw error;
+        if (['offline', 'timeout', 'unauthorized', 'noAccount', 'storageFull'].includes(error.code))
+          throw error;
         // One image, perhaps still on its way from another phone, must not hold up the rest.
         failure = error;
       }

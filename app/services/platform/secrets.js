@@ -6,4 +6,6 @@ export const secrets = {
   getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
   setItem: (key, text) => SecureStore.setItemAsync(key, text, OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  // A keychain can't be listed.
+  listNames: () => [],
 };

@@ -67,22 +67,20 @@ export function createReminders({ storage, session, notifier = createNotifier() 
   }
   if (notifier.canLoseMessages) inTurn(armAgain);
 
-  async function withdraw(owner, isDeleted) {
+  async function withdraw(owner) {
     wakeFor(null);
     await applyMessages({ notifier, storage, accountId: owner, wanted: [] });
-    if (isDeleted) await storage.remove(logKey(owner));
     await notifier.dismissShown();
     publish({ scheduled: [], failed: false });
   }
 
-  session.subscribe(({ user, tokenRefused, lastLogin }) => {
+  session.subscribe(({ user, tokenRefused }) => {
     // A refused token is not the worker's choice to leave, and their deadlines still run.
     if (tokenRefused || user?.id === accountId) return;
     const previous = accountId;
     accountId = user?.id;
     plan = null;
-    // Sign-out keeps the login for next time; only deletion forgets it.
-    if (previous) inTurn(() => withdraw(previous, !lastLogin));
+    if (previous) inTurn(() => withdraw(previous));
   });
 
   return {
@@ -96,6 +94,14 @@ export function createReminders({ storage, session, notifier = createNotifier() 
       plan = next;
       return refresh();
     },
+
+    /** For a deleted account. Its reminders outlive a refused token, and another account may be open by now. */
+    forget: (owner) =>
+      inTurn(async () => {
+        for (const message of await notifier.listPending())
+          if (message.accountId === owner) await notifier.cancel(message.id);
+        await storage.remove(logKey(owner));
+      }),
 
     async askPermission() {
       await notifier.askPermission();

@@ -88,8 +88,8 @@ export async function openSite(test, { demo, env, browserArgs } = {}) {
     });
     context.setDefaultTimeout(45_000);
     await context.addInitScript(spaceOutClicks);
-    if (language) await context.addInitScript(chooseLanguageOnce, language);
     if (now) await context.clock.install({ time: new Date(now) });
+    if (language) await context.addInitScript(chooseLanguageOnce, language);
     const page = await context.newPage();
     page.on('pageerror', (error) => pageErrors.push(error.message));
     const arrival = new Promise((resolve) =>

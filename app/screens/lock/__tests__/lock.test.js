@@ -5,6 +5,7 @@ import { asErrand } from '../../../services/platform/errands';
 import { passLink } from '../../../services/sharing/passLink';
 import { pressEach } from '../../../testing/insuredWorker';
 import { renderApp } from '../../../testing/renderApp';
+import { maskedLogin } from '../maskedLogin';
 
 const profile = { status: 'visa', citizenship: 'IND', region: '77', entryDate: '2026-11-20' };
 const listeners = new Set();
@@ -29,7 +30,7 @@ async function openWithPin() {
   return account;
 }
 
-test('the app switcher sees a cover, and the background locks screens and dialogs but keeps typed text', async () => {
+test('the app switcher sees a cover, and the background locks screens and dialogs, which keep all but a password', async () => {
   await openWithPin();
   await pressEach('tab-More', 'row-Settings', 'settings-recovery');
   await userEvent.type(await screen.findByTestId('new-code-password'), 'half');
@@ -50,8 +51,31 @@ test('the app switcher sees a cover, and the background locks screens and dialog
   await typePin('1111');
   await screen.findByText('Wrong PIN. Try again.');
   await unlock();
-  expect(screen.getByTestId('new-code-password').props.value).toBe('half');
+  expect(screen.getByTestId('new-code-password').props.value).toBe('');
 });
+
+test('the lock shows little of the login, forgets a typed password, and signs out to an empty form', async () => {
+  await openWithPin();
+  await become('background');
+  await become('active');
+  expect(screen.getByTestId('lock-screen')).toHaveTextContent(/wo•••/);
+  expect(screen.getByTestId('lock-screen')).not.toHaveTextContent(/worker/);
+
+  await pressEach('pin-forgot');
+  await userEvent.paste(screen.getByTestId('pin-reset-password'), 'correct horse 42');
+  await become('background');
+  await become('active');
+  expect(screen.getByTestId('pin-reset-password')).toHaveDisplayValue('');
+
+  await pressEach('lock-sign-out', 'confirm-yes');
+  expect(await screen.findByTestId('auth-login')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['+7 (900) 123-45-67', '•••67'],
+  ['botir@example.com', 'bo•••'],
+  ['Али', 'А•••'],
+])('the login %s is shown as %s', (login, shown) => expect(maskedLogin(login)).toBe(shown));
 
 test.each([
   ['a minute', 60_000, false],

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { BackHandler } from 'react-native';
 import { nextStamp } from '../../../../domain/sync/stamps.js';
@@ -85,6 +85,24 @@ test('a new worker goes from the language picker to Home, and the profile holds 
   });
 });
 
+test.each([
+  ['another worker accepted it today', { disclaimerAcceptedBy: 'u0' }],
+  ['it was accepted months ago', { disclaimerAcceptedAt: '2024-07-16T09:00:00.000Z' }],
+])('a new worker accepts the disclaimer for themselves when %s', async (_, earlier) => {
+  const { services } = await renderApp();
+  await act(() => services.settings.update(earlier));
+  const arrivedAt = Date.now();
+  await act(() => services.session.adopt(GRANT, { isNew: true }));
+  await press('disclaimer-accept');
+  await press('profile-status-patent');
+  await choose('profile-citizenship', 'UZB');
+  await choose('profile-region', '77');
+  await press('profile-submit');
+  await waitFor(() =>
+    expect(Date.parse(savedProfile(services)?.disclaimerAcceptedAt)).toBeGreaterThanOrEqual(arrivedAt),
+  );
+});
+
 test('sign-up explains a short password, a slow server and a taken login, and keeps what was typed', async () => {
   const signUp = rejectWith(refusal(409, 'loginTaken'));
   signUp.mockRejectedValueOnce(new AxiosError('timeout', AxiosError.ECONNABORTED));
@@ -95,10 +113,10 @@ test('sign-up explains a short password, a slow server and a taken login, and ke
   expect(signUp).not.toHaveBeenCalled();
 
   await submitAccount();
-  await screen.findByText('The server is slow to answer. Try again.');
+  await screen.findByTestId('auth-start-locally');
   await press('auth-submit');
   await screen.findByText('This login is taken. If it is yours, sign in.');
-  expect(signUp).toHaveBeenLastCalledWith({ login: 'botir', password: 'long enough' });
+  expect(signUp).toHaveBeenLastCalledWith({ login: 'botir', password: 'long enough', willConfirmCode: true });
 });
 
 test('a wrong password leads to recovery, which does not reuse the wrong guess', async () => {
