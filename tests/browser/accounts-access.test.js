@@ -19,7 +19,7 @@ import {
   readInsurer,
   waitForSyncState,
 } from './support/insuredWorker.js';
-import { addPhotos, bytesOfPage, openPassport, openVault, photos, reaches } from './support/vault.js';
+import { addPhotos, bytesOfPage, goBack, openPassport, openVault, photos, reaches } from './support/vault.js';
 
 const NEW_PASSWORD = 'another horse 43';
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
@@ -77,7 +77,7 @@ test('a signed-out browser holds nothing readable, and erases it once the accoun
   await reaches(page, 1, 'synced');
   const photo = await bytesOfPage(page, 1, 600);
   const { key } = await page.evaluate(() => JSON.parse(localStorage.session).unlocked);
-  await page.goto(site.url);
+  await goBack(page);
   await signOut(page);
 
   await loseSignal(page);
@@ -93,7 +93,7 @@ test('a signed-out browser holds nothing readable, and erases it once the accoun
   await site.signIn(page, worker);
   await openPassport(page);
   assert.ok(photo.equals(await bytesOfPage(page, 1, 600)));
-  await page.goto(site.url);
+  await goBack(page);
   await signOut(page);
 
   const other = await openPhone();
