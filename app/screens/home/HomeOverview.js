@@ -58,6 +58,7 @@ function Abroad({ situation }) {
     <Card testID="home-abroad">
       <PillButton
         testID="home-back"
+        variant={situation.next ? 'outline' : 'primary'}
         label={t('changes.names.back')}
         onPress={() => go('Change', { name: 'back' })}
       />
@@ -98,14 +99,14 @@ export default function HomeOverview() {
     </>
   );
   return (
-    <Page testID="home" header={header}>
+    // A new answer starts the page from its top, where that answer stands.
+    <Page key={`${next?.id} ${stay.lastPermittedDay} ${leftOn}`} testID="home" header={header}>
       {reference.needsNewerApp ? (
         <Notice testID="home-update" tone="warning" text={t('home.needsUpdate')} />
       ) : null}
       <ConflictNotices testID="home" />
       {leading ? <QuestionCard question={leading} situation={situation} /> : null}
       {leading || (leftOn && !next) ? null : <NextCard situation={situation} />}
-      {leftOn ? <Abroad situation={situation} /> : null}
       <Stack gap="$sm">
         <ShowDocumentsButton testID="home-show" />
         <PillButton
@@ -116,6 +117,7 @@ export default function HomeOverview() {
           onPress={() => go('Changes')}
         />
       </Stack>
+      {leftOn ? <Abroad situation={situation} /> : null}
       {leading && next ? <NextCard situation={situation} /> : null}
       {overdue.length > 0 ? (
         <Section testID="home-overdue" title={t('home.overdue')} tone="danger">
