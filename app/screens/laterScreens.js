@@ -23,6 +23,7 @@ export { default as PortraitScreen } from './photo/PortraitScreen';
 export { default as NewPortraitScreen } from './photo/NewPortraitScreen';
 export { default as CvScreen } from './cv/CvScreen';
 export { default as CvPreviewScreen } from './cv/CvPreviewScreen';
+export { HelpArticleScreen, HelpScreen } from './assistant/HelpScreen';
 export { AssistantScreen } from './assistant/AssistantScreen';
 export { default as ScanScreen } from './scan/ScanScreen';
 export { default as SettingsScreen } from './settings/SettingsScreen';

@@ -1,52 +1,98 @@
-import { MAX_PATENT_MONTHS, PAY_EARLY_DAYS } from '../patent/index.js';
+import { stepOf } from '../path/index.js';
 import { knownRate } from '../payments/offer.js';
-import { defaultReference } from '../reference/index.js';
+import { russianDay } from '../russian/index.js';
+import { articleOn, filled } from './article.js';
+import { findTopics } from './findTopics.js';
 import { GUIDE } from './guide/index.js';
+import { openingOn } from './openings.js';
+import { suggestedTopics } from './suggestions.js';
+import { topicOf, topicOfDeadline } from './topics.js';
 
-const NEAREST = 3;
+const OFFERED_COUNT = 3;
+const NEAREST_COUNT = 3;
+const PATENT_TERM = ['patent', 'patentPayment', 'patentLapse', 'patentReissue'];
+const ABOUT_PATENT = [...PATENT_TERM, 'patentRegion'];
 
-const figuresIn = ({ rules, stayLimits }) =>
-  Object.fromEntries([
-    ...rules.filter(({ term }) => term).map(({ id, term }) => [id, term.count]),
-    ...stayLimits.map(({ kind, days }) => [kind, days]),
-    ...stayLimits.filter(({ window }) => window).map(({ window }) => ['window', window]),
-  ]);
-
-/** An article's `{title, text}`. Its terms come from the rule table, so that they follow the operator's edits. */
-export function articleOn(topic, language, reference) {
-  const figures = {
-    ...figuresIn(defaultReference),
-    ...figuresIn(reference),
-    maxPatentMonths: MAX_PATENT_MONTHS,
-    payEarlyDays: PAY_EARLY_DAYS,
-  };
-  const { title, text } = GUIDE[language].articles[topic.id];
-  return { title, text: text.replace(/\{([\w-]+)\}/g, (_, name) => figures[name]) };
+/** The topic that answers this worker, who asked about `id`. */
+function topicForWorker(id, situation) {
+  const { profile, patent } = situation;
+  if (profile.status === 'eaeu')
+    return [...ABOUT_PATENT, 'workPermit', 'employmentNotice'].includes(id) ? 'eaeu' : id;
+  if (profile.status === 'visa') return ABOUT_PATENT.includes(id) ? 'workPermit' : id;
+  const step = stepOf(situation, 'patent');
+  if (!step || ![...PATENT_TERM, 'workPermit'].includes(id)) return id;
+  if (step.lapsedOn) return 'patentLapse';
+  if (!step.proof) return id === 'workPermit' ? 'patent' : id;
+  if (id === 'patentLapse' || id === 'patentReissue') return id;
+  return patent.monthsLeft > 0 ? 'patentPayment' : 'patentReissue';
 }
 
 const dateOf = ({ source, subject, dueDate }) => ({ source, subject, dueDate });
 
 export const allDates = ({ deadlines }) => deadlines.map(dateOf);
 
-function stayDates({ stay: { lastPermittedDay, isOnPaper }, entryDate }) {
-  // With no entry date, the calculator's day is for an entry today, and not this worker's own.
-  const isOwn = lastPermittedDay && (isOnPaper || entryDate);
-  return isOwn ? [{ source: 'stay', subject: 'lastPermittedDay', dueDate: lastPermittedDay }] : [];
-}
-
-/** The worker's own deadlines that bear on a topic. */
-export function datesOn(topic, facts) {
-  if (!facts.profile.status) return [];
-  if (topic.showsStay) return stayDates(facts);
-  const dates = allDates(facts);
-  return topic.showsNearest
-    ? dates.slice(0, NEAREST)
-    : dates.filter(({ subject }) => topic.dates?.includes(subject));
+function datesOn({ id, dates }, situation) {
+  const { standing, lastPermittedDay } = situation.stay;
+  if (id === 'nextStep') return allDates(situation).slice(0, NEAREST_COUNT);
+  if (id !== 'stay') return allDates(situation).filter(({ subject }) => dates?.includes(subject));
+  return standing && lastPermittedDay
+    ? [{ source: 'stay', subject: 'lastPermittedDay', dueDate: lastPermittedDay }]
+    : [];
 }
 
 /** The monthly advance in the region of the worker's patent, or else in their own. */
-export function rateOn(topic, { inUse, profile, reference, today }) {
+function rateOn(topic, { inUse, profile, reference, today }) {
   const region = inUse.patent?.document.fields.region ?? profile.region;
   const rate = topic.showsRate && knownRate(reference, region, today);
   return rate ? { region, ...rate } : null;
+}
+
+function answerOn(askedId, language, situation) {
+  const { next, reference, stay } = situation;
+  const aboutNext = askedId === 'nextStep' && next && topicOfDeadline(next);
+  const topic = topicOf(topicForWorker(aboutNext ? aboutNext.id : askedId, situation));
+  const article = articleOn(topic.id, language, reference);
+  const sentences = [
+    aboutNext && ['next'],
+    situation.profile.status === 'visa' && ABOUT_PATENT.includes(askedId) && ['onPermit'],
+    ...openingOn(topic.id, situation),
+  ].filter(Boolean);
+  const worded = ([key, day]) =>
+    filled(GUIDE[language].sentences[key], { day: day && russianDay(day), title: article.title });
+  return {
+    topic: topic.id,
+    opening: sentences.map(worded).join(' '),
+    ...article,
+    dates: datesOn(topicOf(aboutNext ? askedId : topic.id), situation),
+    rate: rateOn(topic, situation),
+    chips: topic.chips,
+    step:
+      topic.chips[0] === 'path'
+        ? (topic.dates?.find((kind) => stepOf(situation, kind)?.isOpen) ?? null)
+        : null,
+    trouble: topic.trouble ?? (stay.standing === 'over' ? 'stay' : null),
+  };
+}
+
+/**
+ * The guide's answer to a `question`: `{text, language}`, and a `topic` if the worker picked one. It has an
+ * `opening` about this worker, an article's `title` and `text`, and `offered` topics for a misread question.
+ */
+export function answerQuestion({ text, language, topic }, situation) {
+  const { ids, isSure } = topic ? { ids: [topic], isSure: true } : findTopics(text, language);
+  const own = [...new Set(ids.map((id) => topicForWorker(id, situation)))];
+  const offer = (list) => list.map((id) => ({ topic: id, title: GUIDE[language].articles[id].title }));
+  if (isSure)
+    return { ...answerOn(ids[0], language, situation), offered: offer(own.slice(1, OFFERED_COUNT)) };
+
+  const id = ids.length > 0 ? 'unsure' : 'unknown';
+  return {
+    topic: id,
+    opening: '',
+    ...articleOn(id, language, situation.reference),
+    dates: [],
+    rate: null,
+    chips: ['help'],
+    offered: offer([...new Set([...own, ...suggestedTopics(situation)])].slice(0, OFFERED_COUNT)),
+  };
 }

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
-import { GUIDE } from './guide/index.js';
 import { wordsOf } from './spelling.js';
+import { STEMS } from './stems/index.js';
 
 const SHORTEST_BORROWED = 5;
 const SHORTEST_MISSPELT = 7;
@@ -8,7 +8,7 @@ const LONGEST_STEM = 16;
 // Looking for a misspelling is the slow part, so a long question gets it for its first strange words only.
 const MOST_CORRECTIONS = 20;
 // A guess at these is costly: `elsewhere` refuses a question, and one letter turns "gives" into "doesn't give".
-const NEVER_CORRECTED = ['plain', 'elsewhere', 'taken', 'late'];
+const NEVER_CORRECTED = ['plain', 'elsewhere', 'aside', 'get', 'taken', 'late'];
 // Speakers of every language borrow words from these.
 const BORROWED_FROM = ['ru', 'en'];
 
@@ -17,8 +17,8 @@ function parseStem(text, cue, language) {
   return { parts, letters: parts.map((part) => part.text).join(''), cue, language };
 }
 
-const stems = Object.entries(GUIDE).flatMap(([language, guide]) =>
-  Object.entries(guide.stems).flatMap(([cue, list]) =>
+const stems = Object.entries(STEMS).flatMap(([language, lists]) =>
+  Object.entries(lists).flatMap(([cue, list]) =>
     list.split(' ').map((text) => parseStem(text, cue, language)),
   ),
 );
@@ -53,7 +53,7 @@ const stemsAt = (words, start) =>
 function languageOf(stemsOfWords, appLanguage) {
   const wordsIn = (language) =>
     stemsOfWords.filter((found) => found.some((stem) => stem.language === language)).length;
-  return Object.keys(GUIDE).reduce(
+  return Object.keys(STEMS).reduce(
     (best, next) => (wordsIn(next) > wordsIn(best) ? next : best),
     appLanguage,
   );

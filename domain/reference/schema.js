@@ -1,5 +1,6 @@
 import { array, boolean, lazy, number, object, string } from 'yup';
 import { addDays, isDay, isWorkingDay, yearOf } from '../calendar/index.js';
+import { CONTACT_KINDS } from '../contacts.js';
 import { COUNTRY_CODES } from '../countries.js';
 import { STEP_KINDS, STEPS_BY_STATUS } from '../path/kinds.js';
 import { TERM_STARTS } from '../path/starts.js';
@@ -159,6 +160,28 @@ const treasuryDetails = closed({
   checkedOn: day,
 });
 
+const fine = closed({
+  id: text,
+  legalBasis: text,
+  leastKopecks: whole(0, 100_000_000),
+  mostKopecks: whole(0, 100_000_000),
+  source: text,
+  sourceDate: text.nullable(),
+});
+
+const contact = closed({
+  id: text,
+  kind: text.oneOf(CONTACT_KINDS),
+  nameRu: text,
+  citizenships: countries,
+  regions: array(regionCode).min(1),
+  addressText: text.nullable(),
+  phone: text.nullable().matches(/^\+?\d{3,15}$/, '${path} must be digits alone'),
+  url: text.nullable().matches(/^https?:\/\/\S+$/, '${path} must be a web address'),
+  source: text,
+  sourceDate: text.nullable(),
+});
+
 function clinicsHaveRegions(reference, context) {
   const { regions, clinics } = reference ?? {};
   if (!Array.isArray(regions) || !Array.isArray(clinics)) return true;
@@ -179,6 +202,8 @@ export const referenceSchema = closed({
   regions: table(region, 'code').min(1),
   clinics: table(clinic, 'id'),
   fees: table(fee, 'id'),
+  fines: table(fine, 'id'),
+  contacts: table(contact, 'id'),
   treasury: table(treasuryDetails, 'from').min(1),
   sources: closed({ rules: text, calendar: text, regions: text, clinics: text }),
 })

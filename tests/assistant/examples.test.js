@@ -3,14 +3,15 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { findTopics } from '../../domain/assistant/findTopics.js';
 import { GUIDE } from '../../domain/assistant/guide/index.js';
+import { SUGGESTIBLE } from '../../domain/assistant/suggestions.js';
 
 for (const language of Object.keys(GUIDE)) {
-  test(`the example questions that the app offers in ${language} get their articles`, () => {
+  test(`the questions that the app suggests in ${language} get their topics when typed too`, () => {
     const file = new URL(`../../app/i18n/${language}/assistant.json`, import.meta.url);
-    const { next, stay, medical } = JSON.parse(readFileSync(file, 'utf8')).examples;
+    const { suggested } = JSON.parse(readFileSync(file, 'utf8'));
     assert.deepEqual(
-      [next, stay, medical].map((question) => findTopics(question, language)[0]?.id),
-      ['nextStep', 'stay', 'medical'],
+      SUGGESTIBLE.map((topic) => findTopics(suggested[topic], language).ids[0]),
+      SUGGESTIBLE,
     );
   });
 }

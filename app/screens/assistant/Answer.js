@@ -1,25 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { dayAt, daysBetween } from '../../../domain/calendar/index.js';
-import { Badge, Card, PillButton, Row, Stack, Text } from '../../components/kit';
+import { Badge, Card, ListRow, Stack, Text } from '../../components/kit';
+import { WhomToCall } from '../../components/situation/ContactRow';
 import { useDeadlineLink } from '../../hooks/useDeadlineLink';
-import { useFacts } from '../../hooks/useFacts';
 import { useFormat } from '../../hooks/useFormat';
-import { useGo } from '../../hooks/useGo';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
-
-const CHIPS = {
-  path: { route: 'Path', textKey: 'common.tabs.Path' },
-  documents: { route: 'Documents', textKey: 'common.tabs.Documents' },
-  exam: { route: 'Exam', textKey: 'common.tabs.Exam' },
-  show: { route: 'ShowDocuments', textKey: 'documents.show.open' },
-  stay: { route: 'Stay', textKey: 'stay.title' },
-  share: { route: 'Share', textKey: 'share.title' },
-  forms: { route: 'Forms', textKey: 'forms.title' },
-  payment: { route: 'Payment', textKey: 'payment.title' },
-  checks: { route: 'Checks', textKey: 'checks.title' },
-};
-
-const RESTING_ON_PATENT = ['patent', 'patentPayment', 'patentReissue', 'lastPermittedDay'];
+import { Chips } from './Chips';
 
 /** An old answer is read as of its own day, since the worker may have acted on it. */
 function OwnDate({ date, createdAt }) {
@@ -59,32 +44,39 @@ function OwnFigures({ dates, rate, createdAt }) {
   );
 }
 
-export function Answer({ message, isNew }) {
+export function Answer({ message, isNew, onAsk }) {
   const { t } = useTranslation();
-  const go = useGo();
-  const facts = useFacts();
-  const restsOnPatent = message.dates.some(({ subject }) => RESTING_ON_PATENT.includes(subject));
-  // A newer server may know chips that this app has no screen for.
-  const chips = message.chips.filter((chip) => chip in CHIPS);
+  const format = useFormat();
+  const { title, hasOpening, trouble, offered = [], createdAt } = message;
+  const paragraphs = message.text.split('\n\n');
+  const opening = hasOpening ? paragraphs.shift() : null;
   return (
     <Card testID="answer">
-      {message.title ? <Text variant="label">{message.title}</Text> : null}
-      {restsOnPatent ? <LatePaymentNotice facts={facts} /> : null}
-      <OwnFigures {...message} />
-      <Text role={isNew ? 'alert' : undefined} userSelect="text">
-        {message.text}
-      </Text>
-      <Row flexWrap="wrap" gap="$sm">
-        {chips.map((chip) => (
-          <PillButton
-            key={chip}
-            testID={`chip-${chip}`}
-            variant="outline"
-            label={t(CHIPS[chip].textKey)}
-            onPress={() => go(CHIPS[chip].route)}
-          />
-        ))}
-      </Row>
+      <Stack role={isNew ? 'alert' : undefined} gap="$sm">
+        {opening ? (
+          <Stack testID="answer-opening">
+            <Text variant="subheading" role={undefined}>
+              {opening}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t('assistant.asOf', { time: format.minute(createdAt) })}
+            </Text>
+          </Stack>
+        ) : null}
+        {title ? <Text variant="label">{title}</Text> : null}
+        <Text userSelect="text">{paragraphs.join('\n\n')}</Text>
+      </Stack>
+      <OwnFigures {...message} dates={opening ? [] : message.dates} />
+      {trouble ? <WhomToCall trouble={trouble} /> : null}
+      <Chips {...message} />
+      {offered.map((other) => (
+        <ListRow
+          key={other.topic}
+          testID={`offered-${other.topic}`}
+          title={other.title}
+          onPress={() => onAsk({ text: other.title, topic: other.topic })}
+        />
+      ))}
       <Text variant="caption" tone="muted">
         {t('assistant.informationOnly')}
       </Text>

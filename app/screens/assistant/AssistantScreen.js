@@ -1,14 +1,15 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { suggestedTopics } from '../../../domain/assistant/suggestions.js';
 import { Notice, PillButton, Stack, Text } from '../../components/kit';
 import { useChat } from '../../hooks/useChat';
+import { useSituation } from '../../hooks/useSituation';
 import { Page } from '../../templates/Page';
 import { Revealed } from '../../templates/Revealed';
 import { StandInChoice } from '../demo/StandInChoice';
 import { Answer } from './Answer';
 import { QuestionBox } from './QuestionBox';
 
-const EXAMPLES = ['next', 'stay', 'medical'];
 const MESSAGES_A_PAGE = 10;
 
 function Question({ text }) {
@@ -29,19 +30,21 @@ function Question({ text }) {
 export function AssistantScreen() {
   const { t, i18n } = useTranslation();
   const chat = useChat();
+  const situation = useSituation();
   const [{ busy, failure, isAnswered }, setProgress] = useState({});
   const [shownCount, setShownCount] = useState(MESSAGES_A_PAGE);
   const shown = chat.messages.slice(-shownCount);
   const latestQuestion = shown.filter(({ role }) => role === 'user').pop();
 
-  async function ask(text) {
+  async function ask(question) {
+    if (busy) return false;
     setProgress({ busy: true });
     try {
-      await chat.ask({ text, language: i18n.language });
+      await chat.ask({ ...question, language: i18n.language });
       setProgress({ isAnswered: true });
       return true;
     } catch ({ code }) {
-      setProgress({ failure: code });
+      setProgress({ failure: { code, question } });
       return false;
     }
   }
@@ -57,20 +60,16 @@ export function AssistantScreen() {
           onPress={() => setShownCount(shownCount + MESSAGES_A_PAGE)}
         />
       ) : null}
-      {shown.length === 0 &&
-        EXAMPLES.map((name) => (
-          <PillButton
-            key={name}
-            testID={`example-${name}`}
-            variant="outline"
-            label={t(`assistant.examples.${name}`)}
-            disabled={busy}
-            onPress={() => ask(t(`assistant.examples.${name}`))}
-          />
-        ))}
       {shown.map((message) => {
         if (message.role !== 'user')
-          return <Answer key={message.id} message={message} isNew={isAnswered && message === shown.at(-1)} />;
+          return (
+            <Answer
+              key={message.id}
+              message={message}
+              isNew={isAnswered && message === shown.at(-1)}
+              onAsk={ask}
+            />
+          );
         // An answer is read from its beginning, which is just under its question.
         const Frame = message === latestQuestion ? Revealed : Fragment;
         return (
@@ -79,6 +78,16 @@ export function AssistantScreen() {
           </Frame>
         );
       })}
+      {suggestedTopics(situation).map((topic) => (
+        <PillButton
+          key={topic}
+          testID={`suggested-${topic}`}
+          variant="outline"
+          label={t(`assistant.suggested.${topic}`)}
+          disabled={busy}
+          onPress={() => ask({ text: t(`assistant.suggested.${topic}`), topic })}
+        />
+      ))}
     </Page>
   );
 }

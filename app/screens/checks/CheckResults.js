@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAbout, meaningOf, standingBadNews } from '../../../domain/checks/index.js';
 import { PillButton, Stack, Text } from '../../components/kit';
+import { WhomToCall } from '../../components/situation/ContactRow';
 import { useFormat } from '../../hooks/useFormat';
 
 const TONES = { good: 'brand', bad: 'danger', unsure: 'warning' };
@@ -31,6 +32,7 @@ function Result({ result, isCurrent, query }) {
         {t(outcome === 'error' ? 'checks.error' : `checks.outcomes.${kind}.${outcome}`)}
       </Text>
       {detail ? <Text userSelect="text">{detail}</Text> : null}
+      {meaning === 'bad' && kind === 'controlledPersons' ? <WhomToCall trouble="register" /> : null}
       {isSameQuery ? null : <Text tone="warning">{t('checks.otherDetails')}</Text>}
       {source ? (
         <Text variant="caption" tone="muted">

@@ -23,6 +23,7 @@ export default function MoreScreen() {
     <Page title={t('common.tabs.More')} subtitle={user?.login} header={<SyncBadge state={state} />}>
       <Card paddingVertical="$sm">
         {row('Assistant', 'chat', 'assistant.title')}
+        {row('Help', 'info', 'assistant.help')}
         {row('Settings', 'settings', 'common.settings')}
       </Card>
       <Section title={t('common.more.rightToWork')}>

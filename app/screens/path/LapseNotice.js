@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../components/kit';
+import { WhomToCall } from '../../components/situation/ContactRow';
 
 /** Most workers pay at a bank, so a patent that looks lapsed `mayBePaid` and only be missing a record. */
 export function LapseNotice({ mayBePaid }) {
@@ -13,6 +14,7 @@ export function LapseNotice({ mayBePaid }) {
       text={t(`path.${topic}.text`)}
     >
       {mayBePaid ? <Text variant="label">{t('path.unpaid.advice')}</Text> : null}
+      <WhomToCall trouble="stay" />
     </Notice>
   );
 }

@@ -8,6 +8,7 @@ import {
   repeatUndoEdits,
 } from '../../../domain/path/edits.js';
 import { Card, PillButton, Text } from '../../components/kit';
+import { WhomToCall } from '../../components/situation/ContactRow';
 import { DayDialog } from '../../components/situation/DayDialog';
 import { StayAnswer } from '../../components/situation/StayAnswer';
 import { useFormat } from '../../hooks/useFormat';
@@ -62,6 +63,7 @@ function Application({ step: { kind, application }, situation }) {
       {kind === 'patent' ? <StayAnswer situation={situation} /> : null}
       {kind === 'patent' ? <Text>{t(adviceKey)}</Text> : null}
       {kind !== 'patent' && state === 'refused' ? <Text>{t('path.refused')}</Text> : null}
+      {situation.stay.standing === 'over' ? <WhomToCall trouble="stay" /> : null}
       <DatedFact name={state} day={day} editsFor={(given) => dayEdits(situation, kind, given)} />
       {state === 'waiting' ? (
         <DayButton

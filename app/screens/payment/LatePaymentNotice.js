@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/kit';
+import { WhomToCall } from '../../components/situation/ContactRow';
 import { useFormat } from '../../hooks/useFormat';
 
 /** Money paid after a lapse does not bring the patent back. */
@@ -14,6 +15,8 @@ export function LatePaymentNotice({ facts: { profile, patent } }) {
       tone="danger"
       title={t('payment.late.title')}
       text={t('payment.late.text', { day: format.day(late.paidOn) })}
-    />
+    >
+      <WhomToCall trouble="stay" />
+    </Notice>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { STAY_PAPER_OF_STATUS } from '../../../domain/path/kinds.js';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
+import { WhomToCall } from '../../components/situation/ContactRow';
 import { StayAnswer } from '../../components/situation/StayAnswer';
 import { useGo } from '../../hooks/useGo';
 
@@ -20,6 +21,7 @@ export function LastDayCard({ situation }) {
         <Text>{t(`stay.because.${setBy}`, { days: rule.days, window: rule.window })}</Text>
       ) : null}
       {concern in TONES ? <Notice tone={TONES[concern]} text={t(`stay.standing.${concern}`)} /> : null}
+      {concern in TONES ? <WhomToCall trouble="stay" /> : null}
       {isOnPaper || standing === 'over' ? (
         <PillButton
           testID="stay-open-paper"

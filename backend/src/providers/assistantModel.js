@@ -1,7 +1,8 @@
 import { array, object, string } from 'yup';
 import { createGateway, ProviderError } from './gateway.js';
 
-const MAX_ANSWER_TOKENS = 700;
+// Room for a model that thinks aloud before it answers.
+const MAX_ANSWER_TOKENS = 2000;
 const MAX_ANSWER_LENGTH = 4000;
 const LANGUAGE_NAMES = {
   ru: 'Russian',
@@ -16,19 +17,27 @@ const completionSchema = object({
   choices: array(
     object({
       finish_reason: string().nullable(),
-      message: object({ content: string().required().matches(/\S/).max(MAX_ANSWER_LENGTH) }).required(),
+      message: object({ content: string().required() }).required(),
     }),
   )
     .required()
     .min(1),
 }).required();
 
-const instructions = ({ language, articles, today, status, dates }) =>
+/** Some models put their reasoning before the answer, with or without the opening tag, or never close it. */
+const withoutThinking = (content) =>
+  content
+    .replace(/^[^]*<\/think(ing)?>/i, '')
+    .replace(/<think(ing)?>[^]*/i, '')
+    .trim();
+
+const instructions = ({ language, opening, articles, today, status, dates }) =>
   [
     `You help a foreign worker in Russia. Answer in ${LANGUAGE_NAMES[language]}, in a few short, plain sentences, with no markup.`,
     'Use only the articles and dates below. If they do not answer the question, say that you do not know, and advise asking the migration office or a lawyer.',
     'Never work out a date or an amount yourself, and never say that the worker is legal, paid up or clear.',
     `Today is ${today}. The worker's status: ${status ?? 'unknown'}.`,
+    ...(opening ? [`The worker has just been told this, so don't repeat or contradict it: ${opening}`] : []),
     ...dates.map(
       ({ source, subject, dueDate }) =>
         `${dueDate < today ? 'Missed deadline' : 'Deadline'}, ${source} ${subject}: ${dueDate}`,
@@ -47,12 +56,15 @@ export function createAssistantModel({ model, ...settings }) {
         { role: 'system', content: instructions(context) },
         { role: 'user', content: question },
       ];
-      const request = { model, messages, temperature: 0, max_tokens: MAX_ANSWER_TOKENS };
+      const request = { model, messages, max_tokens: MAX_ANSWER_TOKENS };
       const [choice] = (await gateway.post('/chat/completions', request, completionSchema)).choices;
       // Half an answer can leave out the condition that it hangs on.
       if (['length', 'content_filter'].includes(choice.finish_reason))
         throw new ProviderError('refused', choice.finish_reason);
-      return choice.message.content.trim();
+      const text = withoutThinking(choice.message.content);
+      if (!text || text.length > MAX_ANSWER_LENGTH)
+        throw new ProviderError('strangeReply', 'no usable answer');
+      return text;
     },
   };
 }

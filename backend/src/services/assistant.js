@@ -1,14 +1,13 @@
 import { anonymous } from '../../../domain/assistant/anonymous.js';
-import { allDates, articleOn, datesOn, rateOn } from '../../../domain/assistant/answer.js';
-import { findTopics } from '../../../domain/assistant/findTopics.js';
+import { allDates, answerQuestion } from '../../../domain/assistant/answer.js';
+import { articleOn } from '../../../domain/assistant/article.js';
 import { QUESTIONS_A_DAY } from '../../../domain/assistant/index.js';
-import { UNKNOWN } from '../../../domain/assistant/topics.js';
+import { topicOf } from '../../../domain/assistant/topics.js';
 import { moscowDay } from '../../../domain/calendar/index.js';
 import { ApiError } from '../errors.js';
 import { ProviderError } from '../providers/gateway.js';
 
 const KEPT_MESSAGES = 200;
-const ARTICLES_FOR_MODEL = 4;
 
 export function createAssistant({ serverRecords, readSituation, model, log, now }) {
   const instant = () => new Date(now()).toISOString();
@@ -28,28 +27,26 @@ export function createAssistant({ serverRecords, readSituation, model, log, now 
       return add('chatMessage', { role: 'user', text, createdAt: instant(), order });
     });
 
-  async function answerTo({ text, language: asked }, situation) {
-    const language = asked ?? situation.profile.language ?? 'ru';
-    const topics = findTopics(text, language, situation.profile.status);
-    const [topic = UNKNOWN] = topics;
-    const dates = datesOn(topic, situation);
-    const modelText = await model?.answer({
+  /** With no article, a model could only answer from its own memory of the law. */
+  function reworded({ topic, opening, offered }, { text, language, isForGuide }, situation) {
+    if (isForGuide || !topicOf(topic)) return null;
+    return model?.answer({
       question: anonymous(text, situation.documents),
       language,
+      opening,
       today: situation.today,
       status: situation.profile.status,
-      dates: [...(topic.showsStay ? dates : []), ...allDates(situation)],
-      articles: topics
-        .slice(0, ARTICLES_FOR_MODEL)
-        .map((found) => articleOn(found, language, situation.reference)),
+      dates: allDates(situation),
+      articles: [{ topic }, ...offered].map((each) => articleOn(each.topic, language, situation.reference)),
     });
-    return {
-      ...(modelText ? { text: modelText } : articleOn(topic, language, situation.reference)),
-      topic: topic.id,
-      dates,
-      rate: rateOn(topic, situation),
-      chips: topic.chips,
-    };
+  }
+
+  async function answerTo(asked, situation) {
+    const request = { ...asked, language: asked.language ?? situation.profile.language ?? 'ru' };
+    const guided = answerQuestion(request, situation);
+    const { opening, ...answer } = guided;
+    const body = (await reworded(guided, request, situation)) ?? answer.text;
+    return { ...answer, text: opening ? `${opening}\n\n${body}` : body, hasOpening: Boolean(opening) };
   }
 
   async function ask(userId, request) {

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { findTopics } from '../findTopics.js';
-import { UNKNOWN } from '../topics.js';
+
+export function sureTopic(question, language) {
+  const { ids, isSure } = findTopics(question, language);
+  return isSure ? ids[0] : 'unknown';
+}
 
 /** A file of questions, each with the topic `found` and an `outcome`: right, declined ("I don't know") or wrong. */
 export function answerQuestions(name) {
@@ -11,10 +15,10 @@ export function answerQuestions(name) {
       .split('\n')
       .map((line) => {
         const [acceptable, question] = line.split('|');
-        const [found = UNKNOWN] = findTopics(question, language);
-        const miss = found === UNKNOWN ? 'declined' : 'wrong';
-        const outcome = acceptable.split(',').includes(found.id) ? 'right' : miss;
-        return { language, question, acceptable, found: found.id, outcome };
+        const found = sureTopic(question, language);
+        const miss = found === 'unknown' ? 'declined' : 'wrong';
+        const outcome = acceptable.split(',').includes(found) ? 'right' : miss;
+        return { language, question, acceptable, found, outcome };
       }),
   );
 }

@@ -168,8 +168,8 @@ export const VISITS = {
     await checkDialog('official-page');
   },
   async Assistant({ open, tap, see, check }) {
-    await open('/assistant', 'example-next');
-    await tap('example-next');
+    await open('/assistant', 'suggested-nextStep');
+    await tap('suggested-nextStep');
     await see('answer');
     await check('assistant');
   },
@@ -202,6 +202,8 @@ export const VISITS = {
   Cv: plain('/cv', 'cv-editor'),
   CvPreview: plain('/cv/preview', 'cv-preview'),
   Stay: plain('/stay', 'trip-leaving'),
+  Help: plain('/help', 'help-nextStep'),
+  HelpArticle: plain('/help/fines', 'help-article'),
   Changes: plain('/changes', 'change-moved'),
   Change: plain('/changes/moved', 'change-follows'),
   async Settings({ open, tap, check, checkDialog }) {
