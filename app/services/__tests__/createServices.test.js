@@ -129,6 +129,21 @@ describe('accounts', () => {
     expect(backend.pushedBy('botir')).toEqual(['passport-1']);
   });
 
+  test('an account opened offline stays open through a relaunch, until the signal returns', async () => {
+    await signIn('botir');
+    await services.session.signOut();
+    backend.isOnline = false;
+    await signIn('botir');
+    await launch();
+    await sync();
+    await savePassport();
+    expect(documentIds()).toEqual(['passport-1']);
+
+    backend.isOnline = true;
+    await Promise.all([signedOut(), sync()]);
+    expect(services.session.get().tokenRefused).toBe(true);
+  });
+
   test('offline guesses at a password must wait, also after a relaunch or a change of date', async () => {
     await signIn('botir');
     await services.session.signOut();

@@ -38,10 +38,13 @@ export function createOpenSession({ backend, secrets, copies, openAccount, onEra
   }
 
   function createClient({ unlocked, tokens, requestGrant }) {
-    function request({ refreshToken }) {
+    async function request({ refreshToken }) {
       if (refreshToken) return backend.post('/auth/refresh', { refreshToken });
       if (requestGrant) return requestGrant();
-      throw codedError(copies.get(unlocked.owner)?.user.isLocal ? 'noAccount' : 'unauthorized');
+      if (copies.get(unlocked.owner)?.user.isLocal) throw codedError('noAccount');
+      // Opened offline and then restarted: the password is asked for again only once it can get tokens.
+      await backend.get('/config');
+      throw codedError('unauthorized');
     }
     const client = createAccountClient({
       backend,
