@@ -1,4 +1,4 @@
-import { editsEndingAt } from '../passport/printed/text.js';
+import { bestOf, editsBetween, editsEndingAt } from '../passport/printed/text.js';
 import { endingIn, lastOf, plainOf, within } from './sheet.js';
 
 // A value is found by its caption and its format, never by its place on the page.
@@ -20,11 +20,11 @@ function findPhrase({ plain }, phrase) {
   for (let end = 1; end < edits.length; end += 1) {
     const slips = edits[end];
     if (slips > allowed || slips > edits[end - 1] || slips >= edits[end + 1]) continue;
-    const starts = Array.from(
-      { length: 2 * slips + 1 },
-      (_, at) => end - phrase.length + (at % 2 ? (at + 1) / 2 : -at / 2),
+    const starts = Array.from({ length: 2 * slips + 1 }, (_, at) => end - phrase.length - slips + at);
+    const start = bestOf(
+      starts.filter((at) => at >= 0 && plain[at] !== ' ' && !isLetter(plain[at - 1])),
+      (at) => -editsBetween(plainOf(phrase), plain.slice(at, end)),
     );
-    const start = starts.find((at) => at >= 0 && plain[at] !== ' ' && !isLetter(plain[at - 1]));
     if (start !== undefined) found.push({ start, end, slips });
   }
   return found.sort((a, b) => a.slips - b.slips || a.start - b.start);
@@ -32,15 +32,17 @@ function findPhrase({ plain }, phrase) {
 
 /**
  * `phrases` are parted by bars, the likeliest first. `unless` and `notAfter` match what follows and what
- * precedes one that means something else.
+ * precedes one that means something else, and `notItself` another caption that is only a slip away.
  */
-export function findCaptions(sheet, phrases, { unless, notAfter } = {}) {
+export function findCaptions(sheet, phrases, { unless, notAfter, notItself } = {}) {
   return phrases
     .split('|')
     .flatMap((phrase) => findPhrase(sheet, phrase))
     .filter(
       ({ start, end }) =>
-        !unless?.test(sheet.plain.slice(end, end + 40)) && !notAfter?.test(sheet.plain.slice(0, start)),
+        !unless?.test(sheet.plain.slice(end, end + 40)) &&
+        !notAfter?.test(sheet.plain.slice(0, start)) &&
+        !notItself?.test(sheet.plain.slice(start)),
     );
 }
 

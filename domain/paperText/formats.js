@@ -16,7 +16,7 @@ function monthOf(name) {
 const DAY_FORMS = [
   /(\d{4})-(\d\d)-(\d\d)/,
   /(\d\d?) ?[.,] ?(\d\d) ?[.,] ?(\d{4}|\d\d)/,
-  /(\d\d)[.,:;]{1,2}(\d\d)[.,:;]{1,2}(\d{4})/,
+  /(\d\d)[.,:; -]{1,2}(\d\d)[.,:; -]{1,2}(\d{4})(?!-\d\d-)/,
   /(\d\d)[/-](\d\d)[/-](\d{4}|\d\d)/,
   /(\d\d?)[»"”'>\s]{0,3}([а-яё]{3,8})[.,]?\s?(\d{4})/,
   // In a form's boxes, with or without the words for month and year between them.

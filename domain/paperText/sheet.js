@@ -62,10 +62,10 @@ function rowsOf(lines) {
     const misfits = rows.map((row) => {
       const last = lastOf(lastOf(row).words);
       if (first.box.x < last.box.x + last.box.width - 2 * last.box.height) return Infinity;
-      return Math.abs(middleOf(first) - middleOf(last)) / Math.max(first.box.height, last.box.height);
+      return Math.abs(middleOf(first) - middleOf(last)) / Math.min(first.box.height, last.box.height);
     });
     const least = Math.min(...misfits);
-    if (least < 0.7) rows[misfits.indexOf(least)].push(line);
+    if (least < 0.9) rows[misfits.indexOf(least)].push(line);
     else rows.push([line]);
   }
   return rows.sort((a, b) => middleOf(a[0].words[0]) - middleOf(b[0].words[0]));
@@ -93,7 +93,9 @@ function withWholeCaptions(rows) {
     if (row.length !== 2 || !rest || row[1].isBoxed) return;
     const [{ box }, next] = [caption.words[0], rest.words[0]];
     const isUnder = Math.abs(next.box.x - box.x) < box.height && next.box.y - box.y < 2.6 * box.height;
-    if (isUnder && /^[а-я]{3}/.test(next.text)) caption.words.push(...rows[at + 1].shift().words);
+    // Abbreviations are often read in small letters.
+    if (isUnder && /^(?!инн|кбк|октмо|бик|кпп|уин|суип)[а-я]/.test(next.text))
+      caption.words.push(...rows[at + 1].shift().words);
   });
   return rows.filter((row) => row.length > 0);
 }

@@ -5,6 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import { overlapOf } from '../../bench/overlap.js';
+import { generatePaper } from '../../modules/text-reader/test-pages/papers/index.js';
+import { LOCKED_PDF } from './pdfs.js';
 
 const PAGE = 'tests/browser/fixtures/passport-page.jpg';
 const TRUTH = JSON.parse(readFileSync(PAGE.replace('.jpg', '.json'), 'utf8'));
@@ -87,6 +90,57 @@ test('a file that is no image gives an error, and the rest go on', async () => {
     [true, true, true, true, false, false],
   );
   assert.deepEqual([lines[4].mrz, lines[4].problem, lines[5].mrz], [null, 'noZone', TRUTH.mrz]);
+});
+
+test('--paper gives the type, the corners in the full upright image, and the fields of a photo or a PDF', async () => {
+  const photo = await generatePaper({ seed: 10_001, layout: 'patentBack', blur: 0.7 });
+  const receipt = await generatePaper({ seed: 10_002, layout: 'receiptPdf' });
+  const { width } = await sharp(photo.buffer).metadata();
+  const doubled = await sharp(photo.buffer)
+    .resize(2 * width)
+    .toBuffer();
+  const turnedByExif = await sharp(doubled).rotate(270).withMetadata({ orientation: 6 }).toBuffer();
+  const { status, lines } = scan(
+    '--paper',
+    save('back.jpg', turnedByExif),
+    save('receipt', receipt.buffer),
+    PAGE,
+  );
+
+  assert.deepEqual([status, ...lines.map(({ type }) => type)], [0, 'patent', 'receipt', 'passport']);
+  assert.deepEqual(Object.keys(lines[0]), ['file', 'type', 'corners', 'fields', 'ms']);
+  assert.ok(
+    overlapOf(
+      lines[0].corners,
+      photo.truth.corners.map(([x, y]) => [2 * x, 2 * y]),
+    ) > 0.95,
+  );
+  assert.equal(lines[1].corners, null);
+  for (const [at, { truth }] of [photo, receipt].entries()) {
+    for (const [name, value] of Object.entries(truth.fields))
+      assert.deepEqual(lines[at].fields[name], { value, state: 'compare' }, name);
+  }
+});
+
+test('--paper names a locked, damaged or missing file, and goes on', async () => {
+  const speck = await sharp({ create: { width: 1, height: 1, channels: 3, background: '#fff' } })
+    .png()
+    .toBuffer();
+  const { status, lines } = scan(
+    '--paper',
+    save('locked.pdf', LOCKED_PDF),
+    save('cut.pdf', '%PDF-1.7\n1 0 obj'),
+    join(folder, 'missing.pdf'),
+    save('speck.png', speck),
+  );
+  assert.equal(status, 0);
+  [/locked with a password/, /damaged/, /no such file/].forEach((words, at) =>
+    assert.match(lines[at].error, words),
+  );
+  assert.deepEqual(
+    [lines[3].error, lines[3].type, lines[3].corners, lines[3].fields],
+    [undefined, null, null, {}],
+  );
 });
 
 test('no image, or an unknown option, gives the usage', () => {

@@ -55,6 +55,8 @@ export function createPaperReader(host) {
     await engine.ready;
     if (waiting === 0) await engine.rehearse('flatten');
     for (const name of ['printed', 'pdf']) if (waiting === 0) await engine.load(name);
+    // Code is compiled fully only once it has run again.
+    for (const step of ['flatten', 'readPrinted']) if (waiting === 0) await engine.rehearse(step);
   }
 
   return {

@@ -45,6 +45,7 @@ export function createRecognizer(host) {
       engine
         .rehearse('readZone')
         .then(() => engine.load('printed'))
+        .then(() => latestPhoto || engine.rehearse('readPrinted'))
         .catch(() => {});
     },
     close: kept.close,

@@ -5,6 +5,9 @@ import { within } from '../sheet.js';
 import { nameOn, passportNumberOn } from './common.js';
 import { purposesIn, seriesAndNumber } from './permits.js';
 
+// Day, month and year, and one more digit.
+const STAMPED_DAY = { ...DAY, pattern: /(\d\d) ?(\d\d) ?(\d\d) ?\d(?![\d.])/ };
+
 /** The card lists every purpose and one is underlined, unless a machine has printed that one alone. */
 function purposeOn(sheet) {
   const [caption] = findCaptions(sheet, 'цель визита');
@@ -24,7 +27,7 @@ function stayOn(sheet) {
   const days = caption ? findValues(sheet, DAY, { start: caption.end }) : [];
   const [first, second] = days;
   const isTerm = second?.value > first?.value && second.start - first.end < 30;
-  const stamp = days.find(({ start, end }) => /^\d\d \d\d \d\d \d\b/.test(sheet.text.slice(start, end + 3)));
+  const [stamp] = caption ? findValues(sheet, STAMPED_DAY, { start: caption.end }) : [];
   const from = isTerm ? first : valueAfter(sheet, 'с/', DAY, { tail: 9 });
   return {
     entryDate: [from, stamp, valueAfter(sheet, 'дата въезда', DAY)].find((day) => day && isLegible(day)),

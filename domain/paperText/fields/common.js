@@ -2,6 +2,7 @@ import { converted, findCaptions, findValues, textAfter, valueAfter } from '../c
 import { CODE, DAY, FULL_NAME, JOINED_SUFFIX } from '../formats.js';
 import { within } from '../sheet.js';
 
+const ABOUT_PASSPORT = /паспорт.{0,20},? $/;
 const NAME_CAPTIONS = 'фамилия, имя, отчество|ф.и.о|фио|фамилия, имя';
 
 /** One part of a name, without the Latin spelling that may follow a slash. */
@@ -51,7 +52,10 @@ export function passportNumberOn(sheet) {
 }
 
 export const issueDateOn = (sheet) =>
-  valueAfter(sheet, 'дата выдачи|дата оформления|дата заключения', DAY, { unless: /^ паспорт/ });
+  valueAfter(sheet, 'дата выдачи полиса|дата выдачи|дата оформления|дата заключения', DAY, {
+    unless: /^ паспорт/,
+    notAfter: ABOUT_PASSPORT,
+  });
 
 /** The two days of a term such as «с … по …»: the first after one of the `captions`, or else on the sheet. */
 export function termOn(sheet, captions) {
@@ -78,7 +82,7 @@ const TERM =
 export function expiryDateOn(sheet) {
   const term = termOn(sheet, TERM);
   // A forgiven slip can turn «действителен с» into «действителен до».
-  const until = valueAfter(sheet, UNTIL, DAY);
+  const until = valueAfter(sheet, UNTIL, DAY, { notAfter: ABOUT_PASSPORT });
   return (
     term?.until ?? (until && / с [\d: «"]*$/.test(sheet.plain.slice(0, until.start)) ? undefined : until)
   );

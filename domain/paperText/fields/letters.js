@@ -14,10 +14,17 @@ const phrase = (pattern, convert = (text) => text) => ({
   read: ([, text]) => convert(text.replace(/\s/g, ' ')),
 });
 
+/** A paper's number and its day of issue, which may follow the number: «№ 1 от …». */
+function numberAndDay(sheet, ...captions) {
+  const number = numberOn(sheet, ...captions);
+  const [next] = number ? findValues(sheet, DAY, { start: number.end }) : [];
+  const follows = next && /^ от [«"]?$/.test(sheet.plain.slice(number.end, next.start));
+  return { number, issueDate: issueDateOn(sheet) ?? (follows ? next : undefined) };
+}
+
 export const readInsurance = (sheet) => ({
   insurer: valueAfter(sheet, 'страховщик', COMPANY) ?? findValues(sheet, COMPANY)[0],
-  number: numberOn(sheet, 'номер полиса|номер договора', 'полис|договор|сертификат'),
-  issueDate: issueDateOn(sheet),
+  ...numberAndDay(sheet, 'номер полиса|номер договора', 'полис|договор|сертификат'),
   expiryDate: expiryDateOn(sheet),
   holderName: nameOn(sheet, 'застрахованное лицо|застрахованный'),
   passportNumber: passportNumberOn(sheet),
@@ -68,13 +75,13 @@ export function readContract(sheet) {
 }
 
 export const readFingerprintCard = (sheet) => ({
-  number: numberOn(
+  ...numberAndDay(
     sheet,
     'регистрационный номер|номер сертификата',
     'сертификат|заключение|справка|документ|карта',
   ),
   authority: textAfter(sheet, 'кем выдан|наименование медицинской организации'),
-  issueDate: issueDateOn(sheet) ?? valueAfter(sheet, 'выдан|от', DAY, { tail: 4, unless: /^.{8,22}№/ }),
+
   holderName: nameOn(sheet, 'удостоверяет, что|подтверждает, что'),
 });
 

@@ -82,7 +82,7 @@ export function readVisa(sheet) {
   const term = termOn(sheet, 'действительна|въезд с|срок действия');
   return {
     ...seriesAndNumber(sheet, /(\d\d)[\s№]{1,3}(\d{7})(?!\d)/),
-    issueDate: issueDateOn(sheet),
+    issueDate: valueAfter(sheet, 'дата выдачи', DAY),
     validFrom: term?.from ?? valueAfter(sheet, 'въезд с|действительна с', DAY),
     expiryDate: term?.until ?? valueAfter(sheet, 'пребывание до|выезд до', DAY),
     entries: entriesOn(sheet),

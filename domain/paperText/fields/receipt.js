@@ -1,28 +1,35 @@
-import { findCaptions, findValues, findingAt, isLegible, valueAfter } from '../captions.js';
+import { findCaptions, findValues, isLegible, valueAfter } from '../captions.js';
 import { DAY, FULL_NAME, MONEY, TIME, digits } from '../formats.js';
 import { endingIn } from '../sheet.js';
 
 const PAID_ON =
   'дата операции|дата платежа|дата оплаты|дата и время|дата перевода|дата совершения|дата проведения|дата списания|дата исполнения|списано со сч|операция совершена|оплачено';
-const OTHER_DAY = /(печат|формиров|рожден|выда|период|лиценз|создан|деистви|срок| до | по )[^\d]*$/;
-const TOTAL = 'итого|всего|с комиссией|с учетом комиссии|сумма списания|списано|общая сумма|к оплате';
+const OTHER_DAY = /(печат|формиров|рожден|выда|период|создан|деистви|срок| до | по )\D*$|лиценз.* от $/;
+const SUM = 'сумма без комиссии|сумма платежа|сумма перевода|к зачислению|зачислено|сумма';
+const TOTAL = 'итого|всего|сумма с комиссией|с учетом комиссии|сумма списания|списано|общая сумма|к оплате';
 const NOT_PAID =
   /отклон[её]н|отмен[её]н|не\s(выполнен|исполнен|прош[её]л|проведен|оплачен|удал)|в\sобработке|ожидает|отказ(ано)?\s|недостаточно\sсредств|ошибка\s(оплаты|платежа)/i;
 
 // A narrow roll breaks the code anywhere.
 const KBK = { pattern: /\d(?:\s?\d){19}(?!\d)/, read: ([text]) => text.replace(/\s/g, '') };
+const NO_FEE = { pattern: /без\sкомиссии|не\sвзимается/i, read: () => 0 };
 const OKTMO = { pattern: /\d{8}(\d{3})?(?!\d)/ };
 const OPERATION = { pattern: /\d[\d-]{3,}\d(?![\d.,:])/ };
 
 export const isUnpaid = ({ text }) => NOT_PAID.test(text);
 
+/** What stands before a value in its row, or else the row above if that has no value of its own. */
+function captionBefore({ plain, rows }, start) {
+  const at = rows.findIndex(({ end }) => end > start);
+  const from = rows[at].start === start && at > 0 ? rows[at - 1].start : rows[at].start;
+  return plain.slice(from, start).replace('чек по ', '');
+}
+
 /** The day by its caption, or else the only day that is not the day of printing or the like. */
 function paidOnOf(sheet) {
   const captioned = valueAfter(sheet, PAID_ON, DAY, { unless: /^.{0,3}(печат|формиров|создан)/ });
   if (captioned) return captioned;
-  const days = findValues(sheet, DAY).filter(
-    ({ start }) => !OTHER_DAY.test(sheet.plain.slice(Math.max(0, start - 30), start).replace('чек по ', '')),
-  );
+  const days = findValues(sheet, DAY).filter(({ start }) => !OTHER_DAY.test(captionBefore(sheet, start)));
   return days.every(({ value }) => value === days[0].value) ? days[0] : undefined;
 }
 
@@ -38,29 +45,27 @@ function headlineOf(sheet) {
 
 /** The sum that the Treasury got, and the bank's fee. Where they don't add up to the total, neither is given. */
 function sumsOf(sheet) {
-  const legible = (found) => (found && isLegible(found) ? found : undefined);
-  const [free] = findCaptions(sheet, 'без комиссии|не взимается').filter(
-    ({ start }) => !sheet.plain.slice(0, start).endsWith('сумма '),
-  );
-  const total = legible(valueAfter(sheet, TOTAL, MONEY));
-  const fee = free
-    ? findingAt(sheet, free, 0)
-    : legible(valueAfter(sheet, 'комиссия|плата за перевод', MONEY, { notAfter: /(с|учетом|без) $/ }));
-  const sum = legible(
-    valueAfter(sheet, 'сумма без комиссии|сумма платежа|сумма перевода|сумма', MONEY, {
-      unless: /^( платежа| операции| перевода)? ?(с |ком|ндс|пропис|списан)/,
-      notAfter: /(общая|итоговая) $/,
-    }),
-  );
-  if (sum && total && fee && sum.value + fee.value !== total.value) return {};
-  if (sum) return { amountMinor: sum, feeMinor: fee };
-  if (total && fee)
-    return {
-      amountMinor: { value: total.value - fee.value, words: [...total.words, ...fee.words] },
-      feeMinor: fee,
-    };
+  const free = findValues(sheet, NO_FEE).find(({ start }) => !sheet.plain.slice(0, start).endsWith('сумма '));
+  const fee =
+    free ??
+    valueAfter(sheet, 'комиссия|плата за перевод', MONEY, { notAfter: /((^| |сумма)с|учетом|без) $/ });
+  const stated = valueAfter(sheet, SUM, MONEY, {
+    unless: /^( платежа| операции| перевода)? ?(с |ком|ндс|пропис|списан)/,
+    notAfter: /(общая|итоговая) $/,
+    notItself: /^сумма ?(с |ком)/,
+  });
+  const hasFeeInside = stated && /(в том числе|в т. ?ч.|включая) комисси/.test(sheet.plain);
+  const [sum, total] = hasFeeInside
+    ? [undefined, stated]
+    : [stated, valueAfter(sheet, TOTAL, MONEY, { notItself: /^сумма (без )?ком/ })];
+
+  const rest = total && fee && { value: total.value - fee.value, words: [...total.words, ...fee.words] };
+  if (sum && sum.value === rest?.value)
+    return { amountMinor: { ...sum, isChecked: true }, feeMinor: { ...fee, isChecked: true } };
+  if (sum && rest && isLegible(rest)) return {};
   const mayHoldFee = findCaptions(sheet, 'комисси').length > 0;
-  return { amountMinor: total ? (mayHoldFee ? undefined : total) : headlineOf(sheet), feeMinor: fee };
+  const amount = sum ?? rest ?? (total ? !mayHoldFee && total : headlineOf(sheet));
+  return { amountMinor: amount?.value > 0 ? amount : undefined, feeMinor: fee };
 }
 
 /** A slip to pay by has a receipt's captions, but nothing that a bank adds. */
@@ -85,7 +90,7 @@ export function readReceipt(sheet) {
       valueAfter(sheet, 'кбк|бюджетной классификации', KBK) ??
       findValues(sheet, digits(20)).find(({ value }) => value.startsWith('182')),
     payerInn: valueAfter(sheet, 'инн плательщика|инн', digits(12), { unless: /^ получ/ }),
-    oktmo: valueAfter(sheet, 'октмо', OKTMO),
+    oktmo: valueAfter(sheet, 'октмо |октмо', OKTMO),
     operationId: valueAfter(
       sheet,
       'номер операции|номер документа|номер квитанции|номер платежа|номер чека|квитанция №|чек №|поручение №|идентификатор операции|идентификатор платежа|суип',

@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 import { readZone, straightenPage } from '../index.js';
-import { scanPage, scanPhoto } from '../page/index.js';
+import { scanPage } from '../page/index.js';
 import { readPaper, readPdfPage } from '../paper/index.js';
 import { createPdfReader } from '../paper/pdf.js';
 import { createQrReader } from '../paper/qr.js';
@@ -27,9 +27,14 @@ function flatten({ picture, corners: given }) {
  */
 export function createEngine() {
   let photo, zone, passportPage, tools, pdf;
+  const rehearsals = {
+    readZone,
+    flatten: scanPage,
+    readPrinted: (picture) => readPrinted(picture, tools.ocr),
+  };
   return {
     /** Has the code of a step compiled. It keeps nothing, so it may come at any time. */
-    rehearse: ({ step, picture }) => void { readZone, flatten: scanPhoto }[step](picture),
+    rehearse: ({ step, picture }) => void rehearsals[step](picture),
     async loadAddOn({ name, file }) {
       const { core, qr, ...models } = unzipSync(file);
       if (name === 'pdf') pdf = await createPdfReader(core);
@@ -44,7 +49,8 @@ export function createEngine() {
     },
     straightenPage() {
       const { pixels, toPage } = straightenPage(photo, zone);
-      passportPage = pixels;
+      // A Worker gives a result's pixels away.
+      passportPage = { ...pixels, data: pixels.data.slice() };
       return { page: pixels, cells: zone.cells.map((line) => line.map((cell) => toPage(cell))) };
     },
     readPrinted: () => readPrinted(passportPage, tools.ocr),

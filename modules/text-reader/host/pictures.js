@@ -64,7 +64,9 @@ export function rehearsalPixels() {
   pen.setTransform(1, 0.02, -0.02, 1, 0, -20);
   Object.assign(pen, { lineWidth: 60, strokeStyle: 'grey' }).strokeRect(0, 10, 910, 640);
   pen.fillStyle = 'black';
+  pen.fillRect(80, 150, 150, 360);
   pen.font = '30px monospace';
+  pen.fillText('HOME 17.09.2020', 300, 200);
   REHEARSAL_LINES.forEach((line, index) => pen.fillText(line, 50, 530 + index * 46));
   return pixelsUnder(pen);
 }

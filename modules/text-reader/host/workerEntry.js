@@ -2,5 +2,7 @@
 import { createEngine } from './engine.js';
 import { answerCalls } from './protocol.js';
 
-const answer = answerCalls(createEngine(), (message) => self.postMessage(message));
+const answer = answerCalls(createEngine(), (message) =>
+  self.postMessage(message, message.result?.page ? [message.result.page.data.buffer] : []),
+);
 self.onmessage = ({ data }) => answer(data);

@@ -70,6 +70,21 @@ export function soften({ width, height, data }) {
   return { width, height, data: along(along(data, 1), width) };
 }
 
+const GRAIN_SAMPLES = 2000;
+// The usual difference between pixels two apart, over which a picture is softened once, and twice.
+const GRAINS = [3, 7];
+
+/** A page of mostly bare paper, softened as much as its grain calls for. */
+export function denoised(grey) {
+  const { data } = grey;
+  const differences = Uint8Array.from({ length: GRAIN_SAMPLES }, (_, index) => {
+    const at = (index * 104_729) % data.length;
+    return Math.abs(data[at] - data[at + 2]);
+  });
+  const grain = differences.sort()[GRAIN_SAMPLES / 2];
+  return GRAINS.filter((most) => grain > most).reduce(soften, grey);
+}
+
 /** The brightness between pixels. Outside the image, its edge goes on. */
 export function brightnessAt({ width, height, data }, x, y) {
   const across = x < 0.5 ? 0 : x > width - 0.501 ? width - 1.001 : x - 0.5;

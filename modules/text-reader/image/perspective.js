@@ -1,6 +1,8 @@
-import { EVEN_BYTES, wordsOf } from './grey.js';
+import { wordsOf } from './grey.js';
 
 const OPAQUE_WHITE = -1;
+// Over so few pixels, perspective is as good as even spacing.
+const STRAIGHT_RUN = 32;
 
 /** The perspective that takes the unit square to four corners, as a 3×3 matrix by rows. */
 export function fromUnitSquare([a, b, c, d]) {
@@ -32,54 +34,58 @@ export function project(matrix, { x, y }) {
 }
 
 /** Mixes two pairs of channels, each in its even bytes. `share` runs from 0 to 256. */
-const mix = (from, to, share) =>
-  ((Math.imul(from, 256 - share) + Math.imul(to, share) + 0x00800080) >> 8) & EVEN_BYTES;
+const mix = (from, to, share) => (((from << 8) + Math.imul(to - from, share) + 0x00800080) >> 8) & 0x00ff00ff;
 
-/** The picture that the perspective `toPhoto` looks up in a photo. What the photo does not show is white. */
-export function resample({ width: photoWidth, height: photoHeight, data }, toPhoto, width, height) {
-  const photo = wordsOf(data);
-  const page = new Int32Array(width * height).fill(OPAQUE_WHITE);
-  const [[xx, xy, x0], [yx, yy, y0], [dx, dy, d0]] = toPhoto;
-  const [lastX, lastY] = [(photoWidth - 1) * 256, (photoHeight - 1) * 256];
-
-  function resampleRow(row, startX, startY, startDepth) {
-    for (let column = 0; column < width; column += 1) {
-      // Places are in 256ths of a pixel.
-      const scale = 256 / (startDepth + dx * column);
-      let x = ((startX + xx * column) * scale - 128) | 0;
-      let y = ((startY + yx * column) * scale - 128) | 0;
-      if (x < 0 || y < 0 || x >= lastX || y >= lastY) {
-        if (x < -256 || y < -256 || x > lastX + 256 || y > lastY + 256) continue;
-        x = Math.max(0, Math.min(x, lastX - 1));
-        y = Math.max(0, Math.min(y, lastY - 1));
-      }
-      const from = (y >> 8) * photoWidth + (x >> 8);
-      const right = x & 255;
-      const a = photo[from];
-      const b = photo[from + 1];
-      const c = photo[from + photoWidth];
-      const d = photo[from + photoWidth + 1];
-      let redBlue = mix(
-        mix(a & EVEN_BYTES, b & EVEN_BYTES, right),
-        mix(c & EVEN_BYTES, d & EVEN_BYTES, right),
-        y & 255,
-      );
-      const greens = mix(
-        ((a >> 8) & 255) | ((c & 0xff00) << 8),
-        ((b >> 8) & 255) | ((d & 0xff00) << 8),
-        right,
-      );
-      let green = mix(greens & 255, greens >> 16, y & 255);
-      if (a >> 24 !== -1) {
-        redBlue = mix(EVEN_BYTES, redBlue, a >>> 24);
-        green = mix(255, green, a >>> 24);
-      }
-      page[row * width + column] = redBlue | (green << 8) | (255 << 24);
+/** Fills `page` from `at` to `end` along a straight path through the photo, given in 65,536ths of a pixel. */
+function copyAlong(photo, width, height, page, at, end, x, y, stepX, stepY) {
+  for (; at < end; at += 1, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+    const column = x >> 16;
+    const row = y >> 16;
+    if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) {
+      page[at] = OPAQUE_WHITE;
+      continue;
     }
+    const from = Math.imul(row, width) + column;
+    const right = (x >> 8) & 255;
+    const low = (y >> 8) & 255;
+    const a = photo[from];
+    const b = photo[from + 1];
+    const c = photo[from + width];
+    const d = photo[from + width + 1];
+    const redBlue = mix(mix(a & 0xff00ff, b & 0xff00ff, right), mix(c & 0xff00ff, d & 0xff00ff, right), low);
+    const greens = mix(((a >> 8) & 255) | ((c & 0xff00) << 8), ((b >> 8) & 255) | ((d & 0xff00) << 8), right);
+    page[at] = redBlue | (mix(greens & 255, greens >> 16, low) << 8) | (255 << 24);
   }
-  for (let row = 0; row < height; row += 1) {
-    const y = row + 0.5;
-    resampleRow(row, xx / 2 + xy * y + x0, yx / 2 + yy * y + y0, dx / 2 + dy * y + d0);
+}
+
+/** The picture that the perspective `toPhoto` looks up in an opaque photo. What the photo does not show is white. */
+export function resample(pixels, toPhoto, width, height) {
+  const photo = wordsOf(pixels.data);
+  const page = new Int32Array(width * height);
+  const [[xx, xy, x0], [yx, yy, y0], [dx, dy, d0]] = toPhoto;
+  for (let row = 0.5, at = 0; row < height; row += 1) {
+    let [x, y] = [0, 0];
+    for (let column = 0.5, rowEnd = at + width; at < rowEnd; column += STRAIGHT_RUN) {
+      const scale = 65536 / (dx * column + dy * row + d0);
+      const nextX = ((xx * column + xy * row + x0) * scale - 32768) | 0;
+      const nextY = ((yx * column + yy * row + y0) * scale - 32768) | 0;
+      const end = column < 1 ? at : Math.min(rowEnd, at + STRAIGHT_RUN);
+      copyAlong(
+        photo,
+        pixels.width,
+        pixels.height,
+        page,
+        at,
+        end,
+        x,
+        y,
+        ((nextX - x) / STRAIGHT_RUN) | 0,
+        ((nextY - y) / STRAIGHT_RUN) | 0,
+      );
+      at = end;
+      x = nextX;
+      y = nextY;
+    }
   }
   return { width, height, data: new Uint8ClampedArray(page.buffer) };
 }

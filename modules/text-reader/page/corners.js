@@ -3,24 +3,27 @@ import { findEdges } from './edges.js';
 import { crossingOf, fitted, placeOn, sidesOf } from './sides.js';
 import { findStraightLines } from './straightLines.js';
 
-const OVERVIEW_SIDE = 360;
-const [BROAD_LINES, THIN_LINES] = [44, 20];
+const OVERVIEW_SIDE = 310;
+const [BROAD_LINES, THIN_LINES] = [36, 14];
 // The sine of the sharpest corner that perspective gives.
 const LEAST_TURN = 0.72;
 // Shares of the picture: how far outside it a corner may lie, and the shortest side and least area of a paper.
-const [OVERHANG, SHORTEST_SIDE, LEAST_AREA] = [0.12, 0.1, 0.06];
+const [OVERHANG, SHORTEST_SIDE, LEAST_AREA] = [0.12, 0.08, 0.04];
 
 // An outline scores by the pixel of its length.
-const COST_OF_LENGTH = 0.4;
+const COST_OF_LENGTH = 0.37;
 const COST_OF_ROUGHNESS = 0.7;
 // A paper's edges end at its corners. One that goes on for these pixels belongs to something larger.
 const [OVERRUN, COST_OF_OVERRUN] = [16, 1.2];
 // Where a paper runs out of the picture, the border stands for its side.
 const COST_OF_BORDER = 30;
-const LEAST_SCORE = 40;
+const LEAST_SCORE = 45;
+// Scores are divided by this power of the area, so that a small clear outline beats a large faint one.
+const SIZE_DISCOUNT = 0.2;
 const LEAST_SUPPORT = 0.22;
 // With no more contrast than this to what lies round it, an outline is a frame printed on the paper.
-const LEAST_CONTRAST = 4;
+// One that leans on the picture's border needs more, or any plank of a table would do.
+const [LEAST_CONTRAST, LEAST_CONTRAST_AT_BORDER] = [3, 16];
 
 function bordersOf(edges) {
   return [edges.width, edges.height, edges.width, edges.height].map((length, turn) => ({
@@ -57,8 +60,9 @@ const stretchesOf = (sides, corners) =>
 
 function standsOut(stretches) {
   const seen = stretches.filter(({ side }) => !side.isBorder);
+  const least = seen.length > 2 ? LEAST_CONTRAST : LEAST_CONTRAST_AT_BORDER;
   const clear = seen.filter(
-    ({ side: { contrast }, from, to }) => contrast[to] - contrast[from] > LEAST_CONTRAST * (to - from),
+    ({ side: { contrast }, from, to }) => contrast[to] - contrast[from] > least * (to - from),
   );
   return clear.length >= 2;
 }
@@ -67,7 +71,8 @@ function bestOutline(edges, sides) {
   const corners = sides.map((a) => sides.map((b) => cornerOf(edges, a, b)));
   const followers = corners.map((row) => row.flatMap((corner, at) => (corner ? at : [])));
   const leastArea = LEAST_AREA * edges.width * edges.height;
-  let best = { score: LEAST_SCORE };
+  const leastDivisor = leastArea ** SIZE_DISCOUNT;
+  let best = { merit: 0 };
   // An outline is met once, from its first side in the list.
   for (let a = 0; a < sides.length; a += 1) {
     for (const b of followers[a]) {
@@ -83,9 +88,12 @@ function bestOutline(edges, sides) {
           if (d < a || !da) continue;
           const score =
             first + scoreOf(sides[c], bc, cd) + scoreOf(sides[d], cd, da) + scoreOf(sides[a], da, ab);
-          if (!(score > best.score) || areaOf(ab, bc, cd, da) < leastArea) continue;
+          if (!(score > LEAST_SCORE && score > best.merit * leastDivisor)) continue;
+          const area = areaOf(ab, bc, cd, da);
+          const merit = score / area ** SIZE_DISCOUNT;
+          if (area < leastArea || merit <= best.merit) continue;
           const stretches = stretchesOf([sides[a], sides[b], sides[c], sides[d]], [ab, bc, cd, da]);
-          if (standsOut(stretches)) best = { score, stretches };
+          if (standsOut(stretches)) best = { merit, stretches };
         }
       }
     }

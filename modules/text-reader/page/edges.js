@@ -4,8 +4,8 @@ import { withoutDarkDetail } from '../image/closing.js';
 const PRINT_REACH = 2;
 // A shadow changes the brightness and leaves the hue, so a change of hue says more.
 const HUE_WEIGHT = 1.6;
-// The step in brightness that counts as half an edge, and the least that counts at all.
-const [HALF_STEP, LEAST_STEP] = [7, 2];
+// The step in brightness that counts as half an edge in good light, and the least that counts at all.
+const [HALF_STEP, LEAST_STEP] = [6, 1.5];
 // White paper on a white desk shows only as a thin shadow, but so does print.
 const THIN_WEIGHT = 0.5;
 
@@ -39,13 +39,14 @@ function addGradient(shade, width, { steps, across, down }) {
 /** `strength` runs from 0 to `weight` along the crest of each edge, and (`across`, `down`) is its normal. */
 function traceEdges(shades, width, weight) {
   const [steps, across, down, strength] = [0, 1, 2, 3].map(() => new Float32Array(shades[0].length));
+  const [light] = shades;
   steps.fill(LEAST_STEP);
   shades.forEach((shade) => addGradient(shade, width, { steps, across, down }));
   for (let at = width + 1; at < steps.length - width - 1; at += 1) {
     if (steps[at] === LEAST_STEP) continue;
     const next = Math.round(across[at]) + width * Math.round(down[at]);
     const isCrest = steps[at] >= steps[at + next] && steps[at] > steps[at - next];
-    if (isCrest) strength[at] = (weight * steps[at]) / (steps[at] + HALF_STEP);
+    if (isCrest) strength[at] = (weight * steps[at]) / (steps[at] + HALF_STEP * (0.3 + light[at] / 256));
   }
   return { strength, across, down };
 }

@@ -5,7 +5,7 @@ import { evenLight } from './light.js';
 // A phone's main camera, in lengths of its photo.
 const FOCAL_LENGTH = 0.8;
 // Resampling softens small print less when it enlarges a little. Time goes by the pixel, so there is a limit.
-const [ENLARGEMENT, MOST_PIXELS, SHORTEST_SIDE] = [1.2, 2_200_000, 32];
+const [ENLARGEMENT, MOST_PIXELS, SHORTEST_SIDE] = [1.2, 2_000_000, 32];
 
 /** The evenly lit page inside four corners of a photo, in the paper's own proportions. */
 export function flatten(photo, corners) {

@@ -1,4 +1,4 @@
-import { toGrey } from '../image/grey.js';
+import { denoised, toGrey } from '../image/grey.js';
 import { findCorners } from './corners.js';
 import { flatten } from './flatten.js';
 import { isBlurred, sampleLetters } from './letters.js';
@@ -7,7 +7,7 @@ import { turned, turnsToUpright } from './upright.js';
 
 function pageOf(photo, corners, mayTurn) {
   const page = corners && flatten(photo, corners);
-  const grey = toGrey(page ?? photo);
+  const grey = denoised(toGrey(page ?? photo));
   const letters = sampleLetters(grey);
   const turns = mayTurn ? turnsToUpright(grey, letters) : 0;
   return {
@@ -17,12 +17,10 @@ function pageOf(photo, corners, mayTurn) {
   };
 }
 
-export const scanPhoto = (photo) => pageOf(photo, findCorners(photo), true);
-
 /**
  * Makes a scanner's page of a photo: `{pixels, corners, isBlurred}`. `corners` go clockwise from the upright
  * paper's top left; `given` ones are used as they are. Where no paper's edge shows they are null, and so
  * is `pixels`, unless the picture had to be turned.
  */
 export const scanPage = (picture, given) =>
-  given || isScreenshot(picture) ? pageOf(picture, given ?? null, !given) : scanPhoto(picture);
+  pageOf(picture, given ?? (isScreenshot(picture) ? null : findCorners(picture)), !given);

@@ -12,13 +12,19 @@ const LEAST_CONTRAST = 36;
 // A letter's size in widths of its edges. Under this, small print cannot be read.
 const LEAST_SHARPNESS = 3;
 
+/** How much darker than the `paper` each pixel under `limit` is. The rest are 0. */
+function darkerThan(data, limit, paper) {
+  const strokes = new Uint8Array(data.length);
+  for (let at = 0; at < data.length; at += 1) if (data[at] < limit) strokes[at] = paper - data[at];
+  return strokes;
+}
+
 /** Up to 120 letters, or words that blur has joined, from all over an evenly lit grey page. */
 export function sampleLetters({ width, height, data }) {
   const shades = range(0, SHADE_SAMPLES).map((index) => data[(index * 104_729) % data.length]);
   const paper = median(shades);
   const limit = Math.round(paper - Math.max(LEAST_CONTRAST, paper - quantile(shades, 0.003)) * 0.4);
-  const strokes = new Uint8Array(data.length);
-  for (let at = 0; at < data.length; at += 1) if (data[at] < limit) strokes[at] = paper - data[at];
+  const strokes = darkerThan(data, limit | 0, paper | 0);
 
   const letters = findMarks({ width, height, data: strokes }, SIZES).flatMap((mark) => {
     const sides = [mark.right - mark.left, heightOf(mark)];

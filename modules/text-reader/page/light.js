@@ -35,6 +35,21 @@ function balanceOf(channels, brightest, paper) {
   return sums.map((sum) => Math.round(256 * Math.min(Math.max(...sums) / sum, 1 + GREATEST_CAST)));
 }
 
+/** Multiplies a run of pixels by a `gain`, in 65,536ths, that changes by `rise` from each to the next. */
+function lighten(words, at, end, gain, rise, balance) {
+  const red = balance[0];
+  const green = balance[1];
+  const blue = balance[2];
+  for (; at < end; at += 1, gain += rise) {
+    const word = words[at];
+    words[at] =
+      TONES[Math.imul(Math.imul(word & 255, red), gain >> 8) >> 16] |
+      (TONES[Math.imul(Math.imul((word >> 8) & 255, green), gain >> 8) >> 16] << 8) |
+      (TONES[Math.imul(Math.imul((word >> 16) & 255, blue), gain >> 8) >> 16] << 16) |
+      (255 << 24);
+  }
+}
+
 /** Lifts shadows and whitens the paper, in place. A pixel's channels rise together, so stamps keep their colours. */
 export function evenLight(page) {
   const { step, channels } = overviewOf(page, OVERVIEW_SIDE);
@@ -43,25 +58,25 @@ export function evenLight(page) {
   // The black margin lets a shadow that comes in from the page's edge be as narrow as it likes.
   const reach = Math.round(PICTURE_REACH * Math.max(brightest.width, brightest.height));
   const paper = reframed(withoutDarkDetail(reframed(brightest, reach), reach), -reach);
-  const [redGain, greenGain, blueGain] = balanceOf(channels, brightest, paper);
+  const balance = Int32Array.from(balanceOf(channels, brightest, paper));
   const gainAt = (x, y) =>
     (65536 * Math.min(GREATEST_GAIN, PAPER_WHITE / brightnessAt(paper, x / step, y / step))) | 0;
 
   const { width, height } = page;
   const words = wordsOf(page.data);
-  function lightRow(y) {
-    for (let x = 0, at = y * width, gain = gainAt(0, y); x < width; x += step) {
-      const rise = ((gainAt(x + step, y) - gain) / step) | 0;
-      for (const end = at + Math.min(step, width - x); at < end; at += 1, gain += rise) {
-        const word = words[at];
-        words[at] =
-          TONES[((word & 255) * redGain * (gain >> 8)) >> 16] |
-          (TONES[(((word >> 8) & 255) * greenGain * (gain >> 8)) >> 16] << 8) |
-          (TONES[(((word >> 16) & 255) * blueGain * (gain >> 8)) >> 16] << 16) |
-          (255 << 24);
-      }
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0, gain = gainAt(0, y); x < width; x += step) {
+      const next = gainAt(x + step, y);
+      lighten(
+        words,
+        y * width + x,
+        y * width + Math.min(width, x + step),
+        gain,
+        ((next - gain) / step) | 0,
+        balance,
+      );
+      gain = next;
     }
   }
-  for (let y = 0; y < height; y += 1) lightRow(y);
   return page;
 }

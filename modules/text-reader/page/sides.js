@@ -13,7 +13,8 @@ const DARKER_PAPER = 0.45;
 export function edgeNear({ width, height }, { strength, across, down }, { cos, sin }, x, y, found) {
   let best = 0;
   for (let aside = -2; aside <= 2; aside += 1) {
-    const [column, row] = [x + aside * cos, y + aside * sin];
+    const column = x + aside * cos;
+    const row = y + aside * sin;
     if (column < 0 || row < 0 || column >= width || row >= height) continue;
     const at = (row | 0) * width + (column | 0);
     const value = strength[at] * NEARNESS[aside + 2];

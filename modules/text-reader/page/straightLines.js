@@ -3,7 +3,7 @@
 const ANGLES = 180;
 // An edge pixel votes for lines this many degrees to each side of its own direction.
 const SPREAD = 5;
-const LEAST_VOTES = 12;
+const [FAINTEST_VOTE, LEAST_VOTES] = [0.2, 15];
 
 const [COSINES, SINES] = [Math.cos, Math.sin].map((part) =>
   Float64Array.from({ length: ANGLES }, (_, step) => part((step * Math.PI) / ANGLES)),
@@ -15,6 +15,7 @@ export function findStraightLines({ width, height }, { strength, across, down },
   const span = 2 * reach;
   const votes = new Float32Array(ANGLES * span);
   const unused = strength.slice();
+  for (let at = 0; at < unused.length; at += 1) if (unused[at] < FAINTEST_VOTE) unused[at] = 0;
 
   function vote(at, weight) {
     const x = (at % width) + 0.5 - width / 2;
@@ -32,7 +33,8 @@ export function findStraightLines({ width, height }, { strength, across, down },
     const [cos, sin] = [COSINES[step], SINES[step]];
     for (let aside = offset - 1.5; aside <= offset + 1.5; aside += 0.75) {
       for (let along = -reach; along < reach; along += 1) {
-        const [x, y] = [width / 2 + aside * cos - along * sin, height / 2 + aside * sin + along * cos];
+        const x = width / 2 + aside * cos - along * sin;
+        const y = height / 2 + aside * sin + along * cos;
         if (x < 0 || y < 0 || x >= width || y >= height) continue;
         const at = (y | 0) * width + (x | 0);
         if (unused[at] === 0 || Math.abs(across[at] * cos + down[at] * sin) < 0.9) continue;
@@ -42,13 +44,19 @@ export function findStraightLines({ width, height }, { strength, across, down },
     }
   }
 
-  for (let at = 0; at < strength.length; at += 1) if (strength[at] > 0) vote(at, strength[at]);
+  for (let at = 0; at < strength.length; at += 1) if (unused[at] > 0) vote(at, unused[at]);
   const likely = [];
   for (let cell = 0; cell < votes.length; cell += 1) if (votes[cell] >= LEAST_VOTES) likely.push(cell);
   const lines = [];
   while (lines.length < count) {
-    let best = likely[0];
-    for (const cell of likely) if (votes[cell] > votes[best]) best = cell;
+    let [best, kept] = [0, 0];
+    for (let at = 0; at < likely.length; at += 1) {
+      const cell = likely[at];
+      if (votes[cell] > votes[best]) best = cell;
+      likely[kept] = cell;
+      kept += +(votes[cell] >= LEAST_VOTES);
+    }
+    likely.length = kept;
     if (!(votes[best] >= LEAST_VOTES)) break;
     const [step, offset] = [(best / span) | 0, (best % span) - reach];
     lines.push({ angle: (step * Math.PI) / ANGLES, offset });

@@ -16,19 +16,25 @@ const widthOf = ({ left, right }) => right - left;
 const middleOf = ({ top, bottom }) => (top + bottom) / 2;
 const isLevel = (a, b) => Math.abs(middleOf(a) - middleOf(b)) < heightOf(a) / 3;
 
+function fainterThan(data, wall) {
+  const isFainter = new Uint8Array(data.length);
+  for (let at = 0; at < data.length; at += 1) isFainter[at] = (data[at] - wall) >>> 31;
+  return isFainter;
+}
+
 function findHoles(ink, wall) {
   const { width, data } = ink;
-  const paper = new Uint8Array(data.length);
-  for (let at = 0; at < data.length; at += 1) paper[at] = (data[at] - wall) >>> 31;
-  return findMarks({ ...ink, data: paper }, HEIGHTS).filter((hole) => {
+  return findMarks({ ...ink, data: fainterThan(data, wall) }, HEIGHTS).filter((hole) => {
     const { left, right, top, bottom, area } = hole;
     const shape = widthOf(hole) / heightOf(hole);
     if (shape < 0.45 || shape > 1.35 || area < widthOf(hole) * heightOf(hole) * 0.3) return false;
-    const inset = Math.round(widthOf(hole) / 12);
-    const corners = [top + inset, bottom - 1 - inset].flatMap((y) =>
-      [left + inset, right - 1 - inset].map((x) => data[y * width + x]),
-    );
-    return corners.filter((value) => value < wall * 1.3).length >= 3;
+    // A box has level walls, and is as wide just inside them as anywhere. A nought or a mesh of guilloche is not.
+    const shareInked = (y) =>
+      data.subarray(y * width + left, y * width + right).filter((value) => value >= wall).length /
+      widthOf(hole);
+    const isWall = (y, inwards) =>
+      shareInked(y) > 0.7 && Math.min(shareInked(y + 2 * inwards), shareInked(y + 3 * inwards)) < 0.3;
+    return isWall(top - 1, 1) && isWall(bottom, -1);
   });
 }
 

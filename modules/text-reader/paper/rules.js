@@ -36,12 +36,13 @@ export function takeRules(strokes, ink) {
     );
     return Math.min(...sides) < 0.2 && Math.max(...sides) < 0.5;
   }
+  const isEven = (at) => Math.abs(data[at + 3] - data[at]) < data[at] / 5 + LEAST_RIDGE;
   const isRidge = (at) => data[at] - Math.max(data[at - 3 * width], data[at + 3 * width]) > LEAST_RIDGE;
 
   const rules = [
     ...findRuns(strokes, 0, least).filter(isThin),
     ...findRuns(ink, FAINTEST_RULE, least).filter((run) => shareOf(run, isRidge) > 0.65),
-  ];
+  ].filter((run) => shareOf(run, isEven) > 0.8);
   for (const { left, right, y } of rules) {
     for (let at = y * width + left; at < y * width + right; at += 1) {
       // The feet of letters stand in the row above.

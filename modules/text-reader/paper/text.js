@@ -1,3 +1,4 @@
+import { denoised } from '../image/grey.js';
 import { isScreenshot } from '../page/screens.js';
 import { mapInk, peaksAround, strokesOf } from '../printed/ink.js';
 import { takeBoxes } from './boxes.js';
@@ -20,7 +21,7 @@ function wordBox(line, { from, to }) {
 
 /** The print on an upright page, as the `TextLine`s of domain/paperText. */
 export function readText(page, ocr) {
-  const ink = isScreenshot(page) ? mapScreenInk(page) : mapInk(page, COLOUR_FADE);
+  const ink = isScreenshot(page) ? mapScreenInk(page) : mapInk(page, COLOUR_FADE, denoised);
   const { readWords, readBoxed, columnsRead } = createWordReader(ocr);
   const boxed = takeBoxes(ink).map((group) => ({
     isBoxed: true,

@@ -1,4 +1,4 @@
-import { highest, median, quantile, range } from '../mrz/numbers.js';
+import { highest, median, quantile, range, sum } from '../mrz/numbers.js';
 import { chainMarks, findMarks, heightOf, toLine } from '../printed/marks.js';
 import { baselineAt } from '../printed/strips.js';
 
@@ -98,8 +98,7 @@ function mayBeText(mark, page) {
   return isInside && mark.area > 0.17 * width * height && (height <= 24 || height < 6 * width);
 }
 
-const inkIn = ({ marks }) =>
-  marks.reduce((sum, { left, right, darkness }) => sum + (right - left) * darkness, 0);
+const inkIn = ({ marks }) => sum(marks.map(({ left, right, darkness }) => (right - left) * darkness));
 
 /** Lines of text of any size among the strokes of an ink map, from the top down. */
 export function findTextLines(ink, strokes) {
@@ -121,9 +120,18 @@ export function findTextLines(ink, strokes) {
         );
       at = relation === 'text' ? -1 : at - 1;
     }
-    lines.push(line);
+    // Stubs of a table's rules chain up too, with nothing of theirs between them.
+    if (sum(line.marks.map(({ left, right }) => right - left)) > line.width / 4) lines.push(line);
   }
+  // What is short and much fainter than the page's print is guilloche or a watermark.
+  const faint =
+    FAINT_SHARE *
+    quantile(
+      marks.map(({ darkness }) => darkness),
+      0.9,
+    );
   return lines
+    .filter(({ width, height, darkness }) => darkness > faint || width > 4 * height)
     .filter(
       ({ width, height, slope }) =>
         height >= SMALLEST_LEGIBLE && width > height * 0.5 && Math.abs(slope) < STEEPEST_SLOPE,

@@ -12,7 +12,7 @@ const FIRST_LOOK = {
   beside: 0.25,
   reach: TIGHT,
 };
-const LATIN_LOOK = { ...FIRST_LOOK, model: 'eng', capital: 18, stretch: 1, wash: 0.1, sharpen: 1.5 };
+const LATIN_LOOK = { ...FIRST_LOOK, model: 'eng', capital: 18, stretch: 0.95, wash: 0.1, sharpen: 1.5 };
 const LOOKS = [
   FIRST_LOOK,
   LATIN_LOOK,
@@ -20,19 +20,28 @@ const LOOKS = [
   { ...LATIN_LOOK, capital: 22, stretch: 0.85, wash: 0, sharpen: 2.5 },
 ];
 const [DOUBTFUL, AGREED] = [0.6, 0.8];
+// No field holds ООО read as noughts, a clause's number, a day of birth or a bank account.
+const NO_VALUE = /^([0О]{3}|\d\.(\d\d?\.)?|\d\d\.\d\d\.19\d\d|(031|301|40\d)\d{17})$/;
 // Heights of a capital, in pixels.
 const [SMALL_PRINT, LARGE_PRINT] = [13, 28];
-const LARGE_PRINT_WASH = 0.22;
+const [LARGE_PRINT_WASH, LARGE_PRINT_SQUEEZE] = [0.22, 0.15];
 
 const digitsOf = (words) => words.map(({ text }) => withDigits(text).replace(/\D/g, '')).join('');
-const isNumber = (word) => digitsOf([word]).length >= Math.min(4, word.text.length / 5);
+const isNumber = (word) =>
+  digitsOf([word]).length >= Math.min(4, word.text.length / 5) && !/^[А-Яа-я(]+\d$|[$]/.test(word.text);
 const leastConfidence = (words) => Math.min(...words.map(({ confidence }) => confidence));
-const namesIn = (words) => words.filter(({ text }) => /^.?[А-Я][А-Яа-я-]{3,}[^А-Яа-я/]*$/.test(text));
+const namesIn = (words) =>
+  words.filter(({ text }) => /^.?([А-Я-]{4,}|[А-Я][а-я]+(ов|ев|ва|ич|на))[^А-Яа-я/]*$/.test(text));
 
-/** Small print needs sharpening. Large print has none to gain, and is rid of the guilloche behind it instead. */
+/** Small print needs sharpening. Large print can be read narrower, and is rid of the guilloche behind it. */
 function suitedTo({ height }, look) {
   const smallness = Math.max(0, Math.min(1, (LARGE_PRINT - height) / (LARGE_PRINT - SMALL_PRINT)));
-  return { ...look, sharpen: look.sharpen * smallness, wash: look.wash + LARGE_PRINT_WASH * (1 - smallness) };
+  return {
+    ...look,
+    stretch: look.stretch * (1 - LARGE_PRINT_SQUEEZE * (1 - smallness)),
+    sharpen: look.sharpen * smallness,
+    wash: look.wash + LARGE_PRINT_WASH * (1 - smallness),
+  };
 }
 
 /** Splits words into runs that are all numbers, or all not. */
@@ -131,8 +140,8 @@ export function createWordReader(ocr) {
       return gapNear(ink, line, runs[at][0].from - margin);
     };
     return runs.flatMap((run, at) => {
-      // Three noughts alone are ООО, a company.
-      const part = isNumber(run[0]) && !/^[0О]{3}$/.test(run[0].text) && [startOf(at), startOf(at + 1)];
+      const part = isNumber(run[0]) &&
+        !NO_VALUE.test(run.map(({ text }) => text).join(' ')) && [startOf(at), startOf(at + 1)];
       return part && part[1] > part[0] ? confirm(ink, line, run, part) : run;
     });
   }

@@ -1,5 +1,5 @@
 import { textOf } from '../../../domain/passport/printed/text.js';
-import { mapInk, softened } from './ink.js';
+import { mapInk } from './ink.js';
 import { findLines, mayBeValue } from './lines.js';
 import { cutStrip } from './strips.js';
 
@@ -39,14 +39,14 @@ function boxOf({ left, width, baseline, height, slope }) {
 export function readPrinted(pagePixels, ocr) {
   const page = { ...pagePixels, height: pagePixels.height - ZONE_HEIGHT };
   // Captions are often in colour, so only the second look fades it fully.
-  const ink = softened(mapInk(page, 0.4));
-  const blackInk = softened(mapInk(page, 1));
+  const ink = mapInk(page, 0.4);
+  const blackInk = mapInk(page, 1);
 
   function read(line) {
     const look = (map, how, model) =>
       ocr.readLine(cutStrip(map, line, how), model).map(({ text, confidence }) => ({ text, confidence }));
     const words = look(ink, mayBeValue(line) ? FIRST_LOOK : CAPTION_LOOK, 'eng');
-    const isValue = mayBeValue(line) && !TITLE.test(textOf(words));
+    const isValue = mayBeValue(line) && /\w.*\w.*\w/.test(textOf(words)) && !TITLE.test(textOf(words));
     const hasNumber = /\d\d/.test(textOf(words));
     return {
       box: boxOf(line),

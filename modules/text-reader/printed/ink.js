@@ -41,7 +41,7 @@ export function strokesOf({ width, height, data }, peaks, faintest, share) {
 }
 
 /** Evens out sensor noise and hairlines, which are finer than any stroke. */
-export function softened({ width, height, data }) {
+function softened({ width, height, data }) {
   const soft = data.slice();
   for (let at = width; at < data.length - width; at += 1) {
     soft[at] = ((2 * data[at] + data[at - 1] + data[at + 1] + data[at - width] + data[at + width]) / 6) | 0;
@@ -79,8 +79,8 @@ function inkOf({ width, height, data }, paper, haze) {
  * Values are printed in black, and guilloche and stamps in colour, which is light in at least one channel.
  * `colourFade`, from 0 to 1, is how far a pixel counts as its lightest channel.
  */
-export function mapInk({ width, height, data }, colourFade) {
-  const grey = { width, height, data: lightOf(wordsOf(data), colourFade) };
+export function mapInk({ width, height, data }, colourFade, smooth = softened) {
+  const grey = smooth({ width, height, data: lightOf(wordsOf(data), colourFade) });
   // Shrinking the bright areas back keeps the edge of a shadow from counting as ink.
   const paper = withoutDarkDetail(peaksOf(grey), PAPER_REACH);
   // Noise lifts the brightest pixels above the paper's true shade, which is what most of a page shows.
