@@ -37,11 +37,16 @@ export const DAY = {
 
 export const TIME = { pattern: /([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?(?![\d:])/ };
 
-/** Kopecks. */
+const ROUBLES = /(\d{1,3}(?: \d{3})+|\d{1,3}[,.]\d{3}(?=[.,]\d\d)|[1-9]\d{0,6}|0)/;
+const KOPECKS = /(?:(?:[.,=-] ?| руб[а-я.]* )(\d\d)2?)?(?![.,:]?\d| \d\d|\s?%)/;
+
+/** Kopecks. The models don't know ₽ and may read it as a 2, so a bare number that ends in one is no sum. */
 export const MONEY = {
-  pattern:
-    /(\d{1,3}(?:[ ,.]\d{3})+|[1-9]\d{0,6}|0)(?:(?:[.,=-] ?| руб[а-я.]* )(\d\d))?(?![.,:]?\d| \d\d|\s?%)/i,
-  read: ([, roubles, kopecks = '00']) => Number(roubles.replace(/\D/g, '') + kopecks),
+  pattern: new RegExp(ROUBLES.source + KOPECKS.source, 'i'),
+  read({ 0: text, 1: roubles, 2: kopecks, index, input }) {
+    const isBare = !kopecks && !/^ ?[₽рpr]/i.test(input.slice(index + text.length));
+    return isBare && text.endsWith('2') ? null : Number(roubles.replace(/\D/g, '') + (kopecks ?? '00'));
+  },
 };
 
 /** A number of `least` to `most` digits, which may stand in groups. */

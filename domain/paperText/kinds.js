@@ -2,14 +2,19 @@ import { findCaptions } from './captions.js';
 import { within } from './sheet.js';
 
 // Papers mention each other: a contract names the patent, and a receipt what it paid for. So a title counts
-// only where it begins a line, and most near the top. Each other clue that is found anywhere counts one.
+// only where it begins a line, and most near the top. Each other clue that is found anywhere counts one,
+// or two if it is listed twice.
 const [TOP_TITLE, LOWER_TITLE, TOP_ROWS] = [3, 1.5, 7];
 const LEAST_SCORE = 3;
 
+const PERMIT_NUMBER = /(^|[\n\t])(серия\s)?\d\d\s?(№|номер)\s?\d{10}\W*$/im;
+
 const KINDS = {
   patent: {
-    title: 'патент',
+    title: 'патент|п а т е н т',
     clues: [
+      PERMIT_NUMBER,
+      PERMIT_NUMBER,
       'территория действия',
       'территория действия|действует на территории',
       'кем выдан',
@@ -21,6 +26,7 @@ const KINDS = {
   workPermit: {
     title: 'разрешение на работу',
     clues: [
+      PERMIT_NUMBER,
       'разрешение на работу',
       'разрешение на работу|разрешения на работу иностранному',
       'действительно до',
@@ -117,6 +123,7 @@ const KINDS = {
     title: 'чек по операции|чек-ордер|квитанция|платеж выполнен|платежное поручение|справка по операции',
     clues: [
       'кбк|182101020',
+      '18210102040',
       'октмо',
       'комисси',
       'плательщик|отправитель',
@@ -146,7 +153,9 @@ export function kindOf(sheet) {
   const [best] = Object.entries(KINDS)
     .map(([type, { title, clues }]) => ({
       type,
-      score: titleScore(sheet, title) + clues.filter((clue) => findCaptions(sheet, clue).length > 0).length,
+      score:
+        titleScore(sheet, title) +
+        clues.filter((clue) => clue.test?.(sheet.text) ?? findCaptions(sheet, clue).length > 0).length,
     }))
     .sort((a, b) => b.score - a.score);
   return best.score >= LEAST_SCORE ? best.type : null;

@@ -88,7 +88,7 @@ test('the HTML that phones load reads photos, screenshots and PDFs, and asks for
     const { page, corners } = await reader.flatten(photoOf(buffer));
     return { page, corners, reading: await reader.read(page ?? photoOf(buffer), { today }) };
   }
-  const { files } = await generatePile({ seed: 10_000, blur: 0.7 });
+  const { files } = await generatePile({ seed: 10_000, width: 2000, blur: 0.7 });
 
   await t.test("a worker's pile gives its kinds, numbers, days and sums", async () => {
     for (const file of files) {

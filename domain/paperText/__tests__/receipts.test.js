@@ -61,6 +61,10 @@ const LAYOUTS = {
 Дата операции      05.11.2026
 Сумма операции     10 050,00 ₽
 В том числе комиссия     50,00 ₽`,
+  'a rouble sign read as a digit or a letter': `
+05.11.2026 14:03
+Комиссия     ~02
+Итого        10 000,002`,
   'an amount under another name': `
 Оплачено 05.11.2026 в 14:03
 Платёж       10 000 ₽
@@ -81,6 +85,7 @@ for (const [name, text] of Object.entries(LAYOUTS)) {
 test('a sum that is doubtful, or does not add up with its fee, is not suggested', () => {
   for (const sums of [
     'Сумма   ~70000,00',
+    'Сумма   80002',
     'Сумма   70 000,00\nКомиссия   50,00\nИтого   10 050,00',
     'Комиссия   ~5О.0\nИтого   10 050,00',
   ]) {

@@ -52,6 +52,8 @@ export function readMigrationCard(sheet) {
   };
 }
 
+// The official blank has a plain frame for these.
+const HOUSE_OR_FLAT = /^(д|дом|корп|корпус|стр|кв|квартира)\.? ?\d/i;
 const ADDRESS_PARTS = { улица: 'ул.', дом: 'д.', корпус: 'корп.', строение: 'стр.', квартира: 'кв.' };
 
 const hasBoxedYear = ({ text }, row) =>
@@ -69,7 +71,9 @@ function boxedAddress(sheet) {
       (start) => start > caption.end,
     ),
   );
-  const lines = within(sheet.lines, { start: caption.end, end }).filter(({ isBoxed }) => isBoxed);
+  const lines = within(sheet.lines, { start: caption.end, end }).filter(
+    (line) => line.isBoxed || HOUSE_OR_FLAT.test(sheet.text.slice(line.start, line.end)),
+  );
   const parts = lines.map((line) => {
     const before = sheet.plain.slice(line.start - 12, line.start);
     const short =
@@ -77,7 +81,7 @@ function boxedAddress(sheet) {
         Object.keys(ADDRESS_PARTS).find((word) => findRoughly(word, before).edits <= word.length / 4)
       ];
     const text = sheet.text.slice(line.start, line.end).toUpperCase();
-    return short && !text.includes('.') ? `${short} ${text}` : text;
+    return short && line.isBoxed && !text.includes('.') ? `${short} ${text}` : text;
   });
   const value = parts.filter((part, at) => !parts[at - 1]?.endsWith(part)).join(', ');
   return value ? { value, words: lines.flatMap(({ words }) => words) } : undefined;

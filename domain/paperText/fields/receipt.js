@@ -12,7 +12,7 @@ const NOT_PAID =
 
 // A narrow roll breaks the code anywhere.
 const KBK = { pattern: /\d(?:\s?\d){19}(?!\d)/, read: ([text]) => text.replace(/\s/g, '') };
-const NO_FEE = { pattern: /без\sкомиссии|не\sвзимается/i, read: () => 0 };
+const NO_FEE = { pattern: /без\sкомиссии|не\sвзимается|комиссия[^\d\n]*\s[0о][р2](?=\n)/i, read: () => 0 };
 const OKTMO = { pattern: /\d{8}(\d{3})?(?!\d)/ };
 const OPERATION = { pattern: /\d[\d-]{3,}\d(?![\d.,:])/ };
 
@@ -47,7 +47,7 @@ function headlineOf(sheet) {
 function sumsOf(sheet) {
   const free = findValues(sheet, NO_FEE).find(({ start }) => !sheet.plain.slice(0, start).endsWith('сумма '));
   const fee =
-    free ??
+    (free && { ...free, words: free.words.slice(0, 1) }) ??
     valueAfter(sheet, 'комиссия|плата за перевод', MONEY, { notAfter: /((^| |сумма)с|учетом|без) $/ });
   const stated = valueAfter(sheet, SUM, MONEY, {
     unless: /^( платежа| операции| перевода)? ?(с |ком|ндс|пропис|списан)/,

@@ -24,6 +24,8 @@ const LEAST_SUPPORT = 0.22;
 // With no more contrast than this to what lies round it, an outline is a frame printed on the paper.
 // One that leans on the picture's border needs more, or any plank of a table would do.
 const [LEAST_CONTRAST, LEAST_CONTRAST_AT_BORDER] = [3, 16];
+// Every so many pixels are looked at for print, which is this dark and covers this share of a picture.
+const [PRINT_SAMPLING, PRINT_SHADE, LEAST_PRINT] = [13, 0.7, 0.006];
 
 function bordersOf(edges) {
   return [edges.width, edges.height, edges.width, edges.height].map((length, turn) => ({
@@ -101,6 +103,22 @@ function bestOutline(edges, sides) {
   return best.stretches;
 }
 
+/** A portrait, a QR code or a table in a close-up: it is no brighter than what is round it, and that has print. */
+function isPrintedOnPaper({ width, height, shades: [light] }, channels, outline) {
+  const [inside, outside] = [0, 1].map(() => ({ count: 0, light: 0, print: 0 }));
+  for (let at = 0; at < light.length; at += PRINT_SAMPLING) {
+    const [x, y] = [(at % width) - width / 2, at / width - height / 2];
+    const beyond = Math.max(...outline.map(({ side }) => x * side.cos + y * side.sin - side.offset));
+    if (Math.abs(beyond) < 3) continue;
+    const part = beyond < 0 ? inside : outside;
+    part.count += 1;
+    part.light += light[at];
+    part.print += +(channels[1].data[at] < light[at] * PRINT_SHADE);
+  }
+  const isBrighter = inside.light / inside.count > (1.03 * outside.light) / outside.count;
+  return !isBrighter && outside.print > LEAST_PRINT * (inside.count + outside.count);
+}
+
 /** The four corners `{x, y}` of the paper in a photo, clockwise from the top left one; or null if none shows. */
 export function findCorners(pixels) {
   const { step, channels } = overviewOf(pixels, OVERVIEW_SIDE);
@@ -110,7 +128,7 @@ export function findCorners(pixels) {
     ...findStraightLines(edges, edges.thin, THIN_LINES),
   ];
   const outline = bestOutline(edges, [...lines.flatMap((line) => sidesOf(edges, line)), ...bordersOf(edges)]);
-  if (!outline) return null;
+  if (!outline || isPrintedOnPaper(edges, channels, outline)) return null;
 
   const sides = outline.map(({ side, from, to }) => fitted(edges, fitted(edges, side, from, to), from, to));
   const top = sides.findIndex(({ sin }) => sides.every((other) => sin <= other.sin));

@@ -28,13 +28,11 @@ function dropBetween({ width, data }, line, from, to) {
 function endOf({ width, data }, line, step) {
   const least = line.darkness * FAINT_SHARE;
   const height = Math.round(line.height);
+  const rises = [Math.round(height * 1.25), height >> 1, -(height >> 2)];
+  const isTall = (at) => rises.every((rise) => data[at - rise * width] > least * 0.6);
   let end = step < 0 ? line.left : line.left + line.width - 1;
   for (let x = end; x >= 0 && x < width && Math.abs(x - end) < height * 0.9; x += step) {
     const foot = Math.round(baselineAt(line, x)) * width + x;
-    const isTall = (at) =>
-      data[at - Math.round(height * 1.25) * width] > least &&
-      data[at + (height >> 2) * width] > least &&
-      data[at - (height >> 1) * width] > least;
     if (isTall(foot + step) || isTall(foot + 2 * step)) break;
     for (let rise = 1; rise <= height; rise += 1) if (data[foot - rise * width] > least) end = x;
   }
@@ -98,12 +96,14 @@ function mayBeText(mark, page) {
   return isInside && mark.area > 0.17 * width * height && (height <= 24 || height < 6 * width);
 }
 
+const isStub = ([mark, next]) => !next && heightOf(mark) > 4 * (mark.right - mark.left);
 const inkIn = ({ marks }) => sum(marks.map(({ left, right, darkness }) => (right - left) * darkness));
 
 /** Lines of text of any size among the strokes of an ink map, from the top down. */
 export function findTextLines(ink, strokes) {
   const marks = findMarks(strokes, MARK_HEIGHTS).filter((mark) => mayBeText(mark, ink));
   const pieces = chainMarks(marks)
+    .filter((chain) => !isStub(chain))
     .map((chain) => measure(ink, chain))
     .sort((a, b) => inkIn(b) - inkIn(a));
   const lines = [];
@@ -131,7 +131,7 @@ export function findTextLines(ink, strokes) {
       0.9,
     );
   return lines
-    .filter(({ width, height, darkness }) => darkness > faint || width > 4 * height)
+    .filter(({ width, height, darkness }) => darkness > faint || width > 2.2 * height)
     .filter(
       ({ width, height, slope }) =>
         height >= SMALLEST_LEGIBLE && width > height * 0.5 && Math.abs(slope) < STEEPEST_SLOPE,

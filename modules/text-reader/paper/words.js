@@ -84,8 +84,11 @@ function agreeOn(looks, wordsOf, keyOf) {
     if (same.length > 1 && new Set(same.map(({ model }) => model)).size === models.size)
       return { agreed: same[0], readings };
   }
+  // The Russian model takes a slash, a rule or ₽ for one more digit.
+  const seesSign = ({ key, words }) =>
+    key.length + 1 === readings[0].key.length && words.some(({ text }) => /[/|P]/.test(text));
   const repeated = readings.filter((reading) => alike(reading).length > 1);
-  return { agreed: repeated.length === 2 ? repeated[0] : undefined, readings };
+  return { agreed: repeated.length === 2 ? repeated[0] : repeated.find(seesSign), readings };
 }
 
 /**

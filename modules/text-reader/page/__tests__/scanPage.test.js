@@ -35,10 +35,12 @@ test('a blurred photo is warned of', async () => {
   assert.equal((await scanPaper({ blur: 3 })).isBlurred, true);
 });
 
-test('a screenshot, and a page that is already flat, are left as they are', async () => {
+test('a screenshot is left as it is, and a close-up is not cut down to its QR code or portrait', async () => {
   const screenshot = await scanPaper({ layout: 'receiptScreenshot' });
-  const again = scanPage((await scanPaper()).pixels);
-  for (const { pixels, corners } of [screenshot, again]) assert.ok(pixels === null && corners === null);
+  const withCode = scanPage((await scanPaper({ layout: 'patentBack' })).pixels);
+  const withPortrait = scanPage((await scanPaper({ layout: 'patentFront' })).pixels);
+  for (const { pixels, corners } of [screenshot, withCode, withPortrait])
+    assert.ok(pixels === null && corners === null);
 });
 
 test('a long screenshot is read at a legible width', () => {
