@@ -42,7 +42,7 @@ const READERS = {
 // A day further than this from today is a birth date or a misreading.
 const MOST_YEARS = 14;
 // Round a value, in heights of its capitals.
-const MARGIN = 0.6;
+const MARGIN = 0.45;
 
 function typeOf(sheet) {
   const kind = kindOf(sheet);

@@ -1,6 +1,6 @@
 import {
-  loadImage,
   pixelsOf,
+  pixelsOfFile,
   rehearsalPixels,
   withJpegPage,
 } from '../../../modules/text-reader/host/pictures.js';
@@ -34,7 +34,8 @@ function start({ receive, onLost }) {
 export const createEngineHost = () => ({
   Stage: () => null,
   start,
-  prepare: async (photo) => pixelsOf(photo.canvas ?? (await loadImage(photo.uri))),
+  prepare: async ({ canvas, uri }) =>
+    canvas ? pixelsOf(canvas) : pixelsOfFile(await (await fetch(uri)).blob()),
   call: async (link, ...request) => withJpegPage(await link.call(...request)),
   rehearse: (link, step) => link.call('rehearse', { step, picture: rehearsalPixels() }),
   async loadAddOn(link, name) {

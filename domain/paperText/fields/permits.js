@@ -10,11 +10,15 @@ const BLANK_NUMBER = {
 };
 
 /** A series and a number that stand together, as `pattern`'s two groups. */
-export function seriesAndNumber(sheet, pattern) {
-  const [both] = findValues(sheet, {
-    pattern,
-    read: (match) => match.slice(1).map((part) => part.replace(/\s/g, '')),
-  });
+export function seriesAndNumber(sheet, pattern, span) {
+  const [both] = findValues(
+    sheet,
+    {
+      pattern,
+      read: (match) => match.slice(1).map((part) => part.replace(/\s/g, '')),
+    },
+    span,
+  );
   return { series: converted(both, ([series]) => series), number: converted(both, ([, number]) => number) };
 }
 
@@ -81,7 +85,10 @@ function entriesOn(sheet) {
 export function readVisa(sheet) {
   const term = termOn(sheet, 'действительна|въезд с|срок действия');
   return {
-    ...seriesAndNumber(sheet, /(\d\d)[\s№]{1,3}(\d{7})(?!\d)/),
+    ...seriesAndNumber(sheet, /(\d\d)[\s№]{0,3}(\d{7})(?!\d)/, {
+      start: 0,
+      end: findCaptions(sheet, 'паспорт')[0]?.start,
+    }),
     issueDate: valueAfter(sheet, 'дата выдачи', DAY),
     validFrom: term?.from ?? valueAfter(sheet, 'въезд с|действительна с', DAY),
     expiryDate: term?.until ?? valueAfter(sheet, 'пребывание до|выезд до', DAY),

@@ -7,7 +7,7 @@ const { loadOcrAssets, loadPdfCore, loadQrCore } = require('../printed/assets.js
 
 const OUTPUT = join(__dirname, '../../../build/text-reader');
 // The page can reach no address. Older web views allow WebAssembly only under 'unsafe-eval'.
-const POLICY = "default-src 'none'; script-src 'unsafe-inline' 'unsafe-eval'; img-src data:";
+const POLICY = "default-src 'none'; script-src 'unsafe-inline' 'unsafe-eval'";
 // A fixed time keeps the archive's digest, and so every browser's copy, valid from build to build.
 const ARCHIVE_OPTIONS = { mtime: new Date(2000, 0) };
 

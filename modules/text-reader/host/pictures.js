@@ -28,16 +28,7 @@ function pixelsUnder(pen) {
   return pixels;
 }
 
-/** The browser turns it upright by its EXIF tag. */
-export function loadImage(src) {
-  const image = new Image();
-  return new Promise((resolve, reject) => {
-    const onerror = () => reject(new Error('Not a picture'));
-    Object.assign(image, { onload: () => resolve(image), onerror, src });
-  });
-}
-
-/** An image or a canvas, shrunk to what the engine takes. */
+/** A bitmap or a canvas, shrunk to what the engine takes. */
 export function pixelsOf(picture) {
   const size = readingSize(picture);
   if (picture.getContext && size.width === picture.width) return pixelsOn(picture);
@@ -45,6 +36,16 @@ export function pixelsOf(picture) {
   pen.imageSmoothingQuality = 'medium';
   pen.drawImage(picture, 0, 0, size.width, size.height);
   return pixelsUnder(pen);
+}
+
+/** A picture file, upright by its EXIF tag. Unlike an image element's, a bitmap's memory can be given back at once. */
+export async function pixelsOfFile(blob) {
+  const bitmap = await createImageBitmap(blob).catch(() => {
+    throw new Error('unreadableImage');
+  });
+  const pixels = pixelsOf(bitmap);
+  bitmap.close();
+  return pixels;
 }
 
 function toJpeg({ width, height, data }) {

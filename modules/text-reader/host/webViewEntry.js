@@ -1,7 +1,7 @@
 // What a phone's web view runs. Only text crosses its bridge, so files arrive as base64 chunks.
 import { toByteArray } from 'base64-js';
 import { createEngine } from './engine.js';
-import { loadImage, pixelsOf, rehearsalPixels, withJpegPage } from './pictures.js';
+import { pixelsOfFile, rehearsalPixels, withJpegPage } from './pictures.js';
 import { answerCalls } from './protocol.js';
 
 const engine = createEngine();
@@ -10,11 +10,9 @@ const uploads = new Map();
 const acrossBridge =
   (method) =>
   async ({ upload, isPicture, ...options }) => {
-    const base64 = uploads.get(upload) ?? '';
+    const file = toByteArray(uploads.get(upload) ?? '');
     uploads.delete(upload);
-    const sent = isPicture
-      ? { picture: pixelsOf(await loadImage(`data:image/jpeg;base64,${base64}`)) }
-      : { file: toByteArray(base64) };
+    const sent = isPicture ? { picture: await pixelsOfFile(new Blob([file])) } : { file };
     return withJpegPage(await method({ ...options, ...sent }));
   };
 

@@ -69,6 +69,12 @@ function standsOut(stretches) {
   return clear.length >= 2;
 }
 
+/** Longer for its width than a till roll, as the space between two rules is. */
+function isBand(stretches) {
+  const lengths = stretches.map(({ from, to }) => to - from);
+  return Math.max(...lengths) > 6 * Math.min(...lengths);
+}
+
 function bestOutline(edges, sides) {
   const corners = sides.map((a) => sides.map((b) => cornerOf(edges, a, b)));
   const followers = corners.map((row) => row.flatMap((corner, at) => (corner ? at : [])));
@@ -95,7 +101,7 @@ function bestOutline(edges, sides) {
           const merit = score / area ** SIZE_DISCOUNT;
           if (area < leastArea || merit <= best.merit) continue;
           const stretches = stretchesOf([sides[a], sides[b], sides[c], sides[d]], [ab, bc, cd, da]);
-          if (standsOut(stretches)) best = { merit, stretches };
+          if (standsOut(stretches) && !isBand(stretches)) best = { merit, stretches };
         }
       }
     }

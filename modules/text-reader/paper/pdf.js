@@ -9,25 +9,33 @@ const WHITE = 0xffffffff;
 const SHORTER_SIDE = 1240;
 const MOST_CHARACTERS = 20_000;
 
-/** Joins characters, each `{text, box}`, into lines of words. A wide gap or a new row starts a line. */
+function toLine(characters) {
+  const { baseline } = characters[0];
+  const height = Math.max(1, ...characters.map(({ rise }) => rise));
+  const words = [];
+  characters.forEach(({ text, x, endX, startsWord }, at) => {
+    if (startsWord || at === 0)
+      words.push({ text: '', confidence: 1, box: { x, y: baseline - height, height } });
+    const word = words[words.length - 1];
+    word.text += text;
+    word.box.width = endX - word.box.x;
+  });
+  return { words };
+}
+
+/** Joins characters into lines of words. A new row starts a line, as does a gap wider than the font's `size`. */
 function toLines(characters) {
   const lines = [];
-  let word, isAfterSpace;
-  for (const { text, box } of characters) {
-    if (!text.trim()) {
-      isAfterSpace = true;
-      continue;
-    }
-    const gap = word && (box.x - word.box.x - word.box.width) / box.height;
-    const isSameLine = word && Math.abs(box.y - word.box.y) < box.height * 0.7 && gap > -1 && gap < 1.8;
-    if (!isSameLine) lines.push({ words: [] });
-    if (!isSameLine || isAfterSpace)
-      lines[lines.length - 1].words.push((word = { text: '', confidence: 1, box }));
-    word.text += text;
-    word.box.width = box.x + box.width - word.box.x;
-    isAfterSpace = false;
-  }
-  return lines;
+  let last;
+  characters.forEach((character, at) => {
+    const { text, x, baseline, size } = character;
+    if (!text.trim()) return;
+    if (!last || Math.abs(baseline - last.baseline) > size / 3 || Math.abs(x - last.endX) > size)
+      lines.push([]);
+    lines[lines.length - 1].push({ ...character, startsWord: characters[at - 1] !== last });
+    last = character;
+  });
+  return lines.map(toLine);
 }
 
 /**
@@ -74,9 +82,13 @@ export async function createPdfReader(wasmBinary) {
       pdfium._FPDFText_GetLooseCharBox(layer, index, scratch);
       const [left, top, right, bottom] = new Float32Array(pdfium.HEAPU8.buffer, scratch, 4);
       const [[x, y], [endX, endY]] = [toPixels(left, top), toPixels(right, bottom)];
-      // A font's box has room above the capitals and under the baseline.
-      const box = { x, y: y + (endY - y) * 0.2, width: endX - x, height: Math.max(1, (endY - y) * 0.6) };
-      return { text: String.fromCharCode(pdfium._FPDFText_GetUnicode(layer, index)), box };
+      const doubles = () => new Float64Array(pdfium.HEAPU8.buffer, scratch, 4);
+      pdfium._FPDFText_GetCharOrigin(layer, index, scratch, scratch + 8);
+      const [, baseline] = toPixels(left, doubles()[1]);
+      pdfium._FPDFText_GetCharBox(layer, index, scratch, scratch + 8, scratch + 16, scratch + 24);
+      const rise = baseline - toPixels(left, doubles()[3])[1];
+      const text = String.fromCharCode(pdfium._FPDFText_GetUnicode(layer, index));
+      return { text, x, endX, baseline, rise, size: Math.max(1, endY - y) };
     });
     pdfium._FPDFText_ClosePage(layer);
     return characters;

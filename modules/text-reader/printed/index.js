@@ -11,8 +11,9 @@ const ZONE_HEIGHT = 222;
 const MOST_LINES = 60;
 
 const CAPTION_LOOK = { wash: 0.15, capital: 16, stretch: 0.85, sharpen: 1.5, beside: 0.12 };
-const FIRST_LOOK = { wash: 0.2, stretch: 0.85, beside: 0.12 };
+const FIRST_LOOK = { wash: 0.2, stretch: 0.9, beside: 0.12 };
 const SECOND_LOOK = { wash: 0.25, capital: 17, stretch: 1, sharpen: 1, beside: 0.22 };
+const NUMBER_LOOK = { wash: 0.3, stretch: 1.1, beside: 0.22 };
 const CYRILLIC_LOOK = { wash: 0.2, stretch: 1, beside: 0.22 };
 
 // The Latin model can be sure of a Cyrillic word, but then it finds none of these letters in it.
@@ -52,7 +53,7 @@ export function readPrinted(pagePixels, ocr) {
       box: boxOf(line),
       size: line.height,
       words,
-      secondWords: isValue || hasNumber ? look(blackInk, SECOND_LOOK, 'eng') : [],
+      secondWords: isValue || hasNumber ? look(blackInk, hasNumber ? NUMBER_LOOK : SECOND_LOOK, 'eng') : [],
       cyrillicWords:
         isValue && !/\d{4}/.test(textOf(words)) && words.some(mayBeCyrillic)
           ? look(ink, CYRILLIC_LOOK, 'rus')

@@ -1,6 +1,6 @@
 import { PDFDocument } from '@napi-rs/canvas';
 import sharp from 'sharp';
-import { addMonths } from '../../../../domain/calendar/index.js';
+import { addDays, addMonths } from '../../../../domain/calendar/index.js';
 import { drawSecurityPaper, drawSheet, drawSpecimenMark } from '../artwork.js';
 import { chooseConditions } from '../conditions.js';
 import { aimCamera, photograph } from '../photograph.js';
@@ -106,7 +106,7 @@ export async function generatePile({ seed, worker: given, receipts: payments, ..
   const random = createRandom(seed);
   const worker = inventWorker(random.fork(), { region: '77', ...given });
   const monthly = Array.from({ length: 7 }, (_, month) => ({
-    paidOn: addMonths(worker.patentIssueDate, month),
+    paidOn: addDays(addMonths(worker.patentIssueDate, month), month > 0 ? -5 : 0),
     amountMinor: 1_000_000,
   }));
   const wanted = [
