@@ -27,18 +27,15 @@ export function useRunningMock() {
   // An app killed while finishing leaves behind a mock that is already an attempt.
   const mock = useRecord('examAttempt', stored?.id) ? undefined : stored;
   const [attempt] = useAttempt();
-  const replace = (next) =>
-    Promise.all([account.localValues.set(MOCK_CLOCK, next && clockAt(null, Date.now())), setMock(next)]);
   return {
     mock,
-    begin: (next) => attempt(() => replace(next)),
     store: (next) => secondsLeft(next, readClock(account.localValues)) > 0 && attempt(() => setMock(next)),
     finish: () =>
       attempt(async () => {
         const { records, localValues } = account;
         const progress = indexProgress(records.list('examProgress'));
         if (mock) await records.saveAll(finishedRecords(mock, progress, readClock(localValues)));
-        await replace(null);
+        await setMock(null);
       }),
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { withTask } from '../../../../domain/exam/mock.js';
 import { IconButton, PillButton, Row, Stack, TAKES_FOCUS, Text } from '../../../components/kit';
 import { Page } from '../../../templates/Page';
+import { Revealed } from '../../../templates/Revealed';
 import { FlagButton } from '../task/FlagButton';
 import { Task } from '../task/Task';
 import { Countdown } from './Countdown';
@@ -49,16 +50,20 @@ export function MockSitting({ mock, store, finish }) {
   );
   return (
     <>
-      {/* The two tasks on one clip share a page, so that the clip plays on between them. */}
-      <Page key={item.clip ?? item.id} footer={footer}>
-        <Row gap={12} marginVertical={-8}>
-          <Countdown mock={mock} />
-          <Text testID="mock-position" role="status" {...TAKES_FOCUS} variant="label" flex={1}>
-            {t('exam.taskOf', { number: position + 1, total: tasks.length })}
-          </Text>
-          <FlagButton flagged={flagged} onChange={(value) => store(withTask(mock, { flagged: value }))} />
-        </Row>
+      <Page footer={footer}>
+        <Stack marginVertical={-8}>
+          <Revealed key={position} />
+          <Row gap={12}>
+            <Countdown mock={mock} />
+            <Text testID="mock-position" role="status" {...TAKES_FOCUS} variant="label" flex={1}>
+              {t('exam.taskOf', { number: position + 1, total: tasks.length })}
+            </Text>
+            <FlagButton flagged={flagged} onChange={(value) => store(withTask(mock, { flagged: value }))} />
+          </Row>
+        </Stack>
+        {/* The two tasks on one clip share a player, so that the clip plays on between them. */}
         <Task
+          key={item.clip ?? item.id}
           item={item}
           given={given}
           onAnswer={(answer) => store(withTask(mock, { given: answer }))}

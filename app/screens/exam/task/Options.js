@@ -6,6 +6,7 @@ import { russianWordsIn } from '../../../../domain/exam/glossary.js';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../../components/kit';
 import { PICTURES } from '../../../data/exam';
 import { CONTROL_HEIGHT } from '../../../theme/metrics';
+import { isTextLarge } from '../../../theme/typeScale';
 import { LookUpContext, RussianText } from './RussianText';
 
 function toneOf(id, { item, given, isMarked }) {
@@ -31,7 +32,7 @@ export function Options({ item, label, given, isMarked, translations, onAnswer }
               {text}
             </Text>
           ) : (
-            <RussianText variant="large" translation={translations?.[id]}>
+            <RussianText variant={isTextLarge() ? 'body' : 'large'} translation={translations?.[id]}>
               {text}
             </RussianText>
           );
