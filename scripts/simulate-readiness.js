@@ -4,4 +4,4 @@ import { measureCalibration, measureEffort, seedsFrom } from './lib/examSimulati
 console.log('The forecast against the pass rate on unseen tasks, in percent:');
 console.table(measureCalibration(seedsFrom(10_000, 1000)));
 console.log('Answers until the true chance of passing is 90%:');
-console.table(measureEffort(seedsFrom(10_000, 200)));
+console.table(measureEffort(seedsFrom(10_000, 100)));

@@ -52,10 +52,7 @@ test('on a small phone a tapped word gives its meaning and sound, and the answer
   const meanings = readExamData('texts/uz/words.json');
   const item = examLikeItems.find(({ slot, prompt }) => slot === 20 && prompt.includes(' гражданин '));
   const scripts = [];
-  page.on(
-    'response',
-    (response) => response.request().resourceType() === 'script' && scripts.push(response.url()),
-  );
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.url()));
   await page.goto(`${site.url}/exam/practice?ids=${item.id}`);
   await page.getByTestId('task-prompt').getByText('гражданин', { exact: true }).click();
   await see(page, 'word-meanings', `граждани\u0301н${meanings.гражданин}`);
