@@ -87,10 +87,10 @@ export function isRenewalUnknown(paper, known) {
 }
 
 function paperDeadlines(known) {
-  const isFollowed = ({ type, expiryDate }) =>
-    known.papers.some(
-      (next) => next.type === type && next.phase === 'upcoming' && next.startDate <= addDays(expiryDate, 1),
-    );
+  // Of the editions that have not begun, the first to begin stands first.
+  const upcoming = known.papers.filter(({ phase }) => phase === 'upcoming').reverse();
+  const nextStarts = new Map(upcoming.map(({ type, startDate }) => [type, startDate]));
+  const isFollowed = ({ type, expiryDate }) => nextStarts.get(type) <= addDays(expiryDate, 1);
   // An EAEU worker's ended contract is a step.
   const isOverdue = (paper) =>
     callsForRenewal(paper, known) &&

@@ -12,8 +12,8 @@ const supersedes = (one, other) =>
   ['valid', 'ended'].includes(one.phase) &&
   one.startDate > other.startDate;
 
-function rankOf(paper, editions, profile) {
-  if (editions.some((other) => supersedes(other, paper))) return RANKS.indexOf('superseded');
+function rankOf(paper, latest, profile) {
+  if (supersedes(latest, paper)) return RANKS.indexOf('superseded');
   const isDoubtful = paper.inDoubtSince || needsPassportInstead(paper.document.fields, profile);
   return RANKS.indexOf(paper.phase === 'valid' && isDoubtful ? 'undated' : paper.phase);
 }
@@ -46,7 +46,12 @@ function withChoice(ordered, known) {
 }
 
 function inOrder(editions, known) {
-  const ranks = editions.map((paper) => rankOf(paper, editions, known.profile));
+  // If any edition supersedes a paper, so does the latest that can.
+  const dated = editions
+    .filter(({ startDate }) => startDate)
+    .sort((a, b) => compareDays(b.startDate, a.startDate));
+  const latest = dated.find((paper) => supersedes(paper, dated.at(-1))) ?? editions[0];
+  const ranks = editions.map((paper) => rankOf(paper, latest, known.profile));
   const ordered = RANKS.flatMap((_, rank) => latestFirst(editions.filter((paper, at) => ranks[at] === rank)));
   return withChoice(ordered, known);
 }
@@ -55,7 +60,8 @@ function papersOfType(type, known) {
   const byStem = new Map();
   for (const document of known.documents.filter((each) => each.type === type && !each.trashedAt)) {
     const { stem } = placeOf(document);
-    byStem.set(stem, [...(byStem.get(stem) ?? []), describePaper(document, known)]);
+    if (!byStem.has(stem)) byStem.set(stem, []);
+    byStem.get(stem).push(describePaper(document, known));
   }
   return [...byStem.values()]
     .map((editions) => inOrder(editions, known))

@@ -17,6 +17,10 @@ const exitsOf = ({ stays }) =>
 
 const movesOf = (known) => eventsOf(known, 'moved').map(({ day }) => ({ by: 'move', day, since: day }));
 
+/** The exits and moves, the earliest first. */
+export const breaksOf = (known) =>
+  [...movesOf(known), ...exitsOf(known)].sort((a, b) => compareDays(a.day, b.day));
+
 const endedBy = ({ by, day }, { expiryDate }) =>
   expiryDate < day ? { expiryDate } : { expiryDate: day, endedBy: by };
 
@@ -49,13 +53,14 @@ const ENDS = {
     const cover = patentCover(document, payments);
     return { cover, expiryDate: cover?.paidThrough ?? null };
   },
-  exit: (document, known) => (startOf(document) ? endOfDated(document, exitsOf(known), known) : {}),
-  exitOrMove(document, known) {
-    const breaks = [...movesOf(known), ...exitsOf(known)].sort((a, b) => compareDays(a.day, b.day));
-    return startOf(document)
-      ? endOfDated(document, breaks, known)
-      : endOfUndatedRegistration(document, breaks.pop(), known);
+  exit(document, known) {
+    const exits = known.breaks.filter(({ by }) => by === 'exit');
+    return startOf(document) ? endOfDated(document, exits, known) : {};
   },
+  exitOrMove: (document, known) =>
+    startOf(document)
+      ? endOfDated(document, known.breaks, known)
+      : endOfUndatedRegistration(document, known.breaks.at(-1), known),
   earlyEnd(document, known) {
     const start = startOf(document);
     // The next contract may begin on the day that this one ends.

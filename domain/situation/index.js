@@ -2,6 +2,8 @@ import { dayAt, earliestDay } from '../calendar/index.js';
 import { deadlinesOf, nextOf } from '../deadlines/index.js';
 import { papersOf } from '../documents/inUse.js';
 import { readinessOf } from '../documents/status.js';
+import { breaksOf } from '../documents/validity.js';
+import { eventsByTypeOf } from '../events/index.js';
 import { lostDocumentIds } from '../events/losses.js';
 import { factsAfter } from '../facts.js';
 import { patentStanding } from '../patent/index.js';
@@ -45,9 +47,11 @@ const firstDayOf = ({ disclaimerAcceptedAt }, today) =>
 // Each stage adds to what is `known`, and reads only what stands above it.
 const STAGES = [
   whereaboutsOf,
+  (facts) => ({ eventsByType: eventsByTypeOf(facts) }),
   ({ profile, today }) => ({ isHolder: isHolder(profile), firstDayInApp: firstDayOf(profile, today) }),
   (known) => ({
     payments: allPayments(known.patentPayments, known.manualPayments, known.documents),
+    breaks: breaksOf(known),
     lostIds: lostDocumentIds(known),
   }),
   papersOf,

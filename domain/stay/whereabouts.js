@@ -8,6 +8,9 @@ import { compareDays, latestDay } from '../calendar/index.js';
  * @property {boolean} inRussia
  */
 
+// No limit looks further back than this many trips, even of one day each.
+const MOST_TRIPS = 400;
+
 /** @returns {Whereabouts} */
 export function whereaboutsOf({ profile, trips, today }) {
   const begun = trips.filter(({ entryDate }) => entryDate <= today);
@@ -17,7 +20,8 @@ export function whereaboutsOf({ profile, trips, today }) {
   const entryDate = latestDay(...running) ?? ((!isClosed(profile.entryDate) && profile.entryDate) || null);
   const earlier = closed
     .map(({ entryDate, exitDate }) => ({ entryDate, exitDate }))
-    .sort((a, b) => compareDays(a.entryDate, b.entryDate) || compareDays(a.exitDate, b.exitDate));
+    .sort((a, b) => compareDays(a.entryDate, b.entryDate) || compareDays(a.exitDate, b.exitDate))
+    .slice(-MOST_TRIPS);
   return {
     stays: entryDate ? [...earlier, { entryDate, exitDate: null }] : earlier,
     entryDate,
