@@ -23,6 +23,6 @@ export function AppRoot() {
     if (language && language !== i18n.language) attempt(() => switchLanguage(language));
   }, [language, i18n, attempt]);
 
-  const isOnboarded = owner && profile?.status && !isCodeDue && !wasStoreLost;
+  const isOnboarded = owner && profile?.status && !profile.isCatchingUp && !isCodeDue && !wasStoreLost;
   return <ConfirmProvider>{isOnboarded ? <RootStack key={owner} /> : <OnboardingFlow />}</ConfirmProvider>;
 }

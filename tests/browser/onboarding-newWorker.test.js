@@ -27,7 +27,6 @@ async function onboard(site, { status, citizenship, entryDate, holdsPermit }) {
   await page.getByTestId('profile-entryDate').fill(entryDate);
   if (holdsPermit) await page.getByTestId('profile-holdsPermit').click();
   await page.getByTestId('profile-submit').click();
-  await page.getByTestId('sync-badge').getByText('Synced').waitFor();
   return page;
 }
 
@@ -43,6 +42,7 @@ for (const { days, lastStep, ...answers } of NEWCOMERS) {
   test(`a new ${answers.status} worker gets from the language picker to their next step, on two phones`, async (t) => {
     const site = await openSite(t);
     const first = await onboard(site, { ...answers, entryDate: '03.01.2027' });
+    await first.getByTestId('sync-badge').getByText('Synced').waitFor();
     const nextStep = await first.getByTestId('next-step').innerText();
     for (const expected of [/Registration/, ...days]) assert.match(nextStep, expected);
 
@@ -54,10 +54,23 @@ for (const { days, lastStep, ...answers } of NEWCOMERS) {
   });
 }
 
-test('a worker who already holds a patent does not start with overdue steps', async (t) => {
+test('a holder in month seven catches up on one screen, and Home leads with the payment', async (t) => {
   const site = await openSite(t);
-  const answers = { status: 'patent', citizenship: 'TJK', entryDate: '10.08.2026', holdsPermit: true };
+  const answers = { status: 'patent', citizenship: 'TJK', entryDate: '20.05.1994', holdsPermit: true };
   const page = await onboard(site, answers);
+  await page.getByText('Is 20 May 1994 right?').waitFor();
+  await page.getByTestId('confirm-no').click();
+  await page.getByTestId('profile-entryDate').fill('20.05.2026');
+  await page.getByTestId('profile-submit').click();
+
+  await page.getByTestId('catch-up-issueDate').fill('12.06.2026');
+  await page.getByTestId('catch-up-monthsPaid').fill('7');
+  await site.shot(page, 'catch-up');
+  await page.getByTestId('catch-up-registration-true').click();
+  await page.getByTestId('catch-up-submit').click();
+  await page.getByTestId('home-stay').getByText('Until 11 January 2027').waitFor();
+  await page.getByTestId('next-step').getByText('Patent payment').waitFor();
+  await page.getByTestId('question-stepDone-employmentNotice').waitFor();
   assert.doesNotMatch(await page.getByTestId('home').innerText(), /overdue/i);
 });
 

@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { AccountStage } from './AccountStage';
+import { CatchUpStage } from './CatchUpStage';
 import { DisclaimerStage } from './DisclaimerStage';
 import { LanguageStage } from './LanguageStage';
 import { ProfileStage } from './ProfileStage';
@@ -22,14 +23,16 @@ const isAcceptedBy = (owner, { disclaimerAcceptedBy, disclaimerAcceptedAt }) =>
 /** The stage follows from what is stored, so a worker who leaves half way resumes there. */
 function useStoredStage(settings, { owner }) {
   const { firstSyncDone } = useSyncStatus();
-  const isNewWorker = !useRecord('user', PROFILE_ID)?.status && firstSyncDone;
+  const profile = useRecord('user', PROFILE_ID);
+  const isNewWorker = !profile?.status && firstSyncDone;
   const isCodeDue = useRecoveryCode().isDue;
   if (!settings.language) return 'language';
   if (settings.wasStoreLost) return 'storeLost';
   if (!settings.disclaimerAcceptedAt) return 'disclaimer';
   if (!owner) return 'account';
   if (isNewWorker && !isAcceptedBy(owner, settings)) return 'disclaimer';
-  return isCodeDue ? 'recoveryCode' : 'profile';
+  if (isCodeDue) return 'recoveryCode';
+  return profile?.isCatchingUp ? 'catchUp' : 'profile';
 }
 
 export default function OnboardingFlow() {
@@ -65,5 +68,6 @@ export default function OnboardingFlow() {
   }
   if (stage === 'storeLost') return <StoreLostStage onContinue={() => pass({ wasStoreLost: false })} />;
   if (stage === 'account') return <AccountStage onChangeLanguage={changeLanguage} />;
+  if (stage === 'catchUp') return <CatchUpStage />;
   return stage === 'recoveryCode' ? <RecoveryCodeStage /> : <ProfileStage />;
 }

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { PROFILE_ID } from '../../../domain/accounts/records.js';
+import { needsCatchingUp } from '../../../domain/situation/catchingUp.js';
+import { deriveSituation } from '../../../domain/situation/index.js';
 import { Notice, PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useColors } from '../../hooks/useColors';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useSession } from '../../hooks/useSession';
+import { useSituation } from '../../hooks/useSituation';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Page } from '../../templates/Page';
 import { ProfileForm } from './ProfileForm';
@@ -57,17 +60,19 @@ export function ProfileStage() {
   const profile = useRecord('user', PROFILE_ID);
   const { save } = useRecordWriter();
   const [attempt] = useAttempt();
+  const situation = useSituation();
+
+  function submit(body) {
+    const isCatchingUp = needsCatchingUp(deriveSituation({ ...situation, profile: body }));
+    return attempt(() => save('user', PROFILE_ID, isCatchingUp ? { ...body, isCatchingUp } : body));
+  }
 
   // The server may hold a profile already. One filled in before the first pull would be the later
   // write, and would replace it on every device.
   if (!firstSyncDone) return <FirstSyncWait />;
   return (
     <Page title={t('onboarding.profile.title')} subtitle={t('onboarding.profile.text')}>
-      <ProfileForm
-        profile={profile}
-        submitLabel={t('onboarding.profile.submit')}
-        onSubmit={(body) => attempt(() => save('user', PROFILE_ID, body))}
-      />
+      <ProfileForm profile={profile} submitLabel={t('onboarding.profile.submit')} onSubmit={submit} />
       <SignOutButton />
     </Page>
   );

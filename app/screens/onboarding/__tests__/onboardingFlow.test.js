@@ -49,7 +49,7 @@ async function renderProfileStage() {
 
 test('a new worker goes from the language picker to Home, and the profile holds every answer', async () => {
   const adapter = answering({ '/auth/sign-up': () => ({ ...GRANT, recoveryCode: RECOVERY_CODE }) });
-  const { services } = await renderApp({ language: null, adapter });
+  const { services } = await renderApp({ language: null, adapter, now: '2027-01-06T12:00:00' });
 
   await press('language-uz');
   await screen.findByText('Boshlashdan oldin');
@@ -70,6 +70,8 @@ test('a new worker goes from the language picker to Home, and the profile holds 
   await fill('profile-entryDate', '03.01.2025');
   await press('profile-holdsPermit');
   await press('profile-submit');
+  await press('catch-up-registration-true');
+  await press('catch-up-submit');
 
   await screen.findByTestId('tab-Home');
   expect(savedProfile(services)).toEqual({
@@ -81,6 +83,7 @@ test('a new worker goes from the language picker to Home, and the profile holds 
     entryDate: '2025-01-03',
     holdsPermit: true,
     holdsPermitForEntry: '2025-01-03',
+    isCatchingUp: null,
     disclaimerAcceptedAt: services.settings.get().disclaimerAcceptedAt,
   });
 });
