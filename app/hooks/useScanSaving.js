@@ -1,31 +1,37 @@
-import { currentDocument, nextDocumentId } from '../../domain/documents/index.js';
+import 'react-native-get-random-values';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { filingEdits } from '../../domain/scan/index.js';
 import { lastPageEdit } from '../services/images/lastPageEdit';
 import { useAccount } from './useAccount';
 import { useDrafts } from './useDrafts';
 import { useLocalValue } from './useLocalValue';
+import { useRecords } from './useRecords';
 import { useSituation } from './useSituation';
 
-/** `draft` is what the passport's editor holds unsaved. `save` stores a confirmed passport with its page. */
+/** Gives the `vault` and the editor's `drafts` that a scan is reviewed against. `save` stores a review with its page. */
 export function useScanSaving() {
   const account = useAccount();
-  const situation = useSituation();
+  const [freshId] = useState(() => uuid());
+  const vault = { ...useSituation(), pages: useRecords('page'), freshId };
   const [drafts, keepDraft] = useDrafts('documentDraft:passport');
   const [, setScannedAt] = useLocalValue('scannedAt:passport');
-  // An unsaved correction of a replaced passport has nothing to do with this one.
-  const draftId = [
-    nextDocumentId(situation.documents, 'passport'),
-    currentDocument(situation, 'passport')?.id,
-  ].find((id) => drafts[id]);
 
-  async function save(document, page) {
+  async function save(review, page) {
     const { images, records } = account;
-    const updatedAt = new Date().toISOString();
-    const edit = { kind: 'document', id: document.id, body: { ...document, updatedAt } };
-    const saveWithPage = (image) => records.saveAll([edit, lastPageEdit(records, document.id, image)]);
-    await (page ? images.addNamed(page.uri, null, saveWithPage) : records.saveAll([edit]));
-    // The draft went into the passport, and an open editor starts afresh. Both hold at once, written or not.
-    await Promise.allSettled([keepDraft(draftId, null), setScannedAt(updatedAt)]);
+    const { id, renewalId } = review.filing;
+    const now = new Date().toISOString();
+    const edits = filingEdits(review, vault, now);
+    const saveWithPage = (image) => records.saveAll([...edits, lastPageEdit(records, id, image)]);
+    await (page ? images.addNamed(page.uri, null, saveWithPage) : records.saveAll(edits));
+    // The draft went into the passport or on with its renewal, and an open editor starts afresh.
+    // All of it holds at once, written or not.
+    await Promise.allSettled([
+      keepDraft(id, null),
+      renewalId && keepDraft(renewalId, drafts[id]),
+      setScannedAt(now),
+    ]);
   }
 
-  return { draft: drafts[draftId], save };
+  return { vault, drafts, save };
 }

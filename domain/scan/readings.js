@@ -38,11 +38,13 @@ export function refusalOf(parsed, problem) {
   return problem ?? (parsed ? 'otherDocument' : 'noZone');
 }
 
-const lettersOf = (...names) =>
-  names
-    .join('')
-    .normalize('NFD')
-    .replace(/[^A-Z]/g, '');
+/** The ways in which a zone may write a name. It keeps the spaces, and drops each mark or makes it one. */
+function zoneSpellings(name) {
+  const plain = name.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  const spelled = (apostrophe, hyphen) =>
+    plain.replace(/['ʻʼ]/g, apostrophe).replace(/[.-]/g, hyphen).replace(/ +/g, ' ').trim();
+  return ['', ' '].flatMap((apostrophe) => ['', ' '].map((hyphen) => spelled(apostrophe, hyphen)));
+}
 
 export const isName = (name) => name === 'surname' || name === 'givenNames';
 
@@ -52,8 +54,10 @@ export const isName = (name) => name === 'surname' || name === 'givenNames';
  */
 export function agrees(name, value, known, reading) {
   if (!isName(name) || !isFilled(value) || !isFilled(known[name])) return value === (known[name] ?? '');
-  const spellings = [lettersOf(known[name])];
-  if (name === 'givenNames') spellings.push(lettersOf(known.givenNames, known.patronymic));
+  const names = [known[name]];
+  if (name === 'givenNames' && known.patronymic) names.push(`${known.givenNames} ${known.patronymic}`);
   const isCut = value === reading.value && reading.reasons.includes('truncated');
-  return spellings.some((full) => (isCut ? full.startsWith(lettersOf(value)) : full === lettersOf(value)));
+  return names
+    .flatMap(zoneSpellings)
+    .some((full) => zoneSpellings(value).some((read) => (isCut ? full.startsWith(read) : full === read)));
 }

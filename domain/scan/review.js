@@ -1,23 +1,22 @@
 import { isDay } from '../calendar/index.js';
 import {
-  currentDocument,
   documentFromValues,
   documentValues,
   fieldProblem,
   fieldWarning,
   missingFields,
   needsPassportInstead,
-  nextDocumentId,
   readValues,
-  startingValues,
 } from '../documents/index.js';
 import { isFilled } from '../documents/values.js';
-import { agrees, PRINTED_FIELDS, readingsOf, ZONE_FIELDS } from './readings.js';
+import { filingOf } from './filing.js';
+import { PRINTED_FIELDS, readingsOf, ZONE_FIELDS } from './readings.js';
 import { rowFor } from './rows.js';
 
 // Every passport prints these and forms ask for them, so they can be typed even when nothing was read.
 const ALWAYS_OFFERED = ['issueDate', 'birthPlace', 'authority'];
 const IDENTITY = ['surname', 'givenNames', 'birthDate'];
+const INHERITED = PRINTED_FIELDS.filter((name) => name !== 'issueDate' && name !== 'authority');
 
 const valuesOf = (rows) => Object.fromEntries(rows.map(({ name, value }) => [name, value]));
 const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
@@ -37,17 +36,24 @@ function withoutUnfitIssueDate({ issueDate, ...readings }, { birthDate, expiryDa
   return isUnfit ? readings : { ...readings, issueDate };
 }
 
-function differencesFrom(stored, readings, typed) {
-  return ZONE_FIELDS.filter((name) => isFilled(stored[name]))
-    .map((name) => rowFor(name, readings[name], { known: stored, typed, accepted: {} }))
-    .filter(({ name, value, reading }) => !agrees(name, value, stored, reading))
-    .map(({ name, field, value }) => ({ name, field, before: stored[name], after: value }));
+/**
+ * A new passport takes from the old one only what its own page does not say, and only while the holder's
+ * name and birth date are as they were.
+ */
+function inheritedFrom({ rival, differences }, readings) {
+  if (differences.some(({ name }) => IDENTITY.includes(name))) return {};
+  const old = documentValues(rival);
+  const patronymic = readings.patronymic?.value;
+  if (isFilled(patronymic) && patronymic !== old.patronymic) delete old.patronymicCyrillic;
+  return pick(
+    old,
+    INHERITED.filter((name) => !isFilled(readings[name]?.value)),
+  );
 }
 
-/** What a new passport takes over from the old one: the facts about its holder, if that is the same person. */
-function inheritedFrom(current, differences) {
-  if (differences.some(({ name }) => IDENTITY.includes(name))) return {};
-  return startingValues('passport', {}, current);
+function knownBefore(filing, readings) {
+  if (filing.as === 'new') return inheritedFrom(filing, readings);
+  return filing.id === filing.rival?.id ? documentValues(filing.rival) : {};
 }
 
 function cautionsFor(values, parsed, { profile, today }) {
@@ -63,19 +69,15 @@ function cautionsFor(values, parsed, { profile, today }) {
 
 /**
  * All that the confirmation shows and would save, for a `parsed` zone and the worker's answers so far:
- * `typed` text and `accepted` red fields by name, and `isNew`, null until they have said whether this
- * replaces the stored passport. `draft` is what they had typed in the editor without saving.
+ * `typed` text and `accepted` red fields by name, and their `answer` to which passport this is. `drafts` is what
+ * the editor holds unsaved, by record id. `vault` is as for `filingOf`.
  */
-export function reviewScan(parsed, { typed = {}, accepted = {}, isNew = null, draft = {} }, facts) {
-  const current = currentDocument(facts, 'passport');
-  const stored = documentValues(current);
+export function reviewScan(parsed, { typed = {}, accepted = {}, answer = null, drafts = {} }, vault) {
   const read = readingsOf(parsed);
-  const differences = differencesFrom(stored, read, typed);
-  const isInQuestion = differences.length > 0;
-  const replaces = isInQuestion && (isNew ?? differences.some(({ name }) => name === 'number'));
-
-  const earlier = replaces ? inheritedFrom(current, differences) : stored;
-  const known = { ...earlier, ...pick(readValues('passport', draft), Object.keys(draft)) };
+  const filing = filingOf(parsed, { typed, answer }, vault);
+  const { id, rival, choices } = filing;
+  const draft = (!filing.renewalId && drafts[id]) || {};
+  const known = { ...knownBefore(filing, read), ...pick(readValues('passport', draft), Object.keys(draft)) };
   const answers = { known, typed, accepted };
   const zoneRows = ZONE_FIELDS.map((name) => rowFor(name, read[name], answers));
   const suggestions = withoutUnfitIssueDate(read, valuesOf(zoneRows));
@@ -85,22 +87,20 @@ export function reviewScan(parsed, { typed = {}, accepted = {}, isNew = null, dr
   // "No expiry date" was said of a card that turns out to have one.
   if (isFilled(values.expiryDate)) delete values.term;
   function judged(row) {
-    const error = fieldProblem(row.field, values, facts.today);
-    const warning = fieldWarning(row.field, values, facts);
+    const error = fieldProblem(row.field, values, vault.today);
+    const warning = fieldWarning(row.field, values, vault);
     return { ...row, error, warning, blocks: row.state === 'failed' || Boolean(error) };
   }
   const present = (rows) => rows.filter((row) => isShown(row, typed)).map(judged);
 
-  const id = current && !replaces ? current.id : nextDocumentId(facts.documents, 'passport');
   return {
     zone: present(zoneRows),
     printed: present(printedRows),
     values,
-    differences,
-    cautions: cautionsFor(values, parsed, facts),
+    filing,
+    cautions: cautionsFor(values, parsed, vault),
     missing: missingFields('passport', values),
-    needsAnswer: isInQuestion && isNew === null,
-    isRescan: isFilled(stored.number),
-    document: { ...(id === current?.id && current), ...documentFromValues('passport', values), id },
+    needsAnswer: choices.length > 0 && !choices.includes(answer),
+    document: { ...(id === rival?.id && rival), ...documentFromValues('passport', values), id },
   };
 }

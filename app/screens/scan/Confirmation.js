@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deriveSituation } from '../../../domain/situation/index.js';
-import { reviewScan, worstFirst } from '../../../domain/scan/index.js';
+import { situationAfter } from '../../../domain/situation/index.js';
+import { filingEdits, reviewScan, worstFirst } from '../../../domain/scan/index.js';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useFacts } from '../../hooks/useFacts';
 import { useScanSaving } from '../../hooks/useScanSaving';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
@@ -12,16 +11,17 @@ import { useLeaving } from '../documents/useLeaving';
 import { useValueText } from '../../hooks/useValueText';
 import { fieldList } from '../../components/papers/wording';
 import { Cautions } from './Cautions';
+import { FilingQuestion } from './FilingQuestion';
 import { PagePicture } from './PhotoStrip';
-import { RescanQuestion } from './RescanQuestion';
 import { ReviewRow } from './ReviewRow';
 import { ScrolledTo } from '../../templates/ScrolledTo';
 
 const ROWS_IN_SIGHT = 4;
 
-function readinessWith(document, facts) {
-  const documents = [...facts.documents.filter(({ id }) => id !== document.id), document];
-  return deriveSituation({ ...facts, documents }).readiness.percent;
+function savedMessage(t, review, vault) {
+  if (review.filing.as === 'notMine') return t('documents.edit.saved');
+  const { percent } = situationAfter(vault, filingEdits(review, vault)).readiness;
+  return t('scan.review.saved', { percent });
 }
 
 function AttachedPage({ page }) {
@@ -42,17 +42,16 @@ function AttachedPage({ page }) {
 /** Shows what a scan read, for the worker to correct and confirm. Until then nothing is stored. */
 export function Confirmation({ scan, onRetake, onSaved }) {
   const { t } = useTranslation();
-  const facts = useFacts();
   const valueText = useValueText();
-  const { draft, save } = useScanSaving();
+  const { vault, drafts, save } = useScanSaving();
   const [attempt, busy] = useAttempt();
   const [typed, setTyped] = useState({});
   const [accepted, setAccepted] = useState({});
-  const [isNew, setNew] = useState(null);
+  const [answer, setAnswer] = useState(null);
   // What stood in the way when the worker last tried to confirm.
   const [obstacle, setObstacle] = useState(null);
-  const review = reviewScan(scan.parsed, { typed, accepted, isNew, draft }, facts);
-  const { printed, differences, missing, document } = review;
+  const review = reviewScan(scan.parsed, { typed, accepted, answer, drafts }, vault);
+  const { printed, filing, missing } = review;
   // Problems go on top, and each row then keeps its place whatever the print adds.
   const [firstRead] = useState(scan.parsed);
   const zone = worstFirst(review.zone, firstRead);
@@ -72,8 +71,8 @@ export function Confirmation({ scan, onRetake, onSaved }) {
 
   async function confirm() {
     if (refusal) return setObstacle({ name: review.needsAnswer ? 'question' : blocking[0].name });
-    const saved = t('scan.review.saved', { percent: readinessWith(document, facts) });
-    if (await attempt(async () => save(document, await scan.straightening), saved)) {
+    const saved = savedMessage(t, review, vault);
+    if (await attempt(async () => save(review, await scan.straightening), saved)) {
       onSaved();
       close();
     }
@@ -119,16 +118,10 @@ export function Confirmation({ scan, onRetake, onSaved }) {
 
   return (
     <Page testID="scan-review" footer={footer}>
-      <Cautions scan={scan} review={review} profile={facts.profile} onRetake={retake} />
-      {differences.length > 0 ? (
-        <ScrolledTo name="question" request={obstacle}>
-          <RescanQuestion differences={differences} isNew={isNew} onAnswer={setNew} />
-        </ScrolledTo>
-      ) : (
-        <Text testID="scan-intro" tone="muted">
-          {t(review.isRescan ? 'scan.rescan.matches' : 'scan.review.intro')}
-        </Text>
-      )}
+      <Cautions scan={scan} review={review} profile={vault.profile} onRetake={retake} />
+      <ScrolledTo name="question" request={obstacle}>
+        <FilingQuestion filing={filing} answer={answer} onAnswer={setAnswer} />
+      </ScrolledTo>
       <Deferred after={ROWS_IN_SIGHT}>
         {zone.map(rowOf)}
         <Text variant="subheading">{t('scan.printed.title')}</Text>

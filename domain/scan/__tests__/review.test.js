@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { documentFromValues, paperSummary } from '../../documents/index.js';
 import { situationWith } from '../../path/__tests__/workers.js';
 import { confident, HOLDER, misread, parse, printZone, TODAY } from '../../passport/__tests__/zones.js';
-import { refusalOf, reviewScan, stripOf, worstFirst } from '../index.js';
+import { situationAfter } from '../../situation/index.js';
+import { filingEdits, refusalOf, reviewScan, stripOf, worstFirst } from '../index.js';
 
 const ZONE = printZone('TD3');
 const { documentNumber, personalNumber: _, ...rest } = HOLDER;
@@ -11,7 +12,7 @@ const STORED = { ...rest, number: documentNumber, kind: 'passport' };
 
 function factsWith(stored, profile = { status: 'patent', citizenship: 'UZB' }) {
   const documents = stored ? [{ id: 'passport-1', ...documentFromValues('passport', stored) }] : [];
-  return situationWith({ profile, documents, today: TODAY });
+  return { ...situationWith({ profile, documents, today: TODAY }), pages: [], freshId: 'fresh' };
 }
 
 const review = (lines, answers = {}, facts = factsWith()) => reviewScan(parse(lines), answers, facts);
@@ -108,7 +109,10 @@ test('a suggestion fills a gap, and is only offered where the worker has typed, 
     authority: 'MIA 1',
     patronymic: 'ALI',
   });
-  const answers = { typed: { birthPlace: '' }, draft: { authority: ' ОВД  1 ', number: 'AB1' } };
+  const answers = {
+    typed: { birthPlace: '' },
+    drafts: { 'passport-1': { authority: ' ОВД  1 ', number: 'AB1' } },
+  };
   const result = reviewScan(parsed, answers, factsWith({ ...STORED, patronymic: 'VALI' }));
   assert.deepEqual(
     result.printed.map(({ value, state, offer }) => [value, state, offer]),
@@ -145,25 +149,112 @@ test('a rescan of the same passport asks nothing and keeps the fuller spelling o
     authority: 'MIA 1',
   };
   const result = review(printZone('TD3', { surname: 'GULOM ZODA' }), {}, factsWith(stored));
-  assert.deepEqual([result.differences, result.needsAnswer], [[], false]);
+  assert.deepEqual([result.filing.differences, result.needsAnswer], [[], false]);
   assert.deepEqual(result.document, factsWith(stored).documents[0]);
 });
 
 test('a rescan that differs must be answered: a new passport is a new record, the same one is corrected', () => {
   const stored = { ...STORED, number: 'AA7654321', issueDate: '2017-01-01', surnameCyrillic: 'НАМУНАЕВ' };
-  const answering = (isNew, lines = ZONE) => review(lines, { isNew }, factsWith(stored));
-  const { differences, needsAnswer } = answering(null);
+  const answering = (answer, lines = ZONE) => review(lines, { answer }, factsWith(stored));
+  const { filing, needsAnswer } = answering(null);
   assert.deepEqual(
-    differences.map(({ name, before, after }) => [name, before, after]),
+    filing.differences.map(({ name, before, after }) => [name, before, after]),
     [['number', 'AA7654321', 'FA0012345']],
   );
   assert.ok(needsAnswer);
 
   const outline = ({ document: { id, issueDate, fields } }) => [id, issueDate, fields.surnameCyrillic];
-  assert.deepEqual(outline(answering(false)), ['passport-1', '2017-01-01', 'НАМУНАЕВ']);
-  assert.deepEqual(outline(answering(true)), ['passport-2', null, 'НАМУНАЕВ']);
+  assert.deepEqual(outline(answering('same')), ['passport-1', '2017-01-01', 'НАМУНАЕВ']);
+  assert.deepEqual(outline(answering('new')), ['passport-2', null, 'НАМУНАЕВ']);
   const renamed = printZone('TD3', { surname: 'BOSHQAEV' });
-  assert.deepEqual(outline(answering(true, renamed)), ['passport-2', null, undefined]);
+  assert.deepEqual(outline(answering('new', renamed)), ['passport-2', null, undefined]);
+});
+
+/** Each paper after a scan is confirmed, as `id number`, the passport in use first. */
+function filed(lines, answers, vault) {
+  const result = review(lines, answers, vault);
+  assert.equal(result.needsAnswer, false);
+  const { papers } = situationAfter(vault, filingEdits(result, vault));
+  return papers.map(({ document }) => `${document.id} ${document.fields.number}`);
+}
+
+const OLDER = printZone('TD3', { documentNumber: 'AA1112223', expiryDate: '2027-04-09' });
+const pageOf = (documentId) => ({ id: 'page', documentId, order: 0 });
+
+test('an earlier passport is filed as history without a question, even while it is still valid', () => {
+  assert.deepEqual(filed(OLDER, {}, factsWith(STORED)), ['passport-1 FA0012345', 'passport-2 AA1112223']);
+});
+
+test('a second scan of an earlier passport goes to its own record', () => {
+  const vault = factsWith(STORED);
+  const withBoth = { ...vault, ...situationAfter(vault, filingEdits(review(OLDER, {}, vault), vault)) };
+  assert.deepEqual(filed(OLDER, {}, withBoth), ['passport-1 FA0012345', 'passport-2 AA1112223']);
+});
+
+test('an earlier passport takes neither the pages nor the text of an unsaved renewal', () => {
+  const vault = { ...factsWith(STORED), pages: [pageOf('passport-2')] };
+  const result = review(OLDER, { drafts: { 'passport-2': { authority: 'MIA 2' } } }, vault);
+  assert.equal(result.document.fields.authority, undefined);
+  assert.deepEqual(filingEdits(result, vault)[0], {
+    kind: 'page',
+    id: 'page',
+    changes: { documentId: 'passport-3' },
+  });
+});
+
+test('an ID card is kept beside a valid passport, which stays in use for every status', () => {
+  const card = printZone('TD1', { documentNumber: 'AD9876543', expiryDate: '2036-01-01' });
+  for (const status of ['patent', 'eaeu']) {
+    const vault = factsWith(STORED, { status, citizenship: 'UZB' });
+    assert.deepEqual(filed(card, {}, vault), ['passport-1 FA0012345', 'passport-2 AD9876543']);
+  }
+});
+
+test("another person's passport is asked about, and goes among the other papers", () => {
+  const brother = { documentNumber: 'AA1112223', givenNames: 'ALI', birthDate: '1999-09-09' };
+  for (const expiryDate of ['2028-01-01', '2036-01-01']) {
+    const lines = printZone('TD3', { ...brother, expiryDate });
+    assert.ok(review(lines, {}, factsWith(STORED)).needsAnswer);
+    assert.deepEqual(filed(lines, { answer: 'notMine' }, factsWith(STORED)), [
+      'passport-1 FA0012345',
+      'fresh AA1112223',
+    ]);
+  }
+});
+
+test("a new passport has its own page's names, and not the old number, spelling or unsaved text", () => {
+  const old = {
+    ...STORED,
+    number: 'AA1112223',
+    expiryDate: '2027-04-09',
+    personalNumber: '30103937412472',
+    patronymic: 'FARRUKHOVICH',
+    patronymicCyrillic: 'ФАРРУХОВИЧ',
+  };
+  const answers = { answer: 'new', drafts: { 'passport-1': { authority: 'MIA 1' } } };
+  const parsed = suggesting({ patronymic: 'FARRUKH UGLI' });
+  const expected = documentFromValues('passport', { ...STORED, patronymic: 'FARRUKH UGLI' }).fields;
+  for (const stored of [old, { ...old, givenNames: 'BOTIRALI', givenNamesCyrillic: 'БОТИРАЛИ' }])
+    assert.deepEqual(reviewScan(parsed, answers, factsWith(stored)).document.fields, expected);
+});
+
+test('a stray digit, space or Russian letter in a typed name is a listed difference, and the scan corrects it', () => {
+  for (const givenNames of ['OTA BEK1', 'OTA BEK', 'OTABEK1', 'OTABEKЖ']) {
+    const lines = printZone('TD3', { givenNames: 'OTABEK' });
+    const { filing, document } = review(lines, {}, factsWith({ ...STORED, givenNames }));
+    assert.deepEqual(
+      filing.differences.map(({ before, after }) => [before, after]),
+      [[givenNames, 'OTABEK']],
+    );
+    assert.deepEqual([document.id, document.fields.givenNames], ['passport-1', 'OTABEK']);
+  }
+});
+
+test('a passport that is only photographed is asked about, and keeps its picture when the scan is a new one', () => {
+  const vault = { ...factsWith(), pages: [pageOf('passport-1')] };
+  assert.ok(review(ZONE, {}, vault).needsAnswer);
+  assert.deepEqual(filed(ZONE, { answer: 'same' }, vault), ['passport-1 FA0012345']);
+  assert.deepEqual(filed(ZONE, { answer: 'new' }, vault), ['passport-2 FA0012345', 'passport-1 undefined']);
 });
 
 test("a field's strip covers its characters, and marks the doubtful one", () => {
