@@ -2,10 +2,10 @@
 import { array, number, object, string } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
 import { PAPER_TYPES, paperSummary } from '../documents/index.js';
-import { imageIdsOf, pagesOf } from '../pages/index.js';
+import { pagesOf } from '../pages/index.js';
 
 const FORMAT = 'work-permit-assistant-export';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 export const DATA_FILE = 'data.json';
 
 const entityOf = (kind) => kind.replace(/^./, (letter) => letter.toUpperCase());
@@ -44,7 +44,7 @@ function entryOf({ kind, id, body, stamp }, context) {
 const pagesIn = (rows) => rows.filter(({ kind }) => kind === 'page').map(({ id, body }) => ({ ...body, id }));
 
 /** The content of data.json. `rows` are the account's live `{kind, id, body, stamp}`. */
-export function exportedData({ rows, user, facts, reminderDays, missingImageIds, exportedAt }) {
+export function exportedData({ rows, user, facts, reminderDays, imageFiles, missingImageIds, exportedAt }) {
   const context = { user, facts, pages: pagesIn(rows) };
   const entities = {};
   for (const row of rows) (entities[entityOf(row.kind)] ??= []).push(entryOf(row, context));
@@ -61,28 +61,17 @@ export function exportedData({ rows, user, facts, reminderDays, missingImageIds,
     formatVersion: FORMAT_VERSION,
     exportedAt,
     account: user,
+    imageFiles,
     missingImageIds,
     entities,
   };
-}
-
-/** Maps each image that the rows name to its place in the ZIP, without the file's ending. */
-export function imagePaths(rows) {
-  const paths = new Map(rows.flatMap(({ body }) => imageIdsOf(body)).map((id) => [id, `other/${id}`]));
-  const pages = pagesIn(rows);
-  for (const documentId of new Set(pages.map((page) => page.documentId))) {
-    const folder = `pages/${documentId.replace(/[^\w-]/g, '_')}`;
-    pagesOf(pages, documentId).forEach(({ imageId }, index) =>
-      paths.set(imageId, `${folder}/${String(index + 1).padStart(2, '0')}-${imageId}`),
-    );
-  }
-  return paths;
 }
 
 const headSchema = object({
   formatVersion: number().required().integer().min(1),
   exportedAt: string().required().datetime({ allowOffset: true }),
   account: object({ id: string().required().uuid(), login: string().required().max(300) }).required(),
+  imageFiles: object().test((files) => Object.values(files ?? {}).every((path) => typeof path === 'string')),
   entities: object()
     .required()
     .test((entities) => Object.values(entities ?? {}).every((list) => array().required().isType(list))),

@@ -77,7 +77,8 @@ const REFUSED = [
   ['a download that was cut short', zip.subarray(0, -100), 'exportDamaged'],
   ['broken JSON', withText(text.slice(0, -10)), 'exportDamaged'],
   ['entities that are no lists', withData((data) => (data.entities.Document = 7)), 'exportDamaged'],
-  ['a later format', withData((data) => (data.formatVersion = 2)), 'exportTooNew'],
+  ['a list of files that holds no names', withData((data) => (data.imageFiles = { a: 7 })), 'exportDamaged'],
+  ['a later format', withData((data) => (data.formatVersion += 1)), 'exportTooNew'],
   ['a ZIP with a password', withListing((entry) => (entry[8] |= 1)), 'exportRepacked'],
   ['records of 1 GB', withListing((entry) => entry.writeUInt32LE(2 ** 30, 24)), 'exportTooLarge'],
   ['records larger than they claim', withListing((entry) => entry.writeUInt32LE(10, 24)), 'exportDamaged'],
@@ -114,7 +115,7 @@ test('a bad record or image costs only itself, and a stamp from the future beats
   insurance.expiryDate = '2027-02-30';
   data.entities.Trip = [null, { id: '../trip' }];
   data.entities.Constructor = [{ id: 'unknown' }];
-  const notAPhoto = { [`pages/passport-1/01-${pages[0].imageId}.jpg`]: strToU8('text') };
+  const notAPhoto = { [data.imageFiles[pages[0].imageId]]: strToU8('text') };
   const phone = await openPhone(source.user);
   await phone.records.save('document', 'passport-1', sampleBody('passport', { number: 'FB7777777' }));
 

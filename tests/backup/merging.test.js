@@ -101,13 +101,10 @@ test('the ZIP holds the data model’s names and the original pages, and names t
   const elsewhere = '00000000-0000-4000-8000-000000000009';
   await phone.records.save('page', 'late', { ...page, order: 9, imageId: elsewhere });
   const files = unzipSync(await phone.exportZip());
-  const { formatVersion, missingImageIds, entities } = JSON.parse(strFromU8(files['data.json']));
+  const { formatVersion, imageFiles, missingImageIds, entities } = JSON.parse(strFromU8(files['data.json']));
 
-  assert.deepEqual([formatVersion, missingImageIds], [1, [elsewhere]]);
-  assert.deepEqual(
-    Buffer.from(files[`pages/passport-1/01-${page.imageId}.jpg`]),
-    await phone.images.bytes(page.imageId),
-  );
+  assert.deepEqual([formatVersion, missingImageIds], [2, [elsewhere]]);
+  assert.deepEqual(Buffer.from(files[imageFiles[page.imageId]]), await phone.images.bytes(page.imageId));
   const { id, userId, status, imageIds, expiryDate } = entities.Document[0];
   assert.deepEqual(
     [id, userId, status, imageIds, expiryDate],
@@ -116,6 +113,32 @@ test('the ZIP holds the data model’s names and the original pages, and names t
   assert.deepEqual([entities.User[0].id, entities.User[0].authSubject], [phone.user.id, 'worker']);
   assert.deepEqual([entities.Step[0].kind, entities.Step[0].order], ['registration', 1]);
   assert.ok(entities.Deadline.some(({ source }) => source === 'patentPayment'));
+});
+
+test('folders and receipts are named by kind and day, and two receipts of one day both come back', async () => {
+  const phone = await openPhone();
+  const inn = { type: 'inn', fields: {}, issueDate: '2026-12-01' };
+  await phone.records.save('document', '0b9f6c1e-52d4-4d0a-9a57-3f1f6f0c2a11', inn);
+  await phone.records.save('document', 'patent-1', sampleBody('patent'));
+  for (const id of ['patent-1', '0b9f6c1e-52d4-4d0a-9a57-3f1f6f0c2a11', 'migrationCard-1'])
+    await phone.addPage(id);
+  const patent = { patentDocumentId: 'patent-1', patentNumber: '', patentIssueDate: '2026-12-10' };
+  for (const id of ['first', 'second']) {
+    const { imageId } = await phone.addPage(id);
+    const payment = { paidOn: '2027-01-05', months: 1, amongTypedMonths: false, receiptImageId: imageId };
+    await phone.records.save('manualPayment', id, { ...patent, ...payment });
+    await phone.records.remove('page', pagesOf(phone.records.list('page'), id)[0].id);
+  }
+  const zip = await phone.exportZip();
+  assert.deepEqual(Object.keys(unzipSync(zip)).sort(), [
+    'data.json',
+    'pages/inn-2026-12-01/inn-2026-12-01-page-01.jpg',
+    'pages/migration-card-undated/migration-card-undated-page-01.jpg',
+    'pages/patent-2026-12-10/patent-2026-12-10-page-01.jpg',
+    'receipts/patent-receipt-2027-01-05.jpg',
+    'receipts/patent-receipt-2027-01-05_2.jpg',
+  ]);
+  assert.equal((await (await openPhone(phone.user)).importZip(zip)).images, 5);
 });
 
 test('a newer edit on either side wins, and what was deleted since comes back only when asked for', async () => {

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
-import { DATA_FILE, exportedData, imagePaths } from '../../../domain/backup/format.js';
+import { DATA_FILE, exportedData } from '../../../domain/backup/format.js';
+import { imagePaths } from '../../../domain/backup/imageNames.js';
 import { isPdf } from '../../../domain/pages/index.js';
 import { createZipWriter } from './zip.js';
 
@@ -10,17 +11,20 @@ const endingOf = (bytes) => (isPdf(bytes) ? 'pdf' : (ENDINGS[bytes[0]] ?? 'jpg')
 /** Hands the account's ZIP to `write` piece by piece. Resolves to the number of images that were not here. */
 export async function exportVault({ account: { records, images }, write, onProgress, ...about }) {
   const rows = records.rows().filter(({ body }) => body);
-  const paths = [...imagePaths(rows)];
+  const paths = [...imagePaths(rows, about.facts)];
   const zip = createZipWriter(write);
+  const imageFiles = {};
   const missingImageIds = [];
 
   for (const [done, [id, path]] of paths.entries()) {
     onProgress({ done, total: paths.length });
     const bytes = await images.bytes(id);
-    if (bytes) zip.add(`${path}.${endingOf(bytes)}`, bytes, 0);
-    else missingImageIds.push(id);
+    if (bytes) {
+      imageFiles[id] = `${path}.${endingOf(bytes)}`;
+      zip.add(imageFiles[id], bytes, 0);
+    } else missingImageIds.push(id);
   }
-  const data = exportedData({ ...about, rows, missingImageIds, exportedAt: records.now() });
+  const data = exportedData({ ...about, rows, imageFiles, missingImageIds, exportedAt: records.now() });
   zip.add(DATA_FILE, strToU8(`${JSON.stringify(data, null, 2)}\n`), 6);
   zip.end();
   return missingImageIds.length;

@@ -8,10 +8,12 @@ const MAX_FILE_BYTES = 2048 * MIB;
 export const MAX_DATA_BYTES = 32 * MIB;
 const ID_IN_NAME = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
+const fileName = (path) => path.split(/[/\\]/).pop().toLowerCase();
+
 /** By the file's name alone, so that folders may be added or moved. macOS adds a `._` twin to each file. */
 const namedEntries = (entries) =>
   entries
-    .map((entry) => ({ ...entry, name: entry.path.split(/[/\\]/).pop().toLowerCase() }))
+    .map((entry) => ({ ...entry, name: fileName(entry.path) }))
     .filter(({ name }) => !name.startsWith('._'));
 
 function parse(bytes) {
@@ -37,5 +39,8 @@ export async function readExport(file) {
   const dataEntries = entries.filter(({ name }) => name === DATA_FILE);
   if (dataEntries.length !== 1) throw codedError('notAnExport');
   const data = readData(await readEntry(file, dataEntries[0], MAX_DATA_BYTES));
-  return { data, imageEntries: new Map(entries.map((entry) => [ID_IN_NAME.exec(entry.name)?.[0], entry])) };
+  const idsByName = new Map(Object.entries(data.imageFiles ?? {}).map(([id, path]) => [fileName(path), id]));
+  // Format 1 had no list of files, and put each image's id into its name.
+  const idOf = ({ name }) => idsByName.get(name) ?? ID_IN_NAME.exec(name)?.[0];
+  return { data, imageEntries: new Map(entries.map((entry) => [idOf(entry), entry])) };
 }
