@@ -1,5 +1,6 @@
 import decodeJpeg from 'jpeg-js/lib/decoder';
 import { judgeBackground } from '../../domain/photo/background.js';
+import { isTooSmallToPrint } from '../../domain/photo/crop.js';
 import { PHOTO_ID } from '../../domain/photo/records.js';
 import { asDataUri } from '../services/images/images';
 import { renderPicture } from '../services/images/renderPicture';
@@ -36,7 +37,11 @@ export function usePortrait() {
     const { bytes } = await renderPicture(picture.uri, { ...FOR_JUDGING, frame });
     const background = judgeBackground(decodeJpeg(bytes, { useTArray: true }));
     await account.images.addNamed(picture.uri, { ...FOR_PRINTING, frame }, ({ imageId }) =>
-      account.records.save('photo', PHOTO_ID, { imageId, background }),
+      account.records.save('photo', PHOTO_ID, {
+        imageId,
+        background,
+        isTooSmall: isTooSmallToPrint(frame, picture),
+      }),
     );
   }
 

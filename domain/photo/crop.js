@@ -28,3 +28,9 @@ export function frameOf({ x, y, zoom }, picture) {
     bottom: edge(y + down / 2),
   };
 }
+
+// Below 300 dots an inch, a printed face looks soft.
+const FEWEST_PIXELS_HIGH = Math.round((PHOTO_MM.height / 25.4) * 300);
+
+export const isTooSmallToPrint = ({ top, bottom }, picture) =>
+  Math.round((bottom - top) * picture.height) < FEWEST_PIXELS_HIGH;

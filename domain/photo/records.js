@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 import { IMAGE_ID } from '../pages/index.js';
 
 export const PHOTO_ID = 'photo';
@@ -7,5 +7,6 @@ export const recordSchemas = {
   photo: object({
     imageId: string().required().matches(IMAGE_ID),
     background: string().required().oneOf(['white', 'dark', 'coloured', 'uneven']),
+    isTooSmall: boolean(),
   }),
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { frameOf, keptInside, MAX_ZOOM } from '../../../domain/photo/crop.js';
+import { frameOf, isTooSmallToPrint, keptInside, MAX_ZOOM } from '../../../domain/photo/crop.js';
 import { IconButton, PillButton, Row, Stack, Text } from '../../components/kit';
 import { viewfinder } from '../../theme/palette';
 import { CropWindow } from './CropWindow';
@@ -14,6 +14,7 @@ export function CropStage({ picture, busy, onSave, onRetake }) {
   const [box, setBox] = useState(null);
   const [crop, setCrop] = useState({ x: 0.5, y: 0.5, zoom: picture.startingZoom });
   const change = (changed) => setCrop((last) => keptInside(changed(last), picture));
+  const isTooSmall = isTooSmallToPrint(frameOf(crop, picture), picture);
   const zoomButton = (name, factor, disabled) => (
     <IconButton
       isRepeatable
@@ -41,8 +42,15 @@ export function CropStage({ picture, busy, onSave, onRetake }) {
       <Stack backgroundColor="$card" paddingHorizontal="$md" paddingBottom={insets.bottom + 8} gap="$xs">
         <Row paddingVertical="$xs">
           {zoomButton('zoomOut', 1 / ZOOM_STEP, crop.zoom === 1)}
-          <Text variant="compact" tone="muted" flex={1} textAlign="center">
-            {t('photo.cropHint')}
+          <Text
+            testID="photo-hint"
+            role="status"
+            variant="compact"
+            tone={isTooSmall ? 'warning' : 'muted'}
+            flex={1}
+            textAlign="center"
+          >
+            {t(isTooSmall ? 'photo.tooSmall' : 'photo.cropHint')}
           </Text>
           {zoomButton('zoomIn', ZOOM_STEP, crop.zoom === MAX_ZOOM)}
         </Row>

@@ -49,6 +49,14 @@ export default function PortraitScreen() {
           {t('photo.printing')}
         </Text>
       </Card>
+      {photo.isTooSmall ? (
+        <Notice
+          testID="photo-tooSmall"
+          tone="warning"
+          title={t('photo.tooSmall')}
+          text={t('photo.tooSmallAdvice')}
+        />
+      ) : null}
       <Notice
         testID={`background-${photo.background}`}
         tone={photo.background === 'white' ? 'brand' : 'warning'}

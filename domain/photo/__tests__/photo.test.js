@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { pixelsInFrame } from '../../pages/geometry.js';
 import { judgeBackground } from '../background.js';
-import { frameOf, keptInside } from '../crop.js';
+import { frameOf, isTooSmallToPrint, keptInside } from '../crop.js';
 
 test('any drag and zoom gives a 3×4 crop inside the picture', () => {
   const side = fc.integer({ min: 200, max: 2400 });
@@ -42,4 +42,11 @@ test('the background is judged beside the head, whatever the worker wears', () =
     ['uneven', (x) => (x < 24 ? [245, 245, 245] : [140, 140, 140])],
   ];
   for (const [verdict, wall] of walls) assert.equal(judgeBackground(portrait(wall)), verdict);
+});
+
+test('a crop is too small to print below 300 dots an inch, whether the picture is small or the zoom is deep', () => {
+  const isTooSmall = (width, height, zoom) =>
+    isTooSmallToPrint(frameOf({ x: 0.5, y: 0.5, zoom }, { width, height }), { width, height });
+  assert.deepEqual([isTooSmall(354, 472, 1), isTooSmall(1200, 1600, 3)], [false, false]);
+  assert.deepEqual([isTooSmall(300, 2000, 1), isTooSmall(1200, 1600, 4)], [true, true]);
 });
