@@ -1,22 +1,22 @@
 import { papersAtHand } from '../../../domain/documents/atHand.js';
 import { currentDocument, OTHER_TYPES, paperSummary, specOf } from '../../../domain/documents/index.js';
+import { currentReceipts } from '../../../domain/payments/receipts.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName } from '../../../domain/russian/index.js';
 import { Icon, Row, Text, Touchable } from '../../components/kit';
-import { receiptsToShow } from './ShownReceipts';
 
 const OTHERS_SHOWN = OTHER_TYPES.filter((type) => !specOf({ type }).isPrivate);
 
 /** Each has a `document`, or else `receipts`, which follow the patent. */
-export function tabsOf(facts, pages) {
-  const others = OTHERS_SHOWN.flatMap((type) => currentDocument(facts, type) ?? []);
-  const tabs = [...papersAtHand({ ...facts, pages }), ...others].map((document) => ({
+export function tabsOf(situation, pages) {
+  const others = OTHERS_SHOWN.flatMap((type) => currentDocument(situation, type) ?? []);
+  const tabs = [...papersAtHand({ ...situation, pages }), ...others].map((document) => ({
     name: document.type,
     label: specOf(document).shortNameRu ?? russianName(document),
-    isExpired: paperSummary(document, facts).status === 'expired',
+    isExpired: paperSummary(document, situation).status === 'expired',
     document,
   }));
-  const receipts = receiptsToShow(facts);
+  const receipts = currentReceipts(situation);
   if (receipts.length === 0) return tabs;
   const afterPatent = tabs.findIndex(({ name }) => name === 'patent') + 1 || tabs.length;
   tabs.splice(afterPatent, 0, { name: 'receipts', label: COPY_WORDS.receipts, receipts });

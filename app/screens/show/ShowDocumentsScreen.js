@@ -3,7 +3,7 @@ import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { Concealed, EmptyState, inLanguage, PillButton, Stack, Text } from '../../components/kit';
-import { useFacts } from '../../hooks/useFacts';
+import { useSituation } from '../../hooks/useSituation';
 import { useGo } from '../../hooks/useGo';
 import { useLock } from '../../hooks/useLock';
 import { useRecords } from '../../hooks/useRecords';
@@ -35,7 +35,7 @@ function useLockOnLeaving(navigation) {
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: !hasPin }), [navigation, hasPin]);
 }
 
-function Papers({ tabs, facts, navigation }) {
+function Papers({ tabs, situation, navigation }) {
   const [chosen, choose] = useState(null);
   const [opened, onOpen] = useState(null);
   const close = () => onOpen(null);
@@ -54,9 +54,9 @@ function Papers({ tabs, facts, navigation }) {
           footer={<Text textAlign="center">{COPY_WORDS.copies}</Text>}
         >
           {shown.receipts ? (
-            <ShownReceipts receipts={shown.receipts} {...{ facts, onOpen }} />
+            <ShownReceipts receipts={shown.receipts} {...{ situation, onOpen }} />
           ) : (
-            <ShownDocument document={shown.document} {...{ facts, onOpen }} />
+            <ShownDocument document={shown.document} {...{ situation, onOpen }} />
           )}
         </Page>
       </Concealed>
@@ -66,7 +66,7 @@ function Papers({ tabs, facts, navigation }) {
 }
 
 export default function ShowDocumentsScreen({ navigation }) {
-  const facts = useFacts();
-  const tabs = tabsOf(facts, useRecords('page'));
-  return tabs.length > 0 ? <Papers {...{ tabs, facts, navigation }} /> : <NothingToShow />;
+  const situation = useSituation();
+  const tabs = tabsOf(situation, useRecords('page'));
+  return tabs.length > 0 ? <Papers {...{ tabs, situation, navigation }} /> : <NothingToShow />;
 }

@@ -21,9 +21,9 @@ function Field({ label, value }) {
   );
 }
 
-export function ShownDocument({ document, facts, onOpen }) {
-  const { status, expiryDate } = paperSummary(document, facts);
-  const rows = russianRows(document, facts);
+export function ShownDocument({ document, situation, isSmall, onOpen }) {
+  const { status, expiryDate } = paperSummary(document, situation);
+  const rows = russianRows(document, situation);
   return (
     <Stack testID={`shown-${document.type}`} gap="$md">
       <Text variant="title" level={2} lang="ru">
@@ -32,7 +32,7 @@ export function ShownDocument({ document, facts, onOpen }) {
       {status === 'expired' ? (
         <Notice lang="ru" tone="danger" title={COPY_WORDS.expired} text={COPY_WORDS.lastDay(expiryDate)} />
       ) : null}
-      <ShownPages pages={usePages(document.id)} onOpen={onOpen} />
+      <ShownPages pages={usePages(document.id)} isSmall={isSmall} onOpen={onOpen} />
       {rows.length > 0 ? (
         <Card gap="$md">
           <Deferred after={FIELDS_IN_SIGHT}>

@@ -8,9 +8,10 @@ const SHOWN_LARGE = 2;
 const THUMBNAIL = { thumbnail: true, width: 72, height: 96 };
 
 /** `pages` are `{imageId, width, height}`. A tap calls `onOpen({pages, index})`. */
-export function ShownPages({ pages, onOpen }) {
+export function ShownPages({ pages, isSmall, onOpen }) {
   const { isHere } = useImageTransfers();
   if (pages.length === 0) return null;
+  const large = isSmall ? 0 : SHOWN_LARGE;
   const tiles = pages.map(({ imageId, width, height }, index) => (
     <Touchable
       key={index}
@@ -21,7 +22,7 @@ export function ShownPages({ pages, onOpen }) {
       <StoredImage
         imageId={imageId}
         borderRadius="$input"
-        {...(index < SHOWN_LARGE ? { width: '100%', aspectRatio: width / height } : THUMBNAIL)}
+        {...(index < large ? { width: '100%', aspectRatio: width / height } : THUMBNAIL)}
       />
     </Touchable>
   ));
@@ -30,10 +31,10 @@ export function ShownPages({ pages, onOpen }) {
       {pages.every(({ imageId }) => isHere(imageId)) ? null : (
         <Notice tone="warning" text={COPY_WORDS.notLoaded} />
       )}
-      {tiles.slice(0, SHOWN_LARGE)}
-      {tiles.length > SHOWN_LARGE ? (
+      {tiles.slice(0, large)}
+      {tiles.length > large ? (
         <Row flexWrap="wrap" gap="$sm">
-          {tiles.slice(SHOWN_LARGE)}
+          {tiles.slice(large)}
         </Row>
       ) : null}
       <Text variant="caption" tone="muted">

@@ -1,45 +1,40 @@
-import { otherPapers } from '../../../domain/documents/index.js';
-import { latestReceipts } from '../../../domain/payments/index.js';
+import { receiptImageIdsOf } from '../../../domain/payments/receipts.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { Stack, Text } from '../../components/kit';
 import { formatMoney } from '../../i18n/formats';
 import { ShownDocument } from './ShownDocument';
 import { ShownPages } from './ShownPages';
 
-const LATEST = 3;
+// Older receipts are thumbnails until tapped, so that a year of them fits in a cheap phone's memory.
+const SHOWN_LARGE = 2;
 // A payment does not record its image's size. The image is fitted inside this shape.
 const RECEIPT_SHAPE = { width: 3, height: 4 };
 
-/** The latest payments that have a receipt, and the latest papers marked as patent receipts, newest first. */
-export function receiptsToShow(facts) {
-  const payments = latestReceipts(facts, LATEST).map((payment) => ({ payment, day: payment.paidOn }));
-  const papers = otherPapers(facts, 'receipt')
-    .filter(({ fields }) => fields.paidFor === 'patent')
-    .slice(0, LATEST)
-    .map((document) => ({ document, day: document.issueDate ?? '' }));
-  return [...payments, ...papers].sort((a, b) => b.day.localeCompare(a.day));
-}
-
-function PaymentReceipt({ payment, onOpen }) {
+function PaymentReceipt({ payment, isSmall, onOpen }) {
+  const pages = receiptImageIdsOf(payment).map((imageId) => ({ imageId, ...RECEIPT_SHAPE }));
   return (
     <Stack testID="shown-payment" gap="$sm">
       <Text variant="heading">{COPY_WORDS.payment(payment)}</Text>
       <Text variant="large">
         {payment.enteredByWorker ? COPY_WORDS.enteredByWorker : formatMoney(payment.amountMinor)}
       </Text>
-      <ShownPages pages={[{ imageId: payment.receiptImageId, ...RECEIPT_SHAPE }]} onOpen={onOpen} />
+      <ShownPages {...{ pages, isSmall, onOpen }} />
     </Stack>
   );
 }
 
-export function ShownReceipts({ receipts, facts, onOpen }) {
+export function ShownReceipts({ receipts, situation, onOpen }) {
   return (
     <Stack testID="shown-receipts" gap="$lg">
-      {receipts.map(({ payment, document }) =>
+      {receipts.map(({ payment, document }, index) =>
         payment ? (
-          <PaymentReceipt key={payment.id} {...{ payment, onOpen }} />
+          <PaymentReceipt key={payment.id} {...{ payment, onOpen }} isSmall={index >= SHOWN_LARGE} />
         ) : (
-          <ShownDocument key={document.id} {...{ document, facts, onOpen }} />
+          <ShownDocument
+            key={document.id}
+            {...{ document, situation, onOpen }}
+            isSmall={index >= SHOWN_LARGE}
+          />
         ),
       )}
     </Stack>

@@ -62,7 +62,7 @@ test('a cross-check says what to do and opens the paper', async () => {
   expect(await screen.findByTestId('field-address')).toBeTruthy();
 });
 
-test('the latest three receipts stand beside the patent, private papers stay out, and Back takes the PIN', async () => {
+test('all the receipts of this patent and no other stand beside it, private papers stay out, and Back takes the PIN', async () => {
   const payment = (day) => ({
     kind: 'manualPayment',
     id: `payment-${day}`,
@@ -79,6 +79,15 @@ test('the latest three receipts stand beside the patent, private papers stay out
   const { services } = await open([
     sampleRecord('patent'),
     ...[1, 2, 3, 4].map(payment),
+    {
+      ...sampleRecord('patent', { number: '2500000001', issueDate: '2025-12-01', monthsPaid: 12 }),
+      id: 'patent-2',
+    },
+    {
+      ...payment(5),
+      body: { ...payment(5).body, patentDocumentId: 'patent-2', patentIssueDate: '2025-12-01' },
+    },
+    recordOf(paperWith('receipt', 'lastYear', { issueDate: '2026-10-28', paidFor: 'patent' })),
     recordOf(paperWith('receipt', 'bank', { issueDate: '2026-12-09', paidFor: 'patent' })),
     recordOf(paperWith('receipt', 'private', { issueDate: '2027-01-05', title: 'Clinic' })),
     recordOf(paperWith('medicalCertificate', 'clinic', {})),
@@ -88,7 +97,7 @@ test('the latest three receipts stand beside the patent, private papers stay out
   await press('show-receipts');
   const shown = await inside('shown-receipts');
   expect(shown.getAllByText(/Оплата от/).map(({ props }) => props.children)).toEqual(
-    [4, 3, 2].map((day) => `Оплата от 0${day}.01.2027 за 1 мес.`),
+    [4, 3, 2, 1].map((day) => `Оплата от 0${day}.01.2027 за 1 мес.`),
   );
   expect(shown.getByTestId('shown-receipt')).toBeTruthy();
   expect(shown.queryAllByText('Clinic')).toEqual([]);
