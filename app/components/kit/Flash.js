@@ -10,6 +10,17 @@ const { fontSize, lineHeight } = typeScale.body;
 const TEXT = { fontFamily: fontFamilies.regular, fontSize, lineHeight };
 // Sliding in, a message would cross the header and catch a tap meant for Back.
 const fadeIn = (opacity) => ({ opacity });
+// A success has its result on the page, so it takes the title's room. Taps pass through it to Back.
+const OVER_THE_TITLE = {
+  statusBarHeight: 0,
+  style: {
+    marginTop: 2,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: 2,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+};
 const overApp = new Set();
 
 /** Where messages appear. A dialog or the lock covers the app's own, so each has one for failures. */
@@ -37,7 +48,7 @@ export function Flash({ isOverApp }) {
 }
 
 export function showSuccess(message) {
-  showMessage({ message, backgroundColor: palette.light.brand });
+  showMessage({ message, backgroundColor: palette.light.brand, ...OVER_THE_TITLE });
   announce(message);
 }
 
