@@ -12,6 +12,7 @@ export const palette = {
     brand: '#047A3D',
     brandTint: '#E8F9F0',
     onBrand: '#FFFFFF',
+    onHue: '#FFFFFF',
     link: '#576B95',
     warning: '#9A5200',
     warningTint: '#FFF7E6',
@@ -32,6 +33,7 @@ export const palette = {
     brand: '#3DDC84',
     brandTint: '#12301F',
     onBrand: '#111111',
+    onHue: '#FFFFFF',
     link: '#A3B4DB',
     warning: '#FFB866',
     warningTint: '#36270F',
@@ -63,4 +65,4 @@ export const paperHues = {
   slate: '#4A5461',
 };
 
-export const paperInks = { paper: '#FFFFFF', faint: '#E6EAF0', watermark: 'rgba(255, 255, 255, 0.12)' };
+export const paperInks = { paper: '#FFFFFF', watermark: 'rgba(0, 0, 0, 0.14)' };

@@ -49,6 +49,7 @@ export const issuedTo = [holderName(optional), holderPassport];
  * @property {Object<string, object[]>} sections Its fields.
  * @property {Object<string, string[]>} places The fields that stand at each place of its drawing.
  * @property {string[]} appliesTo The statuses that require it, unless it `isWaivedFor(profile)`.
+ * @property {?string} toldBy The field that tells one from another, where it has no number.
  * @property {string} startField The field that holds its first valid day.
  * @property {?string} endsBy What can end it apart from its own date (see validity.js).
  * @property {function} startsWith From the profile and the values of the paper that it replaces, if any, to

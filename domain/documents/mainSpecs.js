@@ -160,6 +160,7 @@ export const MAIN_SPECS = {
   }),
   registration: paper({
     nameRu: 'Регистрация',
+    toldBy: 'address',
     look: { icon: 'building', hue: 'clay', drawing: 'boxedForm' },
     appliesTo: EVERYONE,
     endsBy: 'exitOrMove',
@@ -206,6 +207,7 @@ export const MAIN_SPECS = {
   }),
   insurance: paper({
     nameRu: 'Медицинский полис',
+    toldBy: 'insurer',
     shortNameRu: 'Полис',
     look: { icon: 'shield', hue: 'teal', drawing: 'sheet' },
     appliesTo: EVERYONE,
@@ -224,6 +226,7 @@ export const MAIN_SPECS = {
   }),
   contract: paper({
     nameRu: 'Трудовой договор',
+    toldBy: 'employerName',
     shortNameRu: 'Договор',
     look: { icon: 'contract', hue: 'indigo', drawing: 'sheet' },
     kinds: { civil: { nameRu: 'Гражданско-правовой договор', titleKey: 'documents.civilContract' } },

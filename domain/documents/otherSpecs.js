@@ -19,6 +19,7 @@ const expiry = validUntil(optional, 'issueDate');
 export const OTHER_SPECS = {
   translation: paper({
     nameRu: 'Нотариальный перевод паспорта',
+    toldBy: 'holderName',
     shortNameRu: 'Перевод',
     look: { icon: 'language', hue: 'plum', drawing: 'sheet' },
     sections: {
@@ -98,6 +99,7 @@ export const OTHER_SPECS = {
   }),
   receipt: paper({
     nameRu: 'Квитанция',
+    toldBy: 'amount',
     look: { icon: 'receipt', hue: 'slate', drawing: 'tillRoll' },
     isNeverRenewed: true,
     isPrivate: true,

@@ -1,3 +1,4 @@
+import { OTHER_TYPES, PAPER_TYPES } from './specs.js';
 import { documentValues } from './values.js';
 
 const KEPT_DAYS = 30;
@@ -44,6 +45,18 @@ export function eraseItem({ kind, record }, pages) {
     ...allPagesOf(pages, record).map(pageRemoval),
   ];
 }
+
+/** The papers that can be restored, last deleted first. */
+export const trashedPapers = ({ documents }) =>
+  documents
+    .filter((document) => document.trashedAt && !isErased(document) && PAPER_TYPES.includes(document.type))
+    .sort((a, b) => Date.parse(b.trashedAt) - Date.parse(a.trashedAt));
+
+/** The last deleted paper of each of `types`, unless it is one of the eight and a complete one has its place. */
+export const missedFromTrash = (situation, types) =>
+  types
+    .filter((type) => OTHER_TYPES.includes(type) || situation.inUse[type]?.status !== 'complete')
+    .flatMap((type) => trashedPapers(situation).find((document) => document.type === type) ?? []);
 
 /**
  * What can be restored, last deleted first: `{kind, record, document, daysLeft}`.

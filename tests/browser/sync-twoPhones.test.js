@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sampleRecord } from '../../domain/documents/__tests__/samples.js';
-import { saveDocument, shows, tap, visible } from './support/documents.js';
+import { isSent, saveDocument, shows, tap, visible } from './support/documents.js';
 import { comeOnline, openVault } from './support/vault.js';
 
 const SYNC = '**/api/sync';
@@ -10,7 +10,7 @@ const sendsErasure = (reply) => reply.request().postData()?.includes('"fields":{
 test('an address that another phone saves under an open editor is kept, and so is work on a deleted paper', async (t) => {
   const { openPhone } = await openVault(t, { records: [sampleRecord('registration')] });
   const [first, second] = [await openPhone(), await openPhone()];
-  const isSynced = (phone) => visible(phone, 'document-registration-synced').waitFor();
+  const isSynced = (phone) => isSent(phone, 'registration');
   for (const phone of [first, second]) await tap(phone, 'tab-Documents', 'document-registration');
 
   await visible(first, 'field-address').fill('Тверь, ул. Мира, 1');

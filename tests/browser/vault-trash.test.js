@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { paperWith, recordOf, sampleRecord } from '../../domain/documents/__tests__/samples.js';
-import { saveDocument, shows, tap, uploadedPage, visible } from './support/documents.js';
+import { isSent, saveDocument, shows, tap, uploadedPage, visible } from './support/documents.js';
 import { comeOnline, openVault, sheet } from './support/vault.js';
 
 const daysAgo = (days) => new Date(Date.now() - days * 24 * 60 * 60 * 1000).toISOString();
@@ -15,7 +15,7 @@ async function openVisaVault(t, records = []) {
   async function openPhone() {
     const page = await vault.openPhone();
     await tap(page, 'tab-Documents');
-    await visible(page, 'document-visa-synced').waitFor();
+    await isSent(page, 'visa');
     return page;
   }
   return { ...vault, openPhone };
@@ -115,6 +115,6 @@ test('a full account is explained, the edit is kept, and it can be sent again', 
 
   await page.unrouteAll({ behavior: 'wait' });
   await tap(page, 'documents-accountFull-retry');
-  await visible(page, 'document-visa-synced').waitFor();
+  await isSent(page, 'visa');
   assert.equal(await page.getByTestId('documents-accountFull').count(), 0);
 });

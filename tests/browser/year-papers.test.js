@@ -83,7 +83,7 @@ test('in Tajik: a patent holder replaces a passport, and then the patent', async
   await tap(page, 'home-show');
   await sees('shown-passport', /NAMUNOV.*400000999/);
   await tap(page, 'header-back', 'tab-Documents', 'document-passport', 'document-earlier');
-  await sees('earlier-passport-1', /400000123.*саҳифаҳо: 1.*Иваз шуд/);
+  await sees('earlier-passport-1', /400000123.*Иваз шуд/);
 
   await turnTo('2027-05-05');
   await tap(page, 'document-patent');

@@ -38,9 +38,12 @@ export function russianName(t, paper) {
 }
 
 /** What tells a document from another of its kind. */
-export function paperDetail({ type, fields: { series, number, employerName, amount } }) {
+export function paperDetail({ type, fields }) {
+  const { series, number } = fields;
   const { masks } = fieldSpec(type, 'number') ?? {};
-  return [series, number && masked(number, masks)].filter(Boolean).join(' ') || employerName || amount;
+  return (
+    [series, number && masked(number, masks)].filter(Boolean).join(' ') || fields[specOf({ type }).toldBy]
+  );
 }
 
 export const pageCount = (t, { length }) => length > 0 && t('documents.list.pages', { number: length });

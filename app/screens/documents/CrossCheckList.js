@@ -5,12 +5,12 @@ import { useGo } from '../../hooks/useGo';
 import { paperTitle } from '../../components/papers/wording';
 
 /** A line for each finding, so that the papers stay in sight. The paper's editor says what to do. */
-export function CrossCheckList({ facts }) {
+export function CrossCheckList({ situation }) {
   const { t } = useTranslation();
   const go = useGo();
-  const findings = crossChecks(facts);
+  const findings = crossChecks(situation);
   if (findings.length === 0) return null;
-  const paperOf = (id) => facts.documents.find((document) => document.id === id);
+  const paperOf = (id) => situation.documents.find((document) => document.id === id);
   return (
     <Card testID="documents-checks" tone="warning" paddingVertical="$sm" gap="$xs">
       {findings.map(({ kind, type, id }) => (

@@ -1,9 +1,10 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES, documentSummary, requiredTypes } from '../../../domain/documents/index.js';
+import { missedFromTrash } from '../../../domain/documents/trash.js';
 import { ConflictNotices } from '../../components/ConflictNotices';
 import { IconButton, Stack, TextField } from '../../components/kit';
-import { useFacts } from '../../hooks/useFacts';
+import { useSituation } from '../../hooks/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { later } from '../later';
@@ -20,15 +21,16 @@ import { ReadinessCard } from './ReadinessCard';
 
 const SearchResults = later('SearchResults');
 
-function Overview({ facts }) {
+function Overview({ situation }) {
   const { t } = useTranslation();
-  const required = requiredTypes(facts.profile);
+  const required = requiredTypes(situation.profile);
   const group = (name, types) => (
     <PaperGroup
       testID={`documents-${name}`}
       title={t(`documents.list.${name}`)}
-      summaries={types.map((type) => documentSummary(type, facts))}
-      facts={facts}
+      summaries={types.map((type) => documentSummary(type, situation))}
+      trashed={missedFromTrash(situation, types)}
+      situation={situation}
     />
   );
   return (
@@ -36,12 +38,12 @@ function Overview({ facts }) {
       <AccountFullNotice testID="documents-accountFull" />
       <ConflictNotices testID="documents" />
       <TransferNotice />
-      <LatePaymentNotice facts={facts} />
-      <ReadinessCard facts={facts} />
-      <CrossCheckList facts={facts} />
+      <LatePaymentNotice facts={situation} />
+      <ReadinessCard situation={situation} />
+      <CrossCheckList situation={situation} />
       {group('required', required)}
       <Deferred>
-        <OtherPapers facts={facts} />
+        <OtherPapers situation={situation} />
         {group(
           'others',
           DOCUMENT_TYPES.filter((type) => !required.includes(type)),
@@ -54,8 +56,8 @@ function Overview({ facts }) {
 
 // Memoised and given a deferred query, so that a keystroke never waits for the rows.
 const Content = memo(function Content({ query }) {
-  const facts = useFacts();
-  return query ? <SearchResults {...{ query, facts }} /> : <Overview facts={facts} />;
+  const situation = useSituation();
+  return query ? <SearchResults {...{ query, situation }} /> : <Overview situation={situation} />;
 });
 
 export default function DocumentsScreen() {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OTHER_TYPES, otherPapers, paperSummary } from '../../../domain/documents/index.js';
 import { NEW_PAPER } from '../../../domain/documents/opening.js';
+import { missedFromTrash } from '../../../domain/documents/trash.js';
 import { Dialog, ListRow, PillButton, Scroller, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { PaperGroup } from './PaperGroup';
@@ -34,12 +35,17 @@ function KindDialog({ onClose }) {
   );
 }
 
-export function OtherPapers({ facts }) {
+export function OtherPapers({ situation }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
-  const summaries = otherPapers(facts).map((paper) => paperSummary(paper, facts));
+  const summaries = otherPapers(situation).map((paper) => paperSummary(paper, situation));
   return (
-    <PaperGroup testID="documents-papers" title={t('documents.list.papers')} {...{ summaries, facts }}>
+    <PaperGroup
+      testID="documents-papers"
+      title={t('documents.list.papers')}
+      {...{ summaries, situation }}
+      trashed={missedFromTrash(situation, OTHER_TYPES)}
+    >
       {summaries.length === 0 ? <Text tone="muted">{t('documents.list.noPapers')}</Text> : null}
       <PillButton
         testID="documents-add"

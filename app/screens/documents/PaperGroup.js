@@ -1,35 +1,41 @@
-import { isOtherPaper, isReplaced } from '../../../domain/documents/index.js';
-import { Card, Stack, Text } from '../../components/kit';
+import { isOtherPaper } from '../../../domain/documents/index.js';
+import { Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { Deferred } from '../../templates/Deferred';
-import { DocumentRow } from './DocumentRow';
+import { PaperCard } from './PaperCard';
+import { TrashedPaper } from './TrashedPaper';
 
-/** A titled card of rows, one for each of `summaries`. */
-export function PaperGroup({ testID, title, summaries, facts, children }) {
+// One of the eight in use is opened by its type, so that a renewal under way comes back with it.
+const ownId = ({ document, isInUse }) =>
+  document && (isOtherPaper(document) || !isInUse) ? document.id : undefined;
+
+/** A card for each of `summaries` under a title. Each `trashed` paper follows the last card of its type. */
+export function PaperGroup({ testID, title, summaries, trashed, situation, children }) {
   const go = useGo();
-  // One of the eight in use is opened by its type, so that a renewal under way comes back with it.
-  const ownId = ({ document }) =>
-    document && (isOtherPaper(document) || isReplaced(facts, document)) ? document.id : undefined;
+  const types = summaries.map(({ type }) => type);
+  const trashedAfter = (index) =>
+    trashed
+      .filter(({ type }) => types.lastIndexOf(type) === index)
+      .map((document) => <TrashedPaper key={document.id} document={document} />);
+  function cardOf(summary) {
+    const id = ownId(summary);
+    return (
+      <PaperCard
+        key={id ?? summary.type}
+        testID={`document-${id ?? summary.type}`}
+        {...{ summary, situation }}
+        onPress={() => go('DocumentEdit', { type: summary.type, id })}
+      />
+    );
+  }
   return (
-    <Stack testID={testID} gap="$sm">
+    <Stack testID={testID} gap={12}>
       <Text variant="subheading">{title}</Text>
-      <Card>
-        <Deferred after={2}>
-          {summaries.map((summary, index) => {
-            const id = ownId(summary);
-            return (
-              <DocumentRow
-                key={id ?? summary.type}
-                testID={`document-${id ?? summary.type}`}
-                {...{ summary, facts }}
-                isRuledOff={index > 0}
-                onPress={() => go('DocumentEdit', { type: summary.type, id })}
-              />
-            );
-          })}
-          {children}
-        </Deferred>
-      </Card>
+      <Deferred after={2}>
+        {summaries.flatMap((summary, index) => [cardOf(summary), ...trashedAfter(index)])}
+        {trashedAfter(-1)}
+        {children}
+      </Deferred>
     </Stack>
   );
 }

@@ -3,10 +3,10 @@ import { Beside, Card, Icon, Ring, Row, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { placeTitle } from '../../components/papers/wording';
 
-export function ReadinessCard({ facts }) {
+export function ReadinessCard({ situation }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { percent, percentWithOneMore, complete, total, missing } = facts.readiness;
+  const { percent, percentWithOneMore, complete, total, missing } = situation.readiness;
   const [next] = missing;
   const tone = next?.status === 'expired' ? 'danger' : 'brand';
   const focus = next?.status === 'partial' ? next.emptyFields[0]?.name : undefined;
@@ -29,7 +29,7 @@ export function ReadinessCard({ facts }) {
         {next ? (
           <Row gap="$xs">
             <Text variant="label" tone={tone}>
-              {placeTitle(t, next, facts.profile)}
+              {placeTitle(t, next, situation.profile)}
             </Text>
             <Icon name="chevronRight" tone={tone} size={18} />
           </Row>

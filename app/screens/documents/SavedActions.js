@@ -27,7 +27,7 @@ export function SavedActions({ edition: { document, earlier }, facts, onDeleted 
 
   return (
     <>
-      <EarlierDocuments documents={earlier} facts={facts} />
+      <EarlierDocuments documents={earlier} situation={facts} />
       <PillButton
         testID="document-pdf"
         variant="outline"

@@ -7,6 +7,7 @@ import {
   paperSummary,
 } from '../../../domain/documents/index.js';
 import { matchesSearch, searchableValues } from '../../../domain/documents/search.js';
+import { trashedPapers } from '../../../domain/documents/trash.js';
 import { latestReceipts } from '../../../domain/payments/index.js';
 import { toLatin } from '../../../domain/toLatin.js';
 import { EmptyState } from '../../components/kit';
@@ -16,16 +17,16 @@ import { PaperGroup } from './PaperGroup';
 import { paperTitle } from '../../components/papers/wording';
 
 /** The rows of the list, and then every replaced document. */
-function allSummaries(facts) {
+function allSummaries(situation) {
   const inUse = [
-    ...DOCUMENT_TYPES.map((type) => documentSummary(type, facts)),
-    ...otherPapers(facts).map((paper) => paperSummary(paper, facts)),
+    ...DOCUMENT_TYPES.map((type) => documentSummary(type, situation)),
+    ...otherPapers(situation).map((paper) => paperSummary(paper, situation)),
   ];
   const isEarlier = (paper) => !paper.trashedAt && !inUse.some(({ document }) => document === paper);
-  return [...inUse, ...facts.documents.filter(isEarlier).map((paper) => paperSummary(paper, facts))];
+  return [...inUse, ...situation.documents.filter(isEarlier).map((paper) => paperSummary(paper, situation))];
 }
 
-export function SearchResults({ query, facts }) {
+export function SearchResults({ query, situation }) {
   const { t } = useTranslation();
   const format = useFormat();
   function textsOf({ type, document }) {
@@ -41,18 +42,23 @@ export function SearchResults({ query, facts }) {
     amountMinor ? format.money(amountMinor) : '',
     operationId,
   ];
-  const receipts = latestReceipts(facts).filter((payment) => matchesSearch(query, receiptTexts(payment)));
-  const found = allSummaries(facts).filter((summary) => matchesSearch(query, textsOf(summary)));
-  if (found.length + receipts.length === 0)
+  const receipts = latestReceipts(situation).filter((payment) => matchesSearch(query, receiptTexts(payment)));
+  const found = allSummaries(situation).filter((summary) => matchesSearch(query, textsOf(summary)));
+  const trashed = trashedPapers(situation).filter((document) =>
+    matchesSearch(query, textsOf({ type: document.type, document })),
+  );
+  const number = found.length + trashed.length;
+  if (number + receipts.length === 0)
     return <EmptyState testID="documents-notFound" icon="search" text={t('common.nothingFound')} />;
   return (
     <>
-      {found.length > 0 ? (
+      {number > 0 ? (
         <PaperGroup
           testID="documents-found"
-          title={t('documents.list.found', { number: found.length })}
+          title={t('documents.list.found', { number })}
           summaries={found}
-          facts={facts}
+          trashed={trashed}
+          situation={situation}
         />
       ) : null}
       {receipts.length > 0 ? <FoundReceipts payments={receipts} /> : null}

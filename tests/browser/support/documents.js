@@ -18,6 +18,15 @@ export async function uploadedPage(site, worker, { documentId, order, jpeg }) {
 export const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 export const shows = (page, testId, text) => visible(page, testId).filter({ hasText: text }).waitFor();
 
+/** The paper has its card, which mentions nothing unsent. */
+export const isSent = (page, type, options) =>
+  visible(page, `document-${type}`)
+    .filter({
+      has: page.getByTestId(`document-${type}-state`),
+      hasNot: page.getByTestId(/-(savedOnPhone|refused)$/),
+    })
+    .waitFor(options);
+
 export async function tap(page, ...testIds) {
   for (const testId of testIds) await visible(page, testId).click();
 }

@@ -109,9 +109,7 @@ test('malformed blocks, unusual warns, and missing leaves the document partial',
   expect(stored()).toMatchObject([
     { id: 'visa-1', fields: { number: '1234' }, issueDate: '2026-03-02', expiryDate: '2027-03-01' },
   ]);
-  expect(screen.getByTestId('document-visa')).toHaveTextContent(
-    /Partly filled.*Still to fill in: Valid from/,
-  );
+  expect(screen.getByTestId('document-visa')).toHaveTextContent(/Partly filled.*Valid from/);
 });
 
 test('a draft comes back, and only an agreed discard drops it', async () => {
@@ -179,7 +177,7 @@ test('a new one keeps the old as history, and deleting it brings the old back', 
       .map(({ id }) => id)
       .sort(),
   ).toEqual(['visa-1', 'visa-2']);
-  expect(screen.getByTestId('document-visa')).toHaveTextContent(/Complete.*in 6 days/);
+  expect(screen.getByTestId('document-visa')).toHaveTextContent(/Until.*in 6 days/);
 
   await press('document-visa');
   await press('document-earlier');
