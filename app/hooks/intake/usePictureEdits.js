@@ -9,7 +9,7 @@ export function usePictureEdits(picture, save) {
   const keep = (next) => save(next).finally(() => images.release([next.imageId]));
   return {
     turn: async () => keep(await intake.pictures.turned(picture)),
-    cutOut: async (corners) => keep(await intake.pictures.flattened(picture, corners)),
+    cutOut: async (corners) => keep(await intake.pictures.cutOut(picture, corners)),
     restorePhoto: () => keep(wholePhotoOf(picture)),
     findCorners: () => intake.pictures.cornersIn(picture),
   };

@@ -38,7 +38,8 @@ export function useReview(sheets) {
     chooseType,
     answer: (item, answers) => change(item, { answers: { ...item.answers, ...answers } }),
     joinTo: (item, other) => change(item, { pageOf: other.id, answers: undefined }),
-    readAgain: (item) => change(item, { step: 'flatten' }),
+    readAgain: (item) =>
+      change(item, { step: item.sheets.some(({ photoImageId }) => photoImageId) ? 'read' : 'flatten' }),
     discard: (items) => intake.sheets.remove(sheetIdsOf(items)),
   };
 }

@@ -9,7 +9,7 @@ export async function renderPicture(uri, { maxSide, quality, rotate = 0, frame =
   const size = rotate % 180 === 0 ? { width, height } : { width: height, height: width };
 
   const canvas = Object.assign(document.createElement('canvas'), size);
-  const pen = canvas.getContext('2d');
+  const pen = canvas.getContext('2d', { willReadFrequently: true });
   // JPEG has no transparency, and black text on a clear PNG would vanish.
   pen.fillStyle = 'white';
   pen.fillRect(0, 0, size.width, size.height);
@@ -30,5 +30,7 @@ export async function renderPicture(uri, { maxSide, quality, rotate = 0, frame =
   image.close();
 
   const blob = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
+  // Its pixels would otherwise wait for the garbage collector, photo after photo.
+  canvas.width = 0;
   return { bytes: new Uint8Array(await blob.arrayBuffer()), ...size };
 }

@@ -2,6 +2,7 @@ import { MAX_FILES_AT_ONCE } from '../../../domain/intake/limits.js';
 import { isForPaper, isUnfinished } from '../../../domain/intake/sheets.js';
 import { createObservable } from '../../utils/observable';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { asDataUri } from '../images/images';
 import { createPictures } from './pictures';
 import { createSheetStore } from './sheetStore';
 import { createSteps } from './steps';
@@ -87,11 +88,11 @@ export function createIntake({ account, reader, today }) {
     const taken = files.slice(0, MAX_FILES_AT_ONCE);
     if (taken.length < files.length) refuse({}, 'tooManyFiles', target);
     const release = holdReader();
+    const onSheet = (sheet) => sheets.add({ ...sheet, target });
+    const onPhoto = (bytes) => isWorking || steps.startFlattening(asDataUri(bytes));
     for (const [index, file] of taken.entries()) {
       report({ storing: { number: index + 1, total: taken.length, targetId: target?.id } });
-      await storeFile(images, file, (sheet) => sheets.add({ ...sheet, target })).catch(({ code }) =>
-        refuse(file, code, target),
-      );
+      await storeFile(images, file, { onSheet, onPhoto }).catch(({ code }) => refuse(file, code, target));
     }
     files.forEach((file) => file.release());
     report({ storing: null });

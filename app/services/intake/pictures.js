@@ -7,18 +7,21 @@ export function createPictures({ images, reader }) {
   const addPage = ({ uri, width, height }) =>
     images.addRendered({ bytes: toByteArray(uri.slice(uri.indexOf(',') + 1)), width, height });
 
-  /** The paper cut out of its whole photo, by the given corners or by those that the reader finds. */
-  async function flattened(picture, given) {
+  const photoOf = async (picture) => ({ uri: await images.dataUri(wholePhotoOf(picture).imageId) });
+
+  /** The picture with what the reader's `flatten` made of its whole photo. */
+  async function flattened(picture, { page, corners, isBlurred }) {
     const photo = wholePhotoOf(picture);
     const { imageId, width, height } = photo;
-    const uri = await images.dataUri(imageId);
-    const { page, corners, isBlurred } = await reader.flatten({ uri }, { corners: given });
     const origin = page && corners && { photoImageId: imageId, photoSize: { width, height }, corners };
     return { ...photo, ...(page && (await addPage(page))), ...origin, isBlurred };
   }
 
+  const cutOut = async (picture, corners) =>
+    flattened(picture, await reader.flatten(await photoOf(picture), { corners }));
+
   async function cornersIn(picture) {
-    const { corners } = await reader.flatten({ uri: await images.dataUri(wholePhotoOf(picture).imageId) });
+    const { corners } = await reader.flatten(await photoOf(picture));
     if (!corners) throw codedError('noCorners');
     return corners;
   }
@@ -28,5 +31,5 @@ export function createPictures({ images, reader }) {
     return { ...pictureOf(picture), ...image, corners: picture.corners && turnedCorners(picture.corners) };
   }
 
-  return { addPage, cornersIn, flattened, turned };
+  return { addPage, cornersIn, cutOut, flattened, turned };
 }

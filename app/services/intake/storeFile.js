@@ -19,21 +19,29 @@ async function storePdf(images, bytes, onSheet) {
   await onSheet({ pdfImageId, fileKey: fileKeyOf(bytes), step: 'open' });
 }
 
-async function storePicture(images, uri, onSheet) {
+async function storePicture(images, uri, onSheet, onPhoto) {
   const store = async (rendered, step) =>
     onSheet({ ...(await images.addRendered(rendered)), fileKey: fileKeyOf(rendered.bytes), step });
   const whole = await images.render(uri);
   const slices = slicesOf(whole);
-  if (!slices) return store(whole, 'flatten');
+  if (!slices) {
+    onPhoto(whole.bytes);
+    return store(whole, 'flatten');
+  }
   if (slices.length > MAX_PAGES_IN_FILE) throw codedError('tooManyPages');
   for (const frame of slices) await store(await images.render(uri, { frame }), 'read');
 }
 
-/** Puts a picked file into the store, and hands `onSheet` each sheet that it makes. Its bytes say what it is. */
-export async function storeFile(images, file, onSheet) {
+/**
+ * Puts a picked file into the store, and hands `onSheet` each sheet that it makes. Its bytes say what it is.
+ * `onPhoto` gets the JPEG of one that will be flattened, before it is stored.
+ */
+export async function storeFile(images, file, { onSheet, onPhoto }) {
   if (file.byteCount > MAX_PHOTO_BYTES) throw codedError('imageTooLarge');
   const fileId = uuid();
   const withIds = (sheet) => onSheet({ id: uuid(), fileId, name: file.name, ...sheet });
   const bytes = await file.bytes?.();
-  return bytes && isPdf(bytes) ? storePdf(images, bytes, withIds) : storePicture(images, file.uri, withIds);
+  return bytes && isPdf(bytes)
+    ? storePdf(images, bytes, withIds)
+    : storePicture(images, file.uri, withIds, onPhoto);
 }
