@@ -9,7 +9,7 @@ import { ProviderError } from '../providers/gateway.js';
 
 const KEPT_MESSAGES = 200;
 
-export function createAssistant({ serverRecords, readSituation, model, log, now }) {
+export function createAssistant({ serverRecords, readSituation, pacing, model, log, now }) {
   const instant = () => new Date(now()).toISOString();
 
   /** Saving the question first takes its place in the day's allowance, whatever else is being asked. */
@@ -52,7 +52,10 @@ export function createAssistant({ serverRecords, readSituation, model, log, now 
   async function ask(userId, request) {
     const question = await saveQuestion(userId, request.text.trim());
     try {
-      const answer = await answerTo(request, await readSituation(userId, request.utcOffsetMinutes));
+      const situation = await pacing.run(`facts ${userId}`, () =>
+        readSituation(userId, request.utcOffsetMinutes),
+      );
+      const answer = await answerTo(request, situation);
       const message = { role: 'assistant', ...answer, createdAt: instant(), order: question.order + 1 };
       return { ...(await serverRecords.change(userId, ({ add }) => add('chatMessage', message))), question };
     } catch (error) {

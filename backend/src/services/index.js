@@ -39,6 +39,7 @@ export async function createServices({ db, config, log, now = Date.now }) {
     now,
     providers,
     payments: createPayments({
+      pacing,
       db,
       config,
       provider: providers.payment,
@@ -63,7 +64,14 @@ export async function createServices({ db, config, log, now = Date.now }) {
     reference,
     shares: createShares({ db, key, serverRecords, images, readSituation, pacing, now }),
     lostVersions,
-    assistant: createAssistant({ serverRecords, readSituation, model: providers.assistantModel, log, now }),
+    assistant: createAssistant({
+      serverRecords,
+      readSituation,
+      pacing,
+      model: providers.assistantModel,
+      log,
+      now,
+    }),
     sync: createSync({ db, key, lostVersions, now }),
   };
 }

@@ -15,7 +15,7 @@ const REUSE_FOR_MS = 60 * 60 * 1000;
 const MAX_PAYMENTS_A_DAY = 20;
 
 export function createPayments(parts) {
-  const { config, provider, serverRecords, reference, log, now } = parts;
+  const { config, provider, serverRecords, reference, pacing, log, now } = parts;
   const { settle, followUp } = createSettling(parts);
   const instant = (offsetMs = 0) => new Date(now() + offsetMs).toISOString();
 
@@ -83,7 +83,8 @@ export function createPayments(parts) {
   async function confirm(userId, request) {
     requireProvider();
     await settleOverdue(userId);
-    const reserved = await reserve(userId, request, await reference.tables());
+    const tables = await reference.tables();
+    const reserved = await pacing.run(`facts ${userId}`, () => reserve(userId, request, tables));
     const page = await provider.open(reserved).catch((error) => {
       log.error({ err: error }, 'Payment gateway failed');
     });
