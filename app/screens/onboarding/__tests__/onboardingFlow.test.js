@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { BackHandler } from 'react-native';
 import { nextStamp } from '../../../../domain/sync/stamps.js';
+import { addDays, dayAt } from '../../../../domain/calendar/index.js';
 import { renderApp } from '../../../testing/renderApp';
 import { formValuesOf, profileBody } from '../profileValues';
 
@@ -49,7 +50,8 @@ async function renderProfileStage() {
 
 test('a new worker goes from the language picker to Home, and the profile holds every answer', async () => {
   const adapter = answering({ '/auth/sign-up': () => ({ ...GRANT, recoveryCode: RECOVERY_CODE }) });
-  const { services } = await renderApp({ language: null, adapter, now: '2027-01-06T12:00:00' });
+  const { services } = await renderApp({ language: null, adapter });
+  const entryDate = addDays(dayAt(Date.now()), -200);
 
   await press('language-uz');
   await screen.findByText('Boshlashdan oldin');
@@ -67,7 +69,7 @@ test('a new worker goes from the language picker to Home, and the profile holds 
   await press('profile-status-patent');
   await choose('profile-citizenship', 'UZB');
   await choose('profile-region', '77');
-  await fill('profile-entryDate', '03.01.2025');
+  await fill('profile-entryDate', entryDate);
   await press('profile-holdsPermit');
   await press('profile-submit');
   await press('catch-up-registration-true');
@@ -80,9 +82,9 @@ test('a new worker goes from the language picker to Home, and the profile holds 
     status: 'patent',
     citizenship: 'UZB',
     region: '77',
-    entryDate: '2025-01-03',
+    entryDate,
     holdsPermit: true,
-    holdsPermitForEntry: '2025-01-03',
+    holdsPermitForEntry: entryDate,
     isCatchingUp: null,
     disclaimerAcceptedAt: services.settings.get().disclaimerAcceptedAt,
   });
