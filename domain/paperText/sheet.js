@@ -90,7 +90,8 @@ function tidiedLines(lines) {
 function withWholeCaptions(rows) {
   rows.forEach((row, at) => {
     const [[caption], [rest] = []] = [row, rows[at + 1]];
-    if (row.length !== 2 || !rest || row[1].isBoxed) return;
+    if (row.length !== 2 || !rest || row[1].isBoxed || rest.words.some(({ text }) => /\d\d/.test(text)))
+      return;
     const [{ box }, next] = [caption.words[0], rest.words[0]];
     const isUnder = Math.abs(next.box.x - box.x) < box.height && next.box.y - box.y < 2.6 * box.height;
     // Abbreviations are often read in small letters.

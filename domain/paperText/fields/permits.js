@@ -19,7 +19,13 @@ export function seriesAndNumber(sheet, pattern, span) {
     },
     span,
   );
-  return { series: converted(both, ([series]) => series), number: converted(both, ([, number]) => number) };
+  if (!both) return {};
+  const [series, number] = both.value;
+  const split = both.end - number.length;
+  return {
+    series: findingAt(sheet, { start: both.start, end: both.start + series.length }, series),
+    number: findingAt(sheet, { start: split, end: both.end }, number),
+  };
 }
 
 export function readPatent(sheet) {

@@ -12,7 +12,10 @@ const NOT_PAID =
 
 // A narrow roll breaks the code anywhere.
 const KBK = { pattern: /\d(?:\s?\d){19}(?!\d)/, read: ([text]) => text.replace(/\s/g, '') };
-const NO_FEE = { pattern: /без\sкомиссии|не\sвзимается|комиссия[^\d\n]*\s[0о][р2](?=\n)/i, read: () => 0 };
+const NO_FEE = {
+  pattern: /без\sкомиссии|не\sвзимается|комиссия[^\d\n]*\s[0о](руб\.?|р|2)(?=\n)/i,
+  read: () => 0,
+};
 const OKTMO = { pattern: /\d{8}(\d{3})?(?!\d)/ };
 const OPERATION = { pattern: /\d[\d-]{3,}\d(?![\d.,:])/ };
 

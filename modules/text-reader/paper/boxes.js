@@ -8,7 +8,7 @@ const HEIGHTS = { least: 14, most: 80 };
 // Ink this dark is a wall. A faint box needs the first, and a character that blur has joined to its box the last.
 const WALLS = [24, 50, 90];
 // Fewer are letters such as О, or ticks.
-const LEAST_BOXES = 12;
+const [LEAST_BOXES, LEAST_LETTERS] = [12, 7];
 // In widths of a hole. The holes of a row of zeros are further apart.
 const WIDEST_PITCH = 1.55;
 
@@ -50,6 +50,7 @@ function findBoxes(ink) {
     if (boxes.length < LEAST_BOXES) return [];
   }
   const [width, height] = [widthOf, heightOf].map((measure) => median(boxes.map(measure)));
+  if (width < 0.55 * height) return [];
   const alike = boxes.filter(
     (box) => Math.abs(heightOf(box) / height - 1) < 0.25 && Math.abs(widthOf(box) / width - 1) < 0.3,
   );
@@ -161,6 +162,18 @@ export function takeBoxes(ink) {
   const written = groups
     .map((group) => charactersIn(ink, group, Math.max(50, darkest * 0.3)))
     .filter(({ length }) => length > 0);
+  // Rows of noughts have nothing written in them, or a dot at most. Taking them out would change a sum.
+  const isLetter = (character) =>
+    character &&
+    heightOf(character) > heightOf(character.box) * 0.33 &&
+    heightOf(character) < heightOf(character.box) - 2;
+  if (
+    written
+      .filter(({ length }) => length > 1)
+      .flat()
+      .filter(isLetter).length < LEAST_LETTERS
+  )
+    return [];
   const writings = written.map((characters) => writingOf(ink, characters, leadFor(characters, written)));
   for (const box of groups.flat()) {
     const wall = Math.ceil(heightOf(box) * 0.1) + 3;

@@ -117,9 +117,13 @@ export function createWordReader(ocr) {
     const seconders = (word, words) =>
       words.filter((other) => isNumber(other) && digitsOf([other]) === digitsOf([word]));
     const inLatin = readings.filter(({ model }) => model === 'eng').flatMap(({ words }) => words);
+    // Cut out of its line, a digit or two may be read short. Only another number speaks against the first look.
+    const key = digitsOf(first);
+    const rivals = readings.filter((other) => other.key.length >= key.length);
+    const isUnopposed = key.length <= 2 && rivals.length > 1 && rivals.every((other) => other.key === key);
     return (agreed?.words ?? first).map((word) => {
       const latin = seconders(word, inLatin)[0]?.text;
-      return { ...word, latin, confidence: agreed || latin ? AGREED : 0 };
+      return { ...word, latin, confidence: agreed || latin || isUnopposed ? AGREED : 0 };
     });
   }
 

@@ -11,7 +11,8 @@ const PAPERS = {
     worker: { purpose: 'private' },
   },
   "a visa's zone and print": { layout: 'visa', seed: 10_062 },
-  'a dark screenshot, whose rows of noughts are no boxes': { layout: 'receiptScreenshot', seed: 10_018 },
+  'a screenshot whose rows of noughts are no boxes': { layout: 'receiptScreenshot', seed: 20_078 },
+  'a dark screenshot': { layout: 'receiptScreenshot', seed: 10_018 },
 };
 
 for (const [name, options] of Object.entries(PAPERS)) {

@@ -159,7 +159,7 @@ function tearOffPart(random, fill) {
 }
 
 const addressOf = ({ place, street, house, flat }) =>
-  [place.name, !place.name.includes(place.city) && place.city, `ул. ${street}`, `д. ${house}`, `кв. ${flat}`]
+  [place.name, !place.name.endsWith(place.city) && place.city, `ул. ${street}`, `д. ${house}`, `кв. ${flat}`]
     .filter(Boolean)
     .join(', ');
 
