@@ -117,7 +117,8 @@ test('in Tajik: a builder waits for the patent, goes home, pays from there, and 
 
   await turnTo('2028-01-20');
   await doNext('patentReissue', '2028-01-26', 'step-applied');
-  await doNext('repeatMedical', '2028-02-12');
+  await tap(page, 'deadline-step-repeatMedical', 'step-done');
+  await sees('step-last-exam', day('2028-01-20'));
   await turnTo('2028-02-10');
   await tap(page, 'next-step-open', 'step-add-new');
   await saveDocument(page, patent('10.02.2028', '1'));
