@@ -13,6 +13,8 @@ export const fromWorker = (payment) => ({
   enteredByWorker: true,
 });
 
+export const recordKindOf = ({ enteredByWorker }) => (enteredByWorker ? 'manualPayment' : 'patentPayment');
+
 /** A paid payment as one that the worker entered, under the same id. Null for any other. */
 export function asPaidElsewhere({ id, body }) {
   const { state, paidAt, patentDocumentId, patentNumber, patentIssueDate, months, receiptImageId } = body;

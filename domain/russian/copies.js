@@ -13,6 +13,7 @@ export const COPY_WORDS = {
   next: 'Следующая страница',
   close: 'Закрыть',
   receipts: 'Квитанции',
+  patentReceipt: (day) => `Квитанция об оплате патента от ${russianDay(day)}`,
   enteredByWorker: 'Сведения внёс владелец',
   payment: ({ paidOn, months }) => `Оплата от ${russianDay(paidOn)} за ${months} мес.`,
 };

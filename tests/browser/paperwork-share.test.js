@@ -1,20 +1,16 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { sampleRecord } from '../../domain/documents/__tests__/samples.js';
-import { uploadedPage } from './support/documents.js';
+import { shows, tap, uploadedPage } from './support/documents.js';
 import { openSite } from './support/index.js';
 import { HOSTILE_NAME, openPaperwork } from './support/paperwork.js';
+import { openFromMore } from './support/patentHolder.js';
+import { decodeQr } from './support/qrCode.js';
 import { addPhotos, photos, sheet } from './support/vault.js';
 
-async function decodeQr(screenshot) {
-  const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
-}
-
-test('acceptance 9: a 1-day link opens the documents with no account, until it is revoked (case 13)', async (t) => {
+test('acceptance 9: a 1-day link opens the documents with no account, until it is revoked', async (t) => {
   const site = await openSite(t);
   const passport = sampleRecord('passport');
   passport.body.fields.authority = HOSTILE_NAME;
@@ -40,7 +36,7 @@ test('acceptance 9: a 1-day link opens the documents with no account, until it i
   await page.context().setOffline(false);
   await page.getByTestId('share-create').click();
   await page.getByTestId('share-qr').waitFor();
-  const url = await decodeQr(await page.screenshot());
+  const { data: url } = await decodeQr(await page.screenshot());
   assert.equal(url, await page.getByTestId('share-url').textContent());
 
   const employer = await site.openPage({ language: null, javaScriptEnabled: false });
@@ -85,4 +81,16 @@ test('printed, each document takes one sheet with its fields, its photo and the 
   assert.equal(sheets.length, 2);
   assert.match(sheets[0], /добавил сам работник[^]*400000123[^]*Паспорт, страница 1/);
   assert.match(sheets[1], /добавил сам работник[^]*7700000425[^]*договор, страница 1/);
+});
+
+test('a passport that is only photographed can be shared', async (t) => {
+  const site = await openSite(t);
+  const worker = await site.newWorker({ profile: { status: 'patent', citizenship: 'UZB', region: '77' } });
+  const jpeg = await sheet(900, 600).jpeg().toBuffer();
+  await site.seed(worker, [await uploadedPage(site, worker, { documentId: 'passport-1', order: 1, jpeg })]);
+  const page = await openFromMore(site, worker, 'Share');
+  await tap(page, 'share-passport-1', 'share-create');
+  await shows(page, 'share-active', 'Passport');
+  await page.goto(await page.getByTestId('share-url').textContent());
+  await page.getByRole('img', { name: 'Копия: Паспорт, страница 1' }).waitFor();
 });

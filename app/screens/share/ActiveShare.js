@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { isKept } from '../../../domain/shares/index.js';
+import { latestReceipts } from '../../../domain/payments/index.js';
+import { papersToShare } from '../../../domain/shares/index.js';
 import { Card, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords } from '../../hooks/useRecords';
 import { paperTitle } from '../../components/papers/wording';
 
-export function ActiveShare({ share, onShow, onRevoke }) {
+export function ActiveShare({ share, vault, onShow, onRevoke }) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
   const [attempt, busy] = useAttempt();
-  const titles = useRecords('document')
-    .filter((document) => isKept(document) && share.documentIds.includes(document.id))
-    .map((document) => paperTitle(t, document));
+  const papers = papersToShare(vault);
+  const titles = share.documentIds.filter((id) => papers.has(id)).map((id) => paperTitle(t, papers.get(id)));
+  const receipts = latestReceipts(vault).filter(({ id }) => share.paymentIds?.includes(id));
+  if (receipts.length > 0) titles.push(t('share.receipts', { number: receipts.length }));
 
   async function revoke() {
     const question = { title: t('share.revokeTitle'), message: t('share.revokeText'), danger: true };

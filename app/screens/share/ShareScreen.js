@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currentReceipts } from '../../../domain/payments/receipts.js';
 import { SHARE_DAYS } from '../../../domain/shares/index.js';
-import { Card, ChoiceField, PillButton, Text } from '../../components/kit';
+import { Card, CheckRow, ChoiceField, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useRecords } from '../../hooks/useRecords';
 import { useShares } from '../../hooks/useShares';
+import { useSituation } from '../../hooks/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { DocumentChecklist } from '../documents/DocumentChecklist';
@@ -16,21 +19,27 @@ export function ShareScreen() {
   const shares = useShares();
   const [attempt, busy] = useAttempt();
   const [documentIds, setDocumentIds] = useState([]);
+  const [withReceipts, setWithReceipts] = useState(false);
   const [days, setDays] = useState(SHARE_DAYS[0]);
   const [shown, show] = useState(null);
+  const vault = { ...useSituation(), pages: useRecords('page') };
+  const receipts = currentReceipts(vault).flatMap(({ payment }) => payment ?? []);
+  const paymentIds = withReceipts ? receipts.map(({ id }) => id) : [];
+  const hasChoice = documentIds.length + paymentIds.length > 0;
 
   const create = () =>
     attempt(async () => {
-      show(await shares.create({ documentIds, days }));
+      show(await shares.create({ documentIds, paymentIds, days }));
       setDocumentIds([]);
+      setWithReceipts(false);
     });
 
   const footer = (
     <PillButton
       testID="share-create"
       icon="qrCode"
-      label={t(documentIds.length > 0 ? 'share.create' : 'share.chooseFirst')}
-      disabled={documentIds.length === 0}
+      label={t(hasChoice ? 'share.create' : 'share.chooseFirst')}
+      disabled={!hasChoice}
       busy={busy}
       onPress={create}
     />
@@ -43,7 +52,7 @@ export function ShareScreen() {
             {shares.active.map((share) => (
               <ActiveShare
                 key={share.id}
-                share={share}
+                {...{ share, vault }}
                 onShow={() => show(share)}
                 onRevoke={() => shares.revoke(share.id)}
               />
@@ -53,7 +62,17 @@ export function ShareScreen() {
       ) : null}
       <Section title={t('share.new')}>
         <Text tone="muted">{t('share.intro')}</Text>
-        <DocumentChecklist testID="share" value={documentIds} onChange={setDocumentIds} />
+        <DocumentChecklist testID="share" pages={vault.pages} value={documentIds} onChange={setDocumentIds} />
+        {receipts.length > 0 ? (
+          <Card>
+            <CheckRow
+              testID="share-receipts"
+              label={t('share.receipts', { number: receipts.length })}
+              value={withReceipts}
+              onChange={setWithReceipts}
+            />
+          </Card>
+        ) : null}
         <Card>
           <ChoiceField
             testID="share-days"

@@ -1,4 +1,5 @@
 import { pagesOf } from '../../../domain/pages/index.js';
+import { receiptImageIdsOf } from '../../../domain/payments/receipts.js';
 import { codedError } from '../../utils/codedError.js';
 import { askServer } from '../askServer.js';
 import { sendEdits } from '../sendEdits.js';
@@ -12,7 +13,10 @@ export async function createShare(account, request) {
   await sendEdits(account);
 
   const pages = request.documentIds.flatMap((id) => pagesOf(records.list('page'), id));
-  for (const { imageId } of pages) await images.upload(imageId);
+  // The receipt of a payment in the app is the server's own.
+  const entries = records.list('manualPayment').filter(({ id }) => request.paymentIds?.includes(id));
+  const imageIds = [...pages.map(({ imageId }) => imageId), ...entries.flatMap(receiptImageIdsOf)];
+  for (const imageId of imageIds) await images.upload(imageId);
   // Pages in the trash count too, and so do the payments that set a patent's last day.
   const statesOf = (kind, link) =>
     records
@@ -24,7 +28,8 @@ export async function createShare(account, request) {
     ...statesOf('document', 'id'),
     ...statesOf('page', 'documentId'),
     ...statesOf('manualPayment', 'patentDocumentId'),
-    ...pages.map(({ imageId }) => images.get().states.get(imageId)),
+    ...entries.map(({ id }) => records.stateOf('manualPayment', id)),
+    ...imageIds.map((imageId) => images.get().states.get(imageId)),
   ];
   if (states.includes('refused')) throw codedError('notOnServer');
 

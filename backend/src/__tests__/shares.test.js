@@ -224,3 +224,44 @@ test('a patent stops passing as paid once the worker takes a month back', async 
   await paidFor(1, 3);
   assert.match((await open(token)).text, /срок этого документа стал короче/);
 });
+
+test('a paper that is only photographed is shared for as long as it has a page', async (t) => {
+  const { share, open, push, addPage, assertGone } = await openWithPolicy(t);
+  const imageId = await addPage('passport-1');
+  const { token } = await share({ documentIds: ['passport-1'] });
+  assert.match((await open(token)).text, /Паспорт, страница 1/);
+  assert.equal((await open(`${token}/${imageId}`)).status, 200);
+
+  await push({
+    ...policy('passport-1', '', 2),
+    body: { type: 'passport', fields: {}, expiryDate: '2030-01-01' },
+  });
+  assert.doesNotMatch((await open(token)).text, /стал короче/);
+  await push(pageOf('passport-1', imageId, 3, { trashedAt: '2027-01-06T09:00:00.000Z' }));
+  for (const path of [token, `${token}/${imageId}`]) await assertGone(path);
+});
+
+test('a patent receipt is shared without the photo that it was cut from, until it is replaced', async (t) => {
+  const { share, open, push, post, upload, grant, assertGone } = await openWithPolicy(t);
+  const [receiptImageId, receiptPhotoImageId] = [randomUUID(), randomUUID()];
+  const patent = { patentDocumentId: 'patent-1', patentNumber: MARKUP, patentIssueDate: '2026-12-10' };
+  const pushPayment = (receipt, time) =>
+    push({
+      ...policy('paid', '', time),
+      kind: 'manualPayment',
+      body: { ...patent, paidOn: '2027-01-05', months: 1, amongTypedMonths: false, ...receipt },
+    });
+  const request = { documentIds: [], paymentIds: ['paid'], days: 1 };
+  assertRefused(await post('/shares', request, grant), 404, 'notFound', 'paymentIds');
+  await pushPayment({ receiptImageId, receiptPhotoImageId }, 1);
+  assertRefused(await post('/shares', request, grant), 409, 'pagesNotUploaded');
+  for (const id of [receiptImageId, receiptPhotoImageId]) await upload(grant, id, photo);
+
+  const { token } = await share(request);
+  assert.match((await open(token)).text, /оплате патента от 05\.01\.2027[^]*&lt;img src=x[^]*внёс владелец/);
+  assert.equal((await open(`${token}/${receiptImageId}`)).status, 200);
+  await assertGone(`${token}/${receiptPhotoImageId}`);
+  await pushPayment({ receiptImageId: receiptPhotoImageId }, 2);
+  for (const path of [token, `${token}/${receiptImageId}`, `${token}/${receiptPhotoImageId}`])
+    await assertGone(path);
+});

@@ -89,7 +89,7 @@ const picture = (address, label, { width, height }) =>
   html`<figure>
     <figcaption>${label}</figcaption>
     <a href="${address}"
-      ><img src="${address}" alt="Копия: ${label}" width="${width}" height="${height}"
+      ><img src="${address}" alt="Копия: ${label}" ${width && html`width="${width}" height="${height}"`}
     /></a>
   </figure>`;
 

@@ -1,44 +1,54 @@
 import { LRUCache } from 'lru-cache';
 import { dayAt } from '../../../domain/calendar/index.js';
-import { isCutShort, isKept, sharedPage } from '../../../domain/shares/index.js';
+import { receiptImageIdsOf } from '../../../domain/payments/receipts.js';
+import { isCutShort, isKept, isOnlyPictures, sharedPage } from '../../../domain/shares/index.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { ownedRecords } from '../db/ownedRecords.js';
-
-const pagesIn = (copy) => copy.pages.map((page) => ({ ...page, documentId: copy.id }));
 
 /** What a link shows now. The cost follows the size of the share, not that of its account. */
 export function createShareContents({ db, key, serverRecords, readSituation, now }) {
   const cutShortIds = new LRUCache({ max: 10_000 });
 
-  const hasDocument = async (userId, id) => isKept(await serverRecords.read(userId).get('document', id));
+  /** False once its document or payment is deleted. A paper that is only photographed has no record to delete. */
+  async function stands(userId, { id, paymentKind, isOnlyPhotographed }) {
+    const record = await serverRecords.read(userId).get(paymentKind ?? 'document', id);
+    return record ? isKept(record) : Boolean(isOnlyPhotographed);
+  }
 
   /** The page as it is now cropped and turned. Null once it is deleted, or moved to another document. */
-  async function currentPage(userId, { id, documentId }) {
-    const page = await serverRecords.read(userId).get('page', id);
-    return isKept(page) && page.documentId === documentId ? sharedPage(page) : null;
+  async function currentPage(userId, copy, shared) {
+    const records = serverRecords.read(userId);
+    if (copy.paymentKind) {
+      const payment = await records.get(copy.paymentKind, copy.id);
+      return payment && receiptImageIdsOf(payment).includes(shared.imageId) ? shared : null;
+    }
+    const page = await records.get('page', shared.id);
+    return isKept(page) && page.documentId === copy.id ? sharedPage(page) : null;
   }
 
   /** The copies less what the worker has deleted since, and less pages whose new image is still on its way. */
   async function remainingCopies({ userId, copies }) {
     const remaining = [];
     for (const copy of copies) {
-      if (!(await hasDocument(userId, copy.id))) continue;
+      if (!(await stands(userId, copy))) continue;
       const pages = [];
-      for (const shared of pagesIn(copy)) {
-        const page = await currentPage(userId, shared);
+      for (const shared of copy.pages) {
+        const page = await currentPage(userId, copy, shared);
         if (page && (await ownedImages(db, userId).sizeOf(page.imageId))) pages.push(page);
       }
-      remaining.push({ ...copy, pages });
+      if (pages.length > 0 || !isOnlyPictures(copy)) remaining.push({ ...copy, pages });
     }
     return remaining;
   }
 
   async function hasImage({ userId, copies }, imageId) {
-    const hadIt = (page) => Number(page.imageId === imageId);
-    const likeliestFirst = copies.flatMap(pagesIn).sort((a, b) => hadIt(b) - hadIt(a));
-    for (const shared of likeliestFirst) {
-      const page = await currentPage(userId, shared);
-      if (page?.imageId === imageId && (await hasDocument(userId, shared.documentId))) return true;
+    const hadIt = ({ shared }) => Number(shared.imageId === imageId);
+    const likeliestFirst = copies
+      .flatMap((copy) => copy.pages.map((shared) => ({ copy, shared })))
+      .sort((a, b) => hadIt(b) - hadIt(a));
+    for (const { copy, shared } of likeliestFirst) {
+      const page = await currentPage(userId, copy, shared);
+      if (page?.imageId === imageId && (await stands(userId, copy))) return true;
     }
     return false;
   }

@@ -1,6 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { dayAt } from '../../../domain/calendar/index.js';
-import { isActiveShare, isKept, MAX_ACTIVE_SHARES, sharedCopy } from '../../../domain/shares/index.js';
+import { latestReceipts } from '../../../domain/payments/index.js';
+import {
+  isActiveShare,
+  MAX_ACTIVE_SHARES,
+  papersToShare,
+  sharedCopy,
+  sharedReceipt,
+} from '../../../domain/shares/index.js';
 import { unlessStorageFault } from '../db/faults.js';
 import { ownedImages } from '../db/ownedImages.js';
 import { shareLinks } from '../db/shareLinks.js';
@@ -20,13 +27,20 @@ export function createShares({ db, key, serverRecords, images, readSituation, pa
   const shown = createShareContents({ db, key, serverRecords, readSituation, now });
   const instant = (time = now()) => new Date(time).toISOString();
 
-  async function copiesOf(userId, documentIds, utcOffsetMinutes) {
+  async function copiesOf(userId, { documentIds, paymentIds }, utcOffsetMinutes) {
     const situation = await readSituation(userId, utcOffsetMinutes);
     const pages = await serverRecords.read(userId).list('page');
-    const documents = documentIds.map((id) => situation.documents.find((document) => document.id === id));
-    if (!documents.every(isKept)) throw new ApiError(404, 'notFound', { field: 'documentIds' });
+    const papers = papersToShare({ ...situation, pages });
+    const documents = documentIds.map((id) => papers.get(id));
+    if (!documents.every(Boolean)) throw new ApiError(404, 'notFound', { field: 'documentIds' });
+    const withReceipt = latestReceipts(situation);
+    const payments = paymentIds.map((id) => withReceipt.find((payment) => payment.id === id));
+    if (!payments.every(Boolean)) throw new ApiError(404, 'notFound', { field: 'paymentIds' });
 
-    const copies = documents.map((document) => sharedCopy(document, pages, situation));
+    const copies = [
+      ...documents.map((document) => sharedCopy(document, pages, situation)),
+      ...payments.map(sharedReceipt),
+    ];
     const stored = new Set((await ownedImages(db, userId).list()).map(({ id }) => id));
     const isWhole = copies.every((copy) => copy.pages.every(({ imageId }) => stored.has(imageId)));
     if (!isWhole) throw new ApiError(409, 'pagesNotUploaded');
@@ -35,14 +49,16 @@ export function createShares({ db, key, serverRecords, images, readSituation, pa
 
   async function create(userId, request, origin) {
     const documentIds = [...new Set(request.documentIds)];
+    const paymentIds = [...new Set(request.paymentIds)];
     const { utcOffsetMinutes } = request;
-    const copies = await copiesOf(userId, documentIds, utcOffsetMinutes);
+    const copies = await copiesOf(userId, { documentIds, paymentIds }, utcOffsetMinutes);
     const token = newToken();
     const expiresAt = instant(now() + request.days * DAY_MS);
     const share = {
       token,
       url: `${origin}/s/${token}`,
       documentIds,
+      paymentIds,
       createdAt: instant(),
       expiresAt,
       utcOffsetMinutes,
