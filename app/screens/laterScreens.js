@@ -2,6 +2,7 @@
 export { ChangeScreen } from './changes/ChangeScreen';
 export { ChangesScreen } from './changes/ChangesScreen';
 export { ChecksScreen } from './checks/ChecksScreen';
+export { BankSlipScreen } from './payment/BankSlipScreen';
 export { PaidElsewhereScreen } from './payment/PaidElsewhereScreen';
 export { PaymentDetailsScreen } from './payment/PaymentDetailsScreen';
 export { PaymentScreen } from './payment/PaymentScreen';

@@ -1,12 +1,13 @@
 import { optional, required } from '../documents/fieldSpecs.js';
 import { DOCUMENT_SPECS } from '../documents/specs.js';
+import { OKTMO } from '../payments/records.js';
 
 const amount = (field) => field('amountMinor', 'money', 'Сумма', { textKey: 'amount' });
 
 const PAYMENT_FIELDS = {
   receipt: [required('paidOn', 'date', 'Дата платежа', { past: true }), amount(required)],
   paymentSlip: [
-    required('oktmo', 'digits', 'ОКТМО', { usual: /^(\d{8}|\d{11})$/ }),
+    required('oktmo', 'digits', 'ОКТМО', { usual: OKTMO }),
     optional('payerInn', 'digits', 'ИНН плательщика', { check: 'personalInn', textKey: 'inn' }),
     amount(optional),
   ],

@@ -1,7 +1,8 @@
 // What each receipt is, taken by itself.
 import { addDays, compareDays, isDay, yearOf } from '../calendar/index.js';
 import { MAX_PATENT_MONTHS, monthlyRate, paidThrough } from '../patent/index.js';
-import { PATENT_KBK, receiptFromPictures } from '../payments/receipts.js';
+import { receiptFromPictures } from '../payments/receipts.js';
+import { isPatentKbk } from '../payments/treasury.js';
 import { fieldsOf } from './fields.js';
 import { reviewFields } from './rows.js';
 import { suggestionsOf, valuesOf } from './sheets.js';
@@ -37,9 +38,9 @@ export const ownInnsOf = (documents, sheets) =>
   ].filter(Boolean);
 
 /** Why the money may not have gone to this worker's patent. */
-export const warningsOf = ({ kbk, payerInn }, ownInns) =>
+export const warningsOf = ({ kbk, payerInn }, { ownInns, reference }) =>
   [
-    kbk && kbk !== PATENT_KBK && 'otherKbk',
+    kbk && !isPatentKbk(kbk, reference) && 'otherKbk',
     payerInn && ownInns.length > 0 && !ownInns.includes(payerInn) && 'otherInn',
   ].filter(Boolean);
 
@@ -59,7 +60,10 @@ export function reviewReceipt(group, { documents, reference, today, ownInns }) {
   const rate = patent ? monthlyRate(reference, patent.fields.region, yearOf(paidOn)) : null;
   const divided = monthsIn(amountMinor, rate);
   const isUnpaid = sheets.some(({ reading }) => reading?.isUnpaid);
-  const warnings = [...(isUnpaid ? ['unpaid'] : []), ...(patent ? warningsOf(read, ownInns) : [])];
+  const warnings = [
+    ...(isUnpaid ? ['unpaid'] : []),
+    ...(patent ? warningsOf(read, { ownInns, reference }) : []),
+  ];
   const isForPatent = answers.isForPatent ?? warnings.length === 0;
   const payment = {
     ...receiptFromPictures(sheets),
@@ -68,6 +72,7 @@ export function reviewReceipt(group, { documents, reference, today, ownInns }) {
     months: divided ?? answers.months,
     operationId: read.operationId,
     paidTime: read.paidAt,
+    oktmo: read.oktmo,
   };
   const keptBecause =
     (!paidOn && 'noDay') || (!patent && 'noPatent') || (!isForPatent && 'notForPatent') || null;

@@ -1,12 +1,13 @@
 import { addMonths, dayAt, daysBetween, isDay } from '../calendar/index.js';
 import { addsMonths, isPaymentFor, MAX_PATENT_MONTHS, paidMonths, patentNumberOf } from '../patent/index.js';
+import { differingFields, withFields } from '../sync/fields.js';
 import { paidInAppOn } from './index.js';
 import { receiptOf } from './receipts.js';
 import { recordSchemas } from './records.js';
 
 export const TWIN_WITHIN_DAYS = 14;
-// The first advance is paid shortly before the patent is handed over. An earlier day is a slip.
-const LONGEST_ADVANCE_MONTHS = 3;
+// The first advance is paid shortly before the patent is handed over. An earlier day is a mistake.
+export const LONGEST_ADVANCE_MONTHS = 3;
 
 /** The same for a patent's first payment of a day on any phone, so that two offline ones cannot count it twice. */
 export function manualPaymentId(patent, paidOn, others = []) {
@@ -30,6 +31,20 @@ export const manualPaymentBody = (patent, { paidOn, months, amongTypedMonths, ..
   besidesAppPayment: Boolean(sameDayInApp(patent, others, paidOn)),
   ...receiptOf(receipt),
 });
+
+/**
+ * The edits that save a form's `body` under `id`. A correction was `opened` on one version of its record, and
+ * there may be a `newest` by now. A new day means a new id, and what another phone changed moves along.
+ */
+export function entryEdits({ id, body }, { opened, newest }) {
+  const kind = 'manualPayment';
+  if (!opened || opened.id === id) return [{ kind, id, body, base: opened }];
+  const corrected = differingFields(kind, opened, body);
+  return [
+    { kind, id, body: withFields(kind, newest ?? opened, body, corrected), base: null },
+    { kind, id: opened.id, body: null },
+  ];
+}
 
 /** A listed payment that the one being entered may well be: a pending one, or one made about that day. */
 export function likelyTwin(patent, others, paidOn) {

@@ -4,9 +4,6 @@ import { isPaymentFor } from '../patent/index.js';
 import { latestReceipts } from './index.js';
 import { RECEIPT_KEYS } from './records.js';
 
-/** The budget code of the fixed advance, by the Treasury's published details as of 2026-09-28. */
-export const PATENT_KBK = '18210102040011000110';
-
 /** What a payment holds of its receipt: see records.js. */
 export const receiptOf = (payment) =>
   Object.fromEntries(
@@ -52,3 +49,10 @@ export function currentReceipts({ inUse: { patent }, papers, payments }) {
     .map(({ document, startDate }) => ({ document, day: startDate ?? '' }));
   return [...paid, ...keptAsPapers].sort((a, b) => b.day.localeCompare(a.day));
 }
+
+/** The edit that takes the receipt, and all that was read from it, off a payment that the worker entered. */
+export const receiptRemoval = ({ id }) => ({
+  kind: 'manualPayment',
+  id,
+  changes: Object.fromEntries(RECEIPT_KEYS.map((key) => [key, undefined])),
+});

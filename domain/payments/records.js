@@ -19,6 +19,7 @@ const receipt = {
   amountMinor: kopecks,
   operationId: text,
   paidTime: text,
+  oktmo: text,
 };
 export const RECEIPT_KEYS = Object.keys(receipt);
 
@@ -51,4 +52,27 @@ const paymentSlip = object({
 });
 export const SLIP_KEYS = Object.keys(paymentSlip.fields);
 
-export const recordSchemas = { manualPayment, paymentSlip };
+export const OKTMO = /^(?!0+$)(\d{8}|\d{11})$/;
+/** The floor is the Tax Code's base amount, so a figure in the wrong unit is refused. */
+export const MONTHLY_KOPECKS = { min: 120_000, max: 100_000_000 };
+
+/** What the worker has told for the slips of one region, whose code is the id. */
+const slipDetails = object({
+  oktmo: string().matches(OKTMO),
+  ownRate: object({
+    year: number().required().integer(),
+    monthlyKopecks: kopecks.required().min(MONTHLY_KOPECKS.min).max(MONTHLY_KOPECKS.max),
+  }).default(undefined),
+  // See `noteOfSlip`.
+  lastSlip: object({
+    patentDocumentId: manualPayment.fields.patentDocumentId,
+    monthsPaid: manualPayment.fields.months,
+    months: manualPayment.fields.months,
+    amountMinor: kopecks.required(),
+    madeOn: day,
+  })
+    .nullable()
+    .default(undefined),
+});
+
+export const recordSchemas = { manualPayment, paymentSlip, slipDetails };

@@ -19,6 +19,7 @@ const RULES = {
   page: { together: { image: PICTURE_KEYS }, computed: ['order'] },
   manualPayment: { together: { receipt: RECEIPT_KEYS } },
   paymentSlip: { together: { slip: SLIP_KEYS }, computed: ['slip'] },
+  slipDetails: { computed: ['lastSlip'] },
   photo: { together: { image: ['imageId', 'background'] } },
   step: {
     together: { state: ['state', 'doneAt', 'doneOn', 'isDayGiven'] },

@@ -68,6 +68,7 @@ test('every kind of record that a device writes comes back from an export, with 
     ['lostVersion', 'lost', { recordKind: 'examPlan', recordId: 'plan', body: {}, lostAt: finishedAt }],
     ['event', 'moved', { type: 'moved', day: '2027-01-05' }],
     ['paymentSlip', 'slip', { oktmo: '45000000', scannedOn: '2027-01-05' }],
+    ['slipDetails', '77', { oktmo: '45000000', ownRate: { year: 2027, monthlyKopecks: 1_100_000 } }],
     ['examPlan', 'plan', { examDate: '2027-02-01' }],
     ['examProgress', 'item', { flagged: true }],
     ['examAttempt', 'round', { mode: 'practice', score: 1, total: 2, startedAt: finishedAt, finishedAt }],

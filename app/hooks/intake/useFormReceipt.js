@@ -32,9 +32,11 @@ export function useFormReceipt(entry) {
   return {
     ...{ sheets, storing, refusals, read, images },
     target: { type: PAYMENT_FORM, id: targetId },
+    isSlip: pictures.some(({ reading }) => reading?.type === 'paymentSlip'),
     isOpening: Boolean(storing) || pictures.length < sheets.length,
     /** What the payment keeps. The sum and the number that were read go along once the form bears them out. */
-    keptWith: (values) => (agreesWith(values) ? receiptOf(read.payment) : images),
+    keptWith: (values) =>
+      agreesWith(values) ? receiptOf(read.payment) : { oktmo: read?.payment.oktmo, ...images },
     drop: () => dropSheets(store, targetId),
   };
 }

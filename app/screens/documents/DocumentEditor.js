@@ -21,7 +21,7 @@ import { ReceiptAsPayment } from './ReceiptAsPayment';
 import { Suggestions } from './Suggestions';
 import { useDocumentForm } from './useDocumentForm';
 import { useFieldStates } from './useFieldStates';
-import { useLeaving } from './useLeaving';
+import { useLeaving } from '../../hooks/useLeaving';
 import { useRenewalPages } from './useRenewalPages';
 import { useSheetSections } from './useSheetSections';
 

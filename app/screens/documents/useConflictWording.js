@@ -41,6 +41,14 @@ const wordingOf = (t, format, { recordId }, paper, describePaper) => ({
     name: t('payment.details.title'),
     labelKeys: ['payment.elsewhere', 'payment', 'conflicts.fields'],
   },
+  slipDetails: {
+    name: t('payment.slip.title'),
+    labelKeys: ['documents.fields'],
+    texts: {
+      ownRate: ({ year, monthlyKopecks }) =>
+        t('payment.ownRate', { year, amount: format.money(monthlyKopecks) }),
+    },
+  },
   formDraft: { name: t('forms.answers'), labelKeys: ['forms.questions', 'documents.fields'] },
   cv: { name: t('cv.title'), labelKeys: ['cv.headings', 'forms.questions'] },
   photo: { name: t('photo.title') },

@@ -7,7 +7,7 @@ import { Figure } from './Figure';
 import { PayByLine } from '../../components/situation/PayByLine';
 
 /** The paid-through day with the sum behind it, so that a month counted twice can be seen. */
-export function CoverCard({ patent, cover, facts: { payments } }) {
+export function CoverCard({ patent, cover, situation: { payments } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();

@@ -2,18 +2,26 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addsMonths, MAX_PATENT_MONTHS, paidMonths, paidThrough } from '../../../domain/patent/index.js';
-import { likelyTwin, manualPaymentBody, manualPaymentId } from '../../../domain/payments/elsewhere.js';
+import {
+  entryEdits,
+  likelyTwin,
+  manualPaymentBody,
+  manualPaymentId,
+} from '../../../domain/payments/elsewhere.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
+import { slipAwaitingReceipt } from '../../../domain/payments/slip.js';
 import { Card, ChoiceField, DateField, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useFormReceipt } from '../../hooks/intake/useFormReceipt';
+import { useSlipDetails } from '../../hooks/payment/useSlipDetails';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useFacts } from '../../hooks/useFacts';
+import { useSituation } from '../../hooks/useSituation';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Page } from '../../templates/Page';
+import { FormFault } from './FormFault';
 import { MonthsField } from './MonthsField';
 import { ReceiptField } from './ReceiptField';
 import { useEntryForm } from './useEntryForm';
@@ -26,7 +34,7 @@ function useField(control, name) {
   return { value: field.value, onChange: field.onChange, error };
 }
 
-function EntryForm({ patent, entry, facts: { payments, today } }) {
+function EntryForm({ patent, entry, slip, situation: { payments, today } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -34,11 +42,13 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
   const [attempt, busy] = useAttempt();
   const others = payments.filter(({ id }) => id !== entry?.id);
   const { typed, total } = paidMonths(patent, others);
-  const [opened] = useState(useRecord('manualPayment', entry?.id));
-  const receipt = useFormReceipt(entry);
+  const newest = useRecord('manualPayment', entry?.id);
+  const [opened] = useState(newest);
+  const receipt = useFormReceipt(opened);
   const { control, handleSubmit, formState, close, isRestored } = useEntryForm({
     patent,
-    entry,
+    entry: opened,
+    slip,
     others,
     today,
     hasNewReceipt: receipt.sheets.length > 0,
@@ -60,18 +70,22 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
     });
   }
 
+  // A slip fills in the whole form, so one stray tap would otherwise show its months as paid.
+  const isBorneOut = () =>
+    !slip ||
+    (receipt.read && !receipt.isSlip && receipt.read.warnings.length === 0) ||
+    confirm({
+      title: t('payment.slip.noReceiptTitle'),
+      message: t('payment.slip.noReceiptText'),
+      confirmLabel: t('payment.slip.noReceiptConfirm'),
+      danger: true,
+    });
+
   const save = handleSubmit(async (values) => {
-    if (!(await isAnother(values))) return;
+    if (!(await isBorneOut()) || !(await isAnother(values))) return;
     const id = manualPaymentId(patent, values.paidOn, others);
-    const edits = [
-      {
-        kind: 'manualPayment',
-        id,
-        base: entry?.id === id ? opened : null,
-        body: manualPaymentBody(patent, { ...values, ...receipt.keptWith(values) }, others),
-      },
-    ];
-    if (entry && entry.id !== id) edits.push({ kind: 'manualPayment', id: entry.id, body: null });
+    const body = manualPaymentBody(patent, { ...values, ...receipt.keptWith(values) }, others);
+    const edits = entryEdits({ id, body }, { opened, newest });
     if (await attempt(() => writer.saveAll(edits), t('payment.elsewhere.saved'))) close();
   });
 
@@ -91,13 +105,14 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
       hint: t('payment.elsewhere.isTypedHint', { day: dayAfter(total) }),
     },
   ];
+  const receiptCard = (
+    <Card>
+      <ReceiptField receipt={receipt} day={dayField} months={monthsField} />
+    </Card>
+  );
   const footer = (
     <>
-      {Object.keys(formState.errors).length > 0 ? (
-        <Text role="alert" variant="caption" tone="danger" textAlign="center">
-          {t('common.errors.invalidField')}
-        </Text>
-      ) : null}
+      {Object.keys(formState.errors).length > 0 ? <FormFault /> : null}
       <PillButton
         testID="elsewhere-save"
         label={t('common.save')}
@@ -111,6 +126,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
       {isRestored ? (
         <Notice testID="elsewhere-draft" tone="warning" text={t('documents.edit.draftRestored')} />
       ) : null}
+      {slip ? receiptCard : null}
       <Card gap="$md">
         <DateField testID="elsewhere-paidOn" label={t('payment.elsewhere.paidOn')} {...dayField} />
         <MonthsField max={MAX_PATENT_MONTHS} {...monthsField} />
@@ -121,9 +137,7 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
           {...useField(control, 'amongTypedMonths')}
         />
       </Card>
-      <Card>
-        <ReceiptField receipt={receipt} day={dayField} months={monthsField} />
-      </Card>
+      {slip ? null : receiptCard}
       <Text variant="caption" tone="muted">
         {t('payment.outcomes.entered')}
       </Text>
@@ -135,10 +149,14 @@ function EntryForm({ patent, entry, facts: { payments, today } }) {
 export function PaidElsewhereScreen({ route }) {
   const { t } = useTranslation();
   const go = useGo();
-  const facts = useFacts();
-  const { patent, cover } = payablePatent(facts);
-  const entry = facts.payments.find(({ id, enteredByWorker }) => enteredByWorker && id === route.params?.id);
-  if (cover) return <EntryForm {...{ patent, entry, facts }} />;
+  const situation = useSituation();
+  const { patent, cover } = payablePatent(situation);
+  const entry = situation.payments.find(
+    ({ id, enteredByWorker }) => enteredByWorker && id === route.params?.id,
+  );
+  const awaited = slipAwaitingReceipt(situation, useSlipDetails());
+  const [slip] = useState(route.params?.isForSlip ? awaited : null);
+  if (cover) return <EntryForm {...{ patent, entry, slip, situation }} />;
   return (
     <Page>
       <EmptyState icon="briefcase" text={t('common.errors.patentIncomplete')}>

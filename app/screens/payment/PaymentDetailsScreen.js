@@ -4,7 +4,7 @@ import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useFacts } from '../../hooks/useFacts';
+import { useSituation } from '../../hooks/useSituation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useServerAction } from '../../hooks/useServerAction';
@@ -13,6 +13,7 @@ import { StandInChoice } from '../demo/StandInChoice';
 import { Figure } from './Figure';
 import { useGatewayPage } from './gatewayPage';
 import { LatePaymentNotice } from './LatePaymentNotice';
+import { ReceiptActions } from './ReceiptActions';
 import { ReceiptImage } from './ReceiptImage';
 import { dateOf, STATE_TONES, stateOf, summaryOf, uncountedText } from './wording';
 
@@ -91,8 +92,8 @@ function Particulars({ payment, patent, cover }) {
 /** One payment: where it waits for its answer, its result, and its receipt. */
 export function PaymentDetailsScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const facts = useFacts();
-  const payment = facts.payments.find(({ id }) => id === route.params?.id);
+  const situation = useSituation();
+  const payment = situation.payments.find(({ id }) => id === route.params?.id);
   const { open, page } = useGatewayPage(payment?.paymentUrl, route.params?.openPage);
   const back = (label) => (
     <PillButton testID="payment-back" label={label} onPress={() => navigation.popTo('Payment')} />
@@ -108,7 +109,7 @@ export function PaymentDetailsScreen({ route, navigation }) {
     );
   }
 
-  const { patent, cover } = payablePatent(facts);
+  const { patent, cover } = payablePatent(situation);
   const state = stateOf(payment);
   const footers = {
     pending: <PendingActions id={payment.id} onOpenPage={open} />,
@@ -123,9 +124,14 @@ export function PaymentDetailsScreen({ route, navigation }) {
         </Text>
         <Text>{t(`payment.outcomes.${state}`)}</Text>
       </Card>
-      {payment.state === 'paid' ? <LatePaymentNotice facts={facts} /> : null}
+      {payment.state === 'paid' ? <LatePaymentNotice facts={situation} /> : null}
       <Particulars {...{ payment, patent, cover }} />
-      {payment.receiptImageId ? <ReceiptImage receipt={payment} height={340} /> : null}
+      {payment.receiptImageId ? (
+        <>
+          <ReceiptImage receipt={payment} height={340} />
+          <ReceiptActions payment={payment} />
+        </>
+      ) : null}
       {state === 'paid' && !payment.receiptImageId ? (
         <Notice text={t('payment.details.noReceiptYet')} />
       ) : null}

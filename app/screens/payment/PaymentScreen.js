@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { newestFirst } from '../../../domain/payments/index.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, EmptyState, Notice, PillButton, Text } from '../../components/kit';
-import { useFacts } from '../../hooks/useFacts';
+import { useSituation } from '../../hooks/useSituation';
 import { useGo } from '../../hooks/useGo';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
@@ -11,8 +11,9 @@ import { LapseNotice } from '../path/LapseNotice';
 import { Section } from '../path/Section';
 import { CoverCard } from './CoverCard';
 import { LatePaymentNotice } from './LatePaymentNotice';
-import { PayHere } from './PayHere';
+import { PayCard } from './PayCard';
 import { PaymentRow } from './PaymentRow';
+import { ReceiptRequest } from './ReceiptRequest';
 import { stateOf } from './wording';
 
 /** A payment whose page never opened cannot have taken money, so it is not listed. */
@@ -41,11 +42,12 @@ function Unsettled({ payment }) {
 export function PaymentScreen() {
   const { t } = useTranslation();
   const go = useGo();
-  const facts = useFacts();
-  const { patent, cover, obstacle } = payablePatent(facts);
-  const payments = newestFirst(facts.payments.filter(wasStarted));
+  const situation = useSituation();
+  const { patent, cover, obstacle } = payablePatent(situation);
+  const payments = newestFirst(situation.payments.filter(wasStarted));
   const pending = payments.find(({ state }) => state === 'pending');
   const unsettled = pending ?? (payments[0]?.unanswered ? payments[0] : null);
+  const firstMonths = ['failed', 'cancelled'].includes(payments[0]?.state) ? payments[0].months : 1;
   const footer = cover && (
     <PillButton
       testID="payment-elsewhere"
@@ -58,7 +60,8 @@ export function PaymentScreen() {
 
   return (
     <Page testID="payment-screen" footer={footer}>
-      <LatePaymentNotice facts={facts} />
+      <LatePaymentNotice facts={situation} />
+      <ReceiptRequest situation={situation} />
       {obstacle === 'patentIncomplete' ? (
         <EmptyState icon="briefcase" text={t('common.errors.patentIncomplete')}>
           <PillButton
@@ -68,14 +71,14 @@ export function PaymentScreen() {
           />
         </EmptyState>
       ) : (
-        <CoverCard {...{ patent, cover, facts }} />
+        <CoverCard {...{ patent, cover, situation }} />
       )}
       {cover?.standing === 'lapsed' ? <LapseNotice mayBePaid={cover.mayBePaid} /> : null}
       {unsettled ? <Unsettled payment={unsettled} /> : null}
       {obstacle === 'patentFullyPaid' ? (
         <Notice testID="payment-full" text={t('common.errors.patentFullyPaid')} />
       ) : null}
-      {obstacle || pending ? null : <PayHere {...{ patent, cover, facts }} />}
+      {obstacle || pending ? null : <PayCard key={cover.monthsPaid} {...{ situation, firstMonths }} />}
       <Deferred>
         <Section title={t('payment.list')}>
           <Card>

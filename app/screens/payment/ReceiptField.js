@@ -33,7 +33,7 @@ function ReadValues({ payment, day, months }) {
 
 /** `receipt` is from useFormReceipt. */
 export function ReceiptField({
-  receipt: { target, sheets, storing, refusals, read, images, drop },
+  receipt: { target, sheets, storing, refusals, read, images, isSlip, drop },
   ...fields
 }) {
   const { t } = useTranslation();
@@ -46,6 +46,7 @@ export function ReceiptField({
       {sheets.some(({ isBlurred }) => isBlurred) ? (
         <Notice tone="warning" title={t('pages.blurred')} text={t('pages.blurredAdvice')} />
       ) : null}
+      {isSlip ? <Notice testID="receipt-isSlip" tone="warning" text={t('payment.slip.notAPayment')} /> : null}
       {read ? (
         <>
           <ReceiptWarnings {...read} />

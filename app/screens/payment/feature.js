@@ -12,6 +12,7 @@ export default {
   routes: [
     route('Payment', 'payment', 'payment.title'),
     route('PaymentDetails', 'payment/details', 'payment.details.title'),
+    route('BankSlip', 'payment/slip', 'payment.slip.title'),
     route('PaidElsewhere', 'payment/elsewhere', 'payment.elsewhere.title'),
   ],
   Companion: PaymentCompanion,

@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
+import { bankAppAddresses, isCertificateError } from '../../../domain/payments/gatewayLinks.js';
 import { Notice, PillButton, Stack } from '../../components/kit';
 import { apiUrl } from '../../config/apiUrl';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useHandOver } from '../../hooks/useHandOver';
 import { AboveKeyboard } from '../../templates/AboveKeyboard';
+import { codedError } from '../../utils/codedError';
 
 const WEB_ADDRESS = /^(https?|about|data|blob):/i;
-const INSIDE_THE_PHONE = /^(file|content|javascript):/i;
+
+async function openFirst([address, ...others]) {
+  if (!address) throw codedError('bankAppNotOpened');
+  return Linking.openURL(address).catch(() => openFirst(others));
+}
 
 /** A phone needs nothing ahead of time: `params` make the payment's own screen open the page. */
 export const reservePage = () => ({ params: { openPage: true }, show() {}, abandon() {} });
@@ -23,17 +29,30 @@ function GatewayPage({ url, onClose }) {
   // The system may kill the page while the worker fetches a code from their bank's app. It then stays blank.
   const [loads, setLoads] = useState(0);
   const reload = () => setLoads(loads + 1);
+  // Android reports a frame's or a redirect's certificate apart from the page's own.
+  const [isPartUntrusted, setPartUntrusted] = useState(false);
+  const uri = url.startsWith('/') ? apiUrl() + url : url;
 
   // The web view's own way first asks `canOpenURL`, which says no to any app that the manifest doesn't list.
   function staysInPage({ url: target }) {
     if (WEB_ADDRESS.test(target)) return true;
-    if (!INSIDE_THE_PHONE.test(target)) attempt(() => handOver(() => Linking.openURL(target)));
+    attempt(() => handOver(() => openFirst(bankAppAddresses(target))));
     return false;
   }
 
-  const failure = () => (
+  const browserOffer = (reason) => (
+    <Notice testID={`payment-${reason}`} tone="warning" text={t(`payment.${reason}`)}>
+      <PillButton
+        testID="payment-page-browser"
+        variant="outline"
+        label={t('payment.openInBrowser')}
+        onPress={() => attempt(() => handOver(() => Linking.openURL(uri)))}
+      />
+    </Notice>
+  );
+  const failure = (_, code, description) => (
     <Stack position="absolute" inset={0} padding="$md" backgroundColor="$page">
-      <Notice tone="warning" text={t('payment.pageFailed')} />
+      {browserOffer(isCertificateError(code, description) ? 'pageUntrusted' : 'pageFailed')}
     </Stack>
   );
   return (
@@ -49,9 +68,11 @@ function GatewayPage({ url, onClose }) {
         onShouldStartLoadWithRequest={staysInPage}
         onRenderProcessGone={reload}
         onContentProcessDidTerminate={reload}
-        source={{ uri: url.startsWith('/') ? apiUrl() + url : url }}
+        onLoadSubResourceError={() => setPartUntrusted(true)}
+        source={{ uri }}
       />
       <Stack backgroundColor="$card" padding="$sm" paddingBottom={insets.bottom + 8}>
+        {isPartUntrusted ? browserOffer('pageUntrusted') : null}
         <PillButton testID="payment-page-close" variant="ghost" label={t('common.close')} onPress={onClose} />
       </Stack>
     </AboveKeyboard>

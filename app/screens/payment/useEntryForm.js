@@ -3,12 +3,16 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { elsewhereSchema } from '../../../domain/payments/elsewhere.js';
 import { useDrafts } from '../../hooks/useDrafts';
-import { useLeaving } from '../documents/useLeaving';
+import { useLeaving } from '../../hooks/useLeaving';
 
-/** The form for a new payment or for the `entry` being corrected. */
-export function useEntryForm({ patent, entry, others, today, hasNewReceipt }) {
-  // Whether it adds months has no default: a guess could show a later day than the legal one.
-  const { paidOn = today, months = 1, amongTypedMonths = null } = entry ?? {};
+/** The form for a new payment, which may be that of a `slip`, or for the `entry` being corrected. */
+export function useEntryForm({ patent, entry, slip, others, today, hasNewReceipt }) {
+  // Only a slip tells whether it adds months: a guess could show a later day than the legal one.
+  const {
+    paidOn = today,
+    months = 1,
+    amongTypedMonths = null,
+  } = entry ?? (slip ? { months: slip.months, amongTypedMonths: false } : {});
   const { control, handleSubmit, formState, setValue, subscribe } = useForm({
     resolver: yupResolver(elsewhereSchema({ patent, others, today })),
     defaultValues: { paidOn, months, amongTypedMonths },

@@ -7,7 +7,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useScanSaving } from '../../hooks/useScanSaving';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { useLeaving } from '../documents/useLeaving';
+import { useLeaving } from '../../hooks/useLeaving';
 import { useValueText } from '../../hooks/useValueText';
 import { fieldList } from '../../components/papers/wording';
 import { Cautions } from './Cautions';

@@ -153,6 +153,21 @@ export const VISITS = {
   PathStep: plain('/path/medical', 'step-details'),
   More: plain('/more', 'row-Settings'),
   Payment: plain('/payment', 'payment-confirm'),
+  async BankSlip({ page, open, tap, see, fill, check }) {
+    await open('/payment/slip', /^slip-(form|screen)$/);
+    if (await visible(page, 'slip-correct').count()) await tap('slip-correct');
+    await check('slip-form');
+    const answers = {
+      'slip-oktmo': '45000000',
+      'slip-monthlySum': '11000',
+      'gap-inn-number': '500100732259',
+    };
+    for (const [testId, text] of Object.entries(answers))
+      if (await visible(page, testId).count()) await fill(testId, text);
+    await tap('slip-save', 'slip-details');
+    await see('slip-copy-Sum');
+    await check('slip');
+  },
   async 'PaidElsewhere PaymentDetails'({ open, tap, see, check }) {
     await open('/payment', 'payment-elsewhere');
     await tap('payment-elsewhere', 'elsewhere-typed-false');

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { sharedPdfs } from '../../../testing/printingMock';
 import { renderApp } from '../../../testing/renderApp';
 import { serverWriting } from '../../../testing/serverWriting';
 
@@ -79,7 +80,9 @@ test("no amount is offered from the server's copy while this phone's patent has 
     request.url === '/sync' ? Promise.reject(new Error('lost')) : server.adapter(request);
   await renderApp({ profile, records, adapter, now: '2027-02-20T12:00:00' });
   await press('quick-pay');
-  expect(await screen.findByTestId('payment-unavailable')).toHaveTextContent(/Paying needs a network/);
+  expect(await screen.findByTestId('payment-unavailable')).toHaveTextContent(
+    /Paying in the app needs a network/,
+  );
   expect(screen.queryByTestId('payment-confirm')).toBeNull();
 });
 
@@ -107,14 +110,14 @@ test('recording a payment next to one made in the app asks whether it is the sam
 test('offline, paying in the app says that it needs a network', async () => {
   await renderApp({ profile, records, now: '2027-02-20T12:00:00' });
   await press('quick-pay');
-  expect(await screen.findByText(/^Paying needs a network/)).toBeTruthy();
+  expect(await screen.findByText(/^Paying in the app needs a network/)).toBeTruthy();
 });
 
 test('after a lapse nothing is offered, and a late payment is kept but extends nothing', async () => {
   await renderApp({ profile, records, now: '2027-03-05T12:00:00' });
   await press('quick-pay');
   await screen.findByTestId('step-lapsed');
-  expect(screen.queryByText('Pay in the app')).toBeNull();
+  expect(screen.queryByTestId('payment-ways')).toBeNull();
   await press('payment-elsewhere');
   await press('elsewhere-typed-false');
   await press('elsewhere-save');
@@ -171,4 +174,85 @@ test('a payment shows from its reply when the signal drops straight after Pay', 
   await renderApp({ profile, records, adapter, now: '2027-02-20T12:00:00' });
   for (const testId of ['quick-pay', 'payment-confirm', 'payment-page-close']) await press(testId);
   expect(await screen.findByTestId('payment-pending')).toBeOnTheScreen();
+});
+
+async function openPaymentPage(routes) {
+  const choices = [choice, { months: 2, amountMinor: 2_000_000, coversUntil: '2027-04-29' }];
+  const server = serverWriting({
+    '/payments/offer': () => ({ ...offer, choices }),
+    '/payments': (terms) => server.write('patentPayment', { ...pending, ...terms }),
+    ...routes?.(() => server),
+  });
+  await renderApp({ profile, records, adapter: server.adapter, now: '2027-02-20T12:00:00' });
+  await press('quick-pay');
+  await screen.findByTestId('payment-confirm');
+  for (const testId of ['months-more', 'payment-confirm']) await press(testId);
+}
+
+test('"Try again" keeps the months of the failed payment', async () => {
+  await openPaymentPage((server) => ({
+    '/payments/one': () =>
+      server().write('patentPayment', { ...paid, state: 'failed', paidAt: null, months: 2 }),
+  }));
+  await screen.findByTestId('payment-failed');
+  await press('payment-back');
+  expect(await screen.findByTestId('payment-confirm')).toHaveTextContent(/20\s000/);
+});
+
+test("an intent link opens the bank's app or else its page, and an untrusted page is offered to the browser", async () => {
+  await openPaymentPage();
+  const { props } = await screen.findByTestId('payment-page');
+  const openURL = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue();
+  openURL.mockRejectedValueOnce(new Error('No activity found'));
+  const url =
+    'intent://pay/1#Intent;scheme=bankapp;S.browser_fallback_url=https%3A%2F%2Fbank.example%2F1;end';
+  await act(async () => expect(props.onShouldStartLoadWithRequest({ url })).toBe(false));
+  expect(openURL.mock.calls).toEqual([['bankapp://pay/1'], ['https://bank.example/1']]);
+
+  const reasonFor = (...error) => props.renderError(...error).props.children.props.testID;
+  expect(reasonFor(undefined, 3, 'SSL error: The certificate authority is not trusted')).toBe(
+    'payment-pageUntrusted',
+  );
+  expect(reasonFor('NSURLErrorDomain', -1202, 'Сертификат недействителен')).toBe('payment-pageUntrusted');
+  expect(reasonFor(undefined, -2, 'net::ERR_NAME_NOT_RESOLVED')).toBe('payment-pageFailed');
+  fireEvent(screen.getByTestId('payment-page'), 'loadSubResourceError');
+  await press('payment-page-browser');
+  expect(openURL).toHaveBeenLastCalledWith(pending.paymentUrl);
+});
+
+test("a scanned slip lends its OKTMO and INN but never its account or its sum, and the PDF has the Treasury's", async () => {
+  const account = '40817810000000000001';
+  const scanned = {
+    oktmo: '45000000',
+    payerInn: '500100732259',
+    amountMinor: 1_000_000,
+    scannedOn: '2027-02-01',
+  };
+  const papers = [
+    { kind: 'paymentSlip', id: 'slip', body: { ...scanned, payee: { PersonalAcc: account } } },
+    {
+      kind: 'document',
+      id: 'passport-1',
+      body: { type: 'passport', fields: { surnameCyrillic: 'МИСОЛОВ' } },
+    },
+  ];
+  await renderApp({ profile, records: [...records, ...papers], now: '2027-02-20T12:00:00' });
+  for (const testId of ['quick-pay', 'payment-slip']) await press(testId);
+  expect(await screen.findByTestId('slip-oktmo')).toHaveDisplayValue('45000000');
+  expect(screen.getByTestId('slip-monthlySum')).toHaveDisplayValue('');
+  fireEvent.changeText(screen.getByTestId('slip-monthlySum'), '11000');
+  await press('slip-save');
+  await screen.findByTestId('slip-screen');
+  expect(screen.getByTestId('slip-otherPayee')).toBeOnTheScreen();
+
+  await press('slip-pdf');
+  if (Platform.OS === 'android') await press('confirm-app');
+  await waitFor(() => expect(sharedPdfs).toHaveLength(1));
+  expect(sharedPdfs[0].html).toMatch(/<svg[^]*03100643000000018500[^]*45000000[^]*500100732259/);
+  expect(sharedPdfs[0].html).not.toContain(account);
+
+  await press('header-back');
+  await press('receipt-request-unpaid');
+  await waitFor(() => expect(screen.queryByTestId('receipt-request')).toBeNull());
+  expect(screen.getByTestId('months-total')).toHaveTextContent('1 of 12');
 });

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from './useConfirm';
 
 /** Keeps the draft in step with the form, and lets nothing throw it away without a question. */
 export function useLeaving({ isDirty, onDraft, onDiscard }) {

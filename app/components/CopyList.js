@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePassText } from '../hooks/usePassText';
+import { russianBeside } from '../i18n/russianBeside';
+import { IconButton, Row, Stack, Text } from './kit';
+
+/** `rows` of `{name, label, labelRu, text}` to copy into a Russian form. `attempt` is from useAttempt. */
+export function CopyList({ rows, attempt, testID }) {
+  const { t, i18n } = useTranslation();
+  const { passText, isCopied } = usePassText();
+  const [copied, setCopied] = useState(null);
+
+  async function copy(name, text) {
+    if ((await attempt(() => passText(text))) && isCopied) setCopied(name);
+  }
+
+  return rows.map(({ name, label, labelRu, text }) => {
+    const captionRu = russianBeside(i18n, labelRu);
+    return (
+      <Row key={name}>
+        <Stack flex={1}>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+          {captionRu ? (
+            <Text variant="caption" tone="muted" lang="ru">
+              {captionRu}
+            </Text>
+          ) : null}
+          <Text variant="large" userSelect="text">
+            {text}
+          </Text>
+        </Stack>
+        <IconButton
+          testID={`${testID}-copy-${name}`}
+          icon={copied === name ? 'check' : 'copy'}
+          label={t('checks.copy', { value: label })}
+          onPress={() => copy(name, text)}
+        />
+      </Row>
+    );
+  });
+}
