@@ -70,6 +70,12 @@ export function prepareCheck(kind, situation) {
   return { query, missing };
 }
 
+/** What any of these checks lacks, each value once. */
+export function missingValues(kinds, situation) {
+  const missing = kinds.flatMap((kind) => prepareCheck(kind, situation).missing);
+  return Object.keys(SOURCES).flatMap((wanted) => missing.find(({ name }) => name === wanted) ?? []);
+}
+
 function valueSchema(name) {
   return (SOURCES[name].isDate ? daySchema : string())
     .max(MAX_TEXT_LENGTH, 'tooLong')

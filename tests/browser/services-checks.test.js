@@ -25,11 +25,12 @@ test('acceptance 10: checks in the demo', async (t) => {
     assert.equal(await page.getByTestId('check-run-snils').count(), 0);
   });
 
-  await t.test('a prompt leads to the missing field, and "found" is worded for its check', async () => {
-    await card('controlledPersons').getByText("Still needed: Passport's date of issue.").waitFor();
-    await card('controlledPersons').getByTestId('check-fill-passport').click();
-    await page.getByTestId('field-issueDate').fill('01.09.2023');
-    await page.getByTestId('document-save').click();
+  await t.test('a missing value is typed in place, and "found" is worded for its check', async () => {
+    await page.getByTestId('gap-passport-issueDate').fill('01.09.1990');
+    await page.getByTestId('checks-save').click();
+    await page.getByText('This is before the date of birth.').waitFor();
+    await page.getByTestId('gap-passport-issueDate').fill('01.09.2023');
+    await page.getByTestId('checks-save').click();
     await check('controlledPersons', 'found');
     await card('controlledPersons').getByText('You are on the register').waitFor();
     await check('inn', 'found');

@@ -7,12 +7,11 @@ import { useRecords } from '../../hooks/useRecords';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServerTime } from '../../hooks/useServerTime';
 import { CheckResults } from './CheckResults';
-import { MissingValues } from './MissingValues';
 import { OfficialPage } from './OfficialPage';
 
 const MINUTE_MS = 60_000;
 
-export function CheckCard({ kind, facts, hasGateway, onAsked }) {
+export function CheckCard({ kind, situation, hasGateway, onAsked }) {
   const { t } = useTranslation();
   const post = useServerAction('checkResult');
   const [attempt, busy] = useAttempt();
@@ -21,7 +20,7 @@ export function CheckCard({ kind, facts, hasGateway, onAsked }) {
   const [answered, setAnswered] = useState(null);
   const [isPageShown, showPage] = useState(false);
 
-  const { query, missing } = prepareCheck(kind, facts);
+  const { query, missing } = prepareCheck(kind, situation);
   const results = resultsOf(
     [...stored.filter(({ id }) => id !== answered?.id), ...(answered ? [answered] : [])],
     kind,
@@ -41,7 +40,7 @@ export function CheckCard({ kind, facts, hasGateway, onAsked }) {
       <Text variant="subheading">{t(`checks.kinds.${kind}`)}</Text>
       <Text tone="muted">{t(`checks.about.${kind}`)}</Text>
       {busy ? null : <CheckResults {...{ results, current, query }} />}
-      <MissingValues missing={missing} />
+      {hasGateway && missing.length > 0 ? <Text variant="caption">{t('checks.needsDetails')}</Text> : null}
       {hasGateway && mustWait ? (
         <Text variant="label">{t('checks.wait', { minutes: Math.ceil(waitMs / MINUTE_MS) })}</Text>
       ) : null}
@@ -54,7 +53,7 @@ export function CheckCard({ kind, facts, hasGateway, onAsked }) {
         label={t('checks.official')}
         onPress={() => showPage(true)}
       />
-      {isPageShown ? <OfficialPage {...{ kind, query }} onClose={() => showPage(false)} /> : null}
+      {isPageShown ? <OfficialPage {...{ kind, query, missing }} onClose={() => showPage(false)} /> : null}
     </Card>
   );
 }

@@ -1,25 +1,59 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, PillButton } from '../../components/kit';
+import { Card, PillButton, Text } from '../../components/kit';
+import { useGaps } from '../../hooks/useGaps';
 import { useGo } from '../../hooks/useGo';
+import { useLeaving } from '../../hooks/useLeaving';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { russianBeside } from '../../i18n/russianBeside';
+import { GapFields } from '../../templates/GapFields';
 
-/** One prompt for each document that lacks something, with the way to its first empty field. */
-export function MissingValues({ missing }) {
-  const { t } = useTranslation();
+/** Asks for all that the checks lack: a saved paper's empty fields here, and a whole paper in its editor. */
+export function MissingValues({ missing, situation: { inUse } }) {
+  const { t, i18n } = useTranslation();
   const go = useGo();
-  return [...new Set(missing.map(({ type }) => type))].map((type) => {
-    const gaps = missing.filter((gap) => gap.type === type);
-    const values = gaps.map(({ name }) => t(`checks.values.${name}`)).join(', ');
-    const route = type === 'profile' ? ['Settings'] : ['DocumentEdit', { type, focus: gaps[0].field }];
-    return (
-      <Notice key={type} tone="warning" text={t('checks.missing', { values })}>
+  const [saveEdits, busy] = useSaveEdits();
+  const [isChecked, setChecked] = useState(false);
+  const gaps = useGaps(missing.filter(({ type }) => inUse[type]));
+  useLeaving({ isDirty: gaps.isDirty });
+  if (missing.length === 0) return null;
+
+  const absentTypes = [...new Set(missing.map(({ type }) => type))].filter((type) => !inUse[type]);
+  const wordingOf = ({ name, type, spec }) => ({
+    label: t(`checks.values.${name}`),
+    hint: [t(`documents.types.${type}`), russianBeside(i18n, spec.labelRu)].filter(Boolean).join(' · '),
+  });
+
+  function save() {
+    setChecked(!gaps.isSound);
+    if (gaps.isSound) saveEdits(gaps.edits());
+  }
+
+  return (
+    <Card testID="checks-missing" gap={12}>
+      <Text variant="label">{t('checks.missing')}</Text>
+      {absentTypes.map((type) => (
         <PillButton
+          key={type}
           testID={`check-fill-${type}`}
           variant="outline"
           icon="edit"
           label={t(`checks.fill.${type}`)}
-          onPress={() => go(...route)}
+          onPress={() =>
+            type === 'profile' ? go('Settings', { section: 'profile' }) : go('DocumentEdit', { type })
+          }
         />
-      </Notice>
-    );
-  });
+      ))}
+      <GapFields {...{ gaps, wordingOf, isChecked }} />
+      {gaps.readings.length > 0 ? (
+        <PillButton
+          testID="checks-save"
+          label={t('common.save')}
+          disabled={!gaps.isDirty}
+          busy={busy}
+          onPress={save}
+        />
+      ) : null}
+    </Card>
+  );
 }

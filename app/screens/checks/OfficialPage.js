@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { CHECKS } from '../../../domain/checks/index.js';
 import { russianDay } from '../../../domain/russian/index.js';
-import { Dialog, IconButton, PillButton, Row, Scroller, Stack, Text } from '../../components/kit';
+import { CopyList } from '../../components/CopyList';
+import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { useHandOver } from '../../hooks/useHandOver';
-import { usePassText } from '../../hooks/usePassText';
-import { russianBeside } from '../../i18n/russianBeside';
 
 // The official forms are in Russian, and the worker has to find each value's box.
 const CAPTIONS_RU = {
@@ -25,51 +23,29 @@ const CAPTIONS_RU = {
 };
 
 /** The state's own page for a check, and the values to put into it, written as its form wants them. */
-export function OfficialPage({ kind, query, onClose }) {
-  const { t, i18n } = useTranslation();
+export function OfficialPage({ kind, query, missing, onClose }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const handOver = useHandOver();
   const [attempt, busy] = useAttempt();
-  const { passText, isCopied } = usePassText();
-  const [copied, setCopied] = useState(null);
   const writers = { birthDate: russianDay, passportIssueDate: russianDay, region: format.region };
-
-  async function copy(name, text) {
-    if ((await attempt(() => passText(text))) && isCopied) setCopied(name);
-  }
+  const labelOf = ({ name }) => t(`checks.values.${name}`);
+  const rows = Object.entries(query).map(([name, value]) => ({
+    name,
+    label: labelOf({ name }),
+    labelRu: CAPTIONS_RU[name],
+    text: writers[name]?.(value) ?? value,
+  }));
 
   return (
     <Dialog title={t(`checks.kinds.${kind}`)} isCovered={busy} onClose={onClose}>
       <Scroller>
         <Stack testID="check-official" gap="$sm">
           <Text>{t('checks.officialHint')}</Text>
-          {Object.entries(query).map(([name, value]) => {
-            const [label, text] = [t(`checks.values.${name}`), writers[name]?.(value) ?? value];
-            const captionRu = russianBeside(i18n, CAPTIONS_RU[name]);
-            return (
-              <Row key={name}>
-                <Stack flex={1}>
-                  <Text variant="caption" tone="muted">
-                    {label}
-                  </Text>
-                  {captionRu ? (
-                    <Text variant="caption" tone="muted" lang="ru">
-                      {captionRu}
-                    </Text>
-                  ) : null}
-                  <Text variant="large" userSelect="text">
-                    {text}
-                  </Text>
-                </Stack>
-                <IconButton
-                  testID={`check-copy-${name}`}
-                  icon={copied === name ? 'check' : 'copy'}
-                  label={t('checks.copy', { value: label })}
-                  onPress={() => copy(name, text)}
-                />
-              </Row>
-            );
-          })}
+          <CopyList testID="check" {...{ rows, attempt }} />
+          {missing.length > 0 ? (
+            <Text tone="muted">{t('checks.alsoAsked', { values: missing.map(labelOf).join(', ') })}</Text>
+          ) : null}
           {CHECKS[kind].pages.map(({ name, url }, index) => (
             <PillButton
               key={url}

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { situationWith } from '../../path/__tests__/workers.js';
 import { documentFromValues } from '../../documents/index.js';
 import { findProblem } from '../../sync/problems.js';
-import { CHECK_KINDS, checkRequestSchema, prepareCheck } from '../index.js';
+import { CHECK_KINDS, checkRequestSchema, missingValues, prepareCheck } from '../index.js';
 
 const paper = (type, values) => ({ id: `${type}-1`, ...documentFromValues(type, values) });
 
@@ -29,4 +29,13 @@ test('what is missing names its document and field', () => {
     { name: 'patentBlank', type: 'patent', field: 'blankNumber' },
     { name: 'passportNumber', type: 'passport', field: 'number' },
   ]);
+});
+
+test('a value that several checks lack is asked for once', () => {
+  const documents = [paper('passport', { number: 'FA0000001', issueDate: '2023-03-15' })];
+  const missing = missingValues(['controlledPersons', 'inn', 'snils'], situationWith({ documents }));
+  assert.deepEqual(
+    missing.map(({ name }) => name),
+    ['surname', 'givenNames', 'birthDate'],
+  );
 });
