@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { defaultReference } from '../../../domain/reference/index.js';
 import { createServices } from '../createServices';
+import { secrets } from '../platform/secrets';
 import { newCheck } from '../session/secretChecks';
 import { createScriptedBackend, PASSWORD } from './scriptedBackend';
 
@@ -303,6 +304,8 @@ describe('accounts', () => {
     const checkName = `passwordCheck.${bytesToHex(sha256('botir'))}`;
     await SecureStore.setItemAsync(checkName, JSON.stringify({ ...(await newCheck(PASSWORD)), user }));
     await SecureStore.setItemAsync('session', JSON.stringify({ user, tokens: { refreshToken: 'old' } }));
+    // As a browser does.
+    jest.spyOn(secrets, 'listNames').mockReturnValueOnce([checkName]);
     backend.isOnline = false;
     await launch();
     await savePassport();
@@ -321,6 +324,7 @@ describe('accounts', () => {
     expect(services.settings.get().wasStoreLost).toBe(false);
     jest.requireMock('expo-secure-store').failKeystore(keys);
     await launch();
+    await account()?.sync.syncNow();
     await launch();
     expect(services.settings.get().wasStoreLost).toBe(true);
     expect(new Directory(Paths.document, 'SQLite').list()).toHaveLength(1);

@@ -1,4 +1,5 @@
 import { codedError } from '../../utils/codedError';
+import { unlessStorageFull } from '../../utils/unlessStorageFull';
 import { isUnreachable } from '../api/backendClient';
 import { createEarlierAccounts } from './earlierAccounts';
 import { createOpenSession } from './openSession';
@@ -101,11 +102,12 @@ export async function createSession({ onCopyLost, ...parts }) {
     );
   }
 
-  const listed = await earlierAccounts.takeOverListed();
   await session.restore(async (user) => {
-    const takenOver = [...listed, ...(await earlierAccounts.takeOver(user.login))];
+    const takenOver = await earlierAccounts.takeOver(user.login);
     return takenOver.find(({ owner }) => owner === user.id) ?? copies.begin(user);
   });
+  // After the open account, whose session must get its key. A full browser tries again at the next launch.
+  await earlierAccounts.takeOverListed().catch(unlessStorageFull);
   session.subscribe(
     ({ tokenRefused, passwordChanged }) => tokenRefused && !passwordChanged && checkStanding(),
   );
