@@ -4,6 +4,7 @@ import {
   documentValues,
   fieldProblem,
   fieldWarning,
+  isReplaced,
   missingFields,
   needsPassportInstead,
   readValues,
@@ -93,12 +94,14 @@ export function reviewScan(parsed, { typed = {}, accepted = {}, answer = null, d
   }
   const present = (rows) => rows.filter((row) => isShown(row, typed)).map(judged);
 
+  const isHistory = choices.length === 0 && (filing.as === 'earlier' || isReplaced(vault, filing));
+
   return {
     zone: present(zoneRows),
     printed: present(printedRows),
     values,
     filing,
-    cautions: cautionsFor(values, parsed, vault),
+    cautions: isHistory ? [] : cautionsFor(values, parsed, vault),
     missing: missingFields('passport', values),
     needsAnswer: choices.length > 0 && !choices.includes(answer),
     document: { ...(id === rival?.id && rival), ...documentFromValues('passport', values), id },

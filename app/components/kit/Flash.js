@@ -17,7 +17,8 @@ const OVER_THE_TITLE = {
     marginTop: 2,
     minHeight: CONTROL_HEIGHT,
     paddingVertical: 2,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     pointerEvents: 'none',
   },
 };

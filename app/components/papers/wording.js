@@ -8,10 +8,14 @@ const STATUS_TONES = {
   expired: 'danger',
   replaced: 'muted',
   upcoming: 'muted',
+  spare: 'muted',
 };
 
 /** What is said of an edition that is not in use. */
-export const unusedStatus = ({ phase }) => (phase === 'upcoming' ? 'upcoming' : 'replaced');
+export function unusedStatus({ phase, document }) {
+  if (phase === 'upcoming') return phase;
+  return phase === 'valid' && specOf(document).canOverlap ? 'spare' : 'replaced';
+}
 
 export const textKeyOf = (field) => field.textKey ?? field.name;
 export const fieldLabel = (t, field) => t(`documents.fields.${textKeyOf(field)}`);

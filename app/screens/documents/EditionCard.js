@@ -10,10 +10,12 @@ import { endsSoon, ExpiryLine } from './ExpiryLine';
 import { paperIcon } from '../../components/papers/PaperPicture';
 import { paperDetail, russianName, statusBadge, unusedStatus } from '../../components/papers/wording';
 
-function guidanceKey({ document, replaced, isEarlier }, { status, phase } = {}) {
-  if (isEarlier) return phase === 'upcoming' ? 'isUpcoming' : 'isEarlier';
+const GUIDANCE_IF_UNUSED = { upcoming: 'isUpcoming', replaced: 'isEarlier' };
+
+function guidanceKey({ document, replaced, isEarlier }, summary) {
+  if (isEarlier) return GUIDANCE_IF_UNUSED[unusedStatus(summary)];
   if (replaced) return 'renewing';
-  return !document || status === 'partial' ? 'intro' : null;
+  return !document || summary.status === 'partial' ? 'intro' : null;
 }
 
 function useActions({ type, edition: { document, replaced, isEarlier }, facts, isAboutPayment, onSwitch }) {

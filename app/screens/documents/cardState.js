@@ -3,7 +3,14 @@ import { needsPassportInstead } from '../../../domain/documents/index.js';
 import { fieldLabel, statusBadge, unusedStatus } from '../../components/papers/wording';
 import { endsSoon } from './ExpiryLine';
 
-const ICONS = { partial: 'edit', complete: 'check', expired: 'alert', replaced: 'undo', upcoming: 'clock' };
+const ICONS = {
+  partial: 'edit',
+  complete: 'check',
+  expired: 'alert',
+  replaced: 'undo',
+  upcoming: 'clock',
+  spare: 'copy',
+};
 
 function termOf({ t, format }, { document, expiryDate, cover }) {
   if (!expiryDate) return document.fields.term && t('documents.options.unlimited');

@@ -185,6 +185,11 @@ test('an earlier passport is filed as history without a question, even while it 
   assert.deepEqual(filed(OLDER, {}, factsWith(STORED)), ['passport-1 FA0012345', 'passport-2 AA1112223']);
 });
 
+test('an earlier passport raises no alarm for having expired', () => {
+  const lines = printZone('TD3', { documentNumber: 'AA1112223', expiryDate: '2026-02-09' });
+  assert.deepEqual(review(lines, {}, factsWith(STORED)).cautions, []);
+});
+
 test('a second scan of an earlier passport goes to its own record', () => {
   const vault = factsWith(STORED);
   const withBoth = { ...vault, ...situationAfter(vault, filingEdits(review(OLDER, {}, vault), vault)) };
