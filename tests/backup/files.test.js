@@ -128,7 +128,9 @@ test('a bad record or image costs only itself, and a stamp from the future beats
 
 test('a document whose date an editor rewrote is named, and its pages stay out with it', async () => {
   const phone = await openPhone();
-  const { invalid, firstInvalid } = await phone.importZip(withText(text.replace('"2034-05-19', '"05/19/2034')));
+  const { invalid, firstInvalid } = await phone.importZip(
+    withText(text.replace('"2034-05-19', '"05/19/2034')),
+  );
   assert.deepEqual([invalid, firstInvalid], [3, 'passport-1, expiryDate']);
   assert.deepEqual(Object.keys(await phone.contents()), ['document/insurance-1']);
 });

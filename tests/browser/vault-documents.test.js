@@ -69,7 +69,7 @@ test('acceptance 3: a visa that ended yesterday is expired and readiness drops, 
   await visible(page, 'field-validFrom').pressSequentially('06012027');
   assert.equal(await visible(page, 'field-validFrom').inputValue(), '06.01.2027');
   await saveDocument(page, { number: '№ 765-43-21', expiryDate: '18/01/2027' });
-  await shows(page, 'document-visa', /7654321.*in 12 days/);
+  await shows(page, 'document-visa', /7654321.*Complete.*18 January 2027/);
   await tap(page, 'document-visa', 'document-earlier', 'earlier-visa-1');
   await shows(page, 'document-edition', 'Replaced');
   assert.equal(await visible(page, 'field-number').inputValue(), '1234567');
