@@ -181,7 +181,10 @@ test('other papers are added, checked against the passport, searched and reminde
   await addPhotos(page, await photos(600));
   await visible(page, 'document-delete').waitFor();
   await tap(page, 'header-back');
-  await shows(page, 'documents-papers', /Receipt.*pages: 1/);
+  await shows(page, 'documents-papers', 'Receipt');
+  await visible(page, 'documents-papers')
+    .getByTestId(/^thumbnails-/)
+    .waitFor();
   assert.equal(await page.getByTestId('documents-ring').innerText(), '28%');
 
   for (const [query, row] of [
