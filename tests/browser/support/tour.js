@@ -4,6 +4,7 @@ import { sampleRecords } from '../../../backend/src/demo/sampleWorker.js';
 import { addDays } from '../../../domain/calendar/index.js';
 import { paperWith, recordOf } from '../../../domain/documents/__tests__/samples.js';
 import { uploadedPage, visible } from './documents.js';
+import { chooseFiles, paperOf, untilRead } from './intake.js';
 import { TODAY } from './patentHolder.js';
 import { typePin } from './vault.js';
 
@@ -117,6 +118,28 @@ export const VISITS = {
     await check('discard');
     await tap('confirm-yes');
     await see('tab-Home');
+  },
+  async 'AddPapers PaperCamera Sheet'({ page, open, tap, see, check }) {
+    await open('/camera', 'camera-done');
+    await check('paper-camera');
+    await tap('camera-done');
+    await see('intake-start');
+    await check('add-papers');
+    await chooseFiles(page, 'intake-files', [
+      await paperOf('receiptPdf', { payment: { paidOn: TODAY, amountMinor: 123_400 } }),
+    ]);
+    await untilRead(page);
+    await check('add-papers-review');
+    await tap('value-row-paidOn');
+    await see('viewer-image');
+    await check('add-papers-value');
+    await tap('value-done', 'sheet-page');
+    await see('viewer-position');
+    await check('sheet');
+    await tap('viewer-crop');
+    await see('corner-0');
+    await check('sheet-corners');
+    await tap('header-back', 'intake-discard', 'confirm-yes');
   },
   async PageViewer({ open, tap, see, check }) {
     await open('/documents/passport', 'page-1-synced');
