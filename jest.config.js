@@ -3,10 +3,15 @@ const SHIPPED_AS_SOURCE = [
   '@react-native',
   'expo',
   '@expo',
+  '@noble',
   '@react-navigation',
   '@tamagui',
+  '@zip.js',
   'lucide-react-native',
+  'memoize-one',
+  'p-limit',
   'uuid',
+  'yocto-queue',
   'standard-navigation',
 ];
 

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useImages } from '../hooks/useImages';
 import { useImageState } from '../hooks/useImageState';
-import { createSerialQueue } from '../utils/serialQueue';
 import { Icon, Stack } from './kit';
 
 // Thumbnails go to the store one at a time, so that a whole page or a save never waits behind dozens.
-const inTurn = createSerialQueue();
+const inTurn = pLimit(1);
 
 /** An image from this phone's store, sized by its style props. It appears once it has been downloaded. */
 export function StoredImage({ imageId, thumbnail, isZoomable, label, ...frame }) {

@@ -1,5 +1,6 @@
-import { bytesToHex, concatBytes, hexToBytes, randomBytes } from '@noble/hashes/utils';
+import { bytesToHex, concatBytes, hexToBytes, randomBytes } from '@noble/hashes/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { pbkdf2Of } from '../utils/hashes.web.js';
 
 const IV_BYTES = 12;
 // Anyone who can read the browser's files can guess at the password with no limit but this.
@@ -33,13 +34,8 @@ async function cipherFrom(keyBytes) {
   };
 }
 
-async function cipherFromSecret(secret, { salt, rounds }) {
-  const material = await crypto.subtle.importKey('raw', encoder.encode(secret), 'PBKDF2', false, [
-    'deriveBits',
-  ]);
-  const recipe = { name: 'PBKDF2', hash: 'SHA-256', salt: hexToBytes(salt), iterations: rounds };
-  return cipherFrom(await crypto.subtle.deriveBits(recipe, material, 256));
-}
+const cipherFromSecret = async (secret, { salt, rounds }) =>
+  cipherFrom(await pbkdf2Of(secret, hexToBytes(salt), rounds));
 
 /** A browser's SQLite has no cipher, so each account's values are encrypted under a key of its own. */
 export const accountKeys = {

@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { codedError } from '../utils/codedError.js';
-import { createSerialQueue } from '../utils/serialQueue.js';
 import { allowShrinking, shrink } from './freeSpace.js';
 import { MIGRATIONS } from './migrations.js';
 
@@ -11,7 +11,7 @@ const DISK_FULL = /disk is full|disk I\/O error/;
  * transactions on a connection both reject and can still commit a row.
  */
 export async function createDatabase(connection, migrations = MIGRATIONS) {
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
 
   const transaction = (work) =>
     enqueue(async () => {

@@ -1,7 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { Directory } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { sha256Of } from '../utils/hashes';
 import { randomHex } from '../utils/randomHex';
 
 const KEY_NAME = 'storeKey';
@@ -25,7 +25,7 @@ async function newKey(name, secrets, onKeyLost) {
 export async function openConnection(name, secrets, onKeyLost) {
   const key = (await secrets.getItem(KEY_NAME)) ?? (await newKey(name, secrets, onKeyLost));
   // The file is named after its key, so that no other key is ever tried on it.
-  const connection = await openDatabaseAsync(`${bytesToHex(sha256(key)).slice(0, 8)}-${name}`);
+  const connection = await openDatabaseAsync(`${bytesToHex(await sha256Of(key)).slice(0, 8)}-${name}`);
   await connection.execAsync(`PRAGMA key = "x'${key}'"`);
   // Deleting needs a journal too, and a full phone has no room for a new one.
   await connection.execAsync(

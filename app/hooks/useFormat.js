@@ -1,16 +1,16 @@
 import englishNames from 'i18n-iso-countries/langs/en.json';
+import { memoizeOne } from 'memoize-one';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTRY_CODES, countryName, OWN_RUSSIAN_NAMES } from '../../domain/countries.js';
 import { searchableRegions } from '../../domain/regions/index.js';
 import { formatDay, formatMinute, formatMoney } from '../i18n/formats';
 import { toLatin } from '../../domain/toLatin.js';
-import { rememberLast } from '../utils/rememberLast';
 import { useReference } from './useReference';
 
 const READS_CYRILLIC = ['ru', 'tg', 'ky'];
 
-const countryOptionsOf = rememberLast((names) =>
+const countryOptionsOf = memoizeOne((names) =>
   COUNTRY_CODES.map((code) => ({
     value: code,
     label: countryName(code, names),
@@ -18,7 +18,7 @@ const countryOptionsOf = rememberLast((names) =>
   })),
 );
 
-const regionOptionsOf = rememberLast((regions, language) =>
+const regionOptionsOf = memoizeOne((regions, language) =>
   searchableRegions(regions).map(({ code, nameRu, keywords }) => {
     const label = READS_CYRILLIC.includes(language) ? nameRu : `${nameRu} · ${toLatin(nameRu)}`;
     return { value: code, label, keywords };

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
 import { pickZip } from '../services/backup/exportFiles';
 import { openExport } from '../services/backup/importVault';
-import { createSerialQueue } from '../utils/serialQueue';
 import { useAccount } from './useAccount';
 import { useSession } from './useSession';
 
@@ -12,7 +12,7 @@ export function useImport() {
   const [state, setState] = useState({});
   const file = useRef(null);
   // An import goes on after its screen has closed, so closing the file waits its turn.
-  const [inTurn] = useState(() => createSerialQueue());
+  const [inTurn] = useState(() => pLimit(1));
 
   function holdFile(next) {
     file.current?.close();

@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { createObservable } from '../utils/observable';
-import { createSerialQueue } from '../utils/serialQueue';
 
 const KEY = 'settings';
 const DEFAULTS = {
@@ -13,7 +13,7 @@ const DEFAULTS = {
 export async function createSettings(storage) {
   let stored = { ...DEFAULTS, ...(await storage.read(KEY)) };
   const { get, set, subscribe } = createObservable(stored);
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
 
   /** Shows the change at once, and takes it back if it can't be stored. */
   function update(patch) {

@@ -1,6 +1,6 @@
+import { memoizeOne } from 'memoize-one';
 import { FACT_KINDS, factsFromRecords } from '../../domain/facts.js';
 import { deriveSituation } from '../../domain/situation/index.js';
-import { rememberLast } from '../utils/rememberLast.js';
 
 const NONE = [];
 // Screens outlive their account for a moment at sign-out.
@@ -14,6 +14,6 @@ const derive = (reference, today, ...lists) =>
 
 /** Derived once for each change, however many ask. */
 export function situationOf(records = NO_RECORDS, reference, today) {
-  if (!derivations.has(records)) derivations.set(records, rememberLast(derive));
+  if (!derivations.has(records)) derivations.set(records, memoizeOne(derive));
   return derivations.get(records)(reference, today, ...FACT_KINDS.map((kind) => records.list(kind)));
 }

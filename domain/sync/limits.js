@@ -1,3 +1,5 @@
+/* global TextEncoder -- Hermes, browsers and Node all have it. */
+
 /** Per request, in either direction. */
 export const MAX_SYNC_CHANGES = 100;
 export const MAX_SYNC_BYTES = 1024 * 1024;
@@ -12,12 +14,5 @@ export const MAX_RECORD_DEPTH = 16;
 export const MAX_HEARD = 32;
 export const MAX_STAMPED_FIELDS = 500;
 
-/** The size of a value as UTF-8 JSON, without Buffer or TextEncoder. */
-export function jsonBytes(value) {
-  let bytes = 0;
-  for (const character of JSON.stringify(value)) {
-    const point = character.codePointAt(0);
-    bytes += 1 + (point > 0x7f) + (point > 0x7ff) + (point > 0xffff);
-  }
-  return bytes;
-}
+/** The size of a value as UTF-8 JSON. */
+export const jsonBytes = (value) => new TextEncoder().encode(JSON.stringify(value)).length;

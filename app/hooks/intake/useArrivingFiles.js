@@ -1,17 +1,17 @@
+import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccess } from '../../components/kit/Flash';
 import { photosLeftWaiting, takeSharedFiles } from '../../services/images/pickFiles';
 import { PICKING_FOR } from '../../services/intake/storageKeys';
 import { onForeground } from '../../services/platform/onForeground';
-import { createSerialQueue } from '../../utils/serialQueue';
 import { useAccount } from '../useAccount';
 import { useAttempt } from '../useAttempt';
 import { useGo } from '../useGo';
 import { useIntake } from './useIntake';
 
 // Coming to the foreground twice must not take one share twice.
-const inTurn = createSerialQueue();
+const inTurn = pLimit(1);
 
 /** Takes in what other apps share, and what the gallery returned after Android had killed the app behind it. */
 export function useArrivingFiles() {

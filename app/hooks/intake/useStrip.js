@@ -1,11 +1,11 @@
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { clamp } from '../../../domain/pages/geometry.js';
 import { asDataUri } from '../../services/images/images';
-import { createSerialQueue } from '../../utils/serialQueue';
 import { useImages } from '../useImages';
 
 const MAX_SIDE = 900;
-const inTurn = createSerialQueue();
+const inTurn = pLimit(1);
 const edge = (fraction) => clamp(fraction, 0, 1);
 
 /** The URI of a `box` cut out of a stored image. Whole pages behind thirty papers' strips would fill the memory. */

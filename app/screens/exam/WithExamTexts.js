@@ -1,8 +1,8 @@
+import { memoizeOne } from 'memoize-one';
 import { useTranslation } from 'react-i18next';
 import { lemmaFinder } from '../../../domain/exam/glossary.js';
 import { TEXT_LOADERS } from '../../data/exam/texts';
 import { ExamTextsContext } from '../../hooks/exam/useExamTexts';
-import { rememberLast } from '../../utils/rememberLast';
 import { createOnDemand } from '../createOnDemand';
 
 async function loadProvider(language) {
@@ -14,7 +14,7 @@ async function loadProvider(language) {
   return { Provider: ({ children }) => <ExamTextsContext value={texts}>{children}</ExamTextsContext> };
 }
 
-const textsIn = rememberLast((language) => {
+const textsIn = memoizeOne((language) => {
   const { onDemand, load } = createOnDemand(() => loadProvider(language));
   return { Provider: onDemand('Provider'), load };
 });

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { useState } from 'react';
 import { answerEdits } from '../../../domain/forms/index.js';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { createSerialQueue } from '../../utils/serialQueue';
 
 /**
  * Saves answers as they are typed. Each save holds what has changed since the last one that succeeded, so none is
@@ -16,7 +16,7 @@ export function useKeeping(facts) {
     opened: facts,
     changes: {},
     bases: new Map([...facts.drafts, facts.cv].filter(Boolean).map((record) => [record.id, record])),
-    inTurn: createSerialQueue(),
+    inTurn: pLimit(1),
   }));
 
   async function save() {

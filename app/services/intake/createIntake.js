@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { MAX_FILES_AT_ONCE } from '../../../domain/intake/limits.js';
 import { isForPaper, isUnfinished } from '../../../domain/intake/sheets.js';
 import { createObservable } from '../../utils/observable';
-import { createSerialQueue } from '../../utils/serialQueue';
 import { asDataUri } from '../images/images';
 import { createPictures } from './pictures';
 import { createSheetStore } from './sheetStore';
@@ -21,7 +21,7 @@ export function createIntake({ account, reader, today }) {
   const pictures = createPictures({ images, reader });
   const steps = createSteps({ images, sheets, pictures, reader, today });
   const status = createObservable({ storing: null, refusals: [] });
-  const inTurn = createSerialQueue();
+  const inTurn = pLimit(1);
   let readerUsers = 0;
   let isStarted = false;
   let isWorking = false;

@@ -1,10 +1,10 @@
+import pLimit from 'p-limit';
 import { createObservable } from '../../utils/observable.js';
-import { createSerialQueue } from '../../utils/serialQueue.js';
 
 /** Small values of one account that never leave this phone, such as a draft or a dismissed banner. */
 export function createLocalValues(repository, initial) {
   const values = createObservable(initial);
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   const waiting = new Map();
   let isOpen = true;
 

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { codedError } from '../../utils/codedError.js';
 import { createObservable } from '../../utils/observable.js';
-import { createSerialQueue } from '../../utils/serialQueue.js';
 
 const NO_PROGRESS = { cursor: 0, epoch: null, clockOffset: 0, heardAt: 0, firstSyncDone: false };
 
@@ -14,7 +14,7 @@ export function createReplica(repository, loaded) {
     rows: withRows([], loaded.rows),
     progress: { ...NO_PROGRESS, ...loaded.progress },
   });
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   let isOpen = true;
 
   /** `decide({rows, progress})` returns the rows and progress fields to store. Changes never interleave. */

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { REMINDER_HOUR } from '../../../domain/reminders/index.js';
 import { createObservable } from '../../utils/observable';
-import { createSerialQueue } from '../../utils/serialQueue';
 import { applyMessages, logKey } from './applyMessages';
 import { createNotifier } from './notifier';
 
@@ -31,7 +31,7 @@ export function createReminders({ storage, session, notifier = createNotifier() 
   const { get, set, subscribe } = createObservable({ permission: null, scheduled: [], failed: false });
   const publish = (patch) => set({ ...get(), ...patch });
   // Each pass reads the system and then changes it, so two at once would schedule or show a message twice.
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   const inTurn = (task) => enqueue(task).catch(() => publish({ failed: true }));
   let accountId = session.get().user?.id;
   let plan = null;

@@ -1,8 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { loginKeys } from '../../../domain/accounts/index.js';
+import { sha256Of } from '../../utils/hashes';
 
 const PREFIX = 'passwordCheck.';
+
+const nameOf = async (loginKey) => PREFIX + bytesToHex(await sha256Of(loginKey));
 
 /**
  * Up to 0.2.0 the keychain held a hash of each password. The hash now wraps the account's key and is then
@@ -23,7 +25,7 @@ export function createEarlierAccounts({ secrets, copies }) {
   const takeOverAll = async (names) => (await Promise.all(names.map(takeOver))).filter(Boolean);
 
   return {
-    takeOver: (login) => takeOverAll(loginKeys(login).map((key) => PREFIX + bytesToHex(sha256(key)))),
+    takeOver: async (login) => takeOverAll(await Promise.all(loginKeys(login).map(nameOf))),
     takeOverListed: () => takeOverAll(secrets.listNames().filter((name) => name.startsWith(PREFIX))),
   };
 }

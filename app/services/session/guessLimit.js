@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { codedError } from '../../utils/codedError';
-import { createSerialQueue } from '../../utils/serialQueue';
 
 const FREE_GUESSES = 5;
 const FIRST_WAIT_MS = 30_000;
@@ -15,7 +15,7 @@ const waitAfter = (failures) =>
  * clock, so neither a restart nor a changed date shortens it.
  */
 export function createGuessLimit({ stored, store, launchedAt = performance.now() }) {
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   let { failures = 0, waitMs = 0 } = stored ?? {};
   let waitEndsAt = launchedAt + waitMs;
 

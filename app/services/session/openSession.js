@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { codedError } from '../../utils/codedError';
 import { createObservable } from '../../utils/observable';
-import { createSerialQueue } from '../../utils/serialQueue';
 import { createAccountClient } from '../api/accountClient';
 
 const KEY = 'session';
@@ -23,7 +23,7 @@ export const forgetSession = (secrets) => secrets.remove(KEY);
 export function createOpenSession({ backend, secrets, copies, openAccount, onErased }) {
   const { get, set, subscribe } = createObservable(SIGNED_OUT);
   // Opening, closing and storing tokens take turns, so none of them lands on the wrong account.
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   const whileOpen = (client, task) => enqueue(() => get().account?.client === client && task());
 
   /** Takes a grant for an account that was opened earlier. */
