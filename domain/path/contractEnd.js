@@ -1,4 +1,11 @@
 import { eventsOf } from '../events/index.js';
+import { ruleFor, termEnd } from '../reference/terms.js';
+
+/** A trip over the border does not stop the days for a new contract. */
+function lastDayThatItBinds({ day, isEarly }, known) {
+  const term = isEarly && ruleFor('newContract', known)?.term;
+  return term ? termEnd(term, day, known.reference.calendar).day : day;
+}
 
 /**
  * How the last contract of this stay ended, or null while one runs or none has: `{day, isEarly}`.
@@ -14,5 +21,5 @@ export function contractEndOf(known) {
     cutShort && !(paperEnd > cutShort.day)
       ? { day: cutShort.day, isEarly: true }
       : { day: paperEnd, isEarly: ranOut ? false : null };
-  return end.day && !(end.day < known.entryDate) ? end : null;
+  return end.day && !(lastDayThatItBinds(end, known) < known.entryDate) ? end : null;
 }

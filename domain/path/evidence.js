@@ -43,7 +43,9 @@ const contractDue = (known) =>
 function contractInForce(known) {
   const current = known.inUse.contract;
   if (current?.phase === 'valid') return current;
-  const due = contractDue(known);
+  // Until the worker says that the last one ended early, the days for a new one may not be theirs.
+  const { day, isEarly } = known.contractEnd ?? {};
+  const due = isEarly ? contractDue(known) : latestDay(termOf('contract', known)?.day, day);
   return known.papers.find(
     (paper) => paper.type === 'contract' && paper.phase === 'upcoming' && !(paper.startDate > due),
   );

@@ -1,5 +1,5 @@
 // The days that a rule's term can run from, and the term that a worker's rule gives.
-import { addMonths, appliesOn, latestDay } from '../calendar/index.js';
+import { addDays, addMonths, appliesOn, compareDays, latestDay } from '../calendar/index.js';
 import { eventsOf } from '../events/index.js';
 import { lossesFor } from '../events/losses.js';
 import { rulesFor, termEnd } from '../reference/terms.js';
@@ -19,10 +19,16 @@ function running(type, known) {
   return paper?.phase === 'ended' ? null : paper;
 }
 
-/** A renewal that is saved ahead of its start needs no extending yet. */
+/** A renewal that is saved ahead of its start needs no extending yet, unless it leaves a gap. */
 function renewedExpiry(type, known) {
-  const upcoming = known.papers.filter((paper) => paper.type === type && paper.phase === 'upcoming');
-  return latestDay(running(type, known)?.expiryDate, ...upcoming.map(({ expiryDate }) => expiryDate));
+  return known.papers
+    .filter((paper) => paper.type === type && paper.phase === 'upcoming')
+    .sort((a, b) => compareDays(a.startDate, b.startDate))
+    .reduce(
+      (end, { startDate, expiryDate }) =>
+        end && startDate > addDays(end, 1) ? end : latestDay(end, expiryDate),
+      running(type, known)?.expiryDate,
+    );
 }
 
 /** The day that the passport was handed over, where the worker has said, or else the day of its issue. */

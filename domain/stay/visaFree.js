@@ -1,12 +1,12 @@
 import { addDays, earliestDay } from '../calendar/index.js';
 import { assessStay, firstEntryDay } from './index.js';
 
-const COVERING_TYPES = ['patent', 'contract'];
+const extendsStay = (type, { status }) => type === 'patent' || (type === 'contract' && status === 'eaeu');
 
-/** The closed trips less the days that a patent or contract covered, and the open trip whole. */
-function uncoveredStays({ stays, papers }) {
+/** The closed trips less the days that a patent or an EAEU contract covered, and the open trip whole. */
+function uncoveredStays({ stays, papers, profile }) {
   const covers = papers.filter(
-    ({ type, startDate, isDated }) => COVERING_TYPES.includes(type) && startDate && isDated,
+    ({ type, startDate, isDated }) => extendsStay(type, profile) && startDate && isDated,
   );
   const without = (trips, { startDate, expiryDate }) =>
     trips.flatMap((trip) => {

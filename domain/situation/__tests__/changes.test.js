@@ -160,3 +160,46 @@ test('a new passport is reported and put in the patent, from the return if it wa
   assert.deepEqual(dueDates(atHome), [undefined, null]);
   assert.deepEqual(dueDates(reporting(atHome, 'back', '2027-06-01')), [undefined, '2027-06-10']);
 });
+
+test("a patent worker's contract covers no days of an earlier trip", () => {
+  const back = (profile) =>
+    worker(
+      { ...profile, entryDate: '2027-11-01' },
+      {
+        today: '2027-11-02',
+        trips: [{ entryDate: '2027-01-11', exitDate: '2027-04-10' }],
+        documents: [paper('contract', { expiryDate: '2027-04-10' })],
+      },
+    ).stay;
+  assert.deepEqual([back().standing, back().dueDate], ['over', '2027-10-31']);
+  assert.equal(back(EAEU).caution, 'coveredDays');
+});
+
+test('a saved renewal puts off the extension only if it leaves no gap', () => {
+  const dueWith = (validFrom) => {
+    const current = paper('visa', { validFrom: '2027-01-01', expiryDate: '2027-04-30' });
+    const next = paper('visa', { validFrom, expiryDate: '2027-10-29' }, 2);
+    return stepOf(settled(VISA, current, next), 'visaExtension').dueDate;
+  };
+  assert.deepEqual(['2027-05-01', '2027-05-02'].map(dueWith), ['2027-10-01', '2027-04-02']);
+});
+
+test('the days for a new contract run on through a trip over the border', () => {
+  const jobless = reporting(courier(), 'lostJob', '2027-06-01');
+  const back = reporting(jobless, 'back', '2027-06-08', { exitDate: '2027-06-03' });
+  assert.deepEqual([back.next.subject, back.next.dueDate], ['newContract', '2027-06-15']);
+  assert.equal(back.stay.lastPermittedDay, '2027-06-15');
+  assert.equal(on('2027-06-16', back).stay.standing, 'caution');
+});
+
+test('a gap between two contracts is in doubt until the first is known to have ended early', () => {
+  const between = on(
+    '2027-07-02',
+    adding(courier('2027-06-30'), paper('contract', { startDate: '2027-07-10' }, 2)),
+  );
+  const standingIf = (isEarly) => answering(between, 'contractEnd-contract-1', isEarly).stay.standing;
+  assert.deepEqual(
+    [between.stay.standing, standingIf(true), standingIf(false)],
+    ['caution', 'within', 'over'],
+  );
+});
