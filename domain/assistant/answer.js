@@ -11,7 +11,7 @@ import { topicOf, topicOfDeadline } from './topics.js';
 const OFFERED_COUNT = 3;
 const NEAREST_COUNT = 3;
 const PATENT_TERM = ['patent', 'patentPayment', 'patentLapse', 'patentReissue'];
-const ABOUT_PATENT = [...PATENT_TERM, 'patentRegion'];
+const ABOUT_PATENT = [...PATENT_TERM, 'patentRegion', 'bankDetails'];
 
 /** The topic that answers this worker, who asked about `id`. */
 function topicForWorker(id, situation) {
@@ -43,7 +43,8 @@ function datesOn({ id, dates }, situation) {
 /** The monthly advance in the region of the worker's patent, or else in their own. */
 function rateOn(topic, { inUse, profile, reference, today }) {
   const region = inUse.patent?.document.fields.region ?? profile.region;
-  const rate = topic.showsRate && knownRate(reference, region, today);
+  const paysNone = ['visa', 'eaeu'].includes(profile.status);
+  const rate = topic.showsRate && !paysNone && knownRate(reference, region, today);
   return rate ? { region, ...rate } : null;
 }
 
@@ -79,13 +80,14 @@ function answerOn(askedId, language, situation) {
  * `opening` about this worker, an article's `title` and `text`, and `offered` topics for a misread question.
  */
 export function answerQuestion({ text, language, topic }, situation) {
-  const { ids, isSure } = topic ? { ids: [topic], isSure: true } : findTopics(text, language);
+  const { ids, isSure, isGreeting } = topic ? { ids: [topic], isSure: true } : findTopics(text, language);
   const own = [...new Set(ids.map((id) => topicForWorker(id, situation)))];
   const offer = (list) => list.map((id) => ({ topic: id, title: GUIDE[language].articles[id].title }));
   if (isSure)
     return { ...answerOn(ids[0], language, situation), offered: offer(own.slice(1, OFFERED_COUNT)) };
 
-  const id = ids.length > 0 ? 'unsure' : 'unknown';
+  const doubt = ids.length > 0 ? 'unsure' : 'unknown';
+  const id = isGreeting ? 'greeting' : doubt;
   return {
     topic: id,
     opening: '',

@@ -1,3 +1,4 @@
+import { EXAM_BLUEPRINT } from '../exam/blueprint.js';
 import { MAX_PATENT_MONTHS, PAY_EARLY_DAYS } from '../patent/index.js';
 import { defaultReference } from '../reference/index.js';
 import { russianDay } from '../russian/index.js';
@@ -29,6 +30,8 @@ export function articleOn(id, language, reference) {
     ...figuresIn(reference, sentences),
     maxPatentMonths: MAX_PATENT_MONTHS,
     payEarlyDays: PAY_EARLY_DAYS,
+    examTasks: EXAM_BLUEPRINT.tasks,
+    examMinutes: EXAM_BLUEPRINT.minutes,
   };
   return { title: articles[id].title, text: filled(articles[id].text, figures) };
 }

@@ -28,15 +28,11 @@ for (const stem of stems) {
   stemsByFirstPart.set(text, [...(stemsByFirstPart.get(text) ?? []), stem]);
 }
 
+const isCorrectable = ({ parts, letters, cue }) =>
+  parts.length === 1 && letters.length >= SHORTEST_MISSPELT && !NEVER_CORRECTED.includes(cue);
+
 const longStems = new MiniSearch({ fields: ['letters'] });
-longStems.addAll(
-  stems
-    .map((stem, id) => ({ ...stem, id }))
-    .filter(
-      ({ parts, letters, cue }) =>
-        parts.length === 1 && letters.length >= SHORTEST_MISSPELT && !NEVER_CORRECTED.includes(cue),
-    ),
-);
+longStems.addAll(stems.map((stem, id) => ({ ...stem, id })).filter(isCorrectable));
 
 /** Most of these languages pile up endings, so a word is looked up by each of its beginnings. */
 const beginningsOf = (word) =>
@@ -70,7 +66,14 @@ function bestOf(found, language) {
     )[0];
 }
 
-/** The stem that a word would have with one letter put right. */
+const swapsOf = (word) =>
+  beginningsOf(word)
+    .slice(2)
+    .map(
+      ({ length }) => word.slice(0, length - 2) + word[length - 1] + word[length - 2] + word.slice(length),
+    );
+
+/** The stem that a word would have with one letter put right, or two swapped back. */
 function corrected(word, language) {
   const query = beginningsOf(word).filter((text) => text === word || text.length >= SHORTEST_MISSPELT);
   const found = longStems
@@ -78,7 +81,8 @@ function corrected(word, language) {
     .map(({ id }) => stems[id])
     .filter((stem) => stem.letters[0] === word[0])
     .filter(({ parts, letters }) => parts[0].isBeginning || word.length <= letters.length + 1);
-  return bestOf(found, language);
+  const swapped = swapsOf(word).flatMap((each) => stemsAt([each], 0).filter(isCorrectable));
+  return bestOf([...found, ...swapped], language);
 }
 
 /** The `cues` in a question, in any of the six languages, and the number of `strangeWords` that no stem fits. */
@@ -96,5 +100,6 @@ export function readQuestion(question, appLanguage) {
     at += stem?.parts.length ?? 1;
   }
   cues.delete('plain');
-  return { cues, strangeWords };
+  const isPolite = cues.delete('courtesy');
+  return { cues, strangeWords, isPolite };
 }

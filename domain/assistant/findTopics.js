@@ -1,14 +1,14 @@
 import { readQuestion } from './cues.js';
 import { CLEAR_MEANINGS, LIKELY_MEANINGS } from './meanings.js';
 
-// A strange word may be the real subject, so a meaning that is only likely needs this many cues for each.
-const CUES_PER_STRANGE_WORD = 3;
 // These rest on a word that has no everyday use, so strange words around it change little.
-const PLAIN_SUBJECTS = ['blockedCard', 'wages', 'heldPassport', 'move', 'help', 'patentReissue'];
+const PLAIN_SUBJECTS = ['blockedCard', 'wages', 'heldPassport', 'move', 'help', 'patentReissue', 'fines'];
 
 /** The `ids` of the topics that a question may be about, best first, and whether the first `isSure`. */
 export function findTopics(question, language) {
-  const { cues, strangeWords } = readQuestion(question, language);
+  const { cues, strangeWords, isPolite } = readQuestion(question, language);
+  if (isPolite && cues.size === 0 && strangeWords <= 1) return { ids: [], isSure: false, isGreeting: true };
+
   const fitting = (meanings) =>
     meanings
       .filter(([, needs]) =>
@@ -19,7 +19,8 @@ export function findTopics(question, language) {
   if (cues.has('elsewhere')) return { ids: [...new Set(clear)], isSure: false };
 
   const likely = fitting(LIKELY_MEANINGS);
-  const isUnderstood = cues.size >= strangeWords * CUES_PER_STRANGE_WORD && !cues.has('aside');
+  // A strange word may be the real subject, so a meaning that is only likely needs more cues than those.
+  const isUnderstood = cues.size > strangeWords && !cues.has('aside');
   const isSure =
     clear.length > 0 || PLAIN_SUBJECTS.includes(likely[0]) || (isUnderstood && likely.length > 0);
   return { ids: [...new Set([...clear, ...likely])], isSure };

@@ -21,6 +21,7 @@ function aboutStep(situation, kind, dueKey = 'due') {
   if (state === 'done') return ['done'];
   if (!dueDate) return rule?.term?.from === 'entry' ? [situation.leftOn ? 'abroad' : 'needsAnswers'] : null;
   if (state === 'unknown') return ['unanswered', dueDate];
+  if (situation.leftOn && dueDate < situation.today) return ['whenBack', dueDate];
   return [dueDate < situation.today ? 'overdue' : dueKey, dueDate];
 }
 
@@ -57,16 +58,30 @@ function nextPayment(situation) {
 const payment = (situation) => aboutPatent(situation, nextPayment);
 
 function registration(situation) {
-  const { proof, lapsedOn } = stepOf(situation, 'registration') ?? {};
+  if (situation.leftOn) return [aboutPaper(situation, 'registration'), ['abroad']];
+  const { proof, lapsedOn, isOpen, dueDate } = stepOf(situation, 'registration') ?? {};
   const own =
     proof || lapsedOn ? aboutPaper(situation, 'registration') : aboutStep(situation, 'registration');
-  return [ifOpen(situation, 'newAddress') ?? own];
+  // A move gives no more time for a registration that was due already.
+  const isFirst = isOpen && dueDate < stepOf(situation, 'newAddress')?.dueDate;
+  return [isFirst ? own : (ifOpen(situation, 'newAddress') ?? own)];
 }
 
-const contract = (situation) =>
-  ifOpen(situation, 'newContract', 'contractBy') ??
-  ifOpen(situation, 'contract', 'contractBy') ??
-  aboutStay(situation);
+/** The day for the first registration says nothing of when it ends. */
+const newRegistration = (situation) =>
+  registration(situation).map((sentence) =>
+    ['unanswered', 'done'].includes(sentence?.[0]) ? ['needsDates'] : sentence,
+  );
+
+function contract(situation) {
+  // The days for a new contract are the worker's only if the last one ended early, which Home asks.
+  if (situation.stay.caution === 'contractEnd') return aboutStay(situation);
+  return (
+    ifOpen(situation, 'newContract', 'contractBy') ??
+    ifOpen(situation, 'contract', 'contractBy') ??
+    aboutStay(situation)
+  );
+}
 
 const forStatus = (status, opening) => (situation) =>
   situation.profile.status === status ? opening(situation) : [['notNeeded']];
@@ -78,13 +93,17 @@ const OPENINGS = {
     return [first ? ['overdue', first.dueDate] : ['nothingOverdue'], aboutStay(situation)];
   },
   registration,
-  newRegistration: registration,
-  move: (situation) => [ifOpen(situation, 'newAddress')],
+  newRegistration,
+  move: (situation) =>
+    ['registration', 'newAddress'].some((kind) => stepOf(situation, kind)?.isOpen)
+      ? registration(situation)
+      : [],
   medical: (situation) => [aboutStep(situation, 'medical'), ifOpen(situation, 'repeatMedical', 'repeatBy')],
   fingerprinting: (situation) => [aboutStep(situation, 'fingerprinting')],
   exam: (situation) => [aboutStep(situation, stepOf(situation, 'exam') ? 'exam' : 'examCertificate')],
   patent: payment,
   patentPayment: payment,
+  bankDetails: payment,
   patentLapse: payment,
   patentReissue: (situation) => aboutPatent(situation, reissue),
   employmentNotice: (situation) => [aboutStep(situation, 'employmentNotice')],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contactsFor } from '../../contacts.js';
-import { EAEU, patent, VISA, worker } from '../../path/__tests__/workers.js';
+import { doing, EAEU, paper, patent, reporting, VISA, worker } from '../../path/__tests__/workers.js';
 import { answerQuestion } from '../answer.js';
 import { suggestedTopics } from '../suggestions.js';
 import { TOPIC_IDS } from '../topics.js';
@@ -67,6 +67,45 @@ for (const [name, language, text, topic, words] of CASES) {
     assert.match(`${answer.opening} ${answer.text}`, words);
   });
 }
+
+const ask = (text, situation) => answerQuestion({ text, language: 'en' }, situation);
+
+test('a move before the first registration gives no later day for it', () => {
+  const moved = reporting(worker(), 'moved', '2027-01-15');
+  for (const text of ['When must I register?', 'I moved'])
+    assert.match(ask(text, moved).opening, /is 17.01.2027/);
+});
+
+test('the day for the first registration is not given as the day to extend it', () => {
+  assert.match(ask('How do I extend my registration?', doing(worker(), 'registration')).opening, /^Add this/);
+});
+
+test('the days for a new contract are not promised while it may have reached its agreed end', () => {
+  const ended = worker(EAEU, {
+    today: '2027-07-02',
+    documents: [paper('contract', { expiryDate: '2027-06-30' })],
+  });
+  assert.match(ask('My contract has ended', ended).opening, /in doubt/);
+});
+
+test('a worker abroad is not told to act today on what needs them in Russia', () => {
+  const away = reporting(WORKERS.paidThisWeek, 'newPassport', '2026-12-10');
+  const { opening } = ask('I have a new passport', reporting(away, 'leaving', '2026-12-11'));
+  assert.match(opening, /as soon as you are back/);
+});
+
+test('a greeting is answered, and swapped letters are put right', () => {
+  const topics = ['thanks bro', 'hi, when is my next paymnet'].map(
+    (text) => ask(text, WORKERS.paidThisWeek).topic,
+  );
+  assert.deepEqual(topics, ['greeting', 'patentPayment']);
+});
+
+test('the costs name the monthly advance only to those who pay it', () => {
+  const rateOf = (situation) => answerQuestion({ topic: 'costs', language: 'en' }, situation).rate;
+  assert.equal(rateOf(WORKERS.newcomer).region, '77');
+  assert.equal(rateOf(WORKERS.kyrgyz), null);
+});
 
 test('in doubt, the likeliest subjects are offered in place of an answer', () => {
   const { topic, offered } = answerQuestion(

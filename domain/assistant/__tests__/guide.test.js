@@ -16,7 +16,7 @@ const figuresOf = (text) => text.match(/\{.*?\}/g)?.sort();
 test('every language has every article, with the same figures, and words for every cue', () => {
   const cues = MEANINGS.flatMap(([, needs]) => needs.split(/[ |]/));
   for (const [language, { articles, sentences }] of Object.entries(GUIDE)) {
-    for (const id of [...TOPIC_IDS, 'unknown', 'unsure']) {
+    for (const id of [...TOPIC_IDS, 'unknown', 'unsure', 'greeting']) {
       assert.deepEqual(figuresOf(articles[id].text), figuresOf(GUIDE.en.articles[id].text));
       assert.doesNotMatch(articleOn(id, language, defaultReference).text, /undefined|[{}]/);
     }
