@@ -104,19 +104,33 @@ export function slipCode({ details }) {
   return [HEADER, ...pairs].join('|');
 }
 
-/** What is remembered of a Slip that was shown, so that its receipt can be asked for. */
-export const noteOfSlip = ({ months, amountMinor }, { patent, today }) => ({
-  patentDocumentId: patent.document.id,
-  monthsPaid: patent.monthsPaid,
-  months,
-  amountMinor,
-  madeOn: today,
-});
-
 /** The note of the last slip, for as long as no payment has followed it. */
 export function slipAwaitingReceipt({ patent }, slipDetails) {
   const note = slipDetails?.lastSlip;
   const isSameCover =
     note?.patentDocumentId === patent?.document.id && note?.monthsPaid === patent?.monthsPaid;
   return note && isSameCover && patent.standing !== 'paidLate' ? note : null;
+}
+
+/** What is remembered of a Slip that was shown. The same slip shown again keeps its first day. */
+export function noteOfSlip({ months, amountMinor }, situation, slipDetails) {
+  const { patent, today } = situation;
+  const awaited = slipAwaitingReceipt(situation, slipDetails);
+  const madeOn = awaited?.amountMinor === amountMinor ? awaited.madeOn : today;
+  return { patentDocumentId: patent.document.id, monthsPaid: patent.monthsPaid, months, amountMinor, madeOn };
+}
+
+/**
+ * Holds the review of a receipt (intake/receipts.js), or null, against the `entered` payment for a slip's `note`.
+ * Gives the `amountMinor` that its months cost, what the receipt is `shortBy`, and whether it `isBorneOut`.
+ */
+export function compareWithSlip(receipt, entered, note) {
+  const amountMinor = (note.amountMinor / note.months) * entered.months;
+  const { paidOn, amountMinor: paid } = receipt?.payment ?? {};
+  const isOfThatDay = paidOn === entered.paidOn && paidOn >= note.madeOn;
+  return {
+    amountMinor,
+    shortBy: paid < amountMinor ? amountMinor - paid : 0,
+    isBorneOut: isOfThatDay && paid >= amountMinor && receipt.warnings.length === 0,
+  };
 }

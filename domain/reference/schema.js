@@ -4,6 +4,7 @@ import { CONTACT_KINDS } from '../contacts.js';
 import { COUNTRY_CODES } from '../countries.js';
 import { STEP_KINDS, STEPS_BY_STATUS } from '../path/kinds.js';
 import { TERM_STARTS } from '../path/starts.js';
+import { MONTHLY_KOPECKS } from '../payments/records.js';
 import { TERM_UNITS } from './terms.js';
 
 const STATUSES = Object.keys(STEPS_BY_STATUS);
@@ -110,8 +111,7 @@ const monthAndDay = text.test('monthAndDay', '${path} must be MM-DD', (value) =>
 const region = closed({
   code: regionCode,
   nameRu: text,
-  // The floor is the Tax Code's base amount, so a figure typed in roubles is refused.
-  monthlyKopecks: byYear(whole(120_000, 100_000_000)),
+  monthlyKopecks: byYear(whole(MONTHLY_KOPECKS.min, MONTHLY_KOPECKS.max)),
   legalBasis: byYear(text),
 });
 

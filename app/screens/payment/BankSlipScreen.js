@@ -42,7 +42,7 @@ export function BankSlipScreen({ route, navigation }) {
   ) : null;
   return slip && !isCorrecting ? (
     <SlipPage
-      {...{ slip, situation, warning }}
+      {...{ slip, situation, slipDetails, warning }}
       onCorrect={() => setCorrecting(true)}
       onPaid={() => navigation.replace('PaidElsewhere', { isForSlip: true })}
     />

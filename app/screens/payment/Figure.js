@@ -7,7 +7,7 @@ export function Figure({ label, value, variant = 'body', lang, testID }) {
       <Text tone="muted" lang={lang}>
         {label}
       </Text>
-      <Text testID={testID} variant={variant} lang={lang} marginLeft="auto">
+      <Text testID={testID} variant={variant} lang={lang} marginLeft="auto" maxWidth="100%">
         {value}
       </Text>
     </Row>

@@ -9,7 +9,7 @@ import {
   manualPaymentId,
 } from '../../../domain/payments/elsewhere.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
-import { slipAwaitingReceipt } from '../../../domain/payments/slip.js';
+import { compareWithSlip, slipAwaitingReceipt } from '../../../domain/payments/slip.js';
 import { Card, ChoiceField, DateField, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useFormReceipt } from '../../hooks/intake/useFormReceipt';
 import { useSlipDetails } from '../../hooks/payment/useSlipDetails';
@@ -51,6 +51,7 @@ function EntryForm({ patent, entry, slip, situation: { payments, today } }) {
     slip,
     others,
     today,
+    receiptDay: receipt.read?.payment.paidOn,
     hasNewReceipt: receipt.sheets.length > 0,
   });
   const dayField = useField(control, 'paidOn');
@@ -71,18 +72,24 @@ function EntryForm({ patent, entry, slip, situation: { payments, today } }) {
   }
 
   // A slip fills in the whole form, so one stray tap would otherwise show its months as paid.
-  const isBorneOut = () =>
-    !slip ||
-    (receipt.read && !receipt.isSlip && receipt.read.warnings.length === 0) ||
-    confirm({
+  function wasPaid(values) {
+    if (!slip) return true;
+    const { amountMinor, shortBy, isBorneOut } = compareWithSlip(receipt.read, values, slip);
+    if (isBorneOut && !receipt.isSlip) return true;
+    const entered = `${summaryOf(t, format, { ...values, amountMinor })} · ${format.day(values.paidOn)}`;
+    const doubt = shortBy
+      ? t('payment.slip.receiptShort', { amount: format.money(shortBy) })
+      : t('payment.slip.noReceiptText');
+    return confirm({
       title: t('payment.slip.noReceiptTitle'),
-      message: t('payment.slip.noReceiptText'),
+      message: `${entered}\n\n${doubt}`,
       confirmLabel: t('payment.slip.noReceiptConfirm'),
       danger: true,
     });
+  }
 
   const save = handleSubmit(async (values) => {
-    if (!(await isBorneOut()) || !(await isAnother(values))) return;
+    if (!(await wasPaid(values)) || !(await isAnother(values))) return;
     const id = manualPaymentId(patent, values.paidOn, others);
     const body = manualPaymentBody(patent, { ...values, ...receipt.keptWith(values) }, others);
     const edits = entryEdits({ id, body }, { opened, newest });

@@ -20,7 +20,7 @@ const TO_COMPARE = ['Sum', 'Name', 'CBC', 'PayerINN'];
 const CODE_SIZE = 288;
 
 /** A Slip: its QR code, what the bank must show, and each detail to copy. */
-export function SlipPage({ slip, situation, warning, onCorrect, onPaid }) {
+export function SlipPage({ slip, situation, slipDetails, warning, onCorrect, onPaid }) {
   const { t } = useTranslation();
   const format = useFormat();
   const print = usePrinter();
@@ -30,7 +30,9 @@ export function SlipPage({ slip, situation, warning, onCorrect, onPaid }) {
   const rows = slipRows(slip).map((row) => ({ ...row, label: t(`payment.slip.rows.${row.name}`) }));
 
   // Noted once: a payment that arrives from another phone meanwhile must end the request for a receipt.
-  const [noting] = useState(() => slipDetailsEdit(situation, { lastSlip: noteOfSlip(slip, situation) }));
+  const [noting] = useState(() =>
+    slipDetailsEdit(situation, { lastSlip: noteOfSlip(slip, situation, slipDetails) }),
+  );
   useEffect(() => void attempt(() => saveAll([noting])), [attempt, saveAll, noting]);
 
   const footer = (
@@ -52,6 +54,7 @@ export function SlipPage({ slip, situation, warning, onCorrect, onPaid }) {
         >
           <QRCode value={slipCode(slip)} size={CODE_SIZE} quietZone={14} />
         </Stack>
+        <RateLine rate={slip.rate} today={situation.today} />
         <Text>{t('payment.slip.howTo')}</Text>
         <PillButton
           testID="slip-pdf"
@@ -81,7 +84,6 @@ export function SlipPage({ slip, situation, warning, onCorrect, onPaid }) {
         <Text>{t('payment.slip.notAPayment')}</Text>
         <Figure testID="slip-lastDay" label={t('payment.slip.lastDay')} value={format.day(slip.lastDay)} />
         <Figure label={t('payment.willCover')} value={format.day(slip.coversUntil)} />
-        <RateLine rate={slip.rate} today={situation.today} />
         <PillButton
           testID="slip-correct"
           variant="ghost"

@@ -6,7 +6,7 @@ import { useDrafts } from '../../hooks/useDrafts';
 import { useLeaving } from '../../hooks/useLeaving';
 
 /** The form for a new payment, which may be that of a `slip`, or for the `entry` being corrected. */
-export function useEntryForm({ patent, entry, slip, others, today, hasNewReceipt }) {
+export function useEntryForm({ patent, entry, slip, others, today, receiptDay, hasNewReceipt }) {
   // Only a slip tells whether it adds months: a guess could show a later day than the legal one.
   const {
     paidOn = today,
@@ -36,6 +36,12 @@ export function useEntryForm({ patent, entry, slip, others, today, hasNewReceipt
       callback: ({ values }) => keep.current({ ...values }),
     });
   }, [draft, setValue, subscribe]);
+
+  // The receipt may be added days after a slip was paid in time.
+  const slipPaidOn = receiptDay >= slip?.madeOn ? receiptDay : null;
+  useEffect(() => {
+    if (slipPaidOn) setValue('paidOn', slipPaidOn);
+  }, [slipPaidOn, setValue]);
 
   return { control, handleSubmit, formState, close, isRestored: Boolean(draft) && formState.isDirty };
 }

@@ -6,7 +6,7 @@ import { defaultReference } from '../../reference/index.js';
 import { deriveSituation, situationAfter } from '../../situation/index.js';
 import { entryEdits, manualPaymentBody } from '../elsewhere.js';
 import { slipPrintout } from '../printouts.js';
-import { noteOfSlip, payerGaps, slipAwaitingReceipt, slipCode, slipFor } from '../slip.js';
+import { compareWithSlip, noteOfSlip, payerGaps, slipAwaitingReceipt, slipCode, slipFor } from '../slip.js';
 import { oktmoOnPapers, readOktmo, readOwnRate, scannedForPatent } from '../slipDetails.js';
 import { isOtherPayee } from '../treasury.js';
 
@@ -158,6 +158,34 @@ test('a slip awaits its receipt, even past a lapse, until a payment follows', ()
   assert.equal(slipAwaitingReceipt(situationOn('2027-02-01'), details).months, 2);
   assert.equal(slipAwaitingReceipt(afterPaying(situation), details), null);
   assert.equal(slipAwaitingReceipt({ patent: null }, null), null);
+});
+
+test('a slip shown again keeps its day, and another slip gets its own', () => {
+  const noteOn = (day, months, lastSlip) =>
+    noteOfSlip(slipFor(months, situationOn(day), DETAILS), situationOn(day), { lastSlip });
+  const first = noteOn('2026-12-20', 2);
+  assert.deepEqual(
+    [2, 1].map((months) => noteOn('2026-12-22', months, first).madeOn),
+    ['2026-12-20', '2026-12-22'],
+  );
+});
+
+test('a receipt bears a slip out only with the whole sum, a day since the slip and no warning', () => {
+  const note = { months: 2, amountMinor: 1_700_000, madeOn: '2026-12-20' };
+  function compare({ paidOn = '2026-12-21', amountMinor = 1_700_000, warnings = [], months = 2 }) {
+    const { isBorneOut, shortBy } = compareWithSlip(
+      { payment: { paidOn, amountMinor }, warnings },
+      { paidOn, months },
+      note,
+    );
+    return [isBorneOut, shortBy];
+  }
+  assert.deepEqual(compare({}), [true, 0]);
+  assert.deepEqual(compare({ amountMinor: 850_000 }), [false, 850_000]);
+  assert.deepEqual(compare({ amountMinor: 850_000, months: 1 }), [true, 0]);
+  assert.deepEqual(compare({ paidOn: '2026-11-21' }), [false, 0]);
+  assert.deepEqual(compare({ warnings: ['otherKbk'] }), [false, 0]);
+  assert.equal(compareWithSlip(null, { paidOn: '2026-12-21', months: 2 }, note).isBorneOut, false);
 });
 
 test('a correction keeps what another phone changed while its form was open, under a new day too', () => {
