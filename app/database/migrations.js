@@ -42,6 +42,9 @@ export const MIGRATIONS = [
      owner TEXT NOT NULL PRIMARY KEY,
      value TEXT NOT NULL
    );`,
+  // 0.1.0 kept one draft under a key, as `{id, typed}`. A browser encrypts an earlier release's values after this.
+  `UPDATE local_values SET value = json_object(value ->> '$.id', value -> '$.typed')
+   WHERE key GLOB '*Draft*' AND iif(json_valid(value), json_type(value, '$.id'), NULL) = 'text';`,
 ];
 
 /** Every table that holds an account's data. The wipe routine empties these, in this order. */

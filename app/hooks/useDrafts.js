@@ -1,20 +1,17 @@
 import { useCallback, useState } from 'react';
 import { useAccount } from './useAccount';
 
-// Release 0.1.0 kept one `{id, typed}` under a key.
-export const draftsById = (stored) => (stored?.id ? { [stored.id]: stored.typed } : { ...stored });
-
 /**
  * The drafts under `key` by record id, as they stood at mount, and `keep(id, typed)`, which drops one when
  * given null. Keeping renders nothing.
  */
 export function useDrafts(key) {
   const values = useAccount()?.localValues;
-  const [found] = useState(() => draftsById(values?.get(key)));
+  const [found] = useState(() => values?.get(key) ?? {});
 
   const keep = useCallback(
     async (id, typed) => {
-      const { [id]: before, ...others } = draftsById(values?.get(key));
+      const { [id]: before, ...others } = values?.get(key) ?? {};
       if (!typed && !before) return;
       const drafts = typed ? { ...others, [id]: typed } : others;
       // A draft is only a safety net. If the disk is full, saving is what says so.

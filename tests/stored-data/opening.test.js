@@ -13,6 +13,7 @@ import { contentsOf } from './contents.js';
 import { openInstallation } from './installation.js';
 
 const SETS = join(ROOT, 'tests/stored-data/sets');
+const MIGRATED_VALUES = { 'documentDraft:passport': { 'passport-1': { number: 'FA77' } } };
 
 const isWritable = ({ kind }) => kind in recordSchemas;
 const assertHolds = async (phone, contents) =>
@@ -52,7 +53,7 @@ for (const version of readdirSync(SETS)) {
 
     await assertHolds(phone, onPhone);
     assert.deepEqual(await site.meaningOf(phone, today), meaning);
-    for (const [key, value] of Object.entries(localValues))
+    for (const [key, value] of Object.entries({ ...localValues, ...MIGRATED_VALUES }))
       assert.deepEqual(phone.localValues.get(key), value);
     // A record that today's schemas refuse could be read, but never edited again.
     for (const { kind, id, body } of phone.records.rows().filter((row) => row.body && isWritable(row)))

@@ -145,7 +145,7 @@ export async function storeUnsent(site, phone) {
   await phone.records.save('document', 'insurance-1', sampleBody('insurance', { insurer: 'Не отправлено' }));
   await addPage(phone, 'insurance-1');
   const localValues = {
-    'documentDraft:passport': { id: 'passport-1', typed: { number: 'FA77' } },
+    'documentDraft:passport': { 'passport-1': { number: 'FA77' } },
     'exam.runningMock': await startExam(site),
   };
   for (const [key, value] of Object.entries(localValues)) await phone.localValues.set(key, value);

@@ -1,7 +1,6 @@
 import { pagesOf } from '../../../domain/pages/index.js';
 import { useOwnPages } from '../sync/useOwnPages';
 import { useAccount } from '../useAccount';
-import { draftsById } from '../useDrafts';
 import { useObserved } from '../useObserved';
 
 /** What this phone began on a paper and did not save: its `renewal`, `changes` to it, or null. */
@@ -10,7 +9,7 @@ export function useUnsavedWork({ type, id }, renewalId) {
   const pages = useOwnPages();
   // Only the verdict is followed, so typing in an editor does not redraw the list beneath it.
   const typed = useObserved(values, () => {
-    const drafts = draftsById(values?.get(`documentDraft:${type}`));
+    const drafts = values?.get(`documentDraft:${type}`) ?? {};
     return (drafts[renewalId] && 'renewal') || (drafts[id] && 'changes') || null;
   });
   return pagesOf(pages, renewalId).length > 0 ? 'renewal' : typed;

@@ -114,7 +114,7 @@ test('malformed blocks, unusual warns, and missing leaves the document partial',
 
 test('a draft comes back, and only an agreed discard drops it', async () => {
   const { account } = await openDocuments([sampleRecord('visa')]);
-  await act(() => account.localValues.set('documentDraft:visa', { id: 'visa-1', typed: { number: '765' } }));
+  await act(() => account.localValues.set('documentDraft:visa', { 'visa-1': { number: '765' } }));
   await press('document-visa');
   expect(screen.getByTestId('field-number')).toHaveDisplayValue('765');
   expect(screen.getByText(english.edit.draftRestored)).toBeOnTheScreen();
