@@ -23,6 +23,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/app/testing/setup.js'],
   moduleNameMapper: {
     '^text-reader-build/': '<rootDir>/app/testing/builtFileMock.js',
+    '^@zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],

@@ -18,7 +18,7 @@ const FOR_JUDGING = { maxSide: 64, quality: 0.92 };
 async function openPicture(photo) {
   try {
     const { bytes, width, height } = await renderPicture(photo.uri, FOR_CROPPING);
-    return { uri: asDataUri(bytes), width, height };
+    return { uri: await asDataUri(bytes), width, height };
   } catch (cause) {
     throw codedError('unreadableImage', { cause });
   } finally {

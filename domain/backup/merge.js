@@ -9,7 +9,6 @@ import { isGone } from '../sync/merge.js';
 import { bodyProblem, RECORD_ID_PATTERN } from '../sync/records.js';
 import { STAMP_PATTERN, stampTime } from '../sync/stamps.js';
 import { combined, isCopyOf, paymentsEnteredAgain, placeDocuments } from './anotherAccount.js';
-import { rowsIn } from './format.js';
 
 const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
 
@@ -24,10 +23,10 @@ function badFieldOf({ kind, id, body }) {
 
 /** Pages go with their document: left behind, they would turn up in the next one that takes its id. */
 function splitByValidity(rows) {
-  const bad = rows.filter(badFieldOf);
+  const bad = rows.filter(({ badField }) => badField);
   const isPageOfBad = ({ kind, body }) => kind === 'page' && bad.some(({ id }) => id === body.documentId);
-  const valid = rows.filter((row) => !bad.includes(row) && !isPageOfBad(row));
-  const firstInvalid = bad[0] && `${String(bad[0].id).slice(0, 60)}, ${badFieldOf(bad[0])}`;
+  const valid = rows.filter((row) => !row.badField && !isPageOfBad(row));
+  const firstInvalid = bad[0] && `${String(bad[0].id).slice(0, 60)}, ${bad[0].badField}`;
   return { valid, invalid: rows.length - valid.length, firstInvalid };
 }
 
@@ -45,20 +44,23 @@ function withImagesAtHand(row, hasImage) {
   return row.kind === LOST_VERSION || bodyProblem(row.kind, body) ? null : { ...row, body };
 }
 
+/** A file's row as this account would store it, with its `badField`. This is the slow part of a plan. */
+export function checkedRow(inFile, { isForeign }, now) {
+  const paid = isForeign && inFile.kind === 'patentPayment' && asPaidElsewhere(inFile);
+  const row = paid
+    ? { ...paid, stamp: '', wasPaidInApp: true }
+    : { ...inFile, stamp: believedStamp(inFile.stamp, now) };
+  return { ...row, badField: isWritable(row) ? badFieldOf(row) : null };
+}
+
 /** The file's rows that a device may write, and counts of the others. */
-function usableRows(data, { own, isForeign, now }) {
+function usableRows(all, { id: sourceId, isForeign }, own) {
   const paidHere = new Set(own.filter(({ kind }) => kind === 'patentPayment').map(({ id }) => id));
-  const all = rowsIn(data).map((row) => {
-    const paid = isForeign && row.kind === 'patentPayment' && asPaidElsewhere(row);
-    return paid
-      ? { ...paid, stamp: '', wasPaidInApp: true }
-      : { ...row, stamp: believedStamp(row.stamp, now) };
-  });
   const { valid, ...unreadable } = splitByValidity(all.filter(isWritable));
   const here = new Set(own.map(keyOf));
   // A payment that went to another account and comes back must not count twice.
   const rows = valid.filter(({ kind, id }) => kind !== 'manualPayment' || !paidHere.has(id));
-  const placed = isForeign ? placeDocuments(rows, own, data.account.id) : rows;
+  const placed = isForeign ? placeDocuments(rows, own, sourceId) : rows;
   const twins = isForeign ? paymentsEnteredAgain(placed, own) : [];
   const serverOnly = all.filter((row) => !isWritable(row) && !here.has(keyOf(row)));
   return {
@@ -114,10 +116,12 @@ function verdictsOn(their, context) {
  * The edits that bring an export into an account, and what to tell the worker. `own` are the account's
  * rows, deletion markers included. A copied row keeps its stamp, so it can't beat a later edit that is
  * still on another phone.
+ * @param {object[]} fileRows Each from `checkedRow`.
+ * @param {{id: string, isForeign: boolean}} source The account that made the export.
  */
-export function planImport(data, { own, userId, hasImage, bringBack, now }) {
-  const isForeign = data.account.id !== userId;
-  const { rows, ...leftOut } = usableRows(data, { own, isForeign, now });
+export function planImport(fileRows, source, { own, hasImage, bringBack, now }) {
+  const { isForeign } = source;
+  const { rows, ...leftOut } = usableRows(fileRows, source, own);
   const ours = new Map(own.map((row) => [keyOf(row), row]));
   const theirs = [...new Map(rows.map((row) => [keyOf(row), row])).values()];
   const arriving = theirs.filter((row) => row.kind === 'manualPayment' && !ours.has(keyOf(row)));

@@ -39,7 +39,7 @@ async function dataIn(path) {
       new Uint8Array(await blob.slice(start, start + length).arrayBuffer());
     if ((await blob.slice(0, 2).text()) === 'PK') return (await readExport({ size: blob.size, read })).data;
     if (blob.size > MAX_DATA_BYTES) throw new Error(MESSAGES.exportTooLarge);
-    return readData(await read(0, blob.size));
+    return await readData(await read(0, blob.size));
   } catch (error) {
     throw new Error(MESSAGES[error.code] ?? error.message);
   }

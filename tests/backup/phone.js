@@ -18,7 +18,7 @@ async function renderPicture(uri) {
 
 export const fileOf = (bytes) => ({
   size: bytes.length,
-  read: async (start, length) => bytes.subarray(start, start + length),
+  read: async (start, length) => new Uint8Array(bytes.subarray(start, start + length)),
 });
 
 export async function openPhone(user = { id: randomUUID(), login: 'worker' }) {

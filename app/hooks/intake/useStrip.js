@@ -18,7 +18,8 @@ export function useStrip(imageId, { x, y, width, height }) {
     const frame = { left: edge(x), top: edge(y), right: edge(x + width), bottom: edge(y + height) };
     async function cut() {
       const { bytes } = await images.render(await images.dataUri(imageId), { frame, maxSide: MAX_SIDE });
-      if (isCurrent) setUri(asDataUri(bytes));
+      const strip = await asDataUri(bytes);
+      if (isCurrent) setUri(strip);
     }
     // Without its strip, a value can still be compared with the whole picture.
     inTurn(() => isCurrent && cut()).catch(() => {});

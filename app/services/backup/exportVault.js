@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 import { DATA_FILE, exportedData } from '../../../domain/backup/format.js';
 import { imagePaths } from '../../../domain/backup/imageNames.js';
 import { isPdf } from '../../../domain/pages/index.js';
-import { createZipWriter } from './zip.js';
+import { createZipWriter } from './zipWriter.js';
 
 // By the first byte. Pages are JPEG, but a payment provider's receipt need not be.
 const ENDINGS = { 0x89: 'png', 0x52: 'webp' };
@@ -21,11 +21,11 @@ export async function exportVault({ account: { records, images }, write, onProgr
     const bytes = await images.bytes(id);
     if (bytes) {
       imageFiles[id] = `${path}.${endingOf(bytes)}`;
-      zip.add(imageFiles[id], bytes, 0);
+      await zip.add(imageFiles[id], bytes, 0);
     } else missingImageIds.push(id);
   }
   const data = exportedData({ ...about, rows, imageFiles, missingImageIds, exportedAt: records.now() });
-  zip.add(DATA_FILE, strToU8(`${JSON.stringify(data, null, 2)}\n`), 6);
+  await zip.add(DATA_FILE, strToU8(`${JSON.stringify(data, null, 2)}\n`), 6);
   zip.end();
   return missingImageIds.length;
 }

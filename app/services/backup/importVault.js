@@ -1,7 +1,9 @@
-import { planImport } from '../../../domain/backup/merge.js';
+import { rowsIn } from '../../../domain/backup/format.js';
+import { checkedRow, planImport } from '../../../domain/backup/merge.js';
 import { imageIdsOf } from '../../../domain/pages/index.js';
+import { mapWithPauses } from '../../utils/slices.js';
 import { readExport } from './readExport.js';
-import { readEntry } from './zip.js';
+import { readEntry } from './zipReader.js';
 
 // The server takes no larger image.
 const MAX_IMAGE_BYTES = 8 * 1024 * 1024;
@@ -10,13 +12,16 @@ const COSTS_ONE_IMAGE = ['exportDamaged', 'exportTooLarge', 'unreadableImage'];
 /** Reads an export's records. Nothing is written before `run`, and `preview` tells what that would do. */
 export async function openExport(file, { account: { records, images }, userId }) {
   const { data, imageEntries } = await readExport(file);
+  const source = { id: data.account.id, isForeign: data.account.id !== userId };
+  const now = () => Date.parse(records.now());
+  const fileRows = await mapWithPauses(rowsIn(data), (row) => checkedRow(row, source, now()));
   const isAtHand = (id) => images.has(id) || imageEntries.has(id);
   const plan = (bringBack, hasImage) =>
-    planImport(data, { own: records.rows(), userId, hasImage, bringBack, now: Date.parse(records.now()) });
+    planImport(fileRows, source, { own: records.rows(), hasImage, bringBack, now: now() });
 
   /** Also those that records here still wait for, as on a new phone with a poor signal. */
-  function imagesToCopy(bringBack) {
-    const rows = [...plan(bringBack, isAtHand).edits, ...records.rows()];
+  function imagesToCopy({ edits }) {
+    const rows = [...edits, ...records.rows()];
     const named = new Set(rows.flatMap(({ body }) => imageIdsOf(body)));
     return [...named].filter((id) => !images.has(id) && imageEntries.has(id));
   }
@@ -31,7 +36,7 @@ export async function openExport(file, { account: { records, images }, userId })
 
   /** Images first, and then all records in one transaction: an import that fails changes no record. */
   async function run({ bringBack, onProgress }) {
-    const ids = imagesToCopy(bringBack);
+    const ids = imagesToCopy(plan(bringBack, isAtHand));
     try {
       for (const [done, id] of ids.entries()) {
         onProgress({ done, total: ids.length });
@@ -49,10 +54,10 @@ export async function openExport(file, { account: { records, images }, userId })
   return {
     login: data.account.login,
     exportedAt: data.exportedAt,
-    preview: (bringBack) => ({
-      ...plan(bringBack, isAtHand).summary,
-      images: imagesToCopy(bringBack).length,
-    }),
+    preview(bringBack) {
+      const planned = plan(bringBack, isAtHand);
+      return { ...planned.summary, images: imagesToCopy(planned).length };
+    },
     run,
   };
 }

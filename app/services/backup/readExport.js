@@ -1,7 +1,7 @@
-import { strFromU8 } from 'fflate';
 import { DATA_FILE, dataProblem } from '../../../domain/backup/format.js';
 import { codedError } from '../../utils/codedError.js';
-import { listZip, readEntry } from './zip.js';
+import { mapSlices } from '../../utils/slices.js';
+import { listZip, readEntry } from './zipReader.js';
 
 const MIB = 1024 * 1024;
 const MAX_FILE_BYTES = 2048 * MIB;
@@ -13,20 +13,22 @@ const fileName = (path) => path.split(/[/\\]/).pop().toLowerCase();
 /** By the file's name alone, so that folders may be added or moved. macOS adds a `._` twin to each file. */
 const namedEntries = (entries) =>
   entries
-    .map((entry) => ({ ...entry, name: fileName(entry.path) }))
+    .map((entry) => ({ entry, name: fileName(entry.filename) }))
     .filter(({ name }) => !name.startsWith('._'));
 
-function parse(bytes) {
+async function parse(bytes) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
-    return JSON.parse(strFromU8(bytes));
+    const texts = await mapSlices(bytes, (slice, isLast) => decoder.decode(slice, { stream: !isLast }));
+    return JSON.parse(texts.join(''));
   } catch {
     throw codedError('exportDamaged');
   }
 }
 
 /** The content of a data.json. */
-export function readData(bytes) {
-  const data = parse(bytes);
+export async function readData(bytes) {
+  const data = await parse(bytes);
   const problem = dataProblem(data);
   if (problem) throw codedError(problem);
   return data;
@@ -38,9 +40,9 @@ export async function readExport(file) {
   const entries = namedEntries(await listZip(file));
   const dataEntries = entries.filter(({ name }) => name === DATA_FILE);
   if (dataEntries.length !== 1) throw codedError('notAnExport');
-  const data = readData(await readEntry(file, dataEntries[0], MAX_DATA_BYTES));
+  const data = await readData(await readEntry(file, dataEntries[0].entry, MAX_DATA_BYTES));
   const idsByName = new Map(Object.entries(data.imageFiles ?? {}).map(([id, path]) => [fileName(path), id]));
   // Format 1 had no list of files, and put each image's id into its name.
-  const idOf = ({ name }) => idsByName.get(name) ?? ID_IN_NAME.exec(name)?.[0];
-  return { data, imageEntries: new Map(entries.map((entry) => [idOf(entry), entry])) };
+  const idOf = (name) => idsByName.get(name) ?? ID_IN_NAME.exec(name)?.[0];
+  return { data, imageEntries: new Map(entries.map(({ name, entry }) => [idOf(name), entry])) };
 }

@@ -1,6 +1,6 @@
-import { fromByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
 import { isPdf, PAGE_SIDE } from '../../../domain/pages/index.js';
+import { encodeBase64 } from '../../utils/base64.js';
 import { codedError } from '../../utils/codedError.js';
 import { openImageStore } from './imageStore.js';
 import { createImageTransfers } from './imageTransfers.js';
@@ -10,7 +10,7 @@ const THUMBNAIL = { maxSide: 240, quality: 0.7 };
 const NO_THUMBNAIL = { bytes: new Uint8Array(1) };
 
 const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { cause }));
-export const asDataUri = (bytes) => bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+export const asDataUri = async (bytes) => bytes && `data:image/jpeg;base64,${await encodeBase64(bytes)}`;
 
 /** One account's images, and the PDFs that some came from: stored on this phone, and exchanged with the backend. */
 export async function openImages({ repository, replica, client, renderPicture, urgentIds, unconfirmedIds }) {
@@ -27,7 +27,7 @@ export async function openImages({ repository, replica, client, renderPicture, u
   async function keep(id, bytes, sentEpoch) {
     const thumbnail = isPdf(bytes)
       ? NO_THUMBNAIL
-      : await renderPicture(asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
+      : await renderPicture(await asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
     await store.save({ id, bytes, thumbnail: thumbnail.bytes, sentEpoch }).catch((cause) => {
       throw cause.code === 'unauthorized' ? cause : codedError('storageFull', { cause });
     });

@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { limitedSize, pixelsInFrame, WHOLE_PICTURE } from '../../../domain/pages/geometry.js';
 import { discardFile } from './discardFile';
@@ -17,9 +17,9 @@ export async function renderPicture(uri, { maxSide, quality, rotate, frame = WHO
     if (rotate) context.rotate(rotate);
     const image = await context.renderAsync();
     held.push(image);
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true });
-    discardFile(saved.uri);
-    return { bytes: toByteArray(saved.base64), width: saved.width, height: saved.height };
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    const bytes = await new File(saved.uri).bytes().finally(() => discardFile(saved.uri));
+    return { bytes, width: saved.width, height: saved.height };
   } finally {
     held.forEach((shared) => shared.release());
   }

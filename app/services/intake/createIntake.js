@@ -89,7 +89,7 @@ export function createIntake({ account, reader, today }) {
     if (taken.length < files.length) refuse({}, 'tooManyFiles', target);
     const release = holdReader();
     const onSheet = (sheet) => sheets.add({ ...sheet, target });
-    const onPhoto = (bytes) => isWorking || steps.startFlattening(asDataUri(bytes));
+    const onPhoto = async (bytes) => isWorking || steps.startFlattening(await asDataUri(bytes));
     for (const [index, file] of taken.entries()) {
       report({ storing: { number: index + 1, total: taken.length, targetId: target?.id } });
       await storeFile(images, file, { onSheet, onPhoto }).catch(({ code }) => refuse(file, code, target));

@@ -1,11 +1,11 @@
-import { toByteArray } from 'base64-js';
 import { pictureOf, turnedCorners, wholePhotoOf } from '../../../domain/pages/pictures.js';
+import { decodeBase64 } from '../../utils/base64';
 import { codedError } from '../../utils/codedError';
 
 /** Makes one Picture from another. An image never changes, so each stores a new one. */
 export function createPictures({ images, reader }) {
-  const addPage = ({ uri, width, height }) =>
-    images.addRendered({ bytes: toByteArray(uri.slice(uri.indexOf(',') + 1)), width, height });
+  const addPage = async ({ uri, width, height }) =>
+    images.addRendered({ bytes: await decodeBase64(uri.slice(uri.indexOf(',') + 1)), width, height });
 
   const photoOf = async (picture) => ({ uri: await images.dataUri(wholePhotoOf(picture).imageId) });
 

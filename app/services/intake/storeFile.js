@@ -3,29 +3,26 @@ import { v4 as uuid } from 'uuid';
 import { MAX_PAGES_IN_FILE, MAX_PDF_BYTES, MAX_PHOTO_BYTES } from '../../../domain/intake/limits.js';
 import { isPdf } from '../../../domain/pages/index.js';
 import { slicesOf } from '../../../domain/pages/slices.js';
+import { checksum } from '../../utils/checksum';
 import { codedError } from '../../utils/codedError';
 
-/** FNV-1a. SHA-256 would take seconds on a phone, and this only has to tell a worker's own files apart. */
-function fileKeyOf(bytes) {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < bytes.length; at += 1) hash = Math.imul(hash ^ bytes[at], 0x01000193);
-  return `${bytes.length}-${hash >>> 0}`;
-}
+/** SHA-256 would take seconds on a phone, and this only has to tell a worker's own files apart. */
+const fileKeyOf = async (bytes) => `${bytes.length}-${await checksum(bytes)}`;
 
 async function storePdf(images, bytes, onSheet) {
   if (bytes.length > MAX_PDF_BYTES) throw codedError('pdfTooLarge');
   const pdfImageId = uuid();
   await images.addAsIs(pdfImageId, bytes);
-  await onSheet({ pdfImageId, fileKey: fileKeyOf(bytes), step: 'open' });
+  await onSheet({ pdfImageId, fileKey: await fileKeyOf(bytes), step: 'open' });
 }
 
 async function storePicture(images, uri, onSheet, onPhoto) {
   const store = async (rendered, step) =>
-    onSheet({ ...(await images.addRendered(rendered)), fileKey: fileKeyOf(rendered.bytes), step });
+    onSheet({ ...(await images.addRendered(rendered)), fileKey: await fileKeyOf(rendered.bytes), step });
   const whole = await images.render(uri);
   const slices = slicesOf(whole);
   if (!slices) {
-    onPhoto(whole.bytes);
+    await onPhoto(whole.bytes);
     return store(whole, 'flatten');
   }
   if (slices.length > MAX_PAGES_IN_FILE) throw codedError('tooManyPages');

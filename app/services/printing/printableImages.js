@@ -14,7 +14,7 @@ async function fitted(original, room) {
   let uri = original;
   for (const size of SMALLER_AND_SMALLER) {
     if (uri.length <= room) break;
-    uri = asDataUri((await renderPicture(original, size)).bytes);
+    uri = await asDataUri((await renderPicture(original, size)).bytes);
   }
   return uri;
 }

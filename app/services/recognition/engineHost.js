@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { createRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -6,6 +5,7 @@ import pdf from 'text-reader-build/pdf.zip';
 import printed from 'text-reader-build/printed.zip';
 import { callWebView, scriptFor } from '../../../modules/text-reader/host/webViewBridge.js';
 import { MAX_SIDE } from '../../../modules/text-reader/image/limits.js';
+import { encodeBase64 } from '../../utils/base64';
 import { createObservable } from '../../utils/observable';
 import { readBundled } from '../../utils/readBundled';
 import { renderPicture } from '../images/renderPicture';
@@ -17,7 +17,7 @@ const JPEG_URI = 'data:image/jpeg;base64,';
 const prepare = async ({ uri }) =>
   uri.startsWith(JPEG_URI)
     ? uri.slice(JPEG_URI.length)
-    : fromByteArray((await renderPicture(uri, PHOTO)).bytes);
+    : encodeBase64((await renderPicture(uri, PHOTO)).bytes);
 
 /** Hermes has no JIT, so on a phone the engine runs in an unseen web view. The screen must render `Stage`. */
 export function createEngineHost() {
@@ -64,8 +64,8 @@ export function createEngineHost() {
     Stage,
     start,
     prepare,
-    call: (link, method, { file, ...rest } = {}, limitMs) =>
-      callWebView(link, method, { ...rest, file: file && fromByteArray(file) }, limitMs),
+    call: async (link, method, { file, ...rest } = {}, limitMs) =>
+      callWebView(link, method, { ...rest, file: file && (await encodeBase64(file)) }, limitMs),
     rehearse: (link, step) => link.call('rehearse', { step }),
     loadAddOn: async (link, name) =>
       callWebView(link, 'loadAddOn', { name, file: await readBundled({ printed, pdf }[name]) }),

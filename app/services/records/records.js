@@ -4,6 +4,7 @@ import { editedVersion, fieldStamp } from '../../../domain/sync/lineage.js';
 import { LOST_VERSION, lostVersionBody, lostVersionId } from '../../../domain/sync/lostVersions.js';
 import { isErasure } from '../../../domain/sync/merge.js';
 import { nextStamp, stampDevice } from '../../../domain/sync/stamps.js';
+import { mapWithPauses } from '../../utils/slices.js';
 import { requeueRejected } from '../sync/syncEngine.js';
 import { checkedEdit } from './checkedEdit.js';
 import { rowKey } from './replica.js';
@@ -80,12 +81,12 @@ export function createRecords({ replica, deviceId, now, onEdit }) {
    * @param {import('./checkedEdit.js').Edit[]} edits
    */
   async function saveAll(edits) {
-    await replica.change(({ rows, progress }) => {
+    await replica.change(async ({ rows, progress }) => {
       const written = new Map();
-      for (const edit of edits.flatMap(withLostVersionsRemoved)) {
+      await mapWithPauses(edits.flatMap(withLostVersionsRemoved), (edit) => {
         const previous = written.get(rowKey(edit)) ?? rows.get(rowKey(edit));
         for (const row of editedRows(edit, previous, progress)) written.set(rowKey(row), row);
-      }
+      });
       return { rows: [...written.values()] };
     });
     onEdit();

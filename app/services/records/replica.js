@@ -22,7 +22,7 @@ export function createReplica(repository, loaded) {
     if (!isOpen) throw codedError('unauthorized');
     await enqueue(async () => {
       const before = get();
-      const { rows = [], progress: patch } = decide(before);
+      const { rows = [], progress: patch } = await decide(before);
       if (rows.length === 0 && !patch) return;
       const progress = { ...before.progress, ...patch };
       await repository.saveRows(rows, patch && progress);

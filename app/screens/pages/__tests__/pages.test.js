@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
 import english from '../../../i18n/en/common.json';
 import { intakeOf } from '../../../services/intake/intakeOf';
+import { cachedFile } from '../../../testing/cachedFile';
 import { renderApp } from '../../../testing/renderApp';
 import { serverWriting } from '../../../testing/serverWriting';
 
@@ -25,7 +26,7 @@ const profile = { status: 'visa', citizenship: 'IND', region: '77', entryDate: '
 function manipulate(uri) {
   const source = uri.startsWith('data:') ? atob(uri.split(',')[1]) : uri;
   let [width, height] = source.match(/\d+/g)?.map(Number) ?? [];
-  const saveAsync = async () => ({ uri: 'file:///saved', width, height, base64: btoa(`${width}x${height}`) });
+  const saveAsync = async () => ({ uri: cachedFile(Buffer.from(`${width}x${height}`)), width, height });
   return {
     resize: (size) => ({ width, height } = size),
     rotate: () => ([width, height] = [height, width]),

@@ -5,6 +5,7 @@ import { encode } from 'jpeg-js';
 import { PROFILE } from '../../../../domain/forms/__tests__/worker.js';
 import { pressAndShare, pressEach } from '../../../testing/insuredWorker';
 import { sharedPdfs } from '../../../testing/printingMock';
+import { cachedFile } from '../../../testing/cachedFile';
 import { renderApp } from '../../../testing/renderApp';
 
 jest.mock('expo-camera', () => ({
@@ -22,7 +23,11 @@ const GREY_JPEG = encode({ width: 48, height: 64, data: Buffer.alloc(48 * 64 * 4
 
 test('with the camera denied, a gallery photo is cropped to 3×4, judged and shared as a sheet', async () => {
   const size = { width: 1600, height: 1200 };
-  const image = { ...size, release() {}, saveAsync: async () => ({ ...size, uri: '', base64: GREY_JPEG }) };
+  const image = {
+    ...size,
+    release() {},
+    saveAsync: async () => ({ ...size, uri: cachedFile(Buffer.from(GREY_JPEG, 'base64')) }),
+  };
   const crop = jest.fn();
   ImageManipulator.manipulate.mockReturnValue({
     crop,
