@@ -88,15 +88,9 @@ test('pages are swiped, pinched, rotated, cropped, moved and deleted', async (t)
   await shownBytes(page, 500);
 
   await tap(page, 'header-back', 'header-back', 'documents-trash', /-restore$/);
-  await tap(
-    page,
-    'header-back',
-    'document-passport',
-    'page-1',
-    'viewer-crop',
-    'viewer-wholePhoto',
-    'crop-save',
-  );
+  await tap(page, 'header-back', 'document-passport');
+  await page.getByTestId('page-2').waitFor();
+  await tap(page, 'page-1', 'viewer-crop', 'viewer-wholePhoto', 'crop-save');
   assert.equal(await redCorner(await shownBytes(page, 800)), 'topRight');
   await goBack(page);
 

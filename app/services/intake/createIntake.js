@@ -55,9 +55,13 @@ export function createIntake({ account, reader, today }) {
     }
   }
 
-  // Flattening is quick, and someone at the camera is waiting to see it.
-  const nextSheet = () =>
-    sheets.list().find(({ step }) => step === 'flatten') ?? sheets.list().find(isUnfinished);
+  function nextSheet() {
+    // Decoding a camera's photo beside the reader would double the memory, so a batch is first stored whole.
+    if (status.get().storing?.number > 1) return null;
+    // Someone at the camera is waiting to see their last shot.
+    const last = sheets.list().at(-1);
+    return last?.step === 'flatten' ? last : sheets.list().find(isUnfinished);
+  }
 
   /** A paper's own sheet stays only for as long as it has something to suggest. */
   async function dropSpent() {
@@ -89,13 +93,15 @@ export function createIntake({ account, reader, today }) {
     if (taken.length < files.length) refuse({}, 'tooManyFiles', target);
     const release = holdReader();
     const onSheet = (sheet) => sheets.add({ ...sheet, target });
-    const onPhoto = async (bytes) => isWorking || steps.startFlattening(await asDataUri(bytes));
+    const onPhoto = async (bytes) =>
+      isWorking || taken.length > 1 || steps.startFlattening(await asDataUri(bytes));
     for (const [index, file] of taken.entries()) {
       report({ storing: { number: index + 1, total: taken.length, targetId: target?.id } });
       await storeFile(images, file, { onSheet, onPhoto }).catch(({ code }) => refuse(file, code, target));
     }
     files.forEach((file) => file.release());
     report({ storing: null });
+    work();
     release();
   }
 
