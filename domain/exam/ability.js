@@ -42,12 +42,9 @@ function beliefAfter(prior, fits) {
 
 /** Each skill's `{centre, spread}`. A skill with few answers leans on the others. */
 export function estimateAbilities(answers, now) {
-  const fits = SKILLS.map((skill) =>
-    fitsOf(
-      answers.filter(({ slot }) => skillOf(slot) === skill),
-      now,
-    ),
-  );
+  const bySkill = new Map(SKILLS.map((skill) => [skill, []]));
+  answers.forEach((answer) => bySkill.get(skillOf(answer.slot)).push(answer));
+  const fits = SKILLS.map((skill) => fitsOf(bySkill.get(skill), now));
   const centre = mean(fits.map((fit) => beliefAfter(ANY_LEARNER, fit).centre));
   return Object.fromEntries(
     SKILLS.map((skill, index) => [

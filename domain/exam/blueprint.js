@@ -43,4 +43,8 @@ export const guessChance = (slot) => GUESS_CHANCES[slot] ?? 1 / 3;
 
 /** A scope is a topic or a skill. */
 export const isInScope = (slot, scope) => topicOf(slot) === scope || skillOf(slot) === scope;
-export const slotsOf = (scope) => SLOTS.filter((slot) => isInScope(slot, scope));
+
+const SCOPE_SLOTS = new Map(
+  [...TOPICS, ...SKILLS].map((scope) => [scope, SLOTS.filter((slot) => isInScope(slot, scope))]),
+);
+export const slotsOf = (scope) => SCOPE_SLOTS.get(scope) ?? [];

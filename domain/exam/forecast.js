@@ -17,8 +17,12 @@ const VERDICT_HALF_LIFE_ANSWERS = 60;
 const BLANKS_HALF_LIFE_MOCKS = 2;
 
 function answersNeeded(answers) {
-  const lacking = (part) =>
-    Math.max(0, ANSWERS_NEEDED[part] - answers.filter(({ slot }) => isInScope(slot, part)).length);
+  function lacking(part) {
+    let count = ANSWERS_NEEDED[part];
+    for (let at = 0; at < answers.length && count > 0; at += 1)
+      if (isInScope(answers[at].slot, part)) count -= 1;
+    return count;
+  }
   return Object.fromEntries(Object.keys(ANSWERS_NEEDED).map((part) => [part, lacking(part)]));
 }
 
@@ -30,13 +34,19 @@ function blankShareOf(mocks) {
   return blanks / (blanks + 1.5 * count(({ given, right }) => isAnswered(given) && !right) + 1);
 }
 
+/** `answers` come latest first. */
+function answersSince(time, answers) {
+  const firstEarlier = answers.findIndex(({ at }) => at <= time);
+  return firstEarlier < 0 ? answers.length : firstEarlier;
+}
+
 /** Whole mocks show what single answers cannot, such as tasks that are always skipped. */
-function withVerdicts(chance, { mocks, answers }, hasPassed) {
-  const weights = mocks.map((mock) =>
-    halved(answers.filter(({ at }) => at > mock.at).length, VERDICT_HALF_LIFE_ANSWERS),
-  );
-  const passes = sum(weights.filter((_, index) => hasPassed(mocks[index])));
-  return (WORTH_IN_MOCKS * chance + passes) / (WORTH_IN_MOCKS + sum(weights));
+function verdictWeigher({ mocks, answers }) {
+  const weights = mocks.map(({ at }) => halved(answersSince(at, answers), VERDICT_HALF_LIFE_ANSWERS));
+  return (chance, hasPassed) => {
+    const passes = sum(weights.filter((_, index) => hasPassed(mocks[index])));
+    return (WORTH_IN_MOCKS * chance + passes) / (WORTH_IN_MOCKS + sum(weights));
+  };
 }
 
 const subjectsOf = (slot, { facts, now }, meetings) =>
@@ -75,16 +85,17 @@ export function forecastExam(study) {
       name,
       chance: mean(outcomes.map((outcome) => outcome[list][index].chance)),
     }));
+  const withVerdicts = verdictWeigher(evidence);
   const parts = averaged('parts').map(({ name, chance }) => ({
     name,
-    chance: withVerdicts(chance, evidence, ({ failedParts }) => !failedParts.includes(name)),
+    chance: withVerdicts(chance, ({ failedParts }) => !failedParts.includes(name)),
   }));
   const fromAnswers = averaged('topics').reduce((product, { chance }) => product * chance, 1);
   const weakest = best(parts, ({ chance }) => -chance);
   const lacking = answersNeeded(evidence.answers);
   const needed = Math.max(lacking.language, lacking.listening) + lacking.history + lacking.law;
   return {
-    chance: needed > 0 ? null : withVerdicts(fromAnswers, evidence, ({ passed }) => passed),
+    chance: needed > 0 ? null : withVerdicts(fromAnswers, ({ passed }) => passed),
     answersNeeded: needed,
     lacking,
     parts,
