@@ -4,6 +4,9 @@ import { createImageRepository } from './imageRepository.js';
 import { OWNED_TABLES } from './migrations.js';
 import { NO_CIPHER } from './noCipher.js';
 
+// Each statement takes three trips to SQLite's thread.
+const ROWS_A_STATEMENT = 50;
+
 const rowFromColumns = ({ kind, id, stamp, base_stamp: baseStamp, lineage, state }, body) => ({
   kind,
   id,
@@ -31,6 +34,15 @@ export function createAccountRepository(database, owner, { blobs = blobReading, 
 
   const images = createImageRepository({ asOwner, shrink: database.shrink, cipher, blobs });
   const encrypt = (value) => cipher.encryptText(JSON.stringify(value));
+  const columnsOf = async ({ kind, id, body, stamp, baseStamp, lineage, state }) => [
+    kind,
+    id,
+    body && (await encrypt(body)),
+    stamp,
+    baseStamp,
+    lineage ? JSON.stringify(lineage) : null,
+    state,
+  ];
   const decryptColumn = async (rows, column) =>
     (await cipher.decryptTexts(rows.map((row) => row[column]))).map((text) => JSON.parse(text));
 
@@ -56,17 +68,12 @@ export function createAccountRepository(database, owner, { blobs = blobReading, 
     /** Rows and the pull cursor move together, so a crash can't skip a page. */
     saveRows: (rows, progress) =>
       asOwner(async ({ run }) => {
-        for (const { kind, id, body, stamp, baseStamp, lineage, state } of rows) {
+        for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
+          const batch = await Promise.all(rows.slice(start, start + ROWS_A_STATEMENT).map(columnsOf));
           await run(
             `INSERT OR REPLACE INTO records (owner, kind, id, body, stamp, base_stamp, lineage, state)
-             VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-            kind,
-            id,
-            body && (await encrypt(body)),
-            stamp,
-            baseStamp,
-            lineage ? JSON.stringify(lineage) : null,
-            state,
+             SELECT ?, * FROM (VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?)').join()})`,
+            ...batch.flat(),
           );
         }
         if (progress) {

@@ -69,6 +69,10 @@ for (const [name, file] of Object.entries(SAME_RESULT)) {
   });
 }
 
+test('data.json is laid out for a person to read', () => {
+  assert.equal(text, `${JSON.stringify(JSON.parse(text), null, 2)}\n`);
+});
+
 const REFUSED = [
   ['an empty file', new Uint8Array(), 'notAnExport'],
   ['data.json by itself', files['data.json'], 'notAnExport'],

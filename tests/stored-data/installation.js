@@ -8,8 +8,9 @@ import { connectionTo } from '../sync/device.js';
 
 const QUIET = { info() {}, warn() {}, error: (entry) => assert.fail(JSON.stringify(entry)) };
 
-async function renderPicture(uri, { maxSide }) {
-  const { data, info } = await sharp(Buffer.from(uri.split(',')[1], 'base64'))
+async function renderPicture(source, { maxSide }) {
+  const bytes = typeof source === 'string' ? Buffer.from(source.split(',')[1], 'base64') : source;
+  const { data, info } = await sharp(bytes)
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .jpeg()
     .toBuffer({ resolveWithObject: true });

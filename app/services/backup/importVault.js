@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { rowsIn } from '../../../domain/backup/format.js';
 import { checkedRow, planImport } from '../../../domain/backup/merge.js';
 import { imageIdsOf } from '../../../domain/pages/index.js';
@@ -7,6 +8,8 @@ import { readEntry } from './zipReader.js';
 
 // The server takes no larger image.
 const MAX_IMAGE_BYTES = 8 * 1024 * 1024;
+// While one is unpacked, another is decoded and a third is stored.
+const IMAGES_AT_ONCE = 3;
 const COSTS_ONE_IMAGE = ['exportDamaged', 'exportTooLarge', 'unreadableImage'];
 
 /** Reads an export's records. Nothing is written before `run`, and `preview` tells what that would do. */
@@ -34,14 +37,22 @@ export async function openExport(file, { account: { records, images }, userId })
     }
   }
 
+  /** After a failure no further image is begun, and those under way are waited for. */
+  async function copyImages(ids, onProgress) {
+    let [done, failure] = [0, null];
+    await pLimit(IMAGES_AT_ONCE).map(ids, async (id) => {
+      if (failure) return;
+      await copyImage(id).catch((error) => (failure ??= error));
+      onProgress({ done: (done += 1), total: ids.length });
+    });
+    if (failure) throw failure;
+  }
+
   /** Images first, and then all records in one transaction: an import that fails changes no record. */
   async function run({ bringBack, onProgress }) {
     const ids = imagesToCopy(plan(bringBack, isAtHand));
     try {
-      for (const [done, id] of ids.entries()) {
-        onProgress({ done, total: ids.length });
-        await copyImage(id);
-      }
+      await copyImages(ids, onProgress);
       // Planned anew, since sync has gone on meanwhile.
       const { edits, summary } = plan(bringBack, images.has);
       await records.saveAll(edits);

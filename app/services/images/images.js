@@ -25,9 +25,7 @@ export async function openImages({ repository, replica, client, renderPicture, u
   });
 
   async function keep(id, bytes, sentEpoch) {
-    const thumbnail = isPdf(bytes)
-      ? NO_THUMBNAIL
-      : await renderPicture(await asDataUri(bytes), THUMBNAIL).catch(asUnreadable);
+    const thumbnail = isPdf(bytes) ? NO_THUMBNAIL : await renderPicture(bytes, THUMBNAIL).catch(asUnreadable);
     await store.save({ id, bytes, thumbnail: thumbnail.bytes, sentEpoch }).catch((cause) => {
       throw cause.code === 'unauthorized' ? cause : codedError('storageFull', { cause });
     });

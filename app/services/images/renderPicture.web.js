@@ -1,9 +1,10 @@
 import { limitedSize, pixelsInFrame, WHOLE_PICTURE } from '../../../domain/pages/geometry.js';
 
 /** One canvas pass. The manipulator's web build would encode a full-size PNG and resize in JavaScript. */
-export async function renderPicture(uri, { maxSide, quality, rotate = 0, frame = WHOLE_PICTURE }) {
+export async function renderPicture(source, { maxSide, quality, rotate = 0, frame = WHOLE_PICTURE }) {
+  const file = typeof source === 'string' ? await (await fetch(source)).blob() : new Blob([source]);
   // Unlike an <img>, this refuses a photo whose download was cut short.
-  const image = await createImageBitmap(await (await fetch(uri)).blob());
+  const image = await createImageBitmap(file);
   const area = pixelsInFrame(frame, image);
   const { width, height } = limitedSize(area, maxSide);
   const size = rotate % 180 === 0 ? { width, height } : { width: height, height: width };
