@@ -4,12 +4,15 @@ const PAUSE_AFTER_MS = 16;
 // A multiple of three, so that the base64 of each slice can be joined.
 export const SLICE_LENGTH = 12 * 1024;
 
-/** Gives a function to await between steps. It waits for a timer, since a settled promise lets no tap through. */
+/** A timer, since awaiting a settled promise lets no tap through. */
+export const nextTask = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+/** Gives a function to await between steps, which pauses once they have taken a frame's time. */
 export function createPause() {
   let workingSince = performance.now();
   return async () => {
     if (performance.now() - workingSince < PAUSE_AFTER_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await nextTask();
     workingSince = performance.now();
   };
 }

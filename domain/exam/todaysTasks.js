@@ -31,7 +31,7 @@ function gainOf({ fact, share, chance, knows, meeting, items }, progress) {
   return TEACHES.language * (1 - chance) * REPEAT_WORTH ** (progress.get(items[0].id)?.seen ?? 0);
 }
 
-const isAlike = (a, b) => a === b || ['fact', 'clip'].some((key) => a[key] && a[key] === b[key]);
+const isAlike = (a, b) => a === b || (a.fact && a.fact === b.fact) || (a.clip && a.clip === b.clip);
 
 /** For each skill, how much a gain in one of its slots raises the chance of passing. */
 function leverages(slotChances) {

@@ -3,11 +3,13 @@ export const IMAGE_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 /** The longest side of a stored page, in pixels. */
 export const PAGE_SIDE = 2000;
 
+const isImageKey = (key) => key === 'imageId' || key === 'imageIds' || key.endsWith('ImageId');
+
 /** A record refers to images by top-level `imageId`, `...ImageId` or `imageIds` keys. */
 export function imageIdsOf(body) {
-  return Object.entries(body ?? {})
-    .filter(([key]) => /^imageIds?$|ImageId$/.test(key))
-    .flatMap(([, value]) => value)
+  return Object.keys(body ?? {})
+    .filter(isImageKey)
+    .flatMap((key) => body[key])
     .filter((id) => typeof id === 'string' && IMAGE_ID.test(id));
 }
 

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { rowsIn } from '../../../domain/backup/format.js';
 import { checkedRow, planImport } from '../../../domain/backup/merge.js';
 import { imageIdsOf } from '../../../domain/pages/index.js';
-import { mapWithPauses } from '../../utils/slices.js';
+import { mapWithPauses, nextTask } from '../../utils/slices.js';
 import { readExport } from './readExport.js';
 import { readEntry } from './zipReader.js';
 
@@ -15,6 +15,7 @@ const COSTS_ONE_IMAGE = ['exportDamaged', 'exportTooLarge', 'unreadableImage'];
 /** Reads an export's records. Nothing is written before `run`, and `preview` tells what that would do. */
 export async function openExport(file, { account: { records, images }, userId }) {
   const { data, imageEntries } = await readExport(file);
+  await nextTask();
   const source = { id: data.account.id, isForeign: data.account.id !== userId };
   const now = () => Date.parse(records.now());
   const fileRows = await mapWithPauses(rowsIn(data), (row) => checkedRow(row, source, now()));
@@ -53,8 +54,10 @@ export async function openExport(file, { account: { records, images }, userId })
     const ids = imagesToCopy(plan(bringBack, isAtHand));
     try {
       await copyImages(ids, onProgress);
+      await nextTask();
       // Planned anew, since sync has gone on meanwhile.
       const { edits, summary } = plan(bringBack, images.has);
+      await nextTask();
       await records.saveAll(edits);
       return { ...summary, images: ids.filter(images.has).length };
     } finally {

@@ -1,6 +1,6 @@
 import { DATA_FILE, dataProblem } from '../../../domain/backup/format.js';
 import { codedError } from '../../utils/codedError.js';
-import { mapSlices } from '../../utils/slices.js';
+import { mapSlices, nextTask } from '../../utils/slices.js';
 import { listZip, readEntry } from './zipReader.js';
 
 const MIB = 1024 * 1024;
@@ -20,6 +20,7 @@ async function parse(bytes) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
     const texts = await mapSlices(bytes, (slice, isLast) => decoder.decode(slice, { stream: !isLast }));
+    await nextTask();
     return JSON.parse(texts.join(''));
   } catch {
     throw codedError('exportDamaged');
