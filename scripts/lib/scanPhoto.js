@@ -11,14 +11,14 @@ async function loadPrintReader() {
   const { createOcr, readPrinted } = await import('../../modules/text-reader/printed/index.js');
   const { loadOcrAssets } = await import('../../modules/text-reader/printed/assets.js');
   const ocr = await createOcr(loadOcrAssets());
-  return (page) => readPrinted(page, ocr);
+  return (pixels, zone) => readPrinted(straightenPage(pixels, zone).pixels, ocr, zone.lines);
 }
 
 /** As in the app, the zone's fields stand if the print cannot be read. */
-async function addPrint(parsed, page, today) {
+async function addPrint(parsed, pixels, zone, today) {
   try {
     const readPrint = await (printReader ??= loadPrintReader());
-    return withPrintedZone(parsed, await readPrint(page), { today });
+    return withPrintedZone(parsed, await readPrint(pixels, zone), { today });
   } catch (error) {
     console.error(`The printed zone was not read: ${error.message}`);
     return parsed;
@@ -32,6 +32,6 @@ export async function scanPhoto(source, { mrzOnly = false, today = moment().form
   const zone = readZone(pixels);
   let parsed = parseMrz(zone.lines, { today, confidences: zone.confidences });
   const mrzMs = Math.round(performance.now() - start);
-  if (parsed && !mrzOnly) parsed = await addPrint(parsed, straightenPage(pixels, zone).pixels, today);
+  if (parsed && !mrzOnly) parsed = await addPrint(parsed, pixels, zone, today);
   return { mrz: zone.lines, mrzMs, fields: parsed?.fields ?? {}, problem: zone.problem };
 }

@@ -3,8 +3,13 @@ import { datesIn } from './dates.js';
 import { bestOf, editsBetween, lettersOf, plainCapitals, readingsOf, textOf } from './text.js';
 
 // The print is read less reliably than the zone. So it objects only when it shows the zone's value nowhere,
-// and two readings of one line agree, confidently, on another.
-const isConfident = ({ confidence }) => confidence >= 0.85;
+// and two readings of one line agree on another: confidently, or with the Russian model seeing the same digits.
+export const isConfident = ({ confidence }) => confidence >= 0.85;
+
+const digitsIn = (words) => textOf(words).replace(/\D/g, '');
+// The Russian model may take a series' Latin letter for one more digit.
+const isSeconded = ({ words, cyrillicWords }) =>
+  digitsIn(words).length >= 6 && digitsIn(cyrillicWords).endsWith(digitsIn(words));
 
 // Tesseract cannot tell these apart in a code, and the zone has its own rules for them.
 const TWINS = { O: '0', Q: '0', D: '0', I: '1', L: '1', Z: '2', S: '5', B: '8' };
@@ -25,16 +30,18 @@ const namesIn = (words) =>
 
 /**
  * `valuesIn(words)` lists a reading's values of the field's kind, `isSame` tells the zone's `own`, and
- * `isRival(value, isCaptioned)` tells one that stands in its place.
+ * `isRival(value, isCaptioned)` tells one that stands in its place. Readings agree on a value's `keyOf`.
  */
-function findRival(lines, name, { own, valuesIn, isSame, isRival }) {
+function findRival(lines, name, { own, valuesIn, isSame, isRival, keyOf = (value) => value }) {
   if (lines.flatMap(readingsOf).flatMap(valuesIn).some(isSame)) return null;
   for (const line of lines.filter(({ field }) => !field || field === name)) {
-    const confident = readingsOf(line).flatMap((words) => valuesIn(words.filter(isConfident)));
-    const isAgreed = (value) => confident.includes(value) && valuesIn(line.secondWords).includes(value);
-    const rivals = valuesIn(line.words).filter(
-      (value) => isAgreed(value) && isRival(value, line.field === name),
-    );
+    const holds = (words, value) => valuesIn(words).map(keyOf).includes(keyOf(value));
+    const isAgreed = (value) =>
+      [line.words, line.secondWords].every((words) => holds(words, value)) &&
+      (isSeconded(line) || readingsOf(line).some((words) => holds(words.filter(isConfident), value)));
+    const rivals = readingsOf(line)
+      .flatMap(valuesIn)
+      .filter((value) => isAgreed(value) && isRival(value, line.field === name));
     // A line in two alphabets offers the Cyrillic half's look-alike too.
     const value = bestOf(rivals, (rival) => -editsBetween(rival, own));
     if (value) return { value, box: line.box };
@@ -47,7 +54,11 @@ function numberRules(number) {
   return {
     own: number,
     valuesIn: codesIn,
-    isSame: (code) => codeShape(code).includes(codeShape(number)),
+    // A series of one letter is read as a digit or a sign as often as not.
+    keyOf: (code) => /^\w?(\d{7})$/.exec(code)?.[1] ?? code,
+    isSame: (code) =>
+      codeShape(code).includes(codeShape(number)) ||
+      (/^\d{7,8}$/.test(code) && code.endsWith(number.slice(1))),
     isRival: (code, isCaptioned) =>
       code.length === number.length && /\d{4}/.test(code) && (isCaptioned || editsTo(code) <= 2),
   };

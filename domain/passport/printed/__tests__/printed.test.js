@@ -185,6 +185,20 @@ describe('the second opinion', () => {
     });
   }
 
+  test('hears two weak readings of a number when the Russian model sees the same digits', () => {
+    const weak = (text, options) => lowered(read([line(text, { confidence: 0.4, ...options })]));
+    assert.deepEqual(weak('14 03 1990', { cyrillic: '14.03 1990' }), ['birthDate']);
+    assert.deepEqual(weak('14 03 1990', { cyrillic: '15 03 1990' }), []);
+    assert.deepEqual(weak('14 03 1990', { cyrillic: '14 03 1990', second: '19 03 1990' }), []);
+  });
+
+  test('goes by the digits of a number whose one letter is misread', () => {
+    const numberIn = (text, second) =>
+      read([line(text, { second })], { documentNumber: 'T6891494' }).documentNumber;
+    assert.equal(numberIn('16891497', 'T6891497').printed.value, 'T6891497');
+    assert.equal(numberIn('16891494', '76891494').printed, undefined);
+  });
+
   test('hears a wholly different value only under its caption', () => {
     assert.deepEqual(lowered(read(captioned('Surname', 'KARIMOV'))), ['surname']);
     assert.deepEqual(lowered(read(captioned('Date of birth', '02.11.1987'))), ['birthDate']);

@@ -14,12 +14,12 @@ const ocr = await createOcr(loadOcrAssets());
 async function scanPage(options) {
   const { jpeg, truth } = await generatePage({ blur: 0.7, ...options });
   const pixels = await decodePhoto(jpeg);
-  const lines = readPrinted(straightenPage(pixels, readZone(pixels)).pixels, ocr);
-  return { printed: truth.fields, ...withPrintedZone(parse(truth.mrz), lines, { today: TODAY }) };
+  const lines = readPrinted(straightenPage(pixels, readZone(pixels)).pixels, ocr, truth.mrz);
+  return { lines, printed: truth.fields, ...withPrintedZone(parse(truth.mrz), lines, { today: TODAY }) };
 }
 
 test('a Kyrgyz passport gives every suggestion, and the print contradicts nothing', async () => {
-  const { printed, fields } = await scanPage({
+  const { lines, printed, fields } = await scanPage({
     seed: 10_007,
     country: 'KGZ',
     kind: 'passport',
@@ -32,6 +32,8 @@ test('a Kyrgyz passport gives every suggestion, and the print contradicts nothin
     Object.values(fields).filter((field) => field.printed),
     [],
   );
+  const surnameLine = lines.find(({ words }) => words.some(({ text }) => text === 'SYDYKOVA'));
+  assert.deepEqual(surnameLine.secondWords, [], 'what repeats the zone is not read again');
 });
 
 test('the back of an ID card gives its issue date', async () => {
