@@ -19,6 +19,7 @@ export function createPaperReader(host) {
   let lastCall = Promise.resolve();
   let waiting = 0;
   let opened = {};
+  let flattened = {};
 
   function inTurn(work) {
     waiting += 1;
@@ -66,12 +67,21 @@ export function createPaperReader(host) {
      * that the picture is best left as it is.
      */
     flatten: (photo, { corners } = {}) =>
-      inTurn(async (engine) => engine.call('flatten', { picture: await engine.pictureOf(photo), corners })),
+      inTurn(async (engine) => {
+        flattened = {};
+        const found = await engine.call('flatten', { picture: await engine.pictureOf(photo), corners });
+        flattened = { engine, uri: found.page?.uri };
+        return found;
+      }),
 
     /** @type {(page: {uri: string}, options: ReadOptions) => Promise<Reading>} */
     read: (page, { today, type }) =>
       inTurn(async (engine) => {
-        const [picture] = await Promise.all([engine.pictureOf(page), engine.load('printed')]);
+        const isHeld = flattened.engine === engine && flattened.uri === page.uri;
+        const [picture] = await Promise.all([
+          isHeld ? undefined : engine.pictureOf(page),
+          engine.load('printed'),
+        ]);
         return engine.call('readPaper', { picture, today, type }, PRINT_PATIENCE_MS);
       }),
 
@@ -85,7 +95,7 @@ export function createPaperReader(host) {
     /** Starts the engine, also after `close`, and uses the time until the first call to load what it will need. */
     warmUp: () => void prepareWhileIdle(kept.open()).catch(() => {}),
     close() {
-      opened = {};
+      [opened, flattened] = [{}, {}];
       kept.close();
     },
   };

@@ -6,6 +6,9 @@ import { createPdfReader } from '../paper/pdf.js';
 import { createQrReader } from '../paper/qr.js';
 import { createOcr, readPrinted } from '../printed/index.js';
 
+// A Worker gives a result's pixels away.
+const copyOf = (pixels) => ({ ...pixels, data: pixels.data.slice() });
+
 /** Corners cross to the app as `[x, y]` in fractions of the picture, whose size differs on the two sides. */
 function flatten({ picture, corners: given }) {
   const { width, height } = picture;
@@ -26,7 +29,7 @@ function flatten({ picture, corners: given }) {
  * pixels. A passport's three steps each keep what the next needs, so its photo crosses to the engine once.
  */
 export function createEngine() {
-  let photo, zone, passportPage, tools, pdf;
+  let photo, zone, passportPage, flatPage, tools, pdf;
   const rehearsals = {
     readZone,
     flatten: scanPage,
@@ -49,14 +52,18 @@ export function createEngine() {
     },
     straightenPage() {
       const { pixels, toPage } = straightenPage(photo, zone);
-      // A Worker gives a result's pixels away.
-      passportPage = { ...pixels, data: pixels.data.slice() };
+      passportPage = copyOf(pixels);
       return { page: pixels, cells: zone.cells.map((line) => line.map((cell) => toPage(cell))) };
     },
-    readPrinted: () => readPrinted(passportPage, tools.ocr),
+    readPrinted: () => readPrinted(passportPage, tools.ocr, zone.lines),
 
-    flatten,
-    readPaper: ({ picture, ...options }) => readPaper(picture, tools, options),
+    flatten(argument) {
+      const result = flatten(argument);
+      flatPage = result.page && copyOf(result.page);
+      return result;
+    },
+    /** With no `picture`, reads the page that was flattened last. */
+    readPaper: ({ picture = flatPage, ...options }) => readPaper(picture, tools, options),
     openPdf: ({ file }) => pdf.open(file),
     readPdfPage: ({ index, ...options }) => readPdfPage(pdf.page(index), tools, options),
   };

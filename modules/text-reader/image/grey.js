@@ -14,6 +14,9 @@ function lightOf(redBlue, greenAlpha) {
 
 export const wordsOf = ({ buffer, byteOffset, length }) => new Int32Array(buffer, byteOffset, length / 4);
 
+/** For taking a grey image's pixels four at a time, from any place. */
+export const viewOf = ({ buffer, byteOffset, length }) => new DataView(buffer, byteOffset, length);
+
 export function toGrey({ width, height, data }) {
   const words = wordsOf(data);
   const grey = new Uint8Array(width * height);
@@ -58,17 +61,25 @@ export function halve({ width: fullWidth, height: fullHeight, data: full }) {
   return { width, height, data };
 }
 
-/** Each pixel becomes a 1-2-1 mean with its neighbours, both ways. */
-export function soften({ width, height, data }) {
-  const along = (values, step) => {
-    const mixed = values.slice();
-    for (let at = step; at < values.length - step; at += 1) {
-      mixed[at] = (values[at - step] + 2 * values[at] + values[at + step] + 2) >> 2;
-    }
-    return mixed;
-  };
-  return { width, height, data: along(along(data, 1), width) };
+function mixAlong(values, step) {
+  const mixed = values.slice();
+  const [from, to] = [values, mixed].map(viewOf);
+  for (let at = step, end = values.length - step - 3; at < end; at += 4) {
+    const a = from.getInt32(at - step, true);
+    const b = from.getInt32(at, true);
+    const c = from.getInt32(at + step, true);
+    const odd = meanOfEvenBytes(a >> 8, b >> 8, b >> 8, c >> 8) & EVEN_BYTES;
+    to.setInt32(at, (meanOfEvenBytes(a, b, b, c) & EVEN_BYTES) | (odd << 8), true);
+  }
+  return mixed;
 }
+
+/** Each pixel becomes a 1-2-1 mean with its neighbours, both ways. */
+export const soften = ({ width, height, data }) => ({
+  width,
+  height,
+  data: mixAlong(mixAlong(data, 1), width),
+});
 
 const GRAIN_SAMPLES = 2000;
 // The usual difference between pixels two apart, over which a picture is softened once, and twice.

@@ -7,6 +7,8 @@ const OVERVIEW_SIDE = 112;
 const PICTURE_REACH = 0.14;
 const PAPER_WHITE = 244;
 const GREATEST_GAIN = 3.5;
+// Light changes too little over so many rows to be worked out for each.
+const ALIKE_ROWS = 4;
 // A lamp tints paper by about this share at most. Any more is the paper's own colour.
 const GREATEST_CAST = 0.12;
 // Deepens the print a little, as a scanner does. Values over white stay in range.
@@ -35,18 +37,19 @@ function balanceOf(channels, brightest, paper) {
   return sums.map((sum) => Math.round(256 * Math.min(Math.max(...sums) / sum, 1 + GREATEST_CAST)));
 }
 
-/** Multiplies a run of pixels by a `gain`, in 65,536ths, that changes by `rise` from each to the next. */
-function lighten(words, at, end, gain, rise, balance) {
-  const red = balance[0];
-  const green = balance[1];
-  const blue = balance[2];
-  for (; at < end; at += 1, gain += rise) {
-    const word = words[at];
-    words[at] =
-      TONES[Math.imul(Math.imul(word & 255, red), gain >> 8) >> 16] |
-      (TONES[Math.imul(Math.imul((word >> 8) & 255, green), gain >> 8) >> 16] << 8) |
-      (TONES[Math.imul(Math.imul((word >> 16) & 255, blue), gain >> 8) >> 16] << 16) |
-      (255 << 24);
+/** Multiplies a row of pixels by `gains`, in 65,536ths, which are given for every `step`th of them. */
+function lighten(words, at, rowEnd, gains, step, [reds, greens, blues]) {
+  for (let run = 0; at < rowEnd; run += 1) {
+    let gain = gains[run];
+    const rise = ((gains[run + 1] - gain) / step) | 0;
+    for (const end = Math.min(rowEnd, at + step); at < end; at += 1, gain = (gain + rise) | 0) {
+      const word = words[at];
+      words[at] =
+        reds[Math.imul(word & 255, gain) >> 16] |
+        (greens[Math.imul((word >> 8) & 255, gain) >> 16] << 8) |
+        (blues[Math.imul((word >> 16) & 255, gain) >> 16] << 16) |
+        (255 << 24);
+    }
   }
 }
 
@@ -58,25 +61,19 @@ export function evenLight(page) {
   // The black margin lets a shadow that comes in from the page's edge be as narrow as it likes.
   const reach = Math.round(PICTURE_REACH * Math.max(brightest.width, brightest.height));
   const paper = reframed(withoutDarkDetail(reframed(brightest, reach), reach), -reach);
-  const balance = Int32Array.from(balanceOf(channels, brightest, paper));
+  const tones = balanceOf(channels, brightest, paper).map((balance) =>
+    TONES.map((_, value) => TONES[(value * balance + 128) >> 8] ?? 255),
+  );
   const gainAt = (x, y) =>
     (65536 * Math.min(GREATEST_GAIN, PAPER_WHITE / brightnessAt(paper, x / step, y / step))) | 0;
 
   const { width, height } = page;
   const words = wordsOf(page.data);
+  const gains = new Int32Array(Math.ceil(width / step) + 1);
   for (let y = 0; y < height; y += 1) {
-    for (let x = 0, gain = gainAt(0, y); x < width; x += step) {
-      const next = gainAt(x + step, y);
-      lighten(
-        words,
-        y * width + x,
-        y * width + Math.min(width, x + step),
-        gain,
-        ((next - gain) / step) | 0,
-        balance,
-      );
-      gain = next;
-    }
+    if (y % ALIKE_ROWS === 0)
+      for (let run = 0; run < gains.length; run += 1) gains[run] = gainAt(run * step, y + ALIKE_ROWS / 2);
+    lighten(words, y * width, (y + 1) * width, gains, step, tones);
   }
   return page;
 }

@@ -59,7 +59,8 @@ export function sidesOf(edges, { angle, offset }) {
   }
 
   for (let along = -reach; along <= reach; along += 1) {
-    const [x, y] = [width / 2 + offset * cos - along * sin, height / 2 + offset * sin + along * cos];
+    const x = width / 2 + offset * cos - along * sin;
+    const y = height / 2 + offset * sin + along * cos;
     if (x < 0 || y < 0 || x > width || y > height) continue;
     const edge = Math.max(edgeNear(edges, broad, sides[0], x, y), edgeNear(edges, thin, sides[0], x, y));
     const near = indexAt(edges, x - BAND * cos, y - BAND * sin);

@@ -9,6 +9,23 @@ const [COSINES, SINES] = [Math.cos, Math.sin].map((part) =>
   Float64Array.from({ length: ANGLES }, (_, step) => part((step * Math.PI) / ANGLES)),
 );
 
+/** The place of the greatest of `count` values. */
+function peakIn(values, first, count) {
+  let best = first;
+  for (let at = first + 1; at < first + count; at += 1) if (values[at] > values[best]) best = at;
+  return best;
+}
+
+/** Adds `weight` to the lines through (x, y) whose angles are near `own`. */
+function castVotes(votes, reach, x, y, own, weight) {
+  for (let turn = 0, step = (own - SPREAD) % ANGLES; turn <= 2 * SPREAD; turn += 1) {
+    const cell = step * 2 * reach + ((x * COSINES[step] + y * SINES[step] + reach) | 0);
+    votes[cell] += weight;
+    votes[cell + 1] += weight;
+    step = step + 1 < ANGLES ? step + 1 : 0;
+  }
+}
+
 /** Hough's transform, in which a line takes the votes of its pixels away from every weaker line. */
 export function findStraightLines({ width, height }, { strength, across, down }, count) {
   const reach = Math.ceil(Math.hypot(width, height) / 2) + 2;
@@ -21,12 +38,7 @@ export function findStraightLines({ width, height }, { strength, across, down },
     const x = (at % width) + 0.5 - width / 2;
     const y = ((at / width) | 0) + 0.5 - height / 2;
     const own = Math.round((Math.atan2(down[at], across[at]) * ANGLES) / Math.PI) + 2 * ANGLES;
-    for (let turn = own - SPREAD; turn <= own + SPREAD; turn += 1) {
-      const step = turn % ANGLES;
-      const cell = step * span + ((x * COSINES[step] + y * SINES[step] + reach) | 0);
-      votes[cell] += weight;
-      votes[cell + 1] += weight;
-    }
+    castVotes(votes, reach, x, y, own | 0, weight);
   }
 
   function withdraw(step, offset) {
@@ -45,20 +57,18 @@ export function findStraightLines({ width, height }, { strength, across, down },
   }
 
   for (let at = 0; at < strength.length; at += 1) if (unused[at] > 0) vote(at, unused[at]);
-  const likely = [];
-  for (let cell = 0; cell < votes.length; cell += 1) if (votes[cell] >= LEAST_VOTES) likely.push(cell);
+  // Votes only fall, so an angle's count of its best cell needs redoing only when that angle leads.
+  const leads = new Float32Array(ANGLES).map((_, step) => votes[peakIn(votes, step * span, span)]);
   const lines = [];
   while (lines.length < count) {
-    let [best, kept] = [0, 0];
-    for (let at = 0; at < likely.length; at += 1) {
-      const cell = likely[at];
-      if (votes[cell] > votes[best]) best = cell;
-      likely[kept] = cell;
-      kept += +(votes[cell] >= LEAST_VOTES);
+    const step = peakIn(leads, 0, ANGLES);
+    if (!(leads[step] >= LEAST_VOTES)) break;
+    const best = peakIn(votes, step * span, span);
+    if (votes[best] < leads[step]) {
+      leads[step] = votes[best];
+      continue;
     }
-    likely.length = kept;
-    if (!(votes[best] >= LEAST_VOTES)) break;
-    const [step, offset] = [(best / span) | 0, (best % span) - reach];
+    const offset = (best % span) - reach;
     lines.push({ angle: (step * Math.PI) / ANGLES, offset });
     withdraw(step, offset);
     votes[best] = 0;

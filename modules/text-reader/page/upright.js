@@ -10,13 +10,20 @@ const network = unpackLayers(packed.layers, packed.plan);
 const LEAST_CHANCE = 0.03;
 // A page with too little print to tell stays as it was held.
 const LEAST_LEAD = 6;
+// Some twenty letters more for one way than for any other settle it.
+const DECISIVE_LEAD = 70;
+// Letters come from left to right. Taking every so many in turn keeps a stamp in the margin from deciding.
+const STRIDE = 8;
 
 /** The clockwise quarter turns, 0 to 3, that make a page's letters stand upright. */
 export function turnsToUpright(grey, letters) {
   const votes = [LEAST_LEAD, 0, 0, 0];
-  for (const letter of letters) {
-    const chances = classChances(runNetwork(network, patchOf(grey, letter)));
+  const order = letters.map((_, at) => at).sort((a, b) => (a % STRIDE) - (b % STRIDE));
+  for (const at of order) {
+    const chances = classChances(runNetwork(network, patchOf(grey, letters[at])));
     votes.forEach((_, turns) => (votes[turns] += Math.log(LEAST_CHANCE + chances[turns])));
+    const [first, second] = [...votes].sort((a, b) => b - a);
+    if (first - second > DECISIVE_LEAD) break;
   }
   return votes.indexOf(Math.max(...votes));
 }

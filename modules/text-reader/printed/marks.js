@@ -1,3 +1,4 @@
+import { greater, viewOf } from '../image/grey.js';
 import { median, quantile } from '../mrz/numbers.js';
 
 // A mark is the bounds of strokes that touch: a character, or a run of them that blur has joined.
@@ -9,42 +10,79 @@ const MOST_SLOPES = 16;
 const middleOf = ({ top, bottom }) => (top + bottom) / 2;
 export const heightOf = ({ top, bottom }) => bottom - top;
 
-/** Erases the strokes that touch `start`, a row at a time, and gives their bounds, area and darkest ink. */
-function takeMark({ width, data: strokes }, start) {
-  const mark = { left: width, right: 0, top: (start / width) | 0, bottom: 0, darkness: 0, area: 0 };
-  const pending = [start];
-  while (pending.length > 0) {
-    let at = pending.pop();
-    if (strokes[at] === 0) continue;
-    const y = (at / width) | 0;
-    const first = y * width;
-    const [above, below] = [y > 0 ? -width : 0, first + width < strokes.length ? width : 0];
-    while (at > first && strokes[at - 1] > 0) at -= 1;
-    const from = at;
-    for (; at < first + width && strokes[at] > 0; at += 1) {
-      if (strokes[at] > mark.darkness) mark.darkness = strokes[at];
-      strokes[at] = 0;
-      if (strokes[at + above] > 0 && (at === from || strokes[at + above - 1] === 0)) pending.push(at + above);
-      if (strokes[at + below] > 0 && (at === from || strokes[at + below - 1] === 0)) pending.push(at + below);
-    }
-    mark.left = Math.min(mark.left, from - first);
-    mark.right = Math.max(mark.right, at - first);
-    mark.bottom = Math.max(mark.bottom, y + 1);
-    mark.area += at - from;
+/** Notes in `runs` the left, right and darkest ink of each run of strokes in a row. Gives how many numbers that is. */
+function findRuns(data, view, first, end, runs) {
+  let count = 0;
+  for (let at = first; at < end;) {
+    while (at + 4 <= end && view.getInt32(at, true) === 0) at += 4;
+    while (at < end && data[at] === 0) at += 1;
+    if (at === end) break;
+    runs[count] = at - first;
+    let darkness = data[at];
+    const even = Math.imul(darkness, 0x01010101);
+    while (at + 4 <= end && view.getInt32(at, true) === even) at += 4;
+    for (; at < end && data[at] > 0; at += 1) darkness = greater(darkness, data[at]);
+    runs[count + 1] = at - first;
+    runs[count + 2] = darkness;
+    count += 3;
   }
-  return mark;
+  return count;
 }
 
-/** The marks whose height is from `least` to `most`, from left to right. It leaves `strokes` blank. */
-export function findMarks(strokes, { least, most }) {
-  const marks = [];
-  const { data } = strokes;
-  for (let at = 0; at < data.length; at += 1) {
-    if (data[at] === 0) continue;
-    const mark = takeMark(strokes, at);
-    if (heightOf(mark) >= least && heightOf(mark) <= most) marks.push(mark);
+function grow(mark, left, right, bottom, darkness, area) {
+  mark.left = Math.min(mark.left, left);
+  mark.right = Math.max(mark.right, right);
+  mark.bottom = Math.max(mark.bottom, bottom);
+  mark.darkness = Math.max(mark.darkness, darkness);
+  mark.area += area;
+}
+
+/** The marks whose height is from `least` to `most`, from left to right, each with its `area` and `darkness`. */
+export function findMarks({ width, height, data }, { least, most }) {
+  const view = viewOf(data);
+  // Two marks that turn out to touch become the earlier one, which is then the other's owner.
+  const [marks, owners] = [[], []];
+  function ownerOf(index) {
+    while (owners[index] !== index) index = owners[index] = owners[owners[index]];
+    return index;
   }
-  return marks.sort((a, b) => a.left - b.left);
+  function join(kept, lost) {
+    const { left, right, bottom, darkness, area } = marks[lost];
+    grow(marks[kept], left, right, bottom, darkness, area);
+    owners[lost] = kept;
+    return kept;
+  }
+
+  // Once a run is part of a mark, its third number is that mark's index.
+  function linkRow(y, runs, count, above, aboveCount) {
+    for (let at = 0, first = 0; at < count; at += 3) {
+      const left = runs[at];
+      const right = runs[at + 1];
+      while (first < aboveCount && above[first + 1] <= left) first += 3;
+      let own = -1;
+      for (let over = first; over < aboveCount && above[over] < right; over += 3) {
+        const other = ownerOf(above[over + 2]);
+        own = own < 0 || own === other ? other : join(Math.min(own, other), Math.max(own, other));
+      }
+      if (own < 0) {
+        own = marks.length;
+        owners.push(own);
+        marks.push({ left, right, top: y, bottom: 0, darkness: 0, area: 0 });
+      }
+      grow(marks[own], left, right, y + 1, runs[at + 2], right - left);
+      runs[at + 2] = own;
+    }
+  }
+
+  const rows = [0, 1].map(() => new Int32Array(2 * width + 3));
+  for (let y = 0, aboveCount = 0; y < height; y += 1) {
+    const count = findRuns(data, view, y * width, (y + 1) * width, rows[y & 1]);
+    linkRow(y, rows[y & 1], count, rows[1 - (y & 1)], aboveCount);
+    aboveCount = count;
+  }
+  return marks
+    .filter((mark, at) => owners[at] === at && heightOf(mark) >= least && heightOf(mark) <= most)
+    .sort((a, b) => a.left - b.left);
 }
 
 function endOf(marks) {
