@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { DATA_FILE, exportedData } from '../../../domain/backup/format.js';
 import { imagePaths } from '../../../domain/backup/imageNames.js';
 import { isPdf } from '../../../domain/pages/index.js';
-import { mapWithPauses } from '../../utils/slices.js';
+import { mapWithPauses, nextTask } from '../../utils/slices.js';
 import { createZipWriter } from './zipWriter.js';
 
 // entities, then the kind, then the record.
@@ -43,7 +43,9 @@ export async function exportVault({ account: { records, images }, write, onProgr
     } else missingImageIds.push(id);
   }
   const data = exportedData({ ...about, rows, imageFiles, missingImageIds, exportedAt: records.now() });
+  await nextTask();
   const pieces = await mapWithPauses(jsonPieces(data, RECORD_DEPTH), strToU8);
+  await nextTask();
   await zip.add(DATA_FILE, concatBytes(...pieces, strToU8('\n')), 6);
   zip.end();
   return missingImageIds.length;
