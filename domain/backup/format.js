@@ -3,6 +3,7 @@ import { array, number, object, string } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
 import { PAPER_TYPES, paperSummary } from '../documents/index.js';
 import { pagesOf } from '../pages/index.js';
+import { findProblem } from '../sync/problems.js';
 
 const FORMAT = 'work-permit-assistant-export';
 const FORMAT_VERSION = 2;
@@ -77,11 +78,12 @@ const headSchema = object({
     .test((entities) => Object.values(entities ?? {}).every((list) => array().required().isType(list))),
 });
 
-/** Why this parsed file can't be imported, as an error code; null when it can. */
+/** Why this parsed file can't be imported, as `{code, field}`; null when it can. */
 export function dataProblem(data) {
-  if (data?.format !== FORMAT) return 'notAnExport';
-  if (data.formatVersion > FORMAT_VERSION) return 'exportTooNew';
-  return headSchema.isValidSync(data, { strict: true }) ? null : 'exportDamaged';
+  if (data?.format !== FORMAT) return { code: 'notAnExport' };
+  if (data.formatVersion > FORMAT_VERSION) return { code: 'exportTooNew' };
+  const problem = findProblem(headSchema, data);
+  return problem && { code: 'exportDamaged', field: problem.field };
 }
 
 function rowOf(kind, entry) {

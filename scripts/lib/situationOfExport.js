@@ -41,6 +41,7 @@ async function dataIn(path) {
     if (blob.size > MAX_DATA_BYTES) throw new Error(MESSAGES.exportTooLarge);
     return await readData(await read(0, blob.size));
   } catch (error) {
+    if (error.field) throw new Error(`The export has an invalid ${error.field}.`);
     throw new Error(MESSAGES[error.code] ?? error.message);
   }
 }

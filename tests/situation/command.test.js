@@ -62,6 +62,7 @@ test('a bad file is refused with its cause', async (t) => {
     [Buffer.from('{"format":'), /damaged or cut short/],
     [{ name: 'another file' }, /not an export/],
     [{ ...HEAD, formatVersion: 99, entities: {} }, /newer release/],
+    [{ ...HEAD, exportedAt: '2027-01-06 09:00', entities: {} }, /invalid exportedAt/],
     [{ ...HEAD, entities: { User: [{ entryDate: '07.01.2027' }] } }, /invalid entryDate/],
     [{ ...HEAD, entities: { PatentPayment: [{ id: 'a', state: 'paid', months: '2' }] } }, /invalid months/],
   ];

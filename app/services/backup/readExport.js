@@ -31,7 +31,7 @@ async function parse(bytes) {
 export async function readData(bytes) {
   const data = await parse(bytes);
   const problem = dataProblem(data);
-  if (problem) throw codedError(problem);
+  if (problem) throw codedError(problem.code, problem);
   return data;
 }
 
