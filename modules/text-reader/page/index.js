@@ -13,7 +13,7 @@ function pageOf(photo, corners, mayTurn) {
   return {
     pixels: turns > 0 ? turned(page ?? photo, turns) : page,
     corners: corners && corners.map((_, at) => corners[(at + 4 - turns) % 4]),
-    isBlurred: isBlurred(grey, letters),
+    isBlurred: isBlurred(grey, letters, turns),
   };
 }
 

@@ -9,8 +9,9 @@ const MOST_LETTERS = 120;
 const SIZES = { least: 6, most: 400 };
 const SHADE_SAMPLES = 6000;
 const LEAST_CONTRAST = 36;
-// A letter's size in widths of its edges. Under this, small print cannot be read.
-const LEAST_SHARPNESS = 3;
+// A letter's height times the steepness of its edges, in shares of the paper's brightness. Blur pales thin strokes
+// as it widens them, so this falls fast. Under it, small print cannot be read.
+const LEAST_SHARPNESS = 2.6;
 
 /** How much darker than the `paper` each pixel under `limit` is. The rest are 0. */
 function darkerThan(data, limit, paper) {
@@ -29,7 +30,9 @@ export function sampleLetters({ width, height, data }) {
   const letters = findMarks({ width, height, data: strokes }, SIZES).flatMap((mark) => {
     const sides = [mark.right - mark.left, heightOf(mark)];
     const size = Math.min(Math.max(...sides), 1.4 * Math.min(...sides));
-    return size >= SIZES.least && size < 90 && mark.area > sides[0] * sides[1] * 0.25 ? { mark, size } : [];
+    return size >= SIZES.least && size < 90 && mark.area > sides[0] * sides[1] * 0.25
+      ? { mark, size, paper }
+      : [];
   });
   return letters.filter((_, at) => at % Math.ceil(letters.length / MOST_LETTERS) === 0);
 }
@@ -41,7 +44,7 @@ export function patchOf(grey, { mark: { left, right, top, bottom }, size }, turn
 }
 
 /** A shaken photo is sharp one way, so the worse of the two directions counts. */
-function sharpnessOf({ width, data }, { mark: { left, right, top, bottom, darkness }, size }) {
+function sharpnessOf({ width, data }, { mark: { left, right, top, bottom }, paper }, turns) {
   let [across, down] = [0, 0];
   for (let y = top; y < bottom; y += 1) {
     for (let at = y * width + left; at < y * width + right; at += 1) {
@@ -49,8 +52,9 @@ function sharpnessOf({ width, data }, { mark: { left, right, top, bottom, darkne
       down = Math.max(down, Math.abs(data[at + width] - data[at - width]) || 0);
     }
   }
-  return (size * Math.min(across, down)) / (2 * darkness);
+  return ((turns % 2 ? right - left : bottom - top) * Math.min(across, down)) / paper;
 }
 
-export const isBlurred = (grey, letters) =>
-  median(letters.map((letter) => sharpnessOf(grey, letter))) < LEAST_SHARPNESS;
+/** `turns` are those that would make the page upright. */
+export const isBlurred = (grey, letters, turns) =>
+  median(letters.map((letter) => sharpnessOf(grey, letter, turns))) < LEAST_SHARPNESS;

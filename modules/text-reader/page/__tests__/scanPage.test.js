@@ -32,7 +32,12 @@ test('a paper held any way round comes out upright, in its own proportions', asy
 });
 
 test('a blurred photo is warned of', async () => {
-  assert.equal((await scanPaper({ blur: 3 })).isBlurred, true);
+  for (const blur of [3, 6]) assert.equal((await scanPaper({ blur })).isBlurred, true, `${blur} pixels`);
+});
+
+test('grain does not hide that small print has run together', async () => {
+  const options = { seed: 10_109, layout: 'examCertificate', quality: 'poor', blur: 1.3 };
+  assert.equal((await scanPaper(options)).isBlurred, true);
 });
 
 test('a screenshot is left as it is, and a close-up is not cut down to its QR code or portrait', async () => {
