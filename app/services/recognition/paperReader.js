@@ -53,11 +53,14 @@ export function createPaperReader(host) {
   }
 
   async function prepareWhileIdle(engine) {
+    const callBefore = lastCall;
+    // A real photo is a better rehearsal, and the next step of its reading must not wait behind one.
+    const rehearse = (step) => waiting === 0 && lastCall === callBefore && engine.rehearse(step);
     await engine.ready;
-    if (waiting === 0) await engine.rehearse('flatten');
+    await rehearse('flatten');
     for (const name of ['printed', 'pdf']) if (waiting === 0) await engine.load(name);
     // Code is compiled fully only once it has run again.
-    for (const step of ['flatten', 'readPrinted']) if (waiting === 0) await engine.rehearse(step);
+    for (const step of ['flatten', 'readPrinted']) await rehearse(step);
   }
 
   return {

@@ -54,6 +54,17 @@ function scoreOf({ support, roughness, isBorder, reach }, { start }, { end, cost
   return gain - COST_OF_ROUGHNESS * (roughness[end] - roughness[start]) - cost;
 }
 
+/** No stretch of a side scores more than this. */
+function ceilingOf({ support, roughness }) {
+  let [lowest, ceiling] = [0, 0];
+  for (let at = 0; at < support.length; at += 1) {
+    const sum = support[at] - COST_OF_LENGTH * at - COST_OF_ROUGHNESS * roughness[at];
+    lowest = Math.min(lowest, sum);
+    ceiling = Math.max(ceiling, sum - lowest);
+  }
+  return ceiling;
+}
+
 const areaOf = (a, b, c, d) => ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 
 /** Each side of an outline with the places where it starts and ends. */
@@ -80,6 +91,8 @@ function bestOutline(edges, sides) {
   const followers = corners.map((row) => row.flatMap((corner, at) => (corner ? at : [])));
   const leastArea = LEAST_AREA * edges.width * edges.height;
   const leastDivisor = leastArea ** SIZE_DISCOUNT;
+  const ceilings = sides.map(ceilingOf);
+  const lastCeilings = followers.map((row) => Math.max(...row.map((at) => ceilings[at])));
   let best = { merit: 0 };
   // An outline is met once, from its first side in the list.
   for (let a = 0; a < sides.length; a += 1) {
@@ -89,14 +102,17 @@ function bestOutline(edges, sides) {
         if (c < a) continue;
         const [ab, bc] = [corners[a][b], corners[b][c]];
         const first = scoreOf(sides[b], ab, bc);
-        if (first === -Infinity) continue;
+        const ceiling = first + ceilings[c] + ceilings[a];
+        const needed = Math.max(LEAST_SCORE, best.merit * leastDivisor);
+        if (ceiling + lastCeilings[c] < needed) continue;
         for (const d of followers[c]) {
+          if (d < a || ceiling + ceilings[d] < needed) continue;
           const cd = corners[c][d];
           const da = corners[d][a];
-          if (d < a || !da) continue;
+          if (!da) continue;
           const score =
             first + scoreOf(sides[c], bc, cd) + scoreOf(sides[d], cd, da) + scoreOf(sides[a], da, ab);
-          if (!(score > LEAST_SCORE && score > best.merit * leastDivisor)) continue;
+          if (!(score > needed)) continue;
           const area = areaOf(ab, bc, cd, da);
           const merit = score / area ** SIZE_DISCOUNT;
           if (area < leastArea || merit <= best.merit) continue;
@@ -113,8 +129,10 @@ function bestOutline(edges, sides) {
 function isPrintedOnPaper({ width, height, shades: [light] }, channels, outline) {
   const [inside, outside] = [0, 1].map(() => ({ count: 0, light: 0, print: 0 }));
   for (let at = 0; at < light.length; at += PRINT_SAMPLING) {
-    const [x, y] = [(at % width) - width / 2, at / width - height / 2];
-    const beyond = Math.max(...outline.map(({ side }) => x * side.cos + y * side.sin - side.offset));
+    const x = (at % width) - width / 2;
+    const y = at / width - height / 2;
+    let beyond = -Infinity;
+    for (const { side } of outline) beyond = Math.max(beyond, x * side.cos + y * side.sin - side.offset);
     if (Math.abs(beyond) < 3) continue;
     const part = beyond < 0 ? inside : outside;
     part.count += 1;

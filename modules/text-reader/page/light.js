@@ -30,10 +30,12 @@ function reframed({ width, height, data }, margin) {
 
 /** Each channel's gain, in 256ths, that takes the lamp's colour out of the bare paper. */
 function balanceOf(channels, brightest, paper) {
-  const isBare = (at) => brightest.data[at] > paper.data[at] * 0.9;
-  const sums = channels.map(({ data }) =>
-    data.reduce((sum, value, at) => (isBare(at) ? sum + value : sum), 1),
-  );
+  const sums = channels.map(({ data }) => {
+    let sum = 1;
+    for (let at = 0; at < data.length; at += 1)
+      if (brightest.data[at] > paper.data[at] * 0.9) sum += data[at];
+    return sum;
+  });
   return sums.map((sum) => Math.round(256 * Math.min(Math.max(...sums) / sum, 1 + GREATEST_CAST)));
 }
 

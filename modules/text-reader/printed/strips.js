@@ -33,21 +33,21 @@ export function cutStrip(ink, line, look, [from, to] = [line.left, line.left + l
   const placeOf = (column) => from - line.height * beside + column * across;
   const width = Math.ceil((to - from + 2 * line.height * beside) / across);
   const rows = Math.min(STRIP_HEIGHT, Math.round(capital * (1 + reach.above + reach.below)));
-  const shades = new Float32Array(width * rows);
+  // Bare rows above and below give every pixel its neighbours.
+  const margin = 3 * width;
+  const shades = new Float32Array(width * rows + 2 * margin);
   for (let column = 0; column < width; column += 1) {
     const x = placeOf(column + 0.5);
     const top = baselineAt(line, x) - line.height * (1 + reach.above);
     for (let row = 0; row < rows; row += 1) {
-      shades[row * width + column] = brightnessAt(ink, x, top + (row + 0.5) * down) / line.darkness;
+      shades[margin + row * width + column] = brightnessAt(ink, x, top + (row + 0.5) * down) / line.darkness;
     }
   }
 
   const data = new Uint8ClampedArray(width * STRIP_HEIGHT).fill(255);
-  const first = ((STRIP_HEIGHT - rows) >> 1) * width;
-  const shadeAt = (at) => (at >= 0 && at < shades.length ? shades[at] : 0);
-  for (let at = 0; at < shades.length; at += 1) {
-    const around =
-      (shadeAt(at - 2) + shadeAt(at + 2) + shadeAt(at - 3 * width) + shadeAt(at + 3 * width)) / 4;
+  const first = ((STRIP_HEIGHT - rows) >> 1) * width - margin;
+  for (let at = margin; at < shades.length - margin; at += 1) {
+    const around = (shades[at - 2] + shades[at + 2] + shades[at - margin] + shades[at + margin]) / 4;
     const darkness = (shades[at] + sharpen * (shades[at] - around)) / (1 + sharpen / 4);
     data[first + at] = (255 * (1 - darkness)) / (1 - wash);
   }
