@@ -7,7 +7,7 @@ const SHIPPED_AS_SOURCE = [
   '@react-navigation',
   '@tamagui',
   '@zip.js',
-  'lucide-react-native',
+  '@lucide',
   'memoize-one',
   'p-limit',
   'uuid',
@@ -24,8 +24,8 @@ const project = (platform) => ({
   moduleNameMapper: {
     '^text-reader-build/': '<rootDir>/app/testing/builtFileMock.js',
     '^@zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/$1',
-    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
 });
 

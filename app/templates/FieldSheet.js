@@ -51,9 +51,11 @@ export function FieldSheet({ form, sections, statesOf, focus, describeError, onE
     const { needed, absent, tidied, hint, spot, warning } = statesOf ? statesOf(typed)[field.name] : field;
     return { needed, absent, tidied, hint, spot, warning };
   }
-  const sheets = sections.map((section) => (
+  // What comes in late would push a field that has been scrolled to out of sight.
+  const atFirst = (count) => (focus ? Infinity : count);
+  const sheets = sections.map((section, index) => (
     <SheetSection key={section.name} {...{ form, section, focus, stateOf }}>
-      <Deferred after={FIELDS_IN_SIGHT}>
+      <Deferred after={index === 0 ? atFirst(FIELDS_IN_SIGHT) : Infinity}>
         {section.fields.map((field) => (
           <SheetField
             key={field.name}
@@ -64,5 +66,5 @@ export function FieldSheet({ form, sections, statesOf, focus, describeError, onE
       </Deferred>
     </SheetSection>
   ));
-  return <Deferred after={1}>{sheets}</Deferred>;
+  return <Deferred after={atFirst(1)}>{sheets}</Deferred>;
 }

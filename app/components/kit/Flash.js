@@ -5,6 +5,7 @@ import { CONTROL_HEIGHT, fontFamilies } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { typeScale } from '../../theme/typeScale';
 import { announce, LiveRegion } from './screenReader';
+import { useIsPainted } from './useIsPainted';
 
 const { fontSize, lineHeight } = typeScale.body;
 const TEXT = { fontFamily: fontFamilies.regular, fontSize, lineHeight };
@@ -32,6 +33,9 @@ export function Flash({ isOverApp }) {
     if (isOverApp) overApp.add(flash);
     return () => void overApp.delete(flash);
   }, [isOverApp]);
+  // The library and its animations are not needed to show a screen.
+  const isPainted = useIsPainted();
+  if (!isPainted) return null;
   return (
     <LiveRegion>
       <FlashMessage

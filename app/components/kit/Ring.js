@@ -1,6 +1,6 @@
-import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../../theme/useColors';
 import { Stack } from './layout';
+import { Circle, Svg } from './svg';
 import { Text } from './Text';
 
 const SIZE = 88;
@@ -22,7 +22,7 @@ export function Ring({ percent, tone = 'brand', label, testID }) {
       alignItems="center"
       justifyContent="center"
     >
-      <Stack position="absolute" rotate="-90deg">
+      <Stack position="absolute" transform="rotate(-90deg)">
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE} stroke={colors.line} />
           <Circle

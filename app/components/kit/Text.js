@@ -1,10 +1,20 @@
-import { isWeb, Text as TamaguiText } from '@tamagui/core';
+import { isWeb } from '@tamagui/core';
 import { typeScale } from '../../theme/typeScale';
+import { textElement } from './elements';
 import { inLanguage, useAnnouncement } from './screenReader';
+import { useStyleProps } from './styleProps';
 
-const bold = (size, role) => ({ ...size, fontFamily: '$heading', role });
+const variantOf = ({ maxFontSizeMultiplier, ...size }, fontFamily, role) => ({
+  ...size,
+  ...(!isWeb && { maxFontSizeMultiplier }),
+  fontFamily,
+  role,
+  flexShrink: 1,
+  textAlign: 'left',
+});
+const bold = (size, role) => variantOf(size, '$heading', role);
 const VARIANTS = {
-  ...typeScale,
+  ...Object.fromEntries(Object.entries(typeScale).map(([name, size]) => [name, variantOf(size, '$body')])),
   title: bold(typeScale.title, 'heading'),
   heading: bold(typeScale.heading, 'heading'),
   subheading: bold(typeScale.subheading, 'heading'),
@@ -12,24 +22,20 @@ const VARIANTS = {
   ring: bold(typeScale.ring),
 };
 
-function AnnouncedText(props) {
-  useAnnouncement(props.children);
-  return <TamaguiText {...props} />;
+function Announced({ text, children }) {
+  useAnnouncement(text);
+  return children;
 }
 
 /** `lang` names a language other than the app's. Text with the role `alert` or `status` is read out. */
 export function Text({ variant = 'body', tone, lang, level = variant === 'title' ? 1 : 2, ...rest }) {
-  const { maxFontSizeMultiplier, ...props } = { ...VARIANTS[variant], ...rest };
-  const Element = props.role === 'alert' || props.role === 'status' ? AnnouncedText : TamaguiText;
-  return (
-    <Element
-      fontFamily="$body"
-      color={`$${tone ?? 'text'}`}
-      flexShrink={1}
-      textAlign="left"
-      {...(isWeb ? props.role === 'heading' && { 'aria-level': level } : { maxFontSizeMultiplier })}
-      {...(lang && inLanguage(lang))}
-      {...props}
-    />
-  );
+  const [style, props] = useStyleProps({
+    ...VARIANTS[variant],
+    color: `$${tone ?? 'text'}`,
+    ...(lang && inLanguage(lang)),
+    ...rest,
+  });
+  const { role, children } = props;
+  const element = textElement(style, isWeb && role === 'heading' ? { 'aria-level': level, ...props } : props);
+  return role === 'alert' || role === 'status' ? <Announced text={children}>{element}</Announced> : element;
 }

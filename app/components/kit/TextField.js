@@ -1,11 +1,12 @@
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { withoutInvisible } from '../../../domain/typing.js';
 import { CONTROL_HEIGHT, fontFamilies, radius } from '../../theme/metrics';
 import { typeScale } from '../../theme/typeScale';
 import { useColors } from '../../theme/useColors';
 import { FieldBox, FieldFrame, IconButton } from './FieldFrame';
+import { Stack } from './layout';
 import { describedBy } from './screenReader';
 
 export function TextField({
@@ -39,22 +40,24 @@ export function TextField({
   return (
     <FieldFrame {...{ id, label, hint, picture, error, warning }}>
       <FieldBox invalid={error} isFocused={isFocused}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          {...describedBy(`${id}-${problem ? 'problem' : 'hint'}`, problem || hint)}
-          maxFontSizeMultiplier={typeScale.large.maxFontSizeMultiplier}
-          value={String(value ?? '')}
-          onChangeText={onChange}
-          onFocus={noting(true, onFocus)}
-          onBlur={noting(false, onBlur)}
-          secureTextEntry={secret && !revealed}
-          autoCapitalize={secret ? 'none' : undefined}
-          autoCorrect={false}
-          placeholderTextColor={colors.muted}
-          style={[styles.input, { color: colors.text }]}
-          {...input}
-        />
+        <Stack flex={1} style={!input.multiline && styles.apart}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            {...describedBy(`${id}-${problem ? 'problem' : 'hint'}`, problem || hint)}
+            maxFontSizeMultiplier={typeScale.large.maxFontSizeMultiplier}
+            value={String(value ?? '')}
+            onChangeText={onChange}
+            onFocus={noting(true, onFocus)}
+            onBlur={noting(false, onBlur)}
+            secureTextEntry={secret && !revealed}
+            autoCapitalize={secret ? 'none' : undefined}
+            autoCorrect={false}
+            placeholderTextColor={colors.muted}
+            style={[styles.input, !input.multiline && styles.contained, { color: colors.text }]}
+            {...input}
+          />
+        </Stack>
         {secret ? (
           <IconButton
             icon={revealed ? 'eyeOff' : 'eye'}
@@ -70,9 +73,14 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  // A browser lays out the whole page at each key, unless the input has a fixed size and is no flex item.
+  apart: Platform.select({ web: { display: 'block' }, default: {} }),
+  contained: Platform.select({
+    web: { contain: 'strict', display: 'block', height: typeScale.large.lineHeight, width: '100%' },
+    default: {},
+  }),
   input: {
     borderRadius: radius.input,
-    flex: 1,
     fontFamily: fontFamilies.regular,
     fontSize: typeScale.large.fontSize,
     minHeight: CONTROL_HEIGHT,

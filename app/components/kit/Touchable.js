@@ -1,9 +1,9 @@
-import { Pressable } from 'react-native';
 import { isSecondTap } from './doubleTap';
+import { buttonElement } from './elements';
+import { useStyleProps } from './styleProps';
 
 /** A double tap presses once, unless the control `isRepeatable`, like a key or a stepper. */
-export function Touchable({ role = 'button', disabled, style, onPress, isRepeatable, ...rest }) {
-  const feedback = ({ pressed }) => [style, { opacity: pressed || disabled ? 0.6 : 1 }];
+export function Touchable({ role = 'button', onPress, isRepeatable, ...rest }) {
   const pressOnce = (event) => (isSecondTap(event, isRepeatable) ? undefined : onPress?.(event));
-  return <Pressable role={role} disabled={disabled} style={feedback} onPress={pressOnce} {...rest} />;
+  return buttonElement(...useStyleProps({ ...rest, role, onPress: pressOnce }));
 }

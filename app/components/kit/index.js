@@ -21,5 +21,6 @@ export { Spinner } from './Spinner';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { useIsPainted } from './useIsPainted';
 export { Row, Stack } from './layout';
 export { IconButton } from './FieldFrame';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { palette, paperHues, paperInks } from '../../theme/palette';
+import { Path, Rect, Svg } from '../kit/svg';
 import { CANVAS, sideWith } from './drawings';
 
 const VIEW_BOX = `0 0 ${CANVAS.width} ${CANVAS.height}`;
