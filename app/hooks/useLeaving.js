@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 
-/** Keeps the draft in step with the form, and lets nothing throw it away without a question. */
-export function useLeaving({ isDirty, onDraft, onDiscard }) {
+/** Keeps the draft in step with the form. `afterAsking(action)` asks first, if the form `hasChanges()`. */
+export function useDraftKeeping({ hasChanges, onDraft, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -21,7 +21,7 @@ export function useLeaving({ isDirty, onDraft, onDiscard }) {
   }
 
   async function afterAsking(action) {
-    if (isDirty && !isFinished.current) {
+    if (hasChanges() && !isFinished.current) {
       const agreed = await confirm({
         title: t('documents.edit.discardTitle'),
         message: t('documents.edit.discardText'),
@@ -35,12 +35,23 @@ export function useLeaving({ isDirty, onDraft, onDiscard }) {
     action();
   }
 
-  usePreventRemove(isDirty, ({ data }) => afterAsking(() => navigation.dispatch(data.action)));
-
   function close() {
     finish();
     if (navigation.isFocused()) navigation.goBack();
   }
 
   return { keepDraft, afterAsking, close };
+}
+
+/** Sends every way off the screen through `afterAsking`. */
+export function useLeavingGuard(isDirty, afterAsking) {
+  const navigation = useNavigation();
+  usePreventRemove(isDirty, ({ data }) => afterAsking(() => navigation.dispatch(data.action)));
+}
+
+/** Keeps the draft, and lets nothing throw it away without a question. */
+export function useLeaving({ isDirty, ...handlers }) {
+  const keeping = useDraftKeeping({ hasChanges: () => isDirty, ...handlers });
+  useLeavingGuard(isDirty, keeping.afterAsking);
+  return keeping;
 }

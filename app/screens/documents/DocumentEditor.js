@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { crossChecks } from '../../../domain/documents/crossChecks.js';
 import { documentValues, splitSeries, startingValues } from '../../../domain/documents/index.js';
@@ -21,16 +22,26 @@ import { ReceiptAsPayment } from './ReceiptAsPayment';
 import { Suggestions } from './Suggestions';
 import { useDocumentForm } from './useDocumentForm';
 import { useFieldStates } from './useFieldStates';
-import { useLeaving } from '../../hooks/useLeaving';
+import { useDraftKeeping, useLeavingGuard } from '../../hooks/useLeaving';
 import { useRenewalPages } from './useRenewalPages';
 import { useSheetSections } from './useSheetSections';
+
+// Its own component, or the first key would draw the whole editor again, twice.
+function UnsavedChanges({ form, draft, hasUnsavedPages, afterAsking }) {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  useLeavingGuard(isDirty || hasUnsavedPages, afterAsking);
+  return draft && isDirty ? (
+    <Notice testID="document-draft" tone="warning" text={t('documents.edit.draftRestored')} />
+  ) : null;
+}
 
 /** Edits one `edition` (see `editionToEdit`). Nothing here follows keystrokes: each field does that itself. */
 export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, onSwitch }) {
   const { t } = useTranslation();
   const { id, document, replaced } = edition;
   const stored = document ? documentValues(document) : startingValues(type, facts.profile, replaced);
-  const { form, changes, fill, noteDraft, seenValues, overtaken, isDirty } = useDocumentForm({
+  const { form, changes, fill, noteDraft, seenValues, overtaken } = useDocumentForm({
     type,
     id,
     stored,
@@ -43,8 +54,8 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
   const conflicts = useConflicts({ kind: 'document', id }).open;
   const news = useNewsFromElsewhere(edition);
   const renewalPages = useRenewalPages(edition);
-  const { keepDraft, afterAsking, close } = useLeaving({
-    isDirty: isDirty || renewalPages.areUnsaved,
+  const { keepDraft, afterAsking, close } = useDraftKeeping({
+    hasChanges: () => Boolean(changes()) || renewalPages.areUnsaved,
     onDraft(typed) {
       noteDraft(typed);
       onDraft(typed);
@@ -72,7 +83,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
       testID="document-editor"
       footer={
         <SaveBar
-          {...{ type, edition, facts, stored, seenValues, conflicts, form, changes, isDirty }}
+          {...{ type, edition, facts, stored, seenValues, conflicts, form, changes }}
           hasNews={Boolean(news) || overtaken.length > 0}
           onSaved={close}
         />
@@ -85,9 +96,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
         hasFindings={findings.length > 0}
         onSwitch={() => afterAsking(onSwitch)}
       />
-      {draft && isDirty ? (
-        <Notice testID="document-draft" tone="warning" text={t('documents.edit.draftRestored')} />
-      ) : null}
+      <UnsavedChanges {...{ form, draft, afterAsking }} hasUnsavedPages={renewalPages.areUnsaved} />
       <AccountFullNotice testID="document-accountFull" />
       {conflicts.map((conflict) => (
         <ConflictCard key={conflict.id} conflict={conflict} title={t('conflicts.question')} />

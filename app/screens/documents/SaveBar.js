@@ -23,7 +23,6 @@ export function SaveBar({
   conflicts,
   form,
   changes,
-  isDirty,
   onSaved,
 }) {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ export function SaveBar({
   const hasPages = usePages(id).length > 0;
   const [attempt, busy] = useAttempt();
   const [triedEmpty, setTriedEmpty] = useState(false);
-  const { errors, submitCount } = useFormState({ control: form.control });
+  const { errors, submitCount, isDirty } = useFormState({ control: form.control });
 
   const save = form.handleSubmit(async (values) => {
     if (!changes() && document && !wasDeleted) return onSaved();

@@ -66,5 +66,5 @@ export function useDocumentForm({ type, id, stored, draft, today }) {
     );
   });
 
-  return { form, changes, fill, noteDraft, seenValues, overtaken, isDirty: form.formState.isDirty };
+  return { form, changes, fill, noteDraft, seenValues, overtaken };
 }
