@@ -4,13 +4,15 @@ const { bundleTextReader } = require('./modules/text-reader/host/bundle.cjs');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in browsers.
 config.resolver.assetExts.push('wasm');
+// The benchmark unpacks earlier commits here.
+config.resolver.blockList.push(/^build[\\/]earlier$/);
 config.resolver.extraNodeModules = {
   ...config.resolver.extraNodeModules,
   'text-reader-build': bundleTextReader(),
 };
-// A module runs when it is first used, so that start-up pays only for what the first screen needs.
+// Imports are left to Babel, whose lazy ones cover default imports too. Metro's `inlineRequires` does not.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
 module.exports = config;

@@ -1,4 +1,6 @@
-import moment from 'moment';
+import { dayAt } from '../../domain/calendar/index.js';
+
+const moneyFormats = [];
 
 /** Month names come from our own texts: a moment locale is global, and its Hindi rewrites digits. */
 export function formatDay(isoDay, t) {
@@ -8,11 +10,14 @@ export function formatDay(isoDay, t) {
 
 /** An instant as the phone's own day and time. */
 export function formatMinute(instant, t) {
-  const local = moment(instant);
-  return `${formatDay(local.format('YYYY-MM-DD'), t)}, ${local.format('HH:mm')}`;
+  const local = new Date(instant);
+  const time = [local.getHours(), local.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+  return `${formatDay(dayAt(local, -local.getTimezoneOffset()), t)}, ${time}`;
 }
 
 export function formatMoney(kopecks) {
   const digits = kopecks % 100 === 0 ? 0 : 2;
-  return `${(kopecks / 100).toLocaleString('ru-RU', { minimumFractionDigits: digits })}\u00a0₽`;
+  // Making a formatter takes far longer than using one.
+  moneyFormats[digits] ??= new Intl.NumberFormat('ru-RU', { minimumFractionDigits: digits });
+  return `${moneyFormats[digits].format(kopecks / 100)}\u00a0₽`;
 }

@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { loadLaterScreens } from '../screens/later';
 import { useColors } from '../theme/useColors';
+import { afterPaint } from '../utils/scheduling';
 import { companions, linking, pushedRoutes } from './features';
 import { forgetAddress } from './forgetAddress';
 import { ScreenHeader } from './ScreenHeader';
@@ -22,12 +22,8 @@ export const RootStack = memo(function RootStack() {
   const { page, card, line, text, brand } = useColors();
   const [isReady, setReady] = useState(false);
   useEffect(() => forgetAddress, []);
-  useEffect(() => {
-    // Fetched ahead of the first tap. If this fails, the screen that needs it asks again and reports.
-    if (isReady) loadLaterScreens().catch(() => {});
-  }, [isReady]);
   // What follows must not hold up the first screen.
-  const onReady = () => startTransition(() => setReady(true));
+  const onReady = () => afterPaint(() => startTransition(() => setReady(true)));
   const colors = { ...DefaultTheme.colors, background: page, card, border: line, text, primary: brand };
   return (
     <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }} onReady={onReady}>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PillButton, Spinner } from '../components/kit';
 import { Page } from '../templates/Page';
+import { evaluateWhenIdle } from '../utils/evaluateWhenIdle';
 
 /** On a first visit, the network can go before the browser has kept all of the app. */
 function NotLoaded({ onRetry }) {
@@ -39,5 +40,5 @@ export function createOnDemand(importScreens) {
     };
   }
 
-  return { onDemand, load };
+  return { onDemand, load, prepare: () => load().then(evaluateWhenIdle) };
 }

@@ -1,4 +1,7 @@
-// The screens that start-up does not wait for.
+// The screens that start-up does not wait for. They are prepared in this order.
+export { default as DocumentsScreen } from './documents/DocumentsScreen';
+export { default as PathOverview } from './path/PathOverview';
+export { default as MoreScreen } from './more/MoreScreen';
 export { ChangeScreen } from './changes/ChangeScreen';
 export { ChangesScreen } from './changes/ChangesScreen';
 export { ChecksScreen } from './checks/ChecksScreen';
@@ -33,4 +36,3 @@ export { AddPapersScreen } from './intake/AddPapersScreen';
 export { IntakeCompanion } from './intake/IntakeCompanion';
 export { PaperCameraScreen } from './intake/PaperCameraScreen';
 export { SheetScreen } from './intake/SheetScreen';
-export { SearchResults } from './documents/SearchResults';

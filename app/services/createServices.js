@@ -37,10 +37,10 @@ async function loadDeviceId(storage, keychain) {
 }
 
 /** Builds every service from what is on the phone. `adapter` replaces axios's transport in tests. */
-export async function createServices({ apiUrl, adapter }) {
+export async function createServices({ apiUrl, adapter, networkWaitsFor }) {
   const storage = createJsonStorage(AsyncStorage);
   const keychain = createJsonStorage(secrets);
-  const backend = createBackendClient({ apiUrl, adapter });
+  const backend = createBackendClient({ apiUrl, adapter, networkWaitsFor });
   const loadingSettings = createSettings(storage);
   const noteLoss = async () => (await loadingSettings).update({ wasStoreLost: true });
   const [database, phoneId, settings, reference, serverConfig] = await Promise.all([

@@ -53,5 +53,8 @@ beforeEach(async () => {
   resetPrinting();
 });
 
+// A test is never idle, so it loads only the screens that it opens.
+globalThis.requestIdleCallback = () => {};
+
 // React Native's mock has text at 200%.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { studyReminderDays } from '../../../domain/exam/studyReminders.js';
 import { useRecords } from '../useRecords';
@@ -14,7 +13,7 @@ export function useStudyReminders(room) {
   if (!plan.reminderHour) return [];
 
   const hour = plan.reminderHour;
-  const dayStart = moment(today).valueOf();
+  const dayStart = new Date().setHours(0, 0, 0, 0);
   const isTodaySpent =
     new Date().getHours() >= hour || attempts.some(({ finishedAt }) => Date.parse(finishedAt) >= dayStart);
   return studyReminderDays({ examDate: plan.examDate, today, isTodaySpent, room }).map((day) => ({

@@ -7,7 +7,6 @@ import { IconButton, Stack, TextField } from '../../components/kit';
 import { useSituation } from '../../hooks/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { later } from '../later';
 import { TransferNotice } from '../pages/TransferNotice';
 import { LatePaymentNotice } from '../payment/LatePaymentNotice';
 import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
@@ -18,8 +17,7 @@ import { ListFooter } from './ListFooter';
 import { OtherPapers } from './OtherPapers';
 import { PaperGroup } from './PaperGroup';
 import { ReadinessCard } from './ReadinessCard';
-
-const SearchResults = later('SearchResults');
+import { SearchResults } from './SearchResults';
 
 function Overview({ situation }) {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { later } from '../later';
-import DocumentsScreen from './DocumentsScreen';
 
 export default {
   routes: [
-    { name: 'Documents', path: 'documents', screen: DocumentsScreen },
+    { name: 'Documents', path: 'documents', screen: later('DocumentsScreen') },
     {
       name: 'DocumentEdit',
       path: 'documents/:type',

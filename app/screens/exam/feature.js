@@ -3,7 +3,7 @@ import { useLocalValue } from '../../hooks/useLocalValue';
 import { createOnDemand } from '../createOnDemand';
 
 // A chunk of its own, since it holds the question bank.
-const { onDemand } = createOnDemand(() => import('./screens'));
+const { onDemand, prepare } = createOnDemand(() => import('./screens'));
 
 const MockTimeout = onDemand('MockTimeout', null);
 
@@ -42,4 +42,5 @@ export default {
     },
   ],
   Companion,
+  prepare,
 };

@@ -1,3 +1,3 @@
-import MoreScreen from './MoreScreen';
+import { later } from '../later';
 
-export default { routes: [{ name: 'More', path: 'more', screen: MoreScreen }] };
+export default { routes: [{ name: 'More', path: 'more', screen: later('MoreScreen') }] };

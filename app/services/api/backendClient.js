@@ -28,10 +28,12 @@ function errorFromFailure({ response, code }) {
 export const isUnreachable = (error) => ['offline', 'timeout'].includes(error.code) || error.status >= 500;
 
 /** The app's one axios instance. It holds no token: each request is handed its account's own. */
-export function createBackendClient({ apiUrl, adapter }) {
-  const http = axios.create({ baseURL: `${apiUrl}/api`, timeout: TIMEOUT_MS, adapter });
+export function createBackendClient({ apiUrl, adapter, networkWaitsFor }) {
+  let http;
 
   async function request({ accessToken, contentType, ...config }) {
+    await networkWaitsFor;
+    http ??= axios.create({ baseURL: `${apiUrl}/api`, timeout: TIMEOUT_MS, adapter });
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
     headers['Utc-Offset'] = -new Date().getTimezoneOffset();
     if (contentType) headers['Content-Type'] = contentType;

@@ -1,0 +1,26 @@
+import { apiUrl } from '../config/apiUrl';
+import { DEFAULT_LANGUAGE } from '../config/languages';
+import { switchLanguage } from '../i18n';
+import { createServices } from '../services/createServices';
+import { readStoredLanguage } from '../services/storedLanguage';
+import { onceSuccessfully } from '../utils/onceSuccessfully';
+
+let releaseNetwork;
+// The first screen needs nothing from the backend, so requests, and the loading of axios, follow it.
+const networkWaitsFor = new Promise((resolve) => (releaseNetwork = resolve));
+
+export const noteFirstScreen = () => releaseNetwork();
+
+// Android can close the app's window and keep its JavaScript running. A second set of services would write
+// to the store beside the first, and spend its refresh token.
+export const openConfiguredServices = onceSuccessfully(async () =>
+  createServices({ apiUrl: apiUrl(), networkWaitsFor }),
+);
+
+export const loadStoredLanguage = async () => {
+  const language = await readStoredLanguage();
+  await switchLanguage(language ?? DEFAULT_LANGUAGE);
+};
+
+/** Lets the store open and the texts load while React starts. Startup asks for both again, and reports a failure. */
+export const beginLaunch = () => Promise.allSettled([openConfiguredServices(), loadStoredLanguage()]);
