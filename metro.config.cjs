@@ -14,5 +14,7 @@ config.resolver.extraNodeModules = {
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
+// Written as \u escapes, Cyrillic takes three times the room.
+config.transformer.minifierConfig.output.ascii_only = false;
 
 module.exports = config;
