@@ -10,8 +10,10 @@ const SIZES = { least: 6, most: 400 };
 const SHADE_SAMPLES = 6000;
 const LEAST_CONTRAST = 36;
 // A letter's height times the steepness of its edges, in shares of the paper's brightness. Blur pales thin strokes
-// as it widens them, so this falls fast. Under it, small print cannot be read.
-const LEAST_SHARPNESS = 2.6;
+// as it widens them, so this falls fast. Letters that stand apart can be read with less than those that are joined.
+const LEAST_SHARPNESS = { apart: 1.9, joined: 2.6 };
+// In heights of itself.
+const WIDEST_LETTER = 1.4;
 
 /** How much darker than the `paper` each pixel under `limit` is. The rest are 0. */
 function darkerThan(data, limit, paper) {
@@ -43,8 +45,14 @@ export function patchOf(grey, { mark: { left, right, top, bottom }, size }, turn
   return cutPatch(grey, { x: (left + right) / 2, y: (top + bottom) / 2, across, down: quarterTurn(across) });
 }
 
+/** A mark's width and height, once the page has had its `turns`. */
+function uprightSidesOf(mark, turns) {
+  const sides = [mark.right - mark.left, heightOf(mark)];
+  return turns % 2 ? sides.reverse() : sides;
+}
+
 /** A shaken photo is sharp one way, so the worse of the two directions counts. */
-function sharpnessOf({ width, data }, { mark: { left, right, top, bottom }, paper }, turns) {
+function steepnessOf({ width, data }, { mark: { left, right, top, bottom }, paper }) {
   let [across, down] = [0, 0];
   for (let y = top; y < bottom; y += 1) {
     for (let at = y * width + left; at < y * width + right; at += 1) {
@@ -52,9 +60,13 @@ function sharpnessOf({ width, data }, { mark: { left, right, top, bottom }, pape
       down = Math.max(down, Math.abs(data[at + width] - data[at - width]) || 0);
     }
   }
-  return ((turns % 2 ? right - left : bottom - top) * Math.min(across, down)) / paper;
+  return Math.min(across, down) / paper;
 }
 
 /** `turns` are those that would make the page upright. */
-export const isBlurred = (grey, letters, turns) =>
-  median(letters.map((letter) => sharpnessOf(grey, letter, turns))) < LEAST_SHARPNESS;
+export function isBlurred(grey, letters, turns) {
+  const sides = letters.map(({ mark }) => uprightSidesOf(mark, turns));
+  const areJoined = median(sides.map(([width, height]) => width / height)) > WIDEST_LETTER;
+  const sharpness = median(sides.map(([, height], at) => height * steepnessOf(grey, letters[at])));
+  return sharpness < LEAST_SHARPNESS[areJoined ? 'joined' : 'apart'];
+}
