@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -19,7 +20,17 @@ const FORBIDDEN_IMPORTS = {
   'app/services': inApp('navigation', 'screens', 'templates', 'components', 'hooks'),
   'app/database': inApp('navigation', 'screens', 'templates', 'components', 'hooks', 'services'),
 };
-const zones = Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from }));
+const FEATURES = readdirSync(`${import.meta.dirname}/app/screens`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+const zones = [
+  ...Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })),
+  ...FEATURES.map((feature) => ({
+    target: `app/screens/${feature}`,
+    from: FEATURES.filter((other) => other !== feature).map((other) => `app/screens/${other}`),
+    message: 'What two features share belongs in components, templates or hooks.',
+  })),
+];
 
 // Jest and browsers have these, so only a phone would show the crash.
 const message = 'Hermes lacks this.';

@@ -18,7 +18,7 @@ const SHIPPED_AS_SOURCE = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/app', '<rootDir>/domain'],
+  roots: ['<rootDir>/app', '<rootDir>/domain', '<rootDir>/languages'],
   testMatch: ['<rootDir>/app/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/app/testing/setup.js'],
   moduleNameMapper: {

@@ -1,5 +1,5 @@
 // Finds a place by its name as any of our languages spells it.
-import { toLatin } from './toLatin.js';
+import { transliterate } from './transliterate.js';
 
 const plain = (text) =>
   text
@@ -35,7 +35,7 @@ const SHORTEST_SKELETON = 2;
 
 /** The consonants of a name: vowels are what differs most between «Казань», "Qozon" and "कज़ान". */
 function skeletonOf(name) {
-  const words = toLatin(name.toLowerCase()).split(/[\s-]+/);
+  const words = transliterate(name.toLowerCase()).split(/[\s-]+/);
   const letters = words
     .filter((word) => !KIND_OF_PLACE.test(word))
     .join('')

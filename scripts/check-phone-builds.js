@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { LANGUAGE_CODES } from '../domain/accounts/records.js';
+import { LANGUAGE_CODES } from '../languages/index.js';
 import { installDependencies } from './lib/prepare.js';
 import { ROOT, run } from './lib/run.js';
 
@@ -13,7 +13,7 @@ const scratch = mkdtempSync(join(tmpdir(), 'phone-builds-'));
 process.on('exit', () => rmSync(scratch, { recursive: true }));
 
 // Prebuild rewrites package.json and any native folders, so it runs on a copy.
-for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+for (const name of ['app.json', 'app.config.cjs', 'package.json', 'assets', 'languages', 'plugins'])
   cpSync(join(ROOT, name), join(scratch, name), { recursive: true });
 symlinkSync(join(ROOT, 'node_modules'), join(scratch, 'node_modules'));
 run('expo', ['prebuild', scratch, '--no-install'], { CI: '1' });

@@ -1,4 +1,4 @@
-import { LANGUAGE_CODES } from '../domain/accounts/records.js';
+import { LANGUAGE_CODES } from '../languages/index.js';
 import { rightAnswers } from '../domain/exam/marking.js';
 import { items, itemTexts, wholePrompt } from './lib/examBank.js';
 

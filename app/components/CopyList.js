@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePassText } from '../hooks/usePassText';
+import { passText, TEXT_IS_COPIED } from '../utils/passText';
 import { russianBeside } from '../i18n/russianBeside';
 import { IconButton, Row, Stack, Text } from './kit';
 
 /** `rows` of `{name, label, labelRu, text}` to copy into a Russian form. `attempt` is from useAttempt. */
 export function CopyList({ rows, attempt, testID }) {
   const { t, i18n } = useTranslation();
-  const { passText, isCopied } = usePassText();
   const [copied, setCopied] = useState(null);
 
   async function copy(name, text) {
-    if ((await attempt(() => passText(text))) && isCopied) setCopied(name);
+    if ((await attempt(() => passText(text))) && TEXT_IS_COPIED) setCopied(name);
   }
 
   return rows.map(({ name, label, labelRu, text }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PillButton, Stack, Text } from './kit';
 import { useAttempt } from '../hooks/useAttempt';
-import { useNotifications } from '../hooks/useNotifications';
+import { useNotifications } from '../hooks/reminders/useNotifications';
 
 const REMEDY_LABELS = {
   ask: 'reminders.allow',

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useImages } from '../hooks/useImages';
-import { useImageState } from '../hooks/useImageState';
+import { useImages } from '../hooks/pages/useImages';
+import { useImageState } from '../hooks/pages/useImageState';
 import { Icon, Stack } from './kit';
 
 // Thumbnails go to the store one at a time, so that a whole page or a save never waits behind dozens.

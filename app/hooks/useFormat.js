@@ -4,11 +4,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTRY_CODES, countryName, OWN_RUSSIAN_NAMES } from '../../domain/countries.js';
 import { searchableRegions } from '../../domain/regions/index.js';
+import { languageOf } from '../../languages/index.js';
 import { formatDay, formatMinute, formatMoney } from '../i18n/formats';
-import { toLatin } from '../../domain/toLatin.js';
-import { useReference } from './useReference';
-
-const READS_CYRILLIC = ['ru', 'tg', 'ky'];
+import { transliterate } from '../../domain/transliterate.js';
+import { useReference } from './situation/useReference';
 
 const countryOptionsOf = memoizeOne((names) =>
   COUNTRY_CODES.map((code) => ({
@@ -20,7 +19,7 @@ const countryOptionsOf = memoizeOne((names) =>
 
 const regionOptionsOf = memoizeOne((regions, language) =>
   searchableRegions(regions).map(({ code, nameRu, keywords }) => {
-    const label = READS_CYRILLIC.includes(language) ? nameRu : `${nameRu} · ${toLatin(nameRu)}`;
+    const label = languageOf(language).readsCyrillic ? nameRu : `${nameRu} · ${transliterate(nameRu)}`;
     return { value: code, label, keywords };
   }),
 );

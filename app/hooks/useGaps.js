@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { gapEdits, readGaps } from '../../domain/documents/gaps.js';
-import { useSituation } from './useSituation';
+import { useSituation } from './situation/useSituation';
 
 /** The state of GapFields. `suggested` has texts by key, which stand until the worker types. */
 export function useGaps(gaps, suggested) {

@@ -1,16 +1,8 @@
 import './pluralRules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { languageOf } from '../../languages/index.js';
 import { markLanguage } from './markLanguage';
-
-const LOADERS = {
-  ru: () => import('./ru'),
-  uz: () => import('./uz'),
-  tg: () => import('./tg'),
-  ky: () => import('./ky'),
-  hi: () => import('./hi'),
-  en: () => import('./en'),
-};
 
 // React escapes what it renders, so i18next must not escape it a second time.
 i18next.use(initReactI18next).init({
@@ -21,7 +13,7 @@ i18next.use(initReactI18next).init({
 });
 
 export async function switchLanguage(language) {
-  const { default: texts, countries } = await LOADERS[language]();
+  const { default: texts, countries } = await languageOf(language).loadScreens();
   for (const [namespace, bundle] of Object.entries({ translation: texts, countries }))
     i18next.addResourceBundle(language, namespace, bundle, false, false, { skipCopy: true });
   await i18next.changeLanguage(language);

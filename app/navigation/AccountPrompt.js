@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text, Touchable } from '../components/kit';
 import { useRecoveryCode } from '../hooks/account/useRecoveryCode';
 import { useGo } from '../hooks/useGo';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import { CONTROL_HEIGHT } from '../theme/metrics';
 
 /** Stays above the tabs for as long as a lost phone or a forgotten password would cost the worker everything. */

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { ConfirmProvider } from '../components/ConfirmProvider';
 import { Concealed, Flash, Icon, PrivacyContext, Stack } from '../components/kit';
-import { useLock } from '../hooks/useLock';
+import { useLock } from '../hooks/lock/useLock';
 import { LockScreen } from '../screens/lock/LockScreen';
 import { forgetAddress } from './forgetAddress';
 
@@ -10,7 +10,7 @@ import { forgetAddress } from './forgetAddress';
 function useAway(lock) {
   const [isAway, setAway] = useState(false);
   useEffect(() => {
-    // A window that Android closed during an errand is opened anew, with no event for the return.
+    // A window that Android closed behind a system screen is opened anew, with no event for the return.
     lock?.onForeground();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') lock?.onBackground();

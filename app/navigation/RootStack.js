@@ -4,7 +4,7 @@ import { memo, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColors } from '../theme/useColors';
 import { afterPaint } from '../utils/scheduling';
-import { companions, linking, pushedRoutes } from './features';
+import { backgroundTasks, linking, pushedRoutes } from './features';
 import { forgetAddress } from './forgetAddress';
 import { ScreenHeader } from './ScreenHeader';
 import { TabBarScreens } from './TabBarScreens';
@@ -33,7 +33,7 @@ export const RootStack = memo(function RootStack() {
           <Screen key={name} name={name} component={screen} options={{ title: t(titleKey) }} />
         ))}
       </Navigator>
-      {isReady && companions.map((Companion, index) => <Companion key={index} />)}
+      {isReady && backgroundTasks.map((BackgroundTask, index) => <BackgroundTask key={index} />)}
     </NavigationContainer>
   );
 });

@@ -51,7 +51,7 @@ const addresses = (list) => Object.fromEntries(list.map((route) => [route.name, 
 
 export const tabRoutes = routes.filter(({ name }) => name in TABS);
 export const pushedRoutes = routes.filter(({ name }) => !(name in TABS));
-export const companions = features.map(({ Companion }) => Companion).filter(Boolean);
+export const backgroundTasks = features.map(({ BackgroundTask }) => BackgroundTask).filter(Boolean);
 export const preparations = features.map(({ prepare }) => prepare).filter(Boolean);
 
 /** Every route has an address, which is what makes the browser's Back and reload work. */

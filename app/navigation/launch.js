@@ -1,5 +1,5 @@
 import { apiUrl } from '../config/apiUrl';
-import { DEFAULT_LANGUAGE } from '../config/languages';
+import { DEFAULT_LANGUAGE } from '../../languages/index.js';
 import { switchLanguage } from '../i18n';
 import { createServices } from '../services/createServices';
 import { readStoredLanguage } from '../services/storedLanguage';

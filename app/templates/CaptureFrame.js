@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, Icon, Notice, PillButton, Row, Stack, Text, Touchable } from '../components/kit';
-import { useCameraFeed } from '../hooks/useCameraFeed';
-import { useGalleryPhoto } from '../hooks/useGalleryPhoto';
+import { useCameraFeed } from '../hooks/camera/useCameraFeed';
+import { useGalleryPhoto } from '../hooks/camera/useGalleryPhoto';
 import { useColors } from '../theme/useColors';
 import { Viewfinder } from './Viewfinder';
 
@@ -92,7 +92,7 @@ export function CaptureFrame({
   const onePhoto = useGalleryPhoto();
   const gallery = ownGallery ?? onePhoto;
 
-  async function handOver(getPhoto) {
+  async function openOtherApp(getPhoto) {
     setBusy(true);
     setMisfired(false);
     try {
@@ -103,7 +103,7 @@ export function CaptureFrame({
     }
   }
 
-  const fromGallery = { testID: 'capture-gallery', icon: 'image', onPress: () => handOver(gallery.pick) };
+  const fromGallery = { testID: 'capture-gallery', icon: 'image', onPress: () => openOtherApp(gallery.pick) };
   const hasCamera = camera.status !== 'unavailable';
   const fault =
     (hasMisfired && 'scan.camera.misfired') || (hasCamera && gallery.isDenied && 'pages.denied.gallery');
@@ -134,7 +134,7 @@ export function CaptureFrame({
               aria-label={t('pages.camera')}
               busy={busy}
               disabled={busy || camera.status !== 'ready'}
-              onPress={() => handOver(camera.takePhoto)}
+              onPress={() => openOtherApp(camera.takePhoto)}
             />
             {camera.hasTorch ? (
               <SideButton

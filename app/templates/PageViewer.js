@@ -7,7 +7,7 @@ import { PageStage } from '../components/pages/PageStage';
 import { PageTools, ToolBar } from '../components/pages/PageTools';
 import { usePictureEdits } from '../hooks/intake/usePictureEdits';
 import { useAttempt } from '../hooks/useAttempt';
-import { useImageState } from '../hooks/useImageState';
+import { useImageState } from '../hooks/pages/useImageState';
 import { Page } from './Page';
 
 export function NoSuchPage({ onBack }) {

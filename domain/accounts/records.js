@@ -1,8 +1,8 @@
 import { boolean, object, string } from 'yup';
+import { LANGUAGE_CODES } from '../../languages/index.js';
 import { daySchema, instantSchema } from '../calendar/schemas.js';
 
 export const PROFILE_ID = 'profile';
-export const LANGUAGE_CODES = ['ru', 'uz', 'tg', 'ky', 'hi', 'en'];
 const WORKER_STATUSES = ['visa', 'patent', 'eaeu'];
 
 const optionalText = () => string().nullable();

@@ -3,7 +3,7 @@ import { knownRate } from '../payments/offer.js';
 import { russianDay } from '../russian/index.js';
 import { articleOn, filled } from './article.js';
 import { findTopics } from './findTopics.js';
-import { GUIDE } from './guide/index.js';
+import { GUIDE } from './guides.js';
 import { openingOn } from './openings.js';
 import { suggestedTopics } from './suggestions.js';
 import { topicOf, topicOfDeadline } from './topics.js';
@@ -52,7 +52,7 @@ function answerOn(askedId, language, situation) {
   const { next, reference, stay } = situation;
   const aboutNext = askedId === 'nextStep' && next && topicOfDeadline(next);
   const topic = topicOf(topicForWorker(aboutNext ? aboutNext.id : askedId, situation));
-  const article = articleOn(topic.id, language, reference);
+  const article = articleOn(topic.id, GUIDE[language], reference);
   const sentences = [
     aboutNext && ['next'],
     situation.profile.status === 'visa' && ABOUT_PATENT.includes(askedId) && ['onPermit'],
@@ -91,7 +91,7 @@ export function answerQuestion({ text, language, topic }, situation) {
   return {
     topic: id,
     opening: '',
-    ...articleOn(id, language, situation.reference),
+    ...articleOn(id, GUIDE[language], situation.reference),
     dates: [],
     rate: null,
     chips: ['help'],

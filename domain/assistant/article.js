@@ -2,7 +2,6 @@ import { EXAM_BLUEPRINT } from '../exam/blueprint.js';
 import { MAX_PATENT_MONTHS, PAY_EARLY_DAYS } from '../patent/index.js';
 import { defaultReference } from '../reference/index.js';
 import { russianDay } from '../russian/index.js';
-import { GUIDE } from './guide/index.js';
 
 export const filled = (text, values) => text.replace(/\{([\w-]+)\}/g, (_, name) => values[name]);
 
@@ -23,8 +22,7 @@ function figuresIn({ rules, stayLimits, fees, fines }, { undated }) {
 }
 
 /** An article's `{title, text}`. Its terms and sums come from the tables, so that they follow the operator's edits. */
-export function articleOn(id, language, reference) {
-  const { articles, sentences } = GUIDE[language];
+export function articleOn(id, { articles, sentences }, reference) {
   const figures = {
     ...figuresIn(defaultReference, sentences),
     ...figuresIn(reference, sentences),

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 import { wordsOf } from './spelling.js';
-import { STEMS } from './stems/index.js';
+import { STEMS } from './guides.js';
 
 const SHORTEST_BORROWED = 5;
 const SHORTEST_MISSPELT = 7;

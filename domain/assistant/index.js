@@ -1,5 +1,5 @@
 import { boolean, object, string } from 'yup';
-import { LANGUAGE_CODES } from '../accounts/records.js';
+import { LANGUAGE_CODES } from '../../languages/index.js';
 import { TOPIC_IDS } from './topics.js';
 
 export const MAX_QUESTION_LENGTH = 2000;

@@ -1,4 +1,4 @@
-import { toLatin } from '../toLatin.js';
+import { transliterate } from '../transliterate.js';
 import { asciiDigits } from '../typing.js';
 
 // Many keyboards lack the national letters, and some Hindi vowels are often swapped.
@@ -33,6 +33,6 @@ export function wordsOf(text) {
     .toLowerCase()
     .replace(/\u093c|['`ʻʼ‘’\p{Cf}]/gu, '')
     .replace(/./gu, (letter) => PLAIN[letter] ?? letter);
-  const spelt = toLatin(plain).replace(SOUND, (sound) => SOUNDS[sound]);
+  const spelt = transliterate(plain).replace(SOUND, (sound) => SOUNDS[sound]);
   return (spelt.match(/[\p{L}\p{M}]+|\d+/gu) ?? []).map(undoubled);
 }

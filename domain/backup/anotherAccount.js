@@ -1,8 +1,8 @@
 // An export from another account. There `passport-1` may be another passport than it is here, and
 // what the server wrote for that account can't be written for this one.
-import { DOCUMENT_TYPES, documentValues } from '../documents/index.js';
+import { MAIN_TYPES, documentValues } from '../documents/index.js';
 import { isErased } from '../documents/trash.js';
-import { likelyTwin } from '../payments/elsewhere.js';
+import { possibleDuplicate } from '../payments/elsewhere.js';
 import { allPayments } from '../payments/index.js';
 import { countedPayments } from '../patent/index.js';
 import { differingFields, fieldsOf, isBlank, isComputed, withFields } from '../sync/fields.js';
@@ -70,7 +70,7 @@ export function placeDocuments(incoming, own, sourceId) {
       ),
   };
   const places = new Map(
-    DOCUMENT_TYPES.flatMap((type) => placeEditions(ofType(incoming, type), ofType(own, type), context)),
+    MAIN_TYPES.flatMap((type) => placeEditions(ofType(incoming, type), ofType(own, type), context)),
   );
   return incoming.map((row) => {
     if (row.kind === 'document') return { ...row, id: places.get(row.id) ?? row.id };
@@ -93,7 +93,7 @@ export function paymentsEnteredAgain(incoming, own) {
   const enteredHere = allPayments([], onlyIn(own, incoming).map(recordOf));
   return onlyIn(incoming, own).filter(({ body }) => {
     const patent = own.find(({ kind, id }) => kind === 'document' && id === body.patentDocumentId);
-    return patent && likelyTwin(recordOf(patent), enteredHere, body.paidOn);
+    return patent && possibleDuplicate(recordOf(patent), enteredHere, body.paidOn);
   });
 }
 

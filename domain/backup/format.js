@@ -1,7 +1,7 @@
 // The readable half of an export: data.json, with the names of the data model.
 import { array, number, object, string } from 'yup';
 import { PROFILE_ID } from '../accounts/records.js';
-import { PAPER_TYPES, paperSummary } from '../documents/index.js';
+import { DOCUMENT_TYPES, paperSummary } from '../documents/index.js';
 import { pagesOf } from '../pages/index.js';
 import { findProblem } from '../sync/problems.js';
 
@@ -12,8 +12,8 @@ export const DATA_FILE = 'data.json';
 const entityOf = (kind) => kind.replace(/^./, (letter) => letter.toUpperCase());
 const kindOf = (entity) => entity.replace(/^./, (letter) => letter.toLowerCase());
 
-function pathItem({ id }, { facts }) {
-  const items = facts.allSteps;
+function pathItem({ id }, { situation }) {
+  const items = situation.allSteps;
   const index = items.findIndex(({ kind }) => kind === id);
   return { order: index + 1 || null, dueDate: items[index]?.dueDate ?? null };
 }
@@ -23,8 +23,8 @@ const COMPUTED = {
   user: { authSubject: (_, { user }) => user.login },
   document: {
     imageIds: ({ id }, { pages }) => pagesOf(pages, id).map(({ imageId }) => imageId),
-    status: (document, { facts }) =>
-      PAPER_TYPES.includes(document.type) ? paperSummary(document, facts).status : null,
+    status: (document, { situation }) =>
+      DOCUMENT_TYPES.includes(document.type) ? paperSummary(document, situation).status : null,
   },
   step: {
     kind: ({ id }) => id,
@@ -45,11 +45,19 @@ function entryOf({ kind, id, body, stamp }, context) {
 const pagesIn = (rows) => rows.filter(({ kind }) => kind === 'page').map(({ id, body }) => ({ ...body, id }));
 
 /** The content of data.json. `rows` are the account's live `{kind, id, body, stamp}`. */
-export function exportedData({ rows, user, facts, reminderDays, imageFiles, missingImageIds, exportedAt }) {
-  const context = { user, facts, pages: pagesIn(rows) };
+export function exportedData({
+  rows,
+  user,
+  situation,
+  reminderDays,
+  imageFiles,
+  missingImageIds,
+  exportedAt,
+}) {
+  const context = { user, situation, pages: pagesIn(rows) };
   const entities = {};
   for (const row of rows) (entities[entityOf(row.kind)] ??= []).push(entryOf(row, context));
-  entities.Deadline = facts.deadlines.map(({ id, source, refId, dueDate }) => ({
+  entities.Deadline = situation.deadlines.map(({ id, source, refId, dueDate }) => ({
     id,
     userId: user.id,
     source,

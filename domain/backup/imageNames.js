@@ -1,6 +1,6 @@
 // What the pictures in an export are called: by kind and day, in letters that every unzipper keeps.
 import { isDay } from '../calendar/index.js';
-import { PAPER_TYPES, specOf } from '../documents/index.js';
+import { DOCUMENT_TYPES, specOf } from '../documents/index.js';
 import { startOf } from '../documents/validity.js';
 import { imageIdsOf, pagesOf } from '../pages/index.js';
 import { receiptImageIdsOf } from '../payments/receipts.js';
@@ -16,7 +16,7 @@ const numbered = (name, index) => `${name}-page-${String(index + 1).padStart(2, 
 function paperName(id, documents) {
   // One that is only photographed has no record, and its id begins with its type.
   const paper = documents.find((document) => document.id === id) ?? { type: id.split('-')[0], fields: {} };
-  if (!PAPER_TYPES.includes(paper.type)) return dated('paper');
+  if (!DOCUMENT_TYPES.includes(paper.type)) return dated('paper');
   const { kind } = paper.fields;
   const name = Object.keys(specOf(paper).kinds).includes(kind) ? `${paper.type}-${kind}` : paper.type;
   const start = startOf(paper);

@@ -26,9 +26,9 @@ function pageFigure(page, caption, uri) {
   </figure>`;
 }
 
-function documentSection(document, { pages, uris, facts }) {
+function documentSection(document, { pages, uris, situation }) {
   const name = russianName(document);
-  const { status, expiryDate } = paperSummary(document, facts);
+  const { status, expiryDate } = paperSummary(document, situation);
   const row = ({ label, value }) =>
     html`<tr>
       <th>${label}</th>
@@ -40,7 +40,7 @@ function documentSection(document, { pages, uris, facts }) {
     <h1>${name}</h1>
     ${status === 'expired' ? html`<p class="expired">${COPY_WORDS.expired}. ${COPY_WORDS.lastDay(expiryDate)}</p>` : ''}
     <table>
-      ${russianRows(document, facts).map(row)}
+      ${russianRows(document, situation).map(row)}
     </table>
     <p>${COPY_WORDS.copies}</p>
     ${pagesOf(pages, document.id).map(figure)}

@@ -22,19 +22,19 @@ export const RUSSIAN_WORDING = {
   },
 };
 
-export const cvRows = (facts) => CV_QUESTIONS.map((name) => questionRow(name, facts));
+export const cvRows = (situation) => CV_QUESTIONS.map((name) => questionRow(name, situation));
 
 const tidy = (typed) => readValue({ input: 'text' }, typed);
 
 /** The CV as the preview and the PDF both show it: sections of `{lead, text}` entries, none of them empty. */
-export function buildCv(facts, { lang, country, present, headings }) {
-  const citizenship = answerOf('citizenship', facts);
-  const answer = (name) => [{ text: questionRow(name, facts).text }];
+export function buildCv(situation, { lang, country, present, headings }) {
+  const citizenship = answerOf('citizenship', situation);
+  const answer = (name) => [{ text: questionRow(name, situation).text }];
   const entriesByName = {
     citizenship: [{ text: citizenship && country(citizenship) }],
     phone: answer('phone'),
     trades: answer('trades'),
-    experience: jobsOf(facts, present).map(({ trade, employer, period }) => ({
+    experience: jobsOf(situation, present).map(({ trade, employer, period }) => ({
       lead: tidy(trade),
       text: [employer, period].map(tidy).filter(Boolean).join(', '),
     })),
@@ -46,5 +46,5 @@ export function buildCv(facts, { lang, country, present, headings }) {
       entries: all.filter(({ lead, text }) => lead || text),
     }))
     .filter(({ entries }) => entries.length > 0);
-  return { lang, title: headings.title, name: answerOf('name', facts), sections };
+  return { lang, title: headings.title, name: answerOf('name', situation), sections };
 }

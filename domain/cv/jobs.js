@@ -60,9 +60,9 @@ const shown = ({ ids: [contractId], trade, employer, period }) => ({ contractId,
  * The worker's list, after the jobs of contracts that have begun since they last changed it. A contract's job
  * follows the contract in each part that the worker has not retyped. `present` ends a running job's period.
  */
-export function jobsOf(facts, present) {
-  const { cv, answers } = facts;
-  const fromContracts = contractJobs(facts, present);
+export function jobsOf(situation, present) {
+  const { cv, answers } = situation;
+  const fromContracts = contractJobs(situation, present);
   const listed = (answers.experience ?? []).flatMap((own) => {
     const job = fromContracts.find((each) => isListedAs(each, own));
     if (job) return { ...shown(job), ...own, ...(!own.contractId && { period: job.period }) };
@@ -83,8 +83,8 @@ export function jobsOf(facts, present) {
 }
 
 /** The answers that store an edited list of `jobs`. */
-export function jobChanges(jobs, facts, present) {
-  const fromContracts = contractJobs(facts, present);
+export function jobChanges(jobs, situation, present) {
+  const fromContracts = contractJobs(situation, present);
   const experience = jobs.map((own) => {
     const job = fromContracts.find(({ ids }) => ids.includes(own.contractId));
     return Object.fromEntries(Object.entries(own).filter(([part, text]) => text !== job?.[part]));

@@ -1,6 +1,6 @@
 import { pagesOf } from '../pages/index.js';
 import { currentDocument, nextDocumentId } from './editions.js';
-import { DOCUMENT_TYPES } from './specs.js';
+import { MAIN_TYPES } from './specs.js';
 
 /** One of the eight can be photographed before anything is typed, and then has pages but no record. */
 function onlyPhotographed(type, { documents, pages }) {
@@ -10,7 +10,7 @@ function onlyPhotographed(type, { documents, pages }) {
 
 /** Those of the eight that the worker has typed or photographed. `vault` is the situation with `pages`. */
 export const papersAtHand = (vault) =>
-  DOCUMENT_TYPES.flatMap((type) => currentDocument(vault, type) ?? onlyPhotographed(type, vault));
+  MAIN_TYPES.flatMap((type) => currentDocument(vault, type) ?? onlyPhotographed(type, vault));
 
 /**
  * The images that an official may ask for: the first page of each of the eight papers, then each second page,
@@ -19,7 +19,7 @@ export const papersAtHand = (vault) =>
 export function urgentImageIds(vault) {
   const editions = (type) =>
     vault.documents.filter((document) => document.type === type && !document.trashedAt);
-  const papers = DOCUMENT_TYPES.flatMap((type) =>
+  const papers = MAIN_TYPES.flatMap((type) =>
     [...editions(type).reverse(), onlyPhotographed(type, vault)].flat(),
   );
   const pageLists = papers.map(({ id }) => pagesOf(vault.pages, id));

@@ -1,7 +1,7 @@
 import { addMonths } from '../calendar/index.js';
-import { currentDocument, editionsOf, otherPapers } from './editions.js';
+import { currentDocument, editionsOf, otherDocuments } from './editions.js';
 import { holderFindings } from './holderChecks.js';
-import { DOCUMENT_SPECS, DOCUMENT_TYPES } from './specs.js';
+import { DOCUMENT_SPECS, MAIN_TYPES } from './specs.js';
 import { paperSummary, requiredTypes } from './status.js';
 import { documentValues } from './values.js';
 
@@ -51,7 +51,7 @@ const CHECKS = [
     field: 'issueDate',
     fails: ({ issueDate }, { today }) => issueDate > today,
   },
-  ...DOCUMENT_TYPES.filter((type) => DOCUMENT_SPECS[type].hasShortTerm).map(endsTooLate),
+  ...MAIN_TYPES.filter((type) => DOCUMENT_SPECS[type].hasShortTerm).map(endsTooLate),
   { kind: 'passportIssueNeeded', type: 'passport', field: 'issueDate', fails: lacksIssueForPatent },
   {
     ...againstProfile('otherEntryDate', 'migrationCard', 'entryDate'),
@@ -93,7 +93,7 @@ export function crossChecks(situation) {
   });
 
   // The translation leads, because officials take the Russian spelling of a name from it.
-  const others = otherPapers(situation).filter(({ type }) => type !== 'translation');
+  const others = otherDocuments(situation).filter(({ type }) => type !== 'translation');
   const papers = [currentDocument(situation, 'translation'), ...needed.map(current), ...others].filter(
     (paper) => paper && paperSummary(paper, situation).phase !== 'ended',
   );

@@ -2,10 +2,10 @@ import { OTHER_TYPES } from './specs.js';
 
 // A paper and its renewals share the stem of their ids: `visa-1`, `visa-2`, or `<uuid>`, `<uuid>.2` for
 // other papers. So two offline phones that add or renew the same paper edit one record.
-export const isOtherPaper = ({ type }) => OTHER_TYPES.includes(type);
+export const isOtherDocument = ({ type }) => OTHER_TYPES.includes(type);
 
 export function placeOf({ type, id = '' }) {
-  if (!isOtherPaper({ type })) return { stem: `${type}-`, edition: Number(/-(\d+)$/.exec(id)?.[1] ?? 0) };
+  if (!isOtherDocument({ type })) return { stem: `${type}-`, edition: Number(/-(\d+)$/.exec(id)?.[1] ?? 0) };
   const [, first, edition = 1] = /^(.*?)(?:\.(\d+))?$/.exec(id);
   return { stem: `${first}.`, edition: Number(edition) };
 }
@@ -36,9 +36,9 @@ export const isReplaced = ({ papers }, { id }) =>
   papers.some(({ document, isInUse }) => document.id === id && !isInUse);
 
 /** The other papers in use, of one type or of all: by type, and the latest first within it. */
-export const otherPapers = ({ papers }, type) =>
+export const otherDocuments = ({ papers }, type) =>
   papers
-    .filter((paper) => paper.isInUse && (type ? paper.type === type : isOtherPaper(paper)))
+    .filter((paper) => paper.isInUse && (type ? paper.type === type : isOtherDocument(paper)))
     .map(documentOf);
 
 /** The document in use. Of several other papers of one type, the latest. */

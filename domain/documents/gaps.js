@@ -1,5 +1,5 @@
 // Fields of the vault that another screen needs, and asks for in place.
-import { currentDocument, isOtherPaper, nextDocumentId } from './editions.js';
+import { currentDocument, isOtherDocument, nextDocumentId } from './editions.js';
 import { readValue } from './reading.js';
 import { fieldSpec } from './specs.js';
 import { fieldProblem, fieldWarning } from './validation.js';
@@ -30,7 +30,7 @@ export function gapEdits(readings, situation, { now, newId }) {
   const filled = readings.filter(({ value }) => isFilled(value));
   return [...new Set(filled.map(({ type }) => type))].map((type) => {
     const base = currentDocument(situation, type);
-    const id = base?.id ?? (isOtherPaper({ type }) ? newId() : nextDocumentId(situation.documents, type));
+    const id = base?.id ?? (isOtherDocument({ type }) ? newId() : nextDocumentId(situation.documents, type));
     const added = filled.filter((each) => each.type === type).map(({ field, value }) => [field, value]);
     const values = { ...documentValues(base), ...Object.fromEntries(added) };
     return {

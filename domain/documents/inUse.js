@@ -2,7 +2,7 @@
 import { compareDays } from '../calendar/index.js';
 import { eventEdit, eventsOf } from '../events/index.js';
 import { placeOf } from './editions.js';
-import { PAPER_TYPES, specOf } from './specs.js';
+import { DOCUMENT_TYPES, specOf } from './specs.js';
 import { describePaper, needsPassportInstead } from './status.js';
 
 const RANKS = ['valid', 'undated', 'ended', 'upcoming', 'superseded'];
@@ -71,7 +71,7 @@ function papersOfType(type, known) {
 
 /** `papers` has all that are not in the trash, each one in use before its other editions. `inUse` is by type. */
 export function papersOf(known) {
-  const lists = PAPER_TYPES.map((type) => papersOfType(type, known)).filter(({ length }) => length > 0);
+  const lists = DOCUMENT_TYPES.map((type) => papersOfType(type, known)).filter(({ length }) => length > 0);
   return { papers: lists.flat(), inUse: Object.fromEntries(lists.map(([first]) => [first.type, first])) };
 }
 

@@ -1,23 +1,23 @@
 export {
   currentDocument,
   editionsOf,
-  isOtherPaper,
+  isOtherDocument,
   isReplaced,
   nextDocumentId,
   nextEditionId,
-  otherPapers,
+  otherDocuments,
 } from './editions.js';
 export {
   DOCUMENT_SPECS,
-  DOCUMENT_TYPES,
+  MAIN_TYPES,
   fieldSpec,
   officialName,
   OTHER_TYPES,
-  PAPER_TYPES,
+  DOCUMENT_TYPES,
   placeOfField,
   specOf,
 } from './specs.js';
-export { documentSummary, needsPassportInstead, paperSummary, requiredTypes } from './status.js';
+export { paperInUse, needsPassportInstead, paperSummary, requiredTypes } from './status.js';
 export {
   documentFromValues,
   documentValues,

@@ -1,5 +1,5 @@
 import { pagesOf } from '../pages/index.js';
-import { currentDocument, editionsOf, isOtherPaper, isRenewal, nextEditionId } from './editions.js';
+import { currentDocument, editionsOf, isOtherDocument, isRenewal, nextEditionId } from './editions.js';
 import { isErased } from './trash.js';
 import { documentFromValues } from './values.js';
 
@@ -12,7 +12,7 @@ export const NEW_PAPER = 'new';
 export function openingId(situation, { type, askedId, draftIds, freshId }) {
   const { documents } = situation;
   if (askedId && askedId !== NEW_PAPER) return { id: askedId };
-  if (!isOtherPaper({ type })) return {};
+  if (!isOtherDocument({ type })) return {};
   const current = !askedId && currentDocument(situation, type);
   if (current) return { id: current.id };
   const isUnsaved = (id) => !isRenewal({ type, id }) && !documents.some((document) => document.id === id);
@@ -43,7 +43,8 @@ export function editionToEdit(situation, { type, id, isNew, renewalId }) {
 /** A new other paper has no row in the list until it is saved, so its first page saves it. */
 export function editsForFirstPage(documents, paper, now) {
   const { type, id } = paper;
-  if (!isOtherPaper(paper) || isRenewal(paper) || documents.some((document) => document.id === id)) return [];
+  if (!isOtherDocument(paper) || isRenewal(paper) || documents.some((document) => document.id === id))
+    return [];
   return [{ kind: 'document', id, body: { ...documentFromValues(type, {}), updatedAt: now } }];
 }
 

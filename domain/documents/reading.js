@@ -7,7 +7,7 @@ const LATIN_TWINS = 'ABEKMHOPCTYX';
 
 const swapLetters = (from, to) => (text) =>
   [...text].map((letter) => to[from.indexOf(letter)] ?? letter).join('');
-export const toLatin = swapLetters(CYRILLIC_TWINS, LATIN_TWINS);
+export const withLatinLookAlikes = swapLetters(CYRILLIC_TWINS, LATIN_TWINS);
 const toCyrillic = swapLetters(LATIN_TWINS, CYRILLIC_TWINS);
 
 const NUMBER_SIGN = /№|#|\bN(?:O\.|[º°])/g;
@@ -34,7 +34,7 @@ export const CYRILLIC_NAME = /^[Ѐ-ӿ' .-]+$/;
 function latinName(text) {
   // Uzbek writes ʻ after O and G, and ʼ elsewhere, whichever mark the keyboard offered.
   const name = text.toUpperCase().replace(APOSTROPHES, 'ʼ');
-  return mendWords(name, /[A-Z]/, toLatin, LATIN_NAME).replace(/([OG])ʼ/g, '$1ʻ');
+  return mendWords(name, /[A-Z]/, withLatinLookAlikes, LATIN_NAME).replace(/([OG])ʼ/g, '$1ʻ');
 }
 
 const cyrillicName = (text) =>
@@ -47,7 +47,7 @@ const READERS = {
   date: (text) => readDay(text) ?? text,
   months: (text) => (/^\d+$/.test(text) ? Number(text) : text),
   digits: (text) => code(text).replace(CAPTION, ''),
-  latinCode: (text) => toLatin(code(text)),
+  latinCode: (text) => withLatinLookAlikes(code(text)),
   cyrillicCode: (text) => toCyrillic(code(text)),
   freeCode,
   phone: (text) => code(text).replace(/[()]/g, ''),

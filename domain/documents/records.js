@@ -1,7 +1,7 @@
 import { array, lazy, number, object, string } from 'yup';
 import { daySchema } from '../calendar/schemas.js';
 import { MAX_PATENT_MONTHS } from '../patent/index.js';
-import { DOCUMENT_SPECS, MAX_TEXT_LENGTH, PAPER_TYPES } from './specs.js';
+import { DOCUMENT_SPECS, MAX_TEXT_LENGTH, DOCUMENT_TYPES } from './specs.js';
 
 const text = string().nullable().max(MAX_TEXT_LENGTH);
 const day = daySchema.nullable().min(1, 'invalidDate');
@@ -25,7 +25,7 @@ function fieldsSchema(fields) {
 
 export const recordSchemas = {
   document: object({
-    type: string().required().oneOf(PAPER_TYPES),
+    type: string().required().oneOf(DOCUMENT_TYPES),
     fields: lazy(fieldsSchema),
     issueDate: day,
     expiryDate: day,

@@ -1,4 +1,4 @@
-import { code, toLatin } from './reading.js';
+import { code, withLatinLookAlikes } from './reading.js';
 import { DOCUMENT_SPECS } from './specs.js';
 import { documentValues } from './values.js';
 
@@ -8,7 +8,9 @@ const PUNCTUATION = /['`´‘’ʻʼʹ′"«»“”(),/]/g;
 const UNSEARCHED_INPUTS = ['date', 'choice', 'months', 'country', 'region'];
 
 const fold = (text) =>
-  toLatin([...code(text).replace(PUNCTUATION, '')].map((sign) => STAND_INS[sign] ?? sign).join(''));
+  withLatinLookAlikes(
+    [...code(text).replace(PUNCTUATION, '')].map((sign) => STAND_INS[sign] ?? sign).join(''),
+  );
 
 /** The numbers and names on a document. Its series and number also read as one. */
 export function searchableValues(document) {

@@ -5,9 +5,9 @@ import { OTHER_SPECS } from './otherSpecs.js';
 /** A PaperSpec (fieldSpecs.js) for each type. The list, the editor, validation and status all read this table. */
 export const DOCUMENT_SPECS = { ...MAIN_SPECS, ...OTHER_SPECS };
 
-export const DOCUMENT_TYPES = Object.keys(MAIN_SPECS);
+export const MAIN_TYPES = Object.keys(MAIN_SPECS);
 export const OTHER_TYPES = Object.keys(OTHER_SPECS);
-export const PAPER_TYPES = Object.keys(DOCUMENT_SPECS);
+export const DOCUMENT_TYPES = Object.keys(DOCUMENT_SPECS);
 export const MAX_TEXT_LENGTH = 300;
 
 export const fieldSpec = (type, name) => DOCUMENT_SPECS[type].fields.find((field) => field.name === name);

@@ -1,9 +1,9 @@
-import { DOCUMENT_SPECS, DOCUMENT_TYPES, fieldSpec } from './specs.js';
+import { DOCUMENT_SPECS, MAIN_TYPES, fieldSpec } from './specs.js';
 import { validityOf } from './validity.js';
 import { documentValues, missingFields } from './values.js';
 
 export const requiredTypes = (profile) =>
-  DOCUMENT_TYPES.filter((type) => {
+  MAIN_TYPES.filter((type) => {
     const { appliesTo, isWaivedFor } = DOCUMENT_SPECS[type];
     return appliesTo.includes(profile.status) && !isWaivedFor?.(profile);
   });
@@ -58,7 +58,7 @@ export function describePaper(document, known) {
 }
 
 /** The paper of one type that is in use, or a stand-in that says that it is missing. */
-export const documentSummary = (type, { inUse }) =>
+export const paperInUse = (type, { inUse }) =>
   inUse[type] ?? {
     type,
     document: null,
@@ -78,7 +78,7 @@ const BY_URGENCY = ['expired', 'partial', 'missing'];
  * the rest: expired ones first, then those that are nearest to done.
  */
 export function readinessOf(known) {
-  const summaries = requiredTypes(known.profile).map((type) => documentSummary(type, known));
+  const summaries = requiredTypes(known.profile).map((type) => paperInUse(type, known));
   const missing = BY_URGENCY.flatMap((wanted) => summaries.filter(({ status }) => status === wanted));
   const total = summaries.length;
   const complete = total - missing.length;

@@ -1,4 +1,4 @@
-import { OTHER_TYPES, PAPER_TYPES } from './specs.js';
+import { OTHER_TYPES, DOCUMENT_TYPES } from './specs.js';
 import { documentValues } from './values.js';
 
 const KEPT_DAYS = 30;
@@ -49,7 +49,7 @@ export function eraseItem({ kind, record }, pages) {
 /** The papers that can be restored, last deleted first. */
 export const trashedPapers = ({ documents }) =>
   documents
-    .filter((document) => document.trashedAt && !isErased(document) && PAPER_TYPES.includes(document.type))
+    .filter((document) => document.trashedAt && !isErased(document) && DOCUMENT_TYPES.includes(document.type))
     .sort((a, b) => Date.parse(b.trashedAt) - Date.parse(a.trashedAt));
 
 /** The last deleted paper of each of `types`, unless it is one of the eight and a complete one has its place. */

@@ -23,27 +23,30 @@ export function answerProblem(question, value, { today, entryDate }) {
   return question.ahead && value < today ? 'passed' : null;
 }
 
-const groundOf = ({ onPapers, about }, facts) => onPapers?.(facts) || about?.(facts) || '';
+const groundOf = ({ onPapers, about }, situation) => onPapers?.(situation) || about?.(situation) || '';
 
 /**
  * A paper has said otherwise since the answer was typed, or the answer was about something else. One that was
  * saved with no ground is doubted if papers can answer its question.
  */
-export function isOutdated(question, facts) {
-  const answer = facts.answers[question.name];
-  const ground = answer && groundOf(question, facts);
+export function isOutdated(question, situation) {
+  const answer = situation.answers[question.name];
+  const ground = answer && groundOf(question, situation);
   if (!ground || isSameText(answer, ground)) return false;
-  const earlierGround = facts.grounds[question.name];
+  const earlierGround = situation.grounds[question.name];
   if (question.onPapers) return earlierGround === undefined || !isSameText(earlierGround, ground);
   return earlierGround !== undefined && !isRestatedIn(earlierGround, ground);
 }
 
 /** The grounds of one record once `changes` are made. A change is an answer given today, even if it is the same. */
-function groundsAfter(home, changes, facts) {
-  const changed = { ...facts, answers: { ...facts.answers, ...changes } };
+function groundsAfter(home, changes, situation) {
+  const changed = { ...situation, answers: { ...situation.answers, ...changes } };
   function groundAfter(question) {
     if (question.name in changes) return groundOf(question, changed);
-    return facts.grounds[question.name] ?? (isOutdated(question, facts) ? '' : groundOf(question, facts));
+    return (
+      situation.grounds[question.name] ??
+      (isOutdated(question, situation) ? '' : groundOf(question, situation))
+    );
   }
   const grounded = Object.values(QUESTIONS).filter(
     (question) =>
@@ -60,17 +63,17 @@ export function draftEdit(template, { values, ...more }, { drafts }) {
 }
 
 /** The record edits that put each of the `changes` into its question's home, and the list of jobs into the CV. */
-export function answerEdits(changes, facts, now) {
+export function answerEdits(changes, situation, now) {
   const byHome = {};
   for (const [name, value] of Object.entries(changes)) {
     const home = QUESTIONS[name]?.home ?? CV_ID;
     byHome[home] = { ...byHome[home], [name]: value };
   }
   return Object.entries(byHome).map(([home, values]) => {
-    const grounds = groundsAfter(home, changes, facts);
-    if (home !== CV_ID) return draftEdit(home, { values, grounds }, facts);
-    const { seenContracts = facts.cv?.seenContracts, ...fields } = values;
-    const body = { fields: { ...facts.cv?.fields, ...fields }, grounds, seenContracts, updatedAt: now };
+    const grounds = groundsAfter(home, changes, situation);
+    if (home !== CV_ID) return draftEdit(home, { values, grounds }, situation);
+    const { seenContracts = situation.cv?.seenContracts, ...fields } = values;
+    const body = { fields: { ...situation.cv?.fields, ...fields }, grounds, seenContracts, updatedAt: now };
     return { kind: 'cv', id: CV_ID, body };
   });
 }

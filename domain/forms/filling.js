@@ -1,4 +1,4 @@
-import { DOCUMENT_SPECS, documentSummary, fieldSpec, isAbsent } from '../documents/index.js';
+import { DOCUMENT_SPECS, paperInUse, fieldSpec, isAbsent } from '../documents/index.js';
 import { russianValue } from '../russian/index.js';
 import { answerProblem, isOutdated } from './answers.js';
 import { letterBlank } from './blanks/lettering.js';
@@ -19,33 +19,35 @@ import { FORMS } from './templates.js';
 const textOf = (field, value, { reference }) => (value ? russianValue(field, value, reference) : '');
 
 /** @returns {Row} */
-export function questionRow(name, facts) {
+export function questionRow(name, situation) {
   const field = QUESTIONS[name];
-  const value = answerOf(name, facts);
+  const value = answerOf(name, situation);
   return {
     id: name,
     field,
     value,
     labelRu: field.labelRu,
-    text: textOf(field, value, facts),
-    gap: field.required && !value ? 'missing' : answerProblem(field, value, facts),
-    outdated: isOutdated(field, facts) ? { onPapers: textOf(field, field.onPapers?.(facts), facts) } : null,
+    text: textOf(field, value, situation),
+    gap: field.required && !value ? 'missing' : answerProblem(field, value, situation),
+    outdated: isOutdated(field, situation)
+      ? { onPapers: textOf(field, field.onPapers?.(situation), situation) }
+      : null,
   };
 }
 
-function paperRow({ paper, name, needs, known, sinceEntry, labelRu }, facts) {
-  const values = valuesOf(paper, facts);
+function paperRow({ paper, name, needs, known, sinceEntry, labelRu }, situation) {
+  const values = valuesOf(paper, situation);
   // A paper with no expiry says so in that field's place.
   const field = fieldSpec(paper, isAbsent(fieldSpec(paper, name), values) ? 'term' : name);
-  const value = values[field.name] ?? known?.(facts);
-  const staleness = sinceEntry && value < facts.entryDate ? 'earlierStay' : null;
+  const value = values[field.name] ?? known?.(situation);
+  const staleness = sinceEntry && value < situation.entryDate ? 'earlierStay' : null;
   return {
     id: `${paper}.${name}`,
     paper,
     field,
     value,
     labelRu: labelRu ?? field.labelRu,
-    text: textOf(field, value, facts),
+    text: textOf(field, value, situation),
     gap: !value && needs(values) ? 'missing' : staleness,
   };
 }
@@ -70,22 +72,25 @@ const isNotRussian = ({ field, text }) =>
   ['text', 'cyrillicName'].includes(field.input) &&
   (/[\u0900-\u097F]/.test(text) || (/[a-z]/i.test(text) && !/[Ѐ-ӿ]/.test(text)));
 
-function fillRow(spec, facts) {
+function fillRow(spec, situation) {
   const { printsAs, byHand, problem } = spec;
-  const row = spec.paper ? paperRow(spec, facts) : questionRow(spec.name, facts);
-  return { ...row, printsAs, byHand, gap: row.gap || (row.text && problem?.(row.text, facts)) || null };
+  const row = spec.paper ? paperRow(spec, situation) : questionRow(spec.name, situation);
+  return { ...row, printsAs, byHand, gap: row.gap || (row.text && problem?.(row.text, situation)) || null };
 }
 
 /**
  * A template with this worker's values. It may be printed once `gaps` and `outdated` are empty. The boxes of the
- * rows in `tooLong` and `byHand` then stay empty. `facts` come `withAnswers`.
+ * rows in `tooLong` and `byHand` then stay empty. `situation` come `withAnswers`.
  */
-export function fillForm(template, facts) {
+export function fillForm(template, situation) {
   const form = FORMS[template];
-  const applies = ({ when }) => when?.(facts) ?? true;
+  const applies = ({ when }) => when?.(situation) ?? true;
   const sections = form.sections
     .filter(applies)
-    .map((section) => ({ ...section, rows: section.rows.filter(applies).map((row) => fillRow(row, facts)) }));
+    .map((section) => ({
+      ...section,
+      rows: section.rows.filter(applies).map((row) => fillRow(row, situation)),
+    }));
   const rows = sections.flatMap((section) => section.rows);
   const { letters, overflows = {} } = form.blank ? letterBlank(form.blank, rows) : {};
   // An earlier patent is named precisely because it has ended.
@@ -102,6 +107,6 @@ export function fillForm(template, facts) {
     byHand: rows.filter(({ byHand, text }) => byHand && !text),
     notRussian: byPlace(rows.filter(isNotRussian)),
     questions: rows.filter(({ paper }) => !paper).map(({ field }) => field),
-    expiredPapers: [...papers].filter((paper) => documentSummary(paper, facts).status === 'expired'),
+    expiredPapers: [...papers].filter((paper) => paperInUse(paper, situation).status === 'expired'),
   };
 }

@@ -2,9 +2,9 @@
  * What the forms and the CV need and no document holds. Each question is a field spec (see
  * documents/fieldSpecs.js) with more properties:
  * - `home`: the one record that keeps its answer, so that it is asked once however many forms print it.
- * - `onPapers(facts)`: what a document says. It stands until the worker types otherwise.
- * - `known(facts)`: what stands in while neither the worker nor a document says anything.
- * - `about(facts)`: the place, person or paper that the answer describes. When that changes, it is asked again.
+ * - `onPapers(situation)`: what a document says. It stands until the worker types otherwise.
+ * - `known(situation)`: what stands in while neither the worker nor a document says anything.
+ * - `about(situation)`: the place, person or paper that the answer describes. When that changes, it is asked again.
  * - `ahead`, `sinceEntry`: the date cannot precede today, or the worker's last entry.
  */
 import { CV_ID } from '../cv/records.js';
@@ -21,12 +21,12 @@ import {
 } from './papers.js';
 import { SHARED_DRAFT } from './records.js';
 
-export function answerOf(name, facts) {
+export function answerOf(name, situation) {
   const { onPapers, known } = QUESTIONS[name];
-  return facts.answers[name] || (onPapers?.(facts) || known?.(facts))?.trim() || '';
+  return situation.answers[name] || (onPapers?.(situation) || known?.(situation))?.trim() || '';
 }
 
-const from = (type, name) => (facts) => valuesOf(type, facts)[name];
+const from = (type, name) => (situation) => valuesOf(type, situation)[name];
 const phone = (name, labelRu) => ({
   ...fieldSpec('contract', 'employerPhone'),
   name,
@@ -38,20 +38,21 @@ const choice = (name, labelRu, optionsRu, more) =>
 
 const YES_OR_NO = { yes: 'Да', no: 'Нет' };
 
-const isHostedAtWork = (facts) => answerOf('hostKind', facts) === 'employer';
-const hostName = (facts) =>
-  isHostedAtWork(facts) ? valuesOf('contract', facts).employerName : answerOf('hostName', facts);
+const isHostedAtWork = (situation) => answerOf('hostKind', situation) === 'employer';
+const hostName = (situation) =>
+  isHostedAtWork(situation) ? valuesOf('contract', situation).employerName : answerOf('hostName', situation);
 
 // A sole trader has a person's INN, and may host as either.
-function evidentHostType(facts) {
-  const hasCompanyInn = isHostedAtWork(facts) && valuesOf('contract', facts).employerInn?.length === 10;
-  return hasCompanyInn || /^(ООО|[ЗОП]?АО)[ «"]/i.test(hostName(facts)) ? 'organisation' : undefined;
+function evidentHostType(situation) {
+  const hasCompanyInn =
+    isHostedAtWork(situation) && valuesOf('contract', situation).employerInn?.length === 10;
+  return hasCompanyInn || /^(ООО|[ЗОП]?АО)[ «"]/i.test(hostName(situation)) ? 'organisation' : undefined;
 }
 
-const previousAddress = (facts) => addressBefore(answerOf('stayAddress', facts), facts);
+const previousAddress = (situation) => addressBefore(answerOf('stayAddress', situation), situation);
 
 const aboutHost = { about: hostName };
-const aboutPlace = { about: (facts) => answerOf('stayAddress', facts) };
+const aboutPlace = { about: (situation) => answerOf('stayAddress', situation) };
 const aboutPatent = { about: from('patent', 'number') };
 
 const BY_HOME = {
@@ -78,12 +79,13 @@ const BY_HOME = {
       onPapers: from('migrationCard', 'stayUntil'),
     }),
     required('stayAddress', 'text', 'Адрес места пребывания', {
-      onPapers: (facts) => presentRegistration(facts).address,
+      onPapers: (situation) => presentRegistration(situation).address,
       about: lastArrival,
     }),
     choice('hasMoved', 'Переезд после въезда', YES_OR_NO, {
-      known: (facts) => (previousAddress(facts) || lastArrival(facts) > facts.entryDate ? 'yes' : 'no'),
-      about: (facts) => `${facts.entryDate} ${answerOf('stayAddress', facts)}`,
+      known: (situation) =>
+        previousAddress(situation) || lastArrival(situation) > situation.entryDate ? 'yes' : 'no',
+      about: (situation) => `${situation.entryDate} ${answerOf('stayAddress', situation)}`,
     }),
     required('previousAddress', 'text', 'Адрес прежнего места пребывания', {
       onPapers: previousAddress,
@@ -112,7 +114,7 @@ const BY_HOME = {
       { known: evidentHostType, ...aboutHost },
     ),
     required('hostName', 'text', 'Наименование или ФИО', {
-      onPapers: (facts) => presentRegistration(facts).host,
+      onPapers: (situation) => presentRegistration(situation).host,
       about: lastArrival,
     }),
     optional('hostInn', 'digits', 'ИНН', { check: 'inn', ...aboutHost }),
@@ -157,7 +159,7 @@ const BY_HOME = {
     required('name', 'text', 'ФИО', { onPapers: nameInPassport }),
     required('citizenship', 'country', 'Гражданство', { known: ({ profile }) => profile.citizenship }),
     required('trades', 'text', 'Профессии', {
-      known: (facts) => facts.answers.trade || tradeOnPapers(facts),
+      known: (situation) => situation.answers.trade || tradeOnPapers(situation),
     }),
     optional('languages', 'text', 'Языки'),
   ],

@@ -3,10 +3,10 @@
  *
  * A row is either the field `name` of the `paper` in use, or a question (see questions.js).
  * - `needs(values)`: whether the form cannot go without it, given the paper's values.
- * - `known(facts)`: what stands in while the paper lacks the value.
+ * - `known(situation)`: what stands in while the paper lacks the value.
  * - `sinceEntry`: a date before the last entry shows that the paper belongs to an earlier stay.
- * - `when(facts)`: rows and sections that apply only to some workers.
- * - `problem(text, facts)`: a code for why the blank cannot take this value.
+ * - `when(situation)`: rows and sections that apply only to some workers.
+ * - `problem(text, situation)`: a code for why the blank cannot take this value.
  * - `printsAs`: the name under which the blank reads a row that has several sources.
  * - `byHand`: the host can write it in, if the worker does not know it.
  * A form with a `blank` is printed on it (see blanks/), and one without as a draft.
@@ -23,14 +23,15 @@ const need = (paper, name, more) => ({ paper, name, needs: () => true, ...more }
 const may = (paper, name, more) => ({ paper, name, needs: () => false, ...more });
 const ask = (name, more) => ({ name, ...more });
 
-const has = (type) => (facts) => Boolean(currentDocument(facts, type));
-const holds = (type) => (facts) => requiredTypes(facts.profile).includes(type) || has(type)(facts);
+const has = (type) => (situation) => Boolean(currentDocument(situation, type));
+const holds = (type) => (situation) =>
+  requiredTypes(situation.profile).includes(type) || has(type)(situation);
 const hasCard = holds('migrationCard');
-const hasNoCard = (facts) => !hasCard(facts);
-const answered = (wanted) => (facts) =>
-  Object.entries(wanted).every(([name, option]) => answerOf(name, facts) === option);
+const hasNoCard = (situation) => !hasCard(situation);
+const answered = (wanted) => (situation) =>
+  Object.entries(wanted).every(([name, option]) => answerOf(name, situation) === option);
 const onlyIf = (applies, rows) =>
-  rows.map((row) => ({ ...row, when: (facts) => applies(facts) && (row.when?.(facts) ?? true) }));
+  rows.map((row) => ({ ...row, when: (situation) => applies(situation) && (row.when?.(situation) ?? true) }));
 
 // Some people have one name only. A Cyrillic spelling is asked for, never derived from the Latin one.
 const NAME_PARTS = {
@@ -103,7 +104,7 @@ const hostRows = ({ name, inn, address, phone }) => [
     { ...address, ...asAddress('hostPersonAddress') },
   ]),
   ...onlyIf(
-    (facts) => !isIndividual(facts),
+    (situation) => !isIndividual(situation),
     [
       { ...name, printsAs: 'hostOrganisation' },
       { ...inn, printsAs: 'hostInn' },
@@ -119,8 +120,8 @@ const hostRows = ({ name, inn, address, phone }) => [
 
 // A site hut has a plot's cadastral number in place of a house.
 const isOtherPremises = answered({ placeKind: 'otherPremises' });
-const stayAddressProblem = (text, facts) =>
-  addressProblem(text, { needsHouse: !(isOtherPremises(facts) && facts.answers.cadastralNumber) });
+const stayAddressProblem = (text, situation) =>
+  addressProblem(text, { needsHouse: !(isOtherPremises(situation) && situation.answers.cadastralNumber) });
 
 export const FORMS = {
   arrival: {

@@ -1,4 +1,4 @@
-import { isOtherPaper, nextDocumentId } from '../documents/editions.js';
+import { isOtherDocument, nextDocumentId } from '../documents/editions.js';
 import { documentFromValues, documentValues, startingValues } from '../documents/values.js';
 import { nextOrder, pagesOf } from '../pages/index.js';
 import { pictureOf } from '../pages/pictures.js';
@@ -18,12 +18,12 @@ function savedTwin({ type, sheets }, values, { documents, pages, inUse }) {
     .map((document) => ({ document, ...compareValues(values, documentValues(document)) }));
   const hasPage = ({ document }) => sheets.some((sheet) => holdsFile(pagesOf(pages, document.id), sheet));
   // A clinic issues several certificates on one day, so only a number tells those apart.
-  const agrees = ({ agree }) => (isOtherPaper({ type }) ? agree.includes('number') : agree.length > 0);
+  const agrees = ({ agree }) => (isOtherDocument({ type }) ? agree.includes('number') : agree.length > 0);
   const same =
     candidates.find(hasPage) ?? candidates.find((each) => agrees(each) && each.differ.length === 0);
   if (same) return { document: same.document, isCertain: true };
   // One value alone can be a misreading.
-  const mayBeSame = (each) => agrees(each) || (!isOtherPaper({ type }) && each.differ.length < 2);
+  const mayBeSame = (each) => agrees(each) || (!isOtherDocument({ type }) && each.differ.length < 2);
   const doubtful = candidates.find(agrees) ?? candidates.find(mayBeSame);
   return doubtful ? { document: doubtful.document, isCertain: false } : null;
 }
@@ -47,7 +47,7 @@ export function reviewPaper(group, known) {
   const twin = savedTwin(group, alone.values, known);
   const saved = twin && (twin.isCertain || answers.isSame) ? twin.document : null;
   const { rows, values } = saved ? reviewFields(fields, { ...given, saved: documentValues(saved) }) : alone;
-  const id = saved?.id ?? (isOtherPaper(group) ? group.id : nextDocumentId(documents, type));
+  const id = saved?.id ?? (isOtherDocument(group) ? group.id : nextDocumentId(documents, type));
   return {
     ...group,
     rows,

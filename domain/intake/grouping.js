@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from '../documents/specs.js';
+import { MAIN_TYPES } from '../documents/specs.js';
 import { compareValues } from './likeness.js';
 import { suggestionsOf, valuesOf } from './sheets.js';
 
@@ -26,7 +26,7 @@ function isFurtherPage(group, sheet) {
   const { agree, differ } = compare(group, sheet);
   if (differ.length > 0) return false;
   const repeatsSide = sideOf(sheet) && group.sheets.map(sideOf).includes(sideOf(sheet));
-  return agree.length > 0 || (DOCUMENT_TYPES.includes(group.type) && !repeatsSide);
+  return agree.length > 0 || (MAIN_TYPES.includes(group.type) && !repeatsSide);
 }
 
 function groupFor(sheet, groups) {

@@ -1,6 +1,6 @@
 // Whether a receipt is for a payment that is listed already. Counting one twice would show a false "paid".
 import { daysBetween } from '../calendar/index.js';
-import { TWIN_WITHIN_DAYS } from '../payments/elsewhere.js';
+import { DUPLICATE_WITHIN_DAYS } from '../payments/elsewhere.js';
 
 const MISREAD_SIGNS = 2;
 
@@ -28,7 +28,7 @@ function likeness(receipt, payment) {
   if (!payment.receiptFileKey) {
     if (daysApart === 0 && agree('months') && payment.enteredByWorker && !payment.receiptImageId)
       return 'same';
-    return daysApart <= TWIN_WITHIN_DAYS ? 'unsure' : 'other';
+    return daysApart <= DUPLICATE_WITHIN_DAYS ? 'unsure' : 'other';
   }
   if (daysApart > 0 || haveOtherNumbers(receipt, payment)) return 'other';
   if (!bothHave(receipt, payment, 'paidTime')) return 'unsure';

@@ -5,7 +5,7 @@ import { paidInAppOn } from './index.js';
 import { receiptOf } from './receipts.js';
 import { recordSchemas } from './records.js';
 
-export const TWIN_WITHIN_DAYS = 14;
+export const DUPLICATE_WITHIN_DAYS = 14;
 // The first advance is paid shortly before the patent is handed over. An earlier day is a mistake.
 export const LONGEST_ADVANCE_MONTHS = 3;
 
@@ -47,8 +47,8 @@ export function entryEdits({ id, body }, { opened, newest }) {
 }
 
 /** A listed payment that the one being entered may well be: a pending one, or one made about that day. */
-export function likelyTwin(patent, others, paidOn) {
-  const isNear = (day) => Math.abs(daysBetween(day, paidOn)) <= TWIN_WITHIN_DAYS;
+export function possibleDuplicate(patent, others, paidOn) {
+  const isNear = (day) => Math.abs(daysBetween(day, paidOn)) <= DUPLICATE_WITHIN_DAYS;
   return (
     sameDayInApp(patent, others, paidOn) ??
     others.find(

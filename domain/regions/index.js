@@ -1,4 +1,4 @@
-import { toLatin } from '../toLatin.js';
+import { transliterate } from '../transliterate.js';
 import names from './names.json' with { type: 'json' };
 
 // Where most workers are, with what they call these places.
@@ -14,6 +14,6 @@ export function searchableRegions(regions) {
   const first = [...FIRST.keys()].flatMap((code) => regions.filter((region) => region.code === code));
   return [...new Set([...first, ...regions])].map(({ code, nameRu }) => {
     const known = [nameRu, names[code], FIRST.get(code)].filter(Boolean).join('|');
-    return { code, nameRu, keywords: `${known}|${toLatin(known)}` };
+    return { code, nameRu, keywords: `${known}|${transliterate(known)}` };
   });
 }

@@ -6,6 +6,7 @@ import { ROOT } from './run.js';
 const DATA = join(ROOT, 'app/data/exam');
 
 export const readExamData = (file) => JSON.parse(readFileSync(join(DATA, file), 'utf8'));
+export const readLanguageFile = (file) => JSON.parse(readFileSync(join(ROOT, 'languages', file), 'utf8'));
 
 export const items = readdirSync(join(DATA, 'bank'))
   .sort()
@@ -13,7 +14,7 @@ export const items = readdirSync(join(DATA, 'bank'))
 export const examLikeItems = items.filter(({ level }) => level === EXAM_LEVEL);
 /** One language's translations and explanations, by item id. */
 export const itemTexts = (language) =>
-  Object.assign({}, ...TOPICS.map((topic) => readExamData(`texts/${language}/${topic}.json`)));
+  Object.assign({}, ...TOPICS.map((topic) => readLanguageFile(`${language}/exam/${topic}.json`)));
 export const clips = readExamData('clips.json');
 
 /** What the alphabet and the drills say, as `{id, spoken}`. */

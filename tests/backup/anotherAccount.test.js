@@ -39,7 +39,7 @@ for (const number of ['ANOTHER', 'SAME']) {
       sampleRecord('insurance', { number: 'SAME', issueDate: '2025-12-01', expiryDate: '2026-11-30' }),
     );
     assert.equal((await imported(fresh, await old.exportZip())).documents, 1);
-    assert.equal(currentDocument(fresh.facts(), 'insurance').expiryDate, '2027-11-30');
+    assert.equal(currentDocument(fresh.situation(), 'insurance').expiryDate, '2027-11-30');
     assert.equal(fresh.records.list('document').length, 2);
   });
 }
@@ -57,7 +57,7 @@ for (const isForGood of [false, true]) {
 
     const { documents, pages, deletedHere } = await imported(fresh, await old.exportZip());
     assert.deepEqual([documents, pages, deletedHere], [1, 1, 0]);
-    const { id } = currentDocument(fresh.facts(), 'registration');
+    const { id } = currentDocument(fresh.situation(), 'registration');
     assert.equal(pagesOf(fresh.records.list('page'), id).length, 1);
   });
 }

@@ -38,7 +38,7 @@ async function payTwoMonths(phone, id = 'payment-1', state = 'paid') {
 }
 
 function monthsPaid(phone) {
-  return phone.facts().patent.monthsPaid;
+  return phone.situation().patent.monthsPaid;
 }
 
 test('export, wipe and import gives an equal vault, and a repeat changes nothing', async () => {
@@ -158,10 +158,10 @@ test('a newer edit on either side wins, and what was deleted since comes back on
   assert.deepEqual([newerHere, deletedHere], [1, 3]);
   assert.equal(records.get('document', 'patent-1').fields.trade, 'Повар');
   assert.equal(records.get('user', 'profile').entryDate, null);
-  assert.equal(currentDocument(phone.facts(), 'passport'), null);
+  assert.equal(currentDocument(phone.situation(), 'passport'), null);
 
   await phone.importZip(zip, true);
-  assert.equal(currentDocument(phone.facts(), 'passport').fields.number, 'FA0012345');
+  assert.equal(currentDocument(phone.situation(), 'passport').fields.number, 'FA0012345');
   assert.deepEqual([records.list('page').length, records.list('trip').length], [2, 1]);
 });
 
@@ -184,7 +184,7 @@ test('paid months reach a new account as entered by the worker, and never count 
   // The account's own payments come from the server, not from a file.
   const sameAccount = await openPhone(old.user);
   assert.equal((await sameAccount.importZip(zip)).serverOnly, 2);
-  assert.deepEqual(sameAccount.facts().payments, []);
+  assert.deepEqual(sameAccount.situation().payments, []);
 });
 
 test('a new account that was already filled in keeps its papers, and gains what it lacked', async () => {
@@ -199,7 +199,7 @@ test('a new account that was already filled in keeps its papers, and gains what 
 
   for (let round = 0; round < 2; round += 1) {
     await fresh.importZip(zip);
-    const passports = editionsOf(fresh.facts(), { type: 'passport' });
+    const passports = editionsOf(fresh.situation(), { type: 'passport' });
     assert.deepEqual(
       passports.map(({ id, fields }) => [fields.number, pagesOf(fresh.records.list('page'), id).length]),
       [
@@ -209,7 +209,7 @@ test('a new account that was already filled in keeps its papers, and gains what 
     );
     assert.equal(fresh.records.get('document', 'patent-1').fields.series, '77');
     assert.equal(monthsPaid(fresh), 5);
-    assert.deepEqual(fresh.facts().profile, { ...profile, id: 'profile', region: '50' });
+    assert.deepEqual(fresh.situation().profile, { ...profile, id: 'profile', region: '50' });
   }
 });
 

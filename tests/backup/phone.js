@@ -29,7 +29,7 @@ export async function openPhone(user = { id: randomUUID(), login: 'worker' }) {
   const now = () => (clock += 1000);
   const account = await createDevice({ backend, grant: { user }, deviceId: 'phone', now, renderPicture });
   const { records, images } = account;
-  const facts = () => deriveSituation(factsFromRecords(records.list, defaultReference, '2027-01-06'));
+  const situation = () => deriveSituation(factsFromRecords(records.list, defaultReference, '2027-01-06'));
   const open = (zip) => openExport(fileOf(zip), { account, userId: user.id });
 
   async function addImage(byteCount = 2000) {
@@ -39,14 +39,14 @@ export async function openPhone(user = { id: randomUUID(), login: 'worker' }) {
   }
 
   async function exportTo(write) {
-    return exportVault({ account, user, facts: facts(), reminderDays: [7], write, onProgress() {} });
+    return exportVault({ account, user, situation: situation(), reminderDays: [7], write, onProgress() {} });
   }
 
   return {
     user,
     records,
     images,
-    facts,
+    situation,
     open,
     addImage,
     exportTo,

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { itemTexts, readExamData } from '../../scripts/lib/examBank.js';
+import { itemTexts, readLanguageFile } from '../../scripts/lib/examBank.js';
 import { finishRound, hearOut, openExam, see, sitMock } from './support/exam.js';
 
 test('a Tajik beginner goes from placement through three days to a mock, offline', async (t) => {
   const { site, page } = await openExam(t, { language: 'tg', isOffline: true });
   const texts = itemTexts('tg');
-  const clips = readExamData('texts/tg/clips.json');
+  const clips = readLanguageFile('tg/exam/clips.json');
 
   async function isReadInTajik({ id, clip, slot }) {
     await see(page, 'feedback', texts[id].explanation);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { lemmaFinder, russianWordsIn } from '../../domain/exam/glossary.js';
-import { examLikeItems, itemTexts, readExamData } from '../../scripts/lib/examBank.js';
+import { examLikeItems, itemTexts, readExamData, readLanguageFile } from '../../scripts/lib/examBank.js';
 import { answer, finishRound, openExam, see, shownItem } from './support/exam.js';
 
 const lemmaOf = lemmaFinder(readExamData('words/forms.json'));
@@ -49,7 +49,7 @@ test('a round ends with its mistakes, which fall due overnight, and a writing ta
 
 test('on a small phone a tapped word gives its meaning and sound, and the answer leaves the question in view', async (t) => {
   const { site, page } = await openExam(t, { language: 'uz', viewport: { width: 320, height: 568 } });
-  const meanings = readExamData('texts/uz/words.json');
+  const meanings = readLanguageFile('uz/exam/words.json');
   const item = examLikeItems.find(({ slot, prompt }) => slot === 20 && prompt.includes(' гражданин '));
   const scripts = [];
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.url()));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import documents from '../../app/i18n/en/documents.json' with { type: 'json' };
+import documents from '../../languages/en/screens/documents.json' with { type: 'json' };
 import { formatMoney } from '../../app/i18n/formats.js';
 import { fieldsOf } from '../../domain/intake/fields.js';
 import { moneyText } from '../../domain/intake/money.js';

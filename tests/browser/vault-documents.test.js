@@ -75,7 +75,7 @@ test('acceptance 3: a visa that ended yesterday is expired and readiness drops, 
   assert.equal(await visible(page, 'field-number').inputValue(), '1234567');
 });
 
-test('case 9: an expiry typed in Tashkent is the same day after an edit in Moscow', async (t) => {
+test('an expiry typed in Tashkent is the same day after an edit in Moscow', async (t) => {
   const { openPhone, editVisa } = await openVisaWorker(t);
   const tashkent = await openPhone({ timezoneId: 'Asia/Tashkent' });
   await editVisa(tashkent, { expiryDate: '1.3.2027' });
@@ -91,7 +91,7 @@ test('case 9: an expiry typed in Tashkent is the same day after an edit in Mosco
   assert.equal(await tashkent.getByTestId('field-expiryDate').inputValue(), '01.03.2027');
 });
 
-test('case 20: a date saved in Hindi is stored, synced and shown with ASCII digits', async (t) => {
+test('a date saved in Hindi is stored, synced and shown with ASCII digits', async (t) => {
   const { openPhone, editVisa } = await openVisaWorker(t);
   const page = await openPhone({ language: 'hi' });
   const body = await editVisa(page, { number: '७६५४३२१', expiryDate: '०६/०१/२०२७' });
@@ -101,7 +101,7 @@ test('case 20: a date saved in Hindi is stored, synced and shown with ASCII digi
   assert.doesNotMatch(await page.getByTestId('documents-screen').innerText(), /[०-९]/);
 });
 
-test('case 7: a typed number is back after the app is killed behind the camera, and Back asks first', async (t) => {
+test('a typed number is back after the app is killed behind the camera, and Back asks first', async (t) => {
   const { openPhone } = await openVisaWorker(t);
   const page = await openPhone();
   await tap(page, 'document-visa', 'document-renew');

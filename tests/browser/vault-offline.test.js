@@ -25,7 +25,7 @@ async function signOutFromEditor(page) {
   if (await question.isVisible()) await question.click();
 }
 
-test('cases 8 and 11: a page opens after the cache is cleared, with no signal to renew an old token', async (t) => {
+test('a page opens after the cache is cleared, with no signal to renew an old token', async (t) => {
   const page = await (await openVault(t)).openPhone({ now: new Date() });
   await openPassport(page);
   await addPhotos(page, await photos(500));
@@ -39,7 +39,7 @@ test('cases 8 and 11: a page opens after the cache is cleared, with no signal to
   assert.deepEqual(await bytesOfPage(page, 1, 500), saved);
 });
 
-test('case 10: a number corrected on one phone and a page added offline on another both survive', async (t) => {
+test('a number corrected on one phone and a page added offline on another both survive', async (t) => {
   const { openPhone } = await openVault(t);
   const [first, second] = [await openPhone(), await openPhone()];
   await openPassport(second);
@@ -65,7 +65,7 @@ test('case 10: a number corrected on one phone and a page added offline on anoth
   }
 });
 
-test('case 12: the next worker on a phone sees and sends nothing of a queued photo', async (t) => {
+test('the next worker on a phone sees and sends nothing of a queued photo', async (t) => {
   const { site, worker, newWorker, openPhone } = await openVault(t);
   const page = await openPhone();
   await openPassport(page);

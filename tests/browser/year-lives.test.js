@@ -12,7 +12,7 @@ function textsIn(language) {
   function text(key, parts = {}) {
     const [file, ...path] = key.split('.');
     const texts = JSON.parse(
-      readFileSync(new URL(`../../app/i18n/${language}/${file}.json`, import.meta.url)),
+      readFileSync(new URL(`../../languages/${language}/screens/${file}.json`, import.meta.url)),
     );
     return path.reduce((part, name) => part[name], texts).replace(/{{(\w+)}}/g, (_, name) => parts[name]);
   }

@@ -6,7 +6,14 @@ import { asQuestion, drillCards, letterCards, wordCards } from '../../domain/exa
 import { lemmaFinder, russianWordsIn } from '../../domain/exam/glossary.js';
 import { withoutStress } from '../../domain/exam/marking.js';
 import { RECORD_ID_PATTERN } from '../../domain/sync/records.js';
-import { clips, items, itemTexts, readExamData, wholePrompt } from '../../scripts/lib/examBank.js';
+import {
+  clips,
+  items,
+  itemTexts,
+  readExamData,
+  readLanguageFile,
+  wholePrompt,
+} from '../../scripts/lib/examBank.js';
 import { ROOT } from '../../scripts/lib/run.js';
 import { assertAll } from './assertAll.js';
 
@@ -62,7 +69,7 @@ test('exam:bank prints each item with its answers and six explanations', () => {
 });
 
 for (const [language, script] of Object.entries(SCRIPTS)) {
-  const read = (name) => readExamData(`texts/${language}/${name}.json`);
+  const read = (name) => readLanguageFile(`${language}/exam/${name}.json`);
   const isWritten = (text) => script.test(text ?? '');
   const texts = itemTexts(language);
   const meanings = language === 'ru' ? {} : read('words');
@@ -79,7 +86,7 @@ for (const [language, script] of Object.entries(SCRIPTS)) {
   });
 
   test(`${language}: true and false are other words than right and wrong`, () => {
-    const words = readExamData(`../../i18n/${language}/exam.json`);
+    const words = readLanguageFile(`${language}/screens/exam.json`);
     assert.equal(new Set([words.true, words.false, words.right, words.wrong]).size, 4);
   });
   if (language === 'ru') continue;

@@ -70,15 +70,15 @@ export async function openInstallation({ checkout, folder, startAt, demo = false
   }
 
   /** What the rules make of a phone's records. */
-  async function factsOf({ records }, today) {
+  async function situationOn({ records }, today) {
     const { defaultReference } = await load('domain/reference/index.js');
     return (await load('app/services/situation.js')).situationOf(records, defaultReference, today);
   }
 
   async function meaningOf(phone, today) {
-    const facts = await factsOf(phone, today);
+    const situation = await situationOn(phone, today);
     const { paperSummary } = await load('domain/documents/index.js');
-    const papers = facts.documents.map((document) => paperSummary(document, facts));
+    const papers = situation.documents.map((document) => paperSummary(document, situation));
     return Object.fromEntries(
       papers.map(({ document, status, expiryDate }) => [document.id, [status, expiryDate]]),
     );
@@ -88,5 +88,5 @@ export async function openInstallation({ checkout, folder, startAt, demo = false
     for (const closeOne of closers) await closeOne();
   }
 
-  return { load, now, app, post: clientFor().post, openPhone, factsOf, meaningOf, close };
+  return { load, now, app, post: clientFor().post, openPhone, situationOn, meaningOf, close };
 }

@@ -42,7 +42,7 @@ async function writeExport(site, phone) {
   await exportVault({
     account: phone,
     user: { id: phone.user.id, login: phone.user.login },
-    facts: await site.factsOf(phone, TODAY),
+    situation: await site.situationOn(phone, TODAY),
     reminderDays: [30, 7, 1],
     write: (bytes) => appendFileSync(join(folder, 'export.zip'), bytes),
     onProgress() {},

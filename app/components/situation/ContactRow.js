@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { contactsFor } from '../../../domain/contacts.js';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { PillButton, Stack, Text } from '../kit';
 
 const spaced = (phone) => phone.replace(/^(\+7|8)(\d{3})(\d{3})(\d\d)(\d\d)$/, '$1 $2 $3-$4-$5');

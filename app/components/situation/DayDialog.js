@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { isDay } from '../../../domain/calendar/index.js';
 import { isLongAgo } from '../../../domain/stay/entries.js';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { useToday } from '../../hooks/useToday';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
+import { useToday } from '../../hooks/situation/useToday';
 import { DateField, Dialog, PillButton } from '../kit';
 
 // On iOS the date wheels are a dialog too, and the lock could not close two at once.

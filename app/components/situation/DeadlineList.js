@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, Row, Stack, Text, Touchable } from '../kit';
-import { useDeadlineLink } from '../../hooks/useDeadlineLink';
+import { useDeadlineLink } from '../../hooks/situation/useDeadlineLink';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 import { PayByLine } from './PayByLine';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../kit';
 import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/situation/useToday';
 
 export function PayByLine({ day, variant }) {
   const { t } = useTranslation();

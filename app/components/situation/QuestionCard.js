@@ -4,7 +4,7 @@ import { examDayEdits } from '../../../domain/path/edits.js';
 import { answerEdits, isYesOrNo } from '../../../domain/situation/answers.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 import { Card, PillButton, Row, Stack, Text } from '../kit';
 import { DayDialog } from './DayDialog';
 

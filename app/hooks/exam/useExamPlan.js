@@ -1,7 +1,7 @@
 import { EXAM_PLAN_ID } from '../../../domain/exam/records.js';
 import { useAttempt } from '../useAttempt';
-import { useRecord } from '../useRecord';
-import { useRecordWriter } from '../useRecordWriter';
+import { useRecord } from '../records/useRecord';
+import { useRecordWriter } from '../records/useRecordWriter';
 
 const NO_PLAN = {};
 

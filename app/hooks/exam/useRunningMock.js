@@ -4,8 +4,8 @@ import { clockAt, secondsLeft } from '../../../domain/exam/mockClock.js';
 import { indexProgress } from '../../../domain/exam/repeats.js';
 import { useAccount } from '../useAccount';
 import { useAttempt } from '../useAttempt';
-import { useLocalValue } from '../useLocalValue';
-import { useRecord } from '../useRecord';
+import { useLocalValue } from '../records/useLocalValue';
+import { useRecord } from '../records/useRecord';
 import { MOCK_CLOCK, RUNNING_MOCK } from './localKeys';
 
 const NOTE_TIME_EVERY_MS = 3000;

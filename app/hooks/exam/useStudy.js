@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { indexProgress } from '../../../domain/exam/repeats.js';
 import { latestFirst } from '../../../domain/exam/study.js';
 import { FACTS, ITEMS } from '../../data/exam';
-import { useRecords } from '../useRecords';
-import { useSituation } from '../useSituation';
-import { useToday } from '../useToday';
+import { useRecords } from '../records/useRecords';
+import { useSituation } from '../situation/useSituation';
+import { useToday } from '../situation/useToday';
 import { useExamPlan } from './useExamPlan';
 
 /** @returns {import('../../../domain/exam/study.js').Study} */

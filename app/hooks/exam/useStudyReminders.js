@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { studyReminderDays } from '../../../domain/exam/studyReminders.js';
-import { useRecords } from '../useRecords';
-import { useToday } from '../useToday';
+import { useRecords } from '../records/useRecords';
+import { useToday } from '../situation/useToday';
 import { useExamPlan } from './useExamPlan';
 
 /** The daily reminders to study, in the `room` that deadline reminders have left. */

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { ownInnsOf, reviewReceipt } from '../../../domain/intake/receipts.js';
 import { PAYMENT_FORM } from '../../../domain/intake/sheets.js';
 import { receiptFromPictures, receiptOf } from '../../../domain/payments/receipts.js';
-import { useSituation } from '../useSituation';
+import { useSituation } from '../situation/useSituation';
 import { useIntake } from './useIntake';
 import { useSheets } from './useSheets';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { wholePhotoOf } from '../../../domain/pages/pictures.js';
 import { useAttempt } from '../useAttempt';
-import { useImages } from '../useImages';
+import { useImages } from '../pages/useImages';
 import { useIntake } from './useIntake';
 
 /** Hands `onPhoto` the photo of a sheet from "Add papers", if one is named. Gives the way to drop that sheet. */

@@ -1,5 +1,5 @@
 import { wholePhotoOf } from '../../../domain/pages/pictures.js';
-import { useImages } from '../useImages';
+import { useImages } from '../pages/useImages';
 import { useIntake } from './useIntake';
 
 /** What can be done to a page's or a sheet's Picture. `save` gets the one that takes its place. */

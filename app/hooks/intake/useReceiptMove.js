@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { readMoney } from '../../../domain/intake/money.js';
 import { pictureOf } from '../../../domain/pages/pictures.js';
-import { usePages } from '../usePages';
+import { usePages } from '../pages/usePages';
 import { useIntake } from './useIntake';
 
 /** Gives the way to put a saved receipt into "Add papers", where it can become a payment. Null if it has no page. */

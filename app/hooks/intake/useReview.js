@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { confirmedEdits } from '../../../domain/intake/edits.js';
 import { reviewSheets } from '../../../domain/intake/review.js';
 import { useAccount } from '../useAccount';
-import { useRecords } from '../useRecords';
-import { useSituation } from '../useSituation';
+import { useRecords } from '../records/useRecords';
+import { useSituation } from '../situation/useSituation';
 import { useIntake } from './useIntake';
 
 const sheetIdsOf = (items) => items.flatMap(({ sheets }) => sheets.map(({ id }) => id));

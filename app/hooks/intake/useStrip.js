@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { clamp } from '../../../domain/pages/geometry.js';
 import { asDataUri } from '../../services/images/images';
-import { useImages } from '../useImages';
+import { useImages } from '../pages/useImages';
 
 const MAX_SIDE = 900;
 const inTurn = pLimit(1);

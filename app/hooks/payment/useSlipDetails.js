@@ -1,5 +1,5 @@
-import { useRecord } from '../useRecord';
-import { useSituation } from '../useSituation';
+import { useRecord } from '../records/useRecord';
+import { useSituation } from '../situation/useSituation';
 
 /** The `slipDetails` record for the region of the patent in use, or null. */
 export const useSlipDetails = () => useRecord('slipDetails', useSituation().patent?.document.fields.region);

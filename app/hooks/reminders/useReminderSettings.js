@@ -1,5 +1,5 @@
 import { DEFAULT_REMINDER_SETTINGS, REMINDER_SETTINGS_KEY } from '../../services/reminders/reminderSettings';
-import { useLocalValue } from '../useLocalValue';
+import { useLocalValue } from '../records/useLocalValue';
 
 /** The open account's `{reminderDays, notificationsOn}` on this phone, and a function that changes some of them. */
 export function useReminderSettings() {

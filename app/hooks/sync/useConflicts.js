@@ -1,9 +1,9 @@
 import { conflictsOf, restoreEdits, settleEdit } from '../../../domain/sync/conflicts.js';
 import { LOST_VERSION } from '../../../domain/sync/lostVersions.js';
 import { useAccount } from '../useAccount';
-import { useLocalValue } from '../useLocalValue';
+import { useLocalValue } from '../records/useLocalValue';
 import { useObserved } from '../useObserved';
-import { useRecords } from '../useRecords';
+import { useRecords } from '../records/useRecords';
 
 /** The account's conflicts, or those of the record `{kind, id}`: the `open` ones and the `settled`. */
 export function useConflicts(only) {

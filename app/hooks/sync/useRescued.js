@@ -1,5 +1,5 @@
-import { useLocalValue } from '../useLocalValue';
-import { useTrash } from '../useTrash';
+import { useLocalValue } from '../records/useLocalValue';
+import { useTrash } from '../documents/useTrash';
 
 const keyOf = ({ record }) => `${record.id} ${record.trashedAt}`;
 

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../../config/languages';
+import { LANGUAGES } from '../../../languages/index.js';
 
 const PLURAL_ENDING = /_(zero|one|two|few|many|other)$/;
 const SCRIPTS = {
@@ -16,7 +16,7 @@ function flatten(texts, prefix = '') {
   );
 }
 
-const textsOf = (language) => flatten(require(`../${language}`).default);
+const textsOf = (language) => flatten(require(`../../../languages/${language}/screens`).default);
 const baseKey = (key) => key.replace(PLURAL_ENDING, '');
 const placeholders = (text) => [...new Set(text.match(/{{.*?}}/g))].sort().join();
 const english = textsOf('en');

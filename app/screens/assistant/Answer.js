@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { dayAt, daysBetween } from '../../../domain/calendar/index.js';
 import { Badge, Card, ListRow, Stack, Text } from '../../components/kit';
 import { WhomToCall } from '../../components/situation/ContactRow';
-import { useDeadlineLink } from '../../hooks/useDeadlineLink';
+import { useDeadlineLink } from '../../hooks/situation/useDeadlineLink';
 import { useFormat } from '../../hooks/useFormat';
 import { Chips } from './Chips';
 

@@ -2,11 +2,11 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { suggestedTopics } from '../../../domain/assistant/suggestions.js';
 import { Notice, PillButton, Stack, Text } from '../../components/kit';
-import { useChat } from '../../hooks/useChat';
-import { useSituation } from '../../hooks/useSituation';
+import { useChat } from '../../hooks/assistant/useChat';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Page } from '../../templates/Page';
 import { Revealed } from '../../templates/Revealed';
-import { StandInChoice } from '../demo/StandInChoice';
+import { StandInChoice } from '../../components/StandInChoice';
 import { Answer } from './Answer';
 import { QuestionBox } from './QuestionBox';
 

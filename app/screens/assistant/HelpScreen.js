@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { articleOn } from '../../../domain/assistant/article.js';
-import { GUIDE } from '../../../domain/assistant/guide/index.js';
 import { TOPIC_IDS, topicOf } from '../../../domain/assistant/topics.js';
 import { contactsFor } from '../../../domain/contacts.js';
 import { Card, FoldingSection, ListRow, Text } from '../../components/kit';
 import { ContactRow, WhomToCall } from '../../components/situation/ContactRow';
 import { useGo } from '../../hooks/useGo';
-import { useReference } from '../../hooks/useReference';
-import { useSituation } from '../../hooks/useSituation';
+import { useReference } from '../../hooks/situation/useReference';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { Chips } from './Chips';
+import { WithGuide } from './WithGuide';
 
 const ROWS_IN_SIGHT = 8;
 
-/** The guide and the contacts, which need no network. */
-export function HelpScreen() {
-  const { t, i18n } = useTranslation();
+function Contents({ guide }) {
+  const { t } = useTranslation();
   const go = useGo();
   const contacts = contactsFor(useSituation());
   return (
@@ -32,7 +31,7 @@ export function HelpScreen() {
             <ListRow
               key={topic}
               testID={`help-${topic}`}
-              title={GUIDE[i18n.language].articles[topic].title}
+              title={guide.articles[topic].title}
               onPress={() => go('HelpArticle', { topic })}
             />
           ))}
@@ -42,12 +41,9 @@ export function HelpScreen() {
   );
 }
 
-export function HelpArticleScreen({ route }) {
-  const { t, i18n } = useTranslation();
-  const reference = useReference();
-  const topic = topicOf(route.params?.topic);
-  if (!topic) return <HelpScreen />;
-  const { title, text } = articleOn(topic.id, i18n.language, reference);
+function Article({ topic, guide }) {
+  const { t } = useTranslation();
+  const { title, text } = articleOn(topic.id, guide, useReference());
   return (
     <Page testID="help-article" title={title}>
       <Card>
@@ -59,5 +55,15 @@ export function HelpArticleScreen({ route }) {
         </Text>
       </Card>
     </Page>
+  );
+}
+
+/** The guide and the contacts, or one `topic`'s article. They need no network. */
+export function HelpScreen({ route }) {
+  const topic = topicOf(route.params?.topic);
+  return (
+    <WithGuide>
+      {(guide) => (topic ? <Article {...{ topic, guide }} /> : <Contents guide={guide} />)}
+    </WithGuide>
   );
 }

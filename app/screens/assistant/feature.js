@@ -8,7 +8,7 @@ export default {
       name: 'HelpArticle',
       path: 'help/:topic',
       titleKey: 'assistant.help',
-      screen: later('HelpArticleScreen'),
+      screen: later('HelpScreen'),
     },
   ],
 };

@@ -6,13 +6,13 @@ import { isReplaced } from '../../../domain/documents/index.js';
 import { pagesOf } from '../../../domain/pages/index.js';
 import { Card, CheckRow, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useFacts } from '../../hooks/useFacts';
-import { useImageTransfers } from '../../hooks/useImageTransfers';
-import { usePrintableImages } from '../../hooks/usePrintableImages';
-import { usePrinter } from '../../hooks/usePrinter';
-import { useRecords } from '../../hooks/useRecords';
+import { useSituation } from '../../hooks/situation/useSituation';
+import { useImageTransfers } from '../../hooks/pages/useImageTransfers';
+import { usePrintableImages } from '../../hooks/backup/usePrintableImages';
+import { usePrinter } from '../../hooks/files/usePrinter';
+import { useRecords } from '../../hooks/records/useRecords';
 import { Page } from '../../templates/Page';
-import { DocumentChecklist } from '../documents/DocumentChecklist';
+import { DocumentChecklist } from '../../components/papers/DocumentChecklist';
 import { paperDetail, paperTitle } from '../../components/papers/wording';
 
 // A PDF is made from one string that holds every image, which a cheap phone must fit in memory.
@@ -20,7 +20,7 @@ const MAX_PAGES = 40;
 
 export default function DocumentsPdfScreen({ route }) {
   const { t } = useTranslation();
-  const facts = useFacts();
+  const situation = useSituation();
   const printableImages = usePrintableImages();
   const allPages = useRecords('page');
   const { isHere } = useImageTransfers();
@@ -28,18 +28,18 @@ export default function DocumentsPdfScreen({ route }) {
   const [attempt, busy] = useAttempt();
   const [ids, setIds] = useState([route.params?.id].filter(Boolean));
 
-  const papers = [...facts.documents, ...papersAtHand({ ...facts, pages: allPages })];
+  const papers = [...situation.documents, ...papersAtHand({ ...situation, pages: allPages })];
   const kept = (id) => papers.find((document) => document.id === id && !document.trashedAt);
   const documents = ids.map(kept).filter(Boolean);
   const pages = documents.flatMap(({ id }) => pagesOf(allPages, id));
   const missing = pages.filter(({ imageId }) => !isHere(imageId)).length;
   const isTooLong = pages.length > MAX_PAGES;
   // The list offers papers in use. One from the history is printed by itself.
-  const earlier = documents.find((document) => isReplaced(facts, document));
+  const earlier = documents.find((document) => isReplaced(situation, document));
 
   async function makePdf() {
     const uris = await printableImages(pages.map(({ imageId }) => imageId));
-    await print(documentsPrintout({ documents, pages, uris, facts }));
+    await print(documentsPrintout({ documents, pages, uris, situation }));
   }
 
   const footer = (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useExport } from '../../hooks/useExport';
-import { useImageTransfers } from '../../hooks/useImageTransfers';
-import { useRecords } from '../../hooks/useRecords';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useExport } from '../../hooks/backup/useExport';
+import { useImageTransfers } from '../../hooks/pages/useImageTransfers';
+import { useRecords } from '../../hooks/records/useRecords';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { Page } from '../../templates/Page';
 import { Counts, PhotoProgress } from './Counts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, CheckRow, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useImport } from '../../hooks/useImport';
+import { useImport } from '../../hooks/backup/useImport';
 import { errorText } from '../../i18n/errorText';
 import { Page } from '../../templates/Page';
 import { Counts, PhotoProgress } from './Counts';

@@ -4,8 +4,8 @@ import { Card, IconButton, ListRow, Row, Stack, Text } from '../../components/ki
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { useSituation } from '../../hooks/useSituation';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Page } from '../../templates/Page';
 
 const ICONS = {

@@ -5,7 +5,7 @@ import { stepOf } from '../../../domain/path/index.js';
 import { STEP_KINDS } from '../../../domain/path/kinds.js';
 import { situationAfter } from '../../../domain/situation/index.js';
 import { Card, ListRow, Text } from '../../components/kit';
-import { useDeadlineLink } from '../../hooks/useDeadlineLink';
+import { useDeadlineLink } from '../../hooks/situation/useDeadlineLink';
 import { useFormat } from '../../hooks/useFormat';
 
 // What is added for a worker who has a certain step.

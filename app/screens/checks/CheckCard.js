@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { CHECK_EVERY_MS, nextCheckTime, prepareCheck, resultsOf } from '../../../domain/checks/index.js';
 import { Card, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRecords } from '../../hooks/useRecords';
-import { useServerAction } from '../../hooks/useServerAction';
-import { useServerTime } from '../../hooks/useServerTime';
+import { useRecords } from '../../hooks/records/useRecords';
+import { useServerAction } from '../../hooks/server/useServerAction';
+import { useServerTime } from '../../hooks/server/useServerTime';
 import { CheckResults } from './CheckResults';
 import { OfficialPage } from './OfficialPage';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { CHECK_KINDS, missingValues } from '../../../domain/checks/index.js';
 import { Notice, Text } from '../../components/kit';
-import { useSituation } from '../../hooks/useSituation';
-import { useServerAnswer } from '../../hooks/useServerAnswer';
-import { useServerConfig } from '../../hooks/useServerConfig';
+import { useSituation } from '../../hooks/situation/useSituation';
+import { useServerAnswer } from '../../hooks/server/useServerAnswer';
+import { useServerConfig } from '../../hooks/server/useServerConfig';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { StandInChoice } from '../demo/StandInChoice';
+import { StandInChoice } from '../../components/StandInChoice';
 import { CheckCard } from './CheckCard';
 import { MissingValues } from './MissingValues';
 

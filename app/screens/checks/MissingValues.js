@@ -4,7 +4,7 @@ import { Card, PillButton, Text } from '../../components/kit';
 import { useGaps } from '../../hooks/useGaps';
 import { useGo } from '../../hooks/useGo';
 import { useLeaving } from '../../hooks/useLeaving';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 import { russianBeside } from '../../i18n/russianBeside';
 import { GapFields } from '../../templates/GapFields';
 

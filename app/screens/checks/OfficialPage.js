@@ -6,7 +6,7 @@ import { CopyList } from '../../components/CopyList';
 import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
-import { useHandOver } from '../../hooks/useHandOver';
+import { openOtherApp } from '../../utils/systemScreens';
 
 // The official forms are in Russian, and the worker has to find each value's box.
 const CAPTIONS_RU = {
@@ -26,7 +26,6 @@ const CAPTIONS_RU = {
 export function OfficialPage({ kind, query, missing, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const handOver = useHandOver();
   const [attempt, busy] = useAttempt();
   const writers = { birthDate: russianDay, passportIssueDate: russianDay, region: format.region };
   const labelOf = ({ name }) => t(`checks.values.${name}`);
@@ -53,7 +52,7 @@ export function OfficialPage({ kind, query, missing, onClose }) {
               role="link"
               variant={index === 0 ? 'primary' : 'outline'}
               label={t('checks.open', { site: name })}
-              onPress={() => attempt(() => handOver(() => Linking.openURL(url)))}
+              onPress={() => attempt(() => openOtherApp(() => Linking.openURL(url)))}
             />
           ))}
           <Text variant="caption" tone="muted">

@@ -6,11 +6,11 @@ import { OutdatedAnswers } from '../../components/forms/OutdatedAnswers';
 import { Card, CheckRow, Stack, Text } from '../../components/kit';
 import { useSaveAnswers } from '../../hooks/forms/useSaveAnswers';
 import { useFormat } from '../../hooks/useFormat';
-import { usePaperwork } from '../../hooks/usePaperwork';
-import { usePrinter } from '../../hooks/usePrinter';
+import { usePaperwork } from '../../hooks/forms/usePaperwork';
+import { usePrinter } from '../../hooks/files/usePrinter';
 import { Page } from '../../templates/Page';
-import { ExportFooter } from '../forms/ExportFooter';
-import { GapList } from '../forms/GapList';
+import { ExportFooter } from '../../components/forms/ExportFooter';
+import { GapList } from '../../components/forms/GapList';
 
 function CvPaper({ cv: { title, name, sections } }) {
   return (
@@ -39,9 +39,9 @@ function CvPaper({ cv: { title, name, sections } }) {
 export default function CvPreviewScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const { country } = useFormat();
-  const facts = usePaperwork();
+  const situation = usePaperwork();
   const print = usePrinter();
-  const saveAnswers = useSaveAnswers(facts);
+  const saveAnswers = useSaveAnswers(situation);
   const [isRussian, setRussian] = useState(true);
   const ownWording = {
     lang: i18n.language,
@@ -49,8 +49,8 @@ export default function CvPreviewScreen({ navigation }) {
     present: t('cv.present'),
     headings: t('cv.headings', { returnObjects: true }),
   };
-  const cv = buildCv(facts, isRussian ? RUSSIAN_WORDING : ownWording);
-  const answered = cvRows(facts);
+  const cv = buildCv(situation, isRussian ? RUSSIAN_WORDING : ownWording);
+  const answered = cvRows(situation);
   const rows = answered.filter(({ gap }) => gap);
   return (
     <Page

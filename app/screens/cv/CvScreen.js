@@ -3,12 +3,12 @@ import { CV_QUESTIONS, jobChanges, jobsOf } from '../../../domain/cv/index.js';
 import { QUESTIONS } from '../../../domain/forms/index.js';
 import { Notice } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { usePaperwork } from '../../hooks/usePaperwork';
+import { usePaperwork } from '../../hooks/forms/usePaperwork';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { DraftFooter } from '../forms/DraftFooter';
-import { QuestionSheet } from '../forms/QuestionSheet';
-import { useKeeping } from '../forms/useKeeping';
+import { DraftFooter } from '../../components/forms/DraftFooter';
+import { QuestionSheet } from '../../templates/forms/QuestionSheet';
+import { useKeeping } from '../../hooks/forms/useKeeping';
 import { JobList } from './JobList';
 
 const ASKED = CV_QUESTIONS.map((name) => QUESTIONS[name]);
@@ -16,8 +16,8 @@ const ASKED = CV_QUESTIONS.map((name) => QUESTIONS[name]);
 export default function CvScreen({ route }) {
   const { t } = useTranslation();
   const go = useGo();
-  const facts = usePaperwork();
-  const { keep, hasFailed } = useKeeping(facts);
+  const situation = usePaperwork();
+  const { keep, hasFailed } = useKeeping(situation);
   const present = t('cv.present');
   return (
     <Page
@@ -33,11 +33,11 @@ export default function CvScreen({ route }) {
       }
     >
       <Notice text={t('cv.intro')} />
-      <QuestionSheet questions={ASKED} facts={facts} focus={route.params?.focus} onChange={keep} />
+      <QuestionSheet questions={ASKED} situation={situation} focus={route.params?.focus} onChange={keep} />
       <Deferred>
         <JobList
-          startingJobs={jobsOf(facts, present)}
-          onChange={(jobs) => keep(jobChanges(jobs, facts, present))}
+          startingJobs={jobsOf(situation, present)}
+          onChange={(jobs) => keep(jobChanges(jobs, situation, present))}
         />
       </Deferred>
     </Page>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, PillButton } from '../../components/kit';
-import { useAccountFull } from '../../hooks/useAccountFull';
+import { useAccountFull } from '../../hooks/account/useAccountFull';
 import { useAttempt } from '../../hooks/useAttempt';
 
 export function AccountFullNotice({ testID }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isOtherPaper, specOf } from '../../../domain/documents/index.js';
+import { isOtherDocument, specOf } from '../../../domain/documents/index.js';
 import { Icon, Row, Stack, Text } from '../../components/kit';
 import { PaperDrawing } from '../../components/papers/PaperDrawing';
 import { pageCount, paperDetail, paperTitle, russianName } from '../../components/papers/wording';
@@ -37,7 +37,7 @@ export function CardFace({ paper, pages, isFaded }) {
     <Row
       position="relative"
       overflow="hidden"
-      minHeight={isOtherPaper(paper) ? 80 : 100}
+      minHeight={isOtherDocument(paper) ? 80 : 100}
       alignItems="stretch"
       backgroundColor={paperHues[isFaded ? 'slate' : look.hue]}
       paddingHorizontal="$md"

@@ -1,5 +1,5 @@
-import { PAPER_TYPES } from '../../../domain/documents/index.js';
-import { useLocalValue } from '../../hooks/useLocalValue';
+import { DOCUMENT_TYPES } from '../../../domain/documents/index.js';
+import { useLocalValue } from '../../hooks/records/useLocalValue';
 import { EditionPicker } from './EditionPicker';
 import { NoSuchDocument } from './NoSuchDocument';
 
@@ -8,6 +8,6 @@ export default function DocumentEditScreen({ route }) {
   const { type, id, focus, renew } = route.params ?? {};
   // A confirmed scan starts the editor afresh, so that what it held can't be saved over the scan.
   const [scannedAt] = useLocalValue(`scannedAt:${type}`);
-  if (!PAPER_TYPES.includes(type)) return <NoSuchDocument />;
+  if (!DOCUMENT_TYPES.includes(type)) return <NoSuchDocument />;
   return <EditionPicker key={`${type} ${id} ${scannedAt}`} askedId={id} {...{ type, focus, renew }} />;
 }

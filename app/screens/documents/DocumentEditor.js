@@ -9,8 +9,8 @@ import { useNewsFromElsewhere } from '../../hooks/sync/useNewsFromElsewhere';
 import { Deferred } from '../../templates/Deferred';
 import { FieldSheet } from '../../templates/FieldSheet';
 import { Page } from '../../templates/Page';
-import { PagesCard } from '../pages/PagesCard';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
+import { PagesCard } from '../../components/pages/PagesCard';
+import { LatePaymentNotice } from '../../components/situation/LatePaymentNotice';
 import { AccountFullNotice } from './AccountFullNotice';
 import { ConflictCard } from './ConflictCard';
 import { EditionCard } from './EditionCard';
@@ -37,20 +37,23 @@ function UnsavedChanges({ form, draft, hasUnsavedPages, afterAsking }) {
 }
 
 /** Edits one `edition` (see `editionToEdit`). Nothing here follows keystrokes: each field does that itself. */
-export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, onSwitch }) {
+export function DocumentEditor({ type, edition, situation, focus, draft, onDraft, onSwitch }) {
   const { t } = useTranslation();
   const { id, document, replaced } = edition;
-  const stored = document ? documentValues(document) : startingValues(type, facts.profile, replaced);
+  const stored = document ? documentValues(document) : startingValues(type, situation.profile, replaced);
   const { form, changes, fill, noteDraft, seenValues, overtaken } = useDocumentForm({
     type,
     id,
     stored,
     draft,
-    today: facts.today,
+    today: situation.today,
   });
-  const findings = useMemo(() => crossChecks(facts).filter((finding) => finding.id === id), [facts, id]);
+  const findings = useMemo(
+    () => crossChecks(situation).filter((finding) => finding.id === id),
+    [situation, id],
+  );
   const sections = useSheetSections(type);
-  const statesOf = useFieldStates(type, facts, document);
+  const statesOf = useFieldStates(type, situation, document);
   const conflicts = useConflicts({ kind: 'document', id }).open;
   const news = useNewsFromElsewhere(edition);
   const renewalPages = useRenewalPages(edition);
@@ -83,16 +86,16 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
       testID="document-editor"
       footer={
         <SaveBar
-          {...{ type, edition, facts, stored, seenValues, conflicts, form, changes }}
+          {...{ type, edition, situation, stored, seenValues, conflicts, form, changes }}
           hasNews={Boolean(news) || overtaken.length > 0}
           onSaved={close}
         />
       }
     >
       <Meanwhile {...{ news, overtaken, stored }} />
-      {document?.type === 'patent' && !edition.isEarlier ? <LatePaymentNotice facts={facts} /> : null}
+      {document?.type === 'patent' && !edition.isEarlier ? <LatePaymentNotice situation={situation} /> : null}
       <EditionCard
-        {...{ type, edition, facts }}
+        {...{ type, edition, situation }}
         hasFindings={findings.length > 0}
         onSwitch={() => afterAsking(onSwitch)}
       />
@@ -109,10 +112,12 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
         guessed={document ? undefined : stored}
         {...{ type, form }}
         documentId={id}
-        today={facts.today}
+        today={situation.today}
         onTake={takeValues}
       />
-      {document?.type === 'receipt' && facts.inUse.patent ? <ReceiptAsPayment document={document} /> : null}
+      {document?.type === 'receipt' && situation.inUse.patent ? (
+        <ReceiptAsPayment document={document} />
+      ) : null}
       <Deferred after={focus ? 1 : 0}>
         <FieldSheet
           key={jumps.length}
@@ -121,7 +126,7 @@ export function DocumentEditor({ type, edition, facts, focus, draft, onDraft, on
           onTyped={spreadSeries}
           describeError={(code) => t(`documents.errors.${code}`)}
         />
-        {document ? <SavedActions {...{ edition, facts }} onDeleted={close} /> : null}
+        {document ? <SavedActions {...{ edition, situation }} onDeleted={close} /> : null}
       </Deferred>
     </Page>
   );

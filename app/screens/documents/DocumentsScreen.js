@@ -1,15 +1,15 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_TYPES, documentSummary, requiredTypes } from '../../../domain/documents/index.js';
+import { MAIN_TYPES, paperInUse, requiredTypes } from '../../../domain/documents/index.js';
 import { missedFromTrash } from '../../../domain/documents/trash.js';
 import { ConflictNotices } from '../../components/ConflictNotices';
 import { IconButton, Stack, TextField } from '../../components/kit';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { TransferNotice } from '../pages/TransferNotice';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
-import { ShowDocumentsButton } from '../show/ShowDocumentsButton';
+import { TransferNotice } from '../../components/pages/TransferNotice';
+import { LatePaymentNotice } from '../../components/situation/LatePaymentNotice';
+import { ShowDocumentsButton } from '../../components/papers/ShowDocumentsButton';
 import { AccountFullNotice } from './AccountFullNotice';
 import { AddPapersButton } from './AddPapersButton';
 import { CrossCheckList } from './CrossCheckList';
@@ -26,7 +26,7 @@ function Overview({ situation }) {
     <PaperGroup
       testID={`documents-${name}`}
       title={t(`documents.list.${name}`)}
-      summaries={types.map((type) => documentSummary(type, situation))}
+      summaries={types.map((type) => paperInUse(type, situation))}
       trashed={missedFromTrash(situation, types)}
       situation={situation}
     />
@@ -36,7 +36,7 @@ function Overview({ situation }) {
       <AccountFullNotice testID="documents-accountFull" />
       <ConflictNotices testID="documents" />
       <TransferNotice />
-      <LatePaymentNotice facts={situation} />
+      <LatePaymentNotice situation={situation} />
       <ReadinessCard situation={situation} />
       <CrossCheckList situation={situation} />
       {group('required', required)}
@@ -44,7 +44,7 @@ function Overview({ situation }) {
         <OtherPapers situation={situation} />
         {group(
           'others',
-          DOCUMENT_TYPES.filter((type) => !required.includes(type)),
+          MAIN_TYPES.filter((type) => !required.includes(type)),
         )}
         <ListFooter />
       </Deferred>

@@ -3,8 +3,8 @@ import { paperSummary, specOf } from '../../../domain/documents/index.js';
 import { choiceEdits } from '../../../domain/documents/inUse.js';
 import { Card, Icon, Row, Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { ScanButton } from '../scan/ScanButton';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
+import { ScanButton } from '../../components/papers/ScanButton';
 import { ActionTiles } from '../../components/ActionTiles';
 import { endsSoon, ExpiryLine } from './ExpiryLine';
 import { paperIcon } from '../../components/papers/PaperPicture';
@@ -18,7 +18,13 @@ function guidanceKey({ document, replaced, isEarlier }, summary) {
   return !document || summary.status === 'partial' ? 'intro' : null;
 }
 
-function useActions({ type, edition: { document, replaced, isEarlier }, facts, isAboutPayment, onSwitch }) {
+function useActions({
+  type,
+  edition: { document, replaced, isEarlier },
+  situation,
+  isAboutPayment,
+  onSwitch,
+}) {
   const [saveEdits] = useSaveEdits();
   const { t } = useTranslation();
   const go = useGo();
@@ -29,26 +35,26 @@ function useActions({ type, edition: { document, replaced, isEarlier }, facts, i
     isAboutPayment && action('pay', 'wallet', 'payment.title', () => go('Payment')),
     isInUse && !specOf(document).isNeverRenewed && action('renew', 'plus', 'documents.edit.renew', onSwitch),
     isEarlier &&
-      action('use', 'check', 'documents.edit.useThis', () => saveEdits(choiceEdits(facts, document))),
+      action('use', 'check', 'documents.edit.useThis', () => saveEdits(choiceEdits(situation, document))),
     replaced && action('keepOld', 'undo', 'documents.edit.keepOld', onSwitch),
   ].filter(Boolean);
 }
 
 /** The head of the editor: how this paper stands, tinted by urgency, and what can be done about it. */
-export function EditionCard({ type, edition, facts, hasFindings, onSwitch }) {
+export function EditionCard({ type, edition, situation, hasFindings, onSwitch }) {
   const { t } = useTranslation();
   const { document, isEarlier } = edition;
-  const summary = document && paperSummary(document, facts);
+  const summary = document && paperSummary(document, situation);
   const badge = summary && statusBadge(t, isEarlier ? unusedStatus(summary) : summary.status);
-  const needsCare = badge?.tone === 'brand' && (hasFindings || endsSoon(summary, facts.today));
+  const needsCare = badge?.tone === 'brand' && (hasFindings || endsSoon(summary, situation.today));
   const tone = needsCare ? 'warning' : badge?.tone;
   const nameRu = russianName(t, document ?? edition.replaced ?? { type });
   const detail = document && paperDetail(document);
 
-  const mayBePatentReceipt = type === 'receipt' && facts.profile.status === 'patent';
+  const mayBePatentReceipt = type === 'receipt' && situation.profile.status === 'patent';
   const isAboutPayment = mayBePatentReceipt || (document?.type === 'patent' && !isEarlier);
   const guidance = mayBePatentReceipt ? 'receipt' : guidanceKey(edition, summary);
-  const actions = useActions({ type, edition, facts, isAboutPayment, onSwitch });
+  const actions = useActions({ type, edition, situation, isAboutPayment, onSwitch });
   return (
     <Card testID="document-edition" tone={tone} gap={12}>
       <Stack gap={2}>

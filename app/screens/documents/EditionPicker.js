@@ -6,8 +6,8 @@ import { v4 as uuid } from 'uuid';
 import { heldEdition } from '../../../domain/documents/holding.js';
 import { begunRenewalId, editionToEdit, openingId } from '../../../domain/documents/opening.js';
 import { useOwnPages } from '../../hooks/sync/useOwnPages';
-import { useDrafts } from '../../hooks/useDrafts';
-import { useFacts } from '../../hooks/useFacts';
+import { useDrafts } from '../../hooks/documents/useDrafts';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { DocumentEditor } from './DocumentEditor';
 import { NoSuchDocument } from './NoSuchDocument';
 import { placeTitle } from '../../components/papers/wording';
@@ -16,22 +16,22 @@ import { placeTitle } from '../../components/papers/wording';
 export function EditionPicker({ type, askedId, focus, renew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const facts = useFacts();
+  const situation = useSituation();
   const pages = useOwnPages();
   const [foundDrafts, keepDraft] = useDrafts(`documentDraft:${type}`);
   const [drafts, setDrafts] = useState(foundDrafts);
   const draftIds = Object.keys(foundDrafts);
-  const [opened] = useState(() => openingId(facts, { type, askedId, draftIds, freshId: uuid() }));
+  const [opened] = useState(() => openingId(situation, { type, askedId, draftIds, freshId: uuid() }));
   // A paper that has no dates yet is the new one itself.
-  const isAskedFor = Boolean(renew) && facts.inUse[type]?.isDated;
+  const isAskedFor = Boolean(renew) && situation.inUse[type]?.isDated;
   const [renewalId, setRenewalId] = useState(() =>
-    begunRenewalId(facts, { pages, draftIds, isAskedFor }, { type, ...opened }),
+    begunRenewalId(situation, { pages, draftIds, isAskedFor }, { type, ...opened }),
   );
-  const latest = editionToEdit(facts, { type, ...opened, renewalId });
+  const latest = editionToEdit(situation, { type, ...opened, renewalId });
   const [typedIn, setTypedIn] = useState(drafts[latest.id] ? latest : null);
-  const edition = typedIn ? heldEdition(facts, type, typedIn) : latest;
+  const edition = typedIn ? heldEdition(situation, type, typedIn) : latest;
 
-  const title = placeTitle(t, { type, document: edition.document ?? edition.replaced }, facts.profile);
+  const title = placeTitle(t, { type, document: edition.document ?? edition.replaced }, situation.profile);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (edition.isGone) return <NoSuchDocument isInTrash={edition.isInTrash} />;
@@ -46,7 +46,7 @@ export function EditionPicker({ type, askedId, focus, renew }) {
   return (
     <DocumentEditor
       key={edition.id}
-      {...{ type, edition, facts, focus }}
+      {...{ type, edition, situation, focus }}
       draft={drafts[edition.id]}
       onDraft={onDraft}
       onSwitch={switchEdition}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { daysBetween, isSoon } from '../../../domain/calendar/index.js';
 import { Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/situation/useToday';
 
 export const endsSoon = ({ expiryDate }, today) =>
   Boolean(expiryDate) && isSoon(daysBetween(today, expiryDate));

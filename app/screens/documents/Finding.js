@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { fieldSpec } from '../../../domain/documents/index.js';
 import { Notice, PillButton, Stack } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { useValueText } from '../../hooks/useValueText';
+import { useValueText } from '../../hooks/documents/useValueText';
 import { fieldLabel, paperTitle } from '../../components/papers/wording';
 
 /** What a cross-check found in `document`, and the ways to put it right. */

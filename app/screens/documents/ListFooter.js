@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../components/kit';
 import { useConflicts } from '../../hooks/sync/useConflicts';
 import { useGo } from '../../hooks/useGo';
-import { useTrash } from '../../hooks/useTrash';
-import { PinRow } from '../lock/PinRow';
+import { useTrash } from '../../hooks/documents/useTrash';
+import { PinRow } from '../../components/PinRow';
 
 /** What can be done with the vault as a whole. */
 export function ListFooter() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../components/kit';
-import { useValueText } from '../../hooks/useValueText';
+import { useValueText } from '../../hooks/documents/useValueText';
 import { fieldLabel } from '../../components/papers/wording';
 
 /** What another phone did while the worker typed: to the paper as a whole (`news`), and to the `overtaken` fields. */

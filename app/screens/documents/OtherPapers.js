@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OTHER_TYPES, otherPapers, paperSummary } from '../../../domain/documents/index.js';
+import { OTHER_TYPES, otherDocuments, paperSummary } from '../../../domain/documents/index.js';
 import { NEW_PAPER } from '../../../domain/documents/opening.js';
 import { missedFromTrash } from '../../../domain/documents/trash.js';
 import { Dialog, ListRow, PillButton, Scroller, Text } from '../../components/kit';
@@ -38,7 +38,7 @@ function KindDialog({ onClose }) {
 export function OtherPapers({ situation }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
-  const summaries = otherPapers(situation).map((paper) => paperSummary(paper, situation));
+  const summaries = otherDocuments(situation).map((paper) => paperSummary(paper, situation));
   return (
     <PaperGroup
       testID="documents-papers"

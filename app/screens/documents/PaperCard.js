@@ -3,9 +3,9 @@ import { nextDocumentId, nextEditionId } from '../../../domain/documents/index.j
 import { Card, Icon, Row, Text } from '../../components/kit';
 import { useUnsavedWork } from '../../hooks/documents/useUnsavedWork';
 import { useConflicts } from '../../hooks/sync/useConflicts';
-import { useDelivery } from '../../hooks/useDelivery';
+import { useDelivery } from '../../hooks/documents/useDelivery';
 import { useFormat } from '../../hooks/useFormat';
-import { usePages } from '../../hooks/usePages';
+import { usePages } from '../../hooks/pages/usePages';
 import { CardFace } from './CardFace';
 import { cardState } from './cardState';
 import { EmptySlot } from './EmptySlot';

@@ -1,4 +1,4 @@
-import { isOtherPaper } from '../../../domain/documents/index.js';
+import { isOtherDocument } from '../../../domain/documents/index.js';
 import { Stack, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
 import { Deferred } from '../../templates/Deferred';
@@ -7,7 +7,7 @@ import { TrashedPaper } from './TrashedPaper';
 
 // One of the eight in use is opened by its type, so that a renewal under way comes back with it.
 const ownId = ({ document, isInUse }) =>
-  document && (isOtherPaper(document) || !isInUse) ? document.id : undefined;
+  document && (isOtherDocument(document) || !isInUse) ? document.id : undefined;
 
 /** A card for each of `summaries` under a title. Each `trashed` paper follows the last card of its type. */
 export function PaperGroup({ testID, title, summaries, trashed, situation, children }) {

@@ -7,8 +7,8 @@ import { PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
-import { usePages } from '../../hooks/usePages';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { usePages } from '../../hooks/pages/usePages';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
 import { monthsQuestion } from './patentMonths';
 import { fieldList } from '../../components/papers/wording';
 
@@ -16,7 +16,7 @@ import { fieldList } from '../../components/papers/wording';
 export function SaveBar({
   type,
   edition,
-  facts,
+  situation,
   stored,
   seenValues,
   hasNews,
@@ -39,7 +39,7 @@ export function SaveBar({
   const save = form.handleSubmit(async (values) => {
     if (!changes() && document && !wasDeleted) return onSaved();
     if (!changes() && !document && !hasPages) return setTriedEmpty(true);
-    const question = monthsQuestion({ t, format }, document, values, facts.payments);
+    const question = monthsQuestion({ t, format }, document, values, situation.payments);
     if (question && !(await confirm({ ...question, confirmLabel: t('common.save') }))) return;
     const typed = { seen: seenValues(), values: { ...stored, ...values } };
     const edits = savingEdits({ type, id, document, wasDeleted, conflicts }, typed, new Date().toISOString());

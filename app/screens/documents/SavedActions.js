@@ -3,11 +3,11 @@ import { PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useGo } from '../../hooks/useGo';
-import { useTrash } from '../../hooks/useTrash';
+import { useTrash } from '../../hooks/documents/useTrash';
 import { EarlierDocuments } from './EarlierDocuments';
 
 /** The end of the editor, once its document is saved. */
-export function SavedActions({ edition: { document, earlier }, facts, onDeleted }) {
+export function SavedActions({ edition: { document, earlier }, situation, onDeleted }) {
   const { t } = useTranslation();
   const { trashDocument } = useTrash();
   const go = useGo();
@@ -27,7 +27,7 @@ export function SavedActions({ edition: { document, earlier }, facts, onDeleted 
 
   return (
     <>
-      <EarlierDocuments documents={earlier} situation={facts} />
+      <EarlierDocuments documents={earlier} situation={situation} />
       <PillButton
         testID="document-pdf"
         variant="outline"

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import {
-  DOCUMENT_TYPES,
-  documentSummary,
+  MAIN_TYPES,
+  paperInUse,
   officialName,
-  otherPapers,
+  otherDocuments,
   paperSummary,
 } from '../../../domain/documents/index.js';
 import { matchesSearch, searchableValues } from '../../../domain/documents/search.js';
 import { trashedPapers } from '../../../domain/documents/trash.js';
 import { latestReceipts } from '../../../domain/payments/index.js';
-import { toLatin } from '../../../domain/toLatin.js';
+import { transliterate } from '../../../domain/transliterate.js';
 import { EmptyState } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { FoundReceipts } from './FoundReceipts';
@@ -19,8 +19,8 @@ import { paperTitle } from '../../components/papers/wording';
 /** The rows of the list, and then every replaced document. */
 function allSummaries(situation) {
   const inUse = [
-    ...DOCUMENT_TYPES.map((type) => documentSummary(type, situation)),
-    ...otherPapers(situation).map((paper) => paperSummary(paper, situation)),
+    ...MAIN_TYPES.map((type) => paperInUse(type, situation)),
+    ...otherDocuments(situation).map((paper) => paperSummary(paper, situation)),
   ];
   const isEarlier = (paper) => !paper.trashedAt && !inUse.some(({ document }) => document === paper);
   return [...inUse, ...situation.documents.filter(isEarlier).map((paper) => paperSummary(paper, situation))];
@@ -31,7 +31,7 @@ export function SearchResults({ query, situation }) {
   const format = useFormat();
   function textsOf({ type, document }) {
     const nameRu = officialName(document ?? { type });
-    const names = [t(`documents.types.${type}`), nameRu, toLatin(nameRu)];
+    const names = [t(`documents.types.${type}`), nameRu, transliterate(nameRu)];
     return document ? [...names, paperTitle(t, document), ...searchableValues(document)] : names;
   }
   const receiptTexts = ({ paidOn, amountMinor, operationId = '' }) => [

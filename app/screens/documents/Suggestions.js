@@ -5,7 +5,7 @@ import { suggestedRows } from '../../../domain/intake/suggestedRows.js';
 import { Card, PillButton, Text } from '../../components/kit';
 import { useIntake } from '../../hooks/intake/useIntake';
 import { useSheets } from '../../hooks/intake/useSheets';
-import { usePages } from '../../hooks/usePages';
+import { usePages } from '../../hooks/pages/usePages';
 import { ValueRows } from '../../templates/review/ValueRows';
 import { useLiveValues } from '../../templates/useLiveValues';
 

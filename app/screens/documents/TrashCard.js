@@ -4,8 +4,8 @@ import { restoreItem } from '../../../domain/documents/trash.js';
 import { situationAfter } from '../../../domain/situation/index.js';
 import { Card, IconButton, ListRow, Notice, PillButton, Row, Stack, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
-import { usePages } from '../../hooks/usePages';
-import { useSituation } from '../../hooks/useSituation';
+import { usePages } from '../../hooks/pages/usePages';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { PaperPicture } from '../../components/papers/PaperPicture';
 import { pageCount, paperDetail, paperTitle } from '../../components/papers/wording';
 

@@ -4,7 +4,7 @@ import { EmptyState, PillButton, Text } from '../../components/kit';
 import { useRescued } from '../../hooks/sync/useRescued';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useTrash } from '../../hooks/useTrash';
+import { useTrash } from '../../hooks/documents/useTrash';
 import { Page } from '../../templates/Page';
 import { TrashCard } from './TrashCard';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Stack, Text, Touchable } from '../../components/kit';
 import { paperDetail, paperTitle } from '../../components/papers/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useTrash } from '../../hooks/useTrash';
+import { useTrash } from '../../hooks/documents/useTrash';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
 
 /** Stands where a deleted paper stood, and brings it back. */

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { isDay } from '../../../domain/calendar/index.js';
-import { fieldSpec, PAPER_TYPES } from '../../../domain/documents/index.js';
+import { fieldSpec, DOCUMENT_TYPES } from '../../../domain/documents/index.js';
 import { lookUp } from '../../../domain/lookUp.js';
 import { isBlank } from '../../../domain/sync/fields.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords } from '../../hooks/useRecords';
-import { useValueText } from '../../hooks/useValueText';
+import { useRecords } from '../../hooks/records/useRecords';
+import { useValueText } from '../../hooks/documents/useValueText';
 import { fieldLabel, paperDetail, paperTitle } from '../../components/papers/wording';
 
 /**
@@ -68,7 +68,7 @@ export function useConflictWording(conflict) {
     paperWith(id)
       ? [paperTitle(t, paperWith(id)), paperDetail(paperWith(id))].filter(Boolean).join(' ')
       : '—';
-  const document = recordKind === 'document' && PAPER_TYPES.includes(body.type) ? body : null;
+  const document = recordKind === 'document' && DOCUMENT_TYPES.includes(body.type) ? body : null;
   const paper = (document ?? owner) ? paperTitle(t, document ?? owner) : t('documents.edit.title');
   const {
     name,

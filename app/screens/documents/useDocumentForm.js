@@ -3,7 +3,7 @@ import { dequal } from 'dequal/lite';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { DOCUMENT_SPECS, editorSchema, readValue } from '../../../domain/documents/index.js';
-import { useDrafts } from '../../hooks/useDrafts';
+import { useDrafts } from '../../hooks/documents/useDrafts';
 
 const byName = (values, valueOf) =>
   Object.fromEntries(Object.keys(values ?? {}).map((name) => [name, valueOf(name)]));

@@ -5,7 +5,7 @@ import { EXAM_BLUEPRINT } from '../../../domain/exam/blueprint.js';
 import { Card, EmptyState, ListRow, PillButton, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/records/useRecords';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
 import { PartChart } from './PartChart';

@@ -1,13 +1,13 @@
 import { memoizeOne } from 'memoize-one';
 import { useTranslation } from 'react-i18next';
 import { lemmaFinder } from '../../../domain/exam/glossary.js';
-import { TEXT_LOADERS } from '../../data/exam/texts';
+import { languageOf } from '../../../languages/index.js';
 import { ExamTextsContext } from '../../hooks/exam/useExamTexts';
 import { createOnDemand } from '../createOnDemand';
 
 async function loadProvider(language) {
   const [own, forms] = await Promise.all([
-    TEXT_LOADERS[language](),
+    languageOf(language).loadExam(),
     import('../../data/exam/words/wordForms'),
   ]);
   const texts = { ...own.default, lemmaOf: lemmaFinder(forms.default) };

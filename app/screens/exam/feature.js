@@ -1,5 +1,5 @@
 import { RUNNING_MOCK } from '../../hooks/exam/localKeys';
-import { useLocalValue } from '../../hooks/useLocalValue';
+import { useLocalValue } from '../../hooks/records/useLocalValue';
 import { createOnDemand } from '../createOnDemand';
 
 // A chunk of its own, since it holds the question bank.
@@ -7,7 +7,7 @@ const { onDemand, prepare } = createOnDemand(() => import('./screens'));
 
 const MockTimeout = onDemand('MockTimeout', null);
 
-function Companion() {
+function BackgroundTask() {
   const [mock] = useLocalValue(RUNNING_MOCK);
   return mock ? <MockTimeout /> : null;
 }
@@ -41,6 +41,6 @@ export default {
       screen: onDemand('AlphabetScreen'),
     },
   ],
-  Companion,
+  BackgroundTask,
   prepare,
 };

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { fillForm } from '../../../domain/forms/index.js';
 import { Notice } from '../../components/kit';
-import { usePaperwork } from '../../hooks/usePaperwork';
+import { usePaperwork } from '../../hooks/forms/usePaperwork';
 import { Page } from '../../templates/Page';
-import { DraftFooter } from './DraftFooter';
-import { QuestionSheet } from './QuestionSheet';
-import { useKeeping } from './useKeeping';
+import { DraftFooter } from '../../components/forms/DraftFooter';
+import { QuestionSheet } from '../../templates/forms/QuestionSheet';
+import { useKeeping } from '../../hooks/forms/useKeeping';
 import { withTemplate } from './withTemplate';
 
 export default withTemplate(function FormAnswersScreen({ template, focus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const facts = usePaperwork();
-  const { keep, hasFailed } = useKeeping(facts);
+  const situation = usePaperwork();
+  const { keep, hasFailed } = useKeeping(situation);
   return (
     <Page
       testID="form-answers"
@@ -27,7 +27,11 @@ export default withTemplate(function FormAnswersScreen({ template, focus }) {
       }
     >
       <Notice text={t('forms.answersIntro')} />
-      <QuestionSheet questions={fillForm(template, facts).questions} onChange={keep} {...{ facts, focus }} />
+      <QuestionSheet
+        questions={fillForm(template, situation).questions}
+        onChange={keep}
+        {...{ situation, focus }}
+      />
     </Page>
   );
 });

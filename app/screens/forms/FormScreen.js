@@ -7,18 +7,18 @@ import { Card, ListRow, Notice, Text } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
 import { useSaveAnswers } from '../../hooks/forms/useSaveAnswers';
 import { useGo } from '../../hooks/useGo';
-import { usePaperwork } from '../../hooks/usePaperwork';
-import { usePortrait } from '../../hooks/usePortrait';
-import { usePrinter } from '../../hooks/usePrinter';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { usePaperwork } from '../../hooks/forms/usePaperwork';
+import { usePortrait } from '../../hooks/forms/usePortrait';
+import { usePrinter } from '../../hooks/files/usePrinter';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { ExportFooter } from './ExportFooter';
+import { ExportFooter } from '../../components/forms/ExportFooter';
 import { FormSection } from './FormSection';
-import { GapList } from './GapList';
+import { GapList } from '../../components/forms/GapList';
 import { TooLongList } from './TooLongList';
 import { withTemplate } from './withTemplate';
-import { rowLabel } from './wording';
+import { rowLabel } from '../../components/forms/wording';
 
 function PhotoCard({ portrait: { photo, isHere } }) {
   const { t } = useTranslation();
@@ -52,13 +52,13 @@ function PrintingAdvice({ template, form: { byHand } }) {
 export default withTemplate(function FormScreen({ template }) {
   const { t } = useTranslation();
   const go = useGo();
-  const facts = usePaperwork();
+  const situation = usePaperwork();
   const portrait = usePortrait();
   const print = usePrinter();
   const writer = useRecordWriter();
-  const saveAnswers = useSaveAnswers(facts);
+  const saveAnswers = useSaveAnswers(situation);
   const [isLeftOut, setLeftOut] = useState(false);
-  const form = fillForm(template, facts);
+  const form = fillForm(template, situation);
   const isBlocked = form.gaps.length > 0;
   const isUnsettled = form.outdated.length > 0 || (form.tooLong.length > 0 && !isLeftOut);
   const blocker = isBlocked ? t('forms.blocked') : isUnsettled && t('forms.unsettled');
@@ -67,13 +67,13 @@ export default withTemplate(function FormScreen({ template }) {
   function open({ paper, field, gap }) {
     if (!paper) return go('FormAnswers', { template, focus: field.name });
     // A paper is scanned or renewed at the top of its editor.
-    const needsNewPaper = gap === 'earlierStay' || !currentDocument(facts, paper);
+    const needsNewPaper = gap === 'earlierStay' || !currentDocument(situation, paper);
     return go('DocumentEdit', { type: paper, ...(!needsNewPaper && { focus: field.name }) });
   }
 
   // Answers can be typed or synced while the share sheet is open.
-  const latestFacts = useRef(facts);
-  latestFacts.current = facts;
+  const latestFacts = useRef(situation);
+  latestFacts.current = situation;
 
   async function exportPdf() {
     const photoUri = form.hasPhoto && portrait.isHere ? await portrait.dataUri() : null;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../../components/kit';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
-import { problemText, rowLabel, sectionTitle, translationBeside } from './wording';
+import { problemText, rowLabel, sectionTitle, translationBeside } from '../../components/forms/wording';
 
 function FormRow({ row, onPress }) {
   const { t, i18n } = useTranslation();

@@ -3,7 +3,7 @@ import { fillForm, FORM_NAMES } from '../../../domain/forms/index.js';
 import { Card, ListRow, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { usePaperwork } from '../../hooks/usePaperwork';
+import { usePaperwork } from '../../hooks/forms/usePaperwork';
 import { Page } from '../../templates/Page';
 import { russianBeside } from '../../i18n/russianBeside';
 
@@ -16,12 +16,12 @@ function badgeOf(t, { status, gaps, outdated, tooLong, notRussian, expiredPapers
   return { tone: 'brand', label: t('forms.ready') };
 }
 
-function FormCard({ template, facts }) {
+function FormCard({ template, situation }) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const form = fillForm(template, facts);
-  const generatedAt = facts.drafts.find(({ id }) => id === template)?.generatedAt;
+  const form = fillForm(template, situation);
+  const generatedAt = situation.drafts.find(({ id }) => id === template)?.generatedAt;
   return (
     <Card>
       <ListRow
@@ -30,7 +30,7 @@ function FormCard({ template, facts }) {
         title={t(`forms.names.${template}`)}
         subtitleLang="ru"
         subtitle={russianBeside(i18n, form.nameRu)}
-        badge={badgeOf(t, form, facts.profile)}
+        badge={badgeOf(t, form, situation.profile)}
         onPress={() => go('Form', { template })}
       >
         <Text variant="caption">{t(`forms.filedBy.${template}`)}</Text>
@@ -45,11 +45,11 @@ function FormCard({ template, facts }) {
 }
 
 export default function FormsScreen() {
-  const facts = usePaperwork();
+  const situation = usePaperwork();
   return (
     <Page testID="forms">
       {FORM_NAMES.map((template) => (
-        <FormCard key={template} {...{ template, facts }} />
+        <FormCard key={template} {...{ template, situation }} />
       ))}
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CheckRow, ListRow, Notice, Text } from '../../components/kit';
-import { rowLabel } from './wording';
+import { rowLabel } from '../../components/forms/wording';
 
 /** The values that their boxes can't hold. A name in a passport can't be shortened, so they can be left out. */
 export function TooLongList({ rows, onOpen, isLeftOut, onLeaveOut }) {

@@ -5,7 +5,7 @@ import { PayByLine } from '../../components/situation/PayByLine';
 import { StepDates } from '../../components/situation/StepDates';
 import { StepName } from '../../components/situation/StepName';
 import { urgencyTone } from '../../components/situation/urgency';
-import { useDeadlineLink } from '../../hooks/useDeadlineLink';
+import { useDeadlineLink } from '../../hooks/situation/useDeadlineLink';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/situation/useToday';
 import { YesOrNo } from './YesOrNo';
 
 /** The day that the patent will be paid through, and the one question that all the receipts share. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PAPER_TYPES } from '../../../domain/documents/index.js';
+import { DOCUMENT_TYPES } from '../../../domain/documents/index.js';
 import { isForPaper, PAYMENT_FORM } from '../../../domain/intake/sheets.js';
 import { Notice, PillButton, Row, Stack } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
@@ -9,15 +9,15 @@ import { useIntake } from '../../hooks/intake/useIntake';
 import { useReaderRunning } from '../../hooks/intake/useReaderRunning';
 import { useSheets } from '../../hooks/intake/useSheets';
 import { useAttempt } from '../../hooks/useAttempt';
-import { usePages } from '../../hooks/usePages';
-import { useTrash } from '../../hooks/useTrash';
+import { usePages } from '../../hooks/pages/usePages';
+import { useTrash } from '../../hooks/documents/useTrash';
 import { errorText } from '../../i18n/errorText';
 import { CaptureFrame } from '../../templates/CaptureFrame';
 
 const SHOTS_IN_SIGHT = 3;
 
 const targetOf = ({ type, id } = {}) =>
-  id && [...PAPER_TYPES, PAYMENT_FORM].includes(type) ? { type, id } : undefined;
+  id && [...DOCUMENT_TYPES, PAYMENT_FORM].includes(type) ? { type, id } : undefined;
 
 function Shot({ shot: { imageId, isBlurred } }) {
   const frame = { width: 44, height: 52, borderRadius: '$input', borderWidth: 2 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PAPER_TYPES } from '../../../domain/documents/index.js';
+import { DOCUMENT_TYPES } from '../../../domain/documents/index.js';
 import { Dialog, ListRow, PillButton, Scroller, Text } from '../../components/kit';
 import { russianName } from '../../components/papers/wording';
 import { StoredImage } from '../../components/StoredImage';
@@ -53,7 +53,7 @@ export function TypeDialog({ item, review: { items }, actions, onClose }) {
             </Text>
           </ListRow>
         ))}
-        {PAPER_TYPES.map((type) => typeRow(type, russianName(t, { type })))}
+        {DOCUMENT_TYPES.map((type) => typeRow(type, russianName(t, { type })))}
         {typeRow('paymentSlip')}
       </Scroller>
       <PillButton

@@ -8,5 +8,5 @@ export default {
     route('PaperCamera', 'camera', 'pages.camera'),
     route('Sheet', 'add/:sheetId', 'pages.title'),
   ],
-  Companion: later('IntakeCompanion', null),
+  BackgroundTask: later('IncomingFiles', null),
 };

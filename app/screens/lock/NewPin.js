@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useLock } from '../../hooks/useLock';
+import { useLock } from '../../hooks/lock/useLock';
 import { PinPad } from './PinPad';
 
 /** Takes a PIN twice and stores it. */

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/kit';
 import { PasswordDialog } from '../../components/PasswordDialog';
-import { useLock } from '../../hooks/useLock';
-import { useSession } from '../../hooks/useSession';
+import { useLock } from '../../hooks/lock/useLock';
+import { useSession } from '../../hooks/account/useSession';
 import { minutesAndSeconds } from '../../utils/minutesAndSeconds';
 import { PinPad } from './PinPad';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useLock } from '../../hooks/useLock';
+import { useLock } from '../../hooks/lock/useLock';
 import { Page } from '../../templates/Page';
 import { NewPin } from './NewPin';
 import { PinCheck } from './PinCheck';

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Notice } from '../../components/kit';
 import { SyncBadge } from '../../components/SyncBadge';
-import { useFacts } from '../../hooks/useFacts';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { useGo } from '../../hooks/useGo';
-import { useSession } from '../../hooks/useSession';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSession } from '../../hooks/account/useSession';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { Section } from '../path/Section';
+import { Section } from '../../components/Section';
 
 export default function MoreScreen() {
   const { t } = useTranslation();
   const go = useGo();
   const { user } = useSession();
   const { state } = useSyncStatus();
-  const { profile, payments } = useFacts();
+  const { profile, payments } = useSituation();
   const paysPatent = profile.status === 'patent' || payments.length > 0;
   const row = (route, icon, titleKey) => (
     <ListRow testID={`row-${route}`} icon={icon} title={t(titleKey)} onPress={() => go(route)} />

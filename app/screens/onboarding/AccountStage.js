@@ -3,11 +3,11 @@ import { MIN_PASSWORD_LENGTH } from '../../../domain/accounts/index.js';
 import { Card, Notice, PillButton, Stack, TextField } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useServerConfig } from '../../hooks/useServerConfig';
-import { useSession } from '../../hooks/useSession';
+import { useServerConfig } from '../../hooks/server/useServerConfig';
+import { useSession } from '../../hooks/account/useSession';
 import { Page } from '../../templates/Page';
 import { ChangeLanguageButton } from './ChangeLanguageButton';
-import { FormField } from './FormField';
+import { FormField } from '../../components/profile/FormField';
 import { ModeSwitch } from './ModeSwitch';
 import { useAccountForm } from './useAccountForm';
 

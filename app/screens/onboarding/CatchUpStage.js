@@ -5,11 +5,11 @@ import { asksForPatent, catchUp, catchUpSchema } from '../../../domain/situation
 import { profileEdit } from '../../../domain/stay/entries.js';
 import { Card, ChoiceField, DateField, PillButton, Text, TextField } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
-import { useLikelyDay } from '../../hooks/useLikelyDay';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { useSituation } from '../../hooks/useSituation';
+import { useLikelyDay } from '../../hooks/situation/useLikelyDay';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Page } from '../../templates/Page';
-import { FormField } from './FormField';
+import { FormField } from '../../components/profile/FormField';
 
 function StepQuestion({ question: { id, kind, subject }, control }) {
   const { t } = useTranslation();

@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Stack, Text } from '../../components/kit';
-import { LANGUAGES } from '../../config/languages';
+import { LANGUAGES } from '../../../languages/index.js';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Page } from '../../templates/Page';
 import { isTextLarge } from '../../theme/typeScale';
 import { Emblem } from './Emblem';
 
-// All six show at once, each in its own language, for those who can't read the rest yet.
-const GREETINGS = {
-  ru: 'Здравствуйте',
-  uz: 'Assalomu alaykum',
-  tg: 'Салом',
-  ky: 'Саламатсызбы',
-  hi: 'नमस्ते',
-  en: 'Hello',
-};
-
+/** All show at once, each in its own words, for those who can't read the rest yet. */
 export function LanguageStage({ current, onChoose }) {
   const { t } = useTranslation();
   const [attempt] = useAttempt();
@@ -35,7 +26,7 @@ export function LanguageStage({ current, onChoose }) {
         <Text variant="label">{t('onboarding.welcome.chooseLanguage')}</Text>
       </Row>
       <Row flexWrap="wrap" gap="$sm" alignItems="stretch">
-        {LANGUAGES.map(({ code, name }) => (
+        {LANGUAGES.map(({ code, name, greeting }) => (
           <Stack key={code} flexBasis={isTextLarge() ? '100%' : '45%'} flexGrow={1}>
             <Card
               testID={`language-${code}`}
@@ -48,7 +39,7 @@ export function LanguageStage({ current, onChoose }) {
                 {name}
               </Text>
               <Text variant="caption" lang={code} tone="muted" textAlign="center">
-                {GREETINGS[code]}
+                {greeting}
               </Text>
             </Card>
           </Stack>

@@ -5,14 +5,14 @@ import { needsCatchingUp } from '../../../domain/situation/catchingUp.js';
 import { deriveSituation } from '../../../domain/situation/index.js';
 import { Notice, PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useColors } from '../../hooks/useColors';
-import { useRecord } from '../../hooks/useRecord';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { useSession } from '../../hooks/useSession';
-import { useSituation } from '../../hooks/useSituation';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useColors } from '../../theme/useColors';
+import { useRecord } from '../../hooks/records/useRecord';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
+import { useSession } from '../../hooks/account/useSession';
+import { useSituation } from '../../hooks/situation/useSituation';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { Page } from '../../templates/Page';
-import { ProfileForm } from './ProfileForm';
+import { ProfileForm } from '../../components/profile/ProfileForm';
 
 function SignOutButton() {
   const { t } = useTranslation();

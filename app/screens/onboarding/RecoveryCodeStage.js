@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, CheckRow, Notice, PillButton, Stack, Text } from '../../components/kit';
 import { useRecoveryCode } from '../../hooks/account/useRecoveryCode';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import { Page } from '../../templates/Page';
 import { Emblem } from './Emblem';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { recoverSchema, signInSchema, signUpSchema } from '../../../domain/accounts/index.js';
 import { useForgettingPassword } from '../../hooks/account/useForgettingPassword';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 
 // Each mode is named after the session call that it makes.
 const MODES = {

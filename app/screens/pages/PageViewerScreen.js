@@ -5,11 +5,11 @@ import { Text } from '../../components/kit';
 import { paperTitle } from '../../components/papers/wording';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useImageState } from '../../hooks/useImageState';
-import { usePages } from '../../hooks/usePages';
-import { useRecord } from '../../hooks/useRecord';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { useTrash } from '../../hooks/useTrash';
+import { useImageState } from '../../hooks/pages/useImageState';
+import { usePages } from '../../hooks/pages/usePages';
+import { useRecord } from '../../hooks/records/useRecord';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
+import { useTrash } from '../../hooks/documents/useTrash';
 import { NoSuchPage, PageViewer } from '../../templates/PageViewer';
 
 function SavedPage({ page, navigation }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '../../components/kit';
 import { QuestionCard } from '../../components/situation/QuestionCard';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { Section } from './Section';
+import { Section } from '../../components/Section';
 import { StepList } from './StepList';
 import { StepTrack } from './StepTrack';
 

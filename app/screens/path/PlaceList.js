@@ -4,7 +4,7 @@ import { placesFor } from '../../../domain/path/places.js';
 import { Card, ListRow, PillButton, Text } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { Section } from './Section';
+import { Section } from '../../components/Section';
 
 const WITH_NO_LIST = { clinic: 'noClinics', migration: 'noOffices', testCentre: 'noOffices' };
 

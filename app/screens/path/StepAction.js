@@ -3,7 +3,7 @@ import { doneEdits, stateEdits } from '../../../domain/path/edits.js';
 import { STEP_KINDS } from '../../../domain/path/kinds.js';
 import { PillButton } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 
 /** The name of a step's main action, or null where its papers settle it. */
 export function actionOf({ kind, state, doneBy, lapsedOn, application }, { patent }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CHECKLIST_ITEMS } from '../../../domain/path/checklists.js';
 import { Badge, Card, CheckRow, FoldingSection, Text } from '../../components/kit';
 import { russianBeside } from '../../i18n/russianBeside';
-import { Section } from './Section';
+import { Section } from '../../components/Section';
 
 export function StepChecklist({ checklist, onChange }) {
   const { t, i18n } = useTranslation();

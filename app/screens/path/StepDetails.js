@@ -8,12 +8,12 @@ import { QuestionCard } from '../../components/situation/QuestionCard';
 import { StepDates } from '../../components/situation/StepDates';
 import { StepName } from '../../components/situation/StepName';
 import { useGo } from '../../hooks/useGo';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { useSituation } from '../../hooks/useSituation';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Page } from '../../templates/Page';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
+import { LatePaymentNotice } from '../../components/situation/LatePaymentNotice';
 import { AboutStep } from './AboutStep';
-import { LapseNotice } from './LapseNotice';
+import { LapseNotice } from '../../components/situation/LapseNotice';
 import { PlaceList } from './PlaceList';
 import { actionOf, StepAction } from './StepAction';
 import { StepBadges } from './StepBadges';
@@ -86,7 +86,7 @@ export default function StepDetails({ route }) {
       }
       footer={action && <StepAction name={action} {...{ step, situation }} />}
     >
-      {isPatent && hasLapsed ? <LatePaymentNotice facts={situation} /> : null}
+      {isPatent && hasLapsed ? <LatePaymentNotice situation={situation} /> : null}
       {hasLapsed && !(isPatent && situation.patent.standing === 'paidLate') ? (
         <LapseNotice mayBePaid={isPatent && situation.patent.mayBePaid} />
       ) : null}

@@ -12,7 +12,7 @@ import { WhomToCall } from '../../components/situation/ContactRow';
 import { DayDialog } from '../../components/situation/DayDialog';
 import { StayAnswer } from '../../components/situation/StayAnswer';
 import { useFormat } from '../../hooks/useFormat';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 
 /** A button that asks for a day. */
 function DayButton({ testID, label, title = label, day, editsFor }) {

@@ -4,8 +4,8 @@ import { PillButton } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useHandOver } from '../../hooks/useHandOver';
-import { useServerAction } from '../../hooks/useServerAction';
+import { openOtherApp } from '../../utils/systemScreens';
+import { useServerAction } from '../../hooks/server/useServerAction';
 import { reservePage } from './gatewayPage';
 
 /** Confirms one `choice` of the server's offer, and opens its payment page. */
@@ -13,14 +13,13 @@ export function GatewayButton({ offer: { patentNumber, region }, choice, onOutda
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const handOver = useHandOver();
   const post = useServerAction('patentPayment');
   const [attempt, busy] = useAttempt();
   const isStarting = useRef(false);
   const label = t('payment.pay', { amount: format.money(choice.amountMinor) });
 
   async function start() {
-    const page = handOver(reservePage);
+    const page = openOtherApp(reservePage);
     try {
       const { id, paymentUrl } = await post('/payments', { patentNumber, region, ...choice });
       page.show(paymentUrl);

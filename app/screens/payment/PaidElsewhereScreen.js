@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { addsMonths, MAX_PATENT_MONTHS, paidMonths, paidThrough } from '../../../domain/patent/index.js';
 import {
   entryEdits,
-  likelyTwin,
+  possibleDuplicate,
   manualPaymentBody,
   manualPaymentId,
 } from '../../../domain/payments/elsewhere.js';
@@ -15,11 +15,11 @@ import { useFormReceipt } from '../../hooks/intake/useFormReceipt';
 import { useSlipDetails } from '../../hooks/payment/useSlipDetails';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useRecord } from '../../hooks/useRecord';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useRecord } from '../../hooks/records/useRecord';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
 import { Page } from '../../templates/Page';
 import { FormFault } from './FormFault';
 import { MonthsField } from './MonthsField';
@@ -60,7 +60,7 @@ function EntryForm({ patent, entry, slip, situation: { payments, today } }) {
 
   function isAnother(values) {
     const isCounted = entry && addsMonths(entry) && entry.paidOn === values.paidOn;
-    const twin = !values.amongTypedMonths && !isCounted && likelyTwin(patent, others, values.paidOn);
+    const twin = !values.amongTypedMonths && !isCounted && possibleDuplicate(patent, others, values.paidOn);
     if (!twin) return true;
     const listed = [summaryOf(t, format, twin), dateOf(format, twin), t(`payment.states.${stateOf(twin)}`)];
     return confirm({

@@ -7,8 +7,8 @@ import { Card, Notice, PillButton, Spinner, Stack, Text } from '../../components
 import { useSlipDetails } from '../../hooks/payment/useSlipDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useServerAnswer } from '../../hooks/useServerAnswer';
-import { useServerConfig } from '../../hooks/useServerConfig';
+import { useServerAnswer } from '../../hooks/server/useServerAnswer';
+import { useServerConfig } from '../../hooks/server/useServerConfig';
 import { errorText } from '../../i18n/errorText';
 import { Figure } from './Figure';
 import { GatewayButton } from './GatewayButton';

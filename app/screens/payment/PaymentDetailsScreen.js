@@ -4,15 +4,15 @@ import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, EmptyState, Notice, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { useServerAction } from '../../hooks/useServerAction';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
+import { useServerAction } from '../../hooks/server/useServerAction';
 import { Page } from '../../templates/Page';
-import { StandInChoice } from '../demo/StandInChoice';
+import { StandInChoice } from '../../components/StandInChoice';
 import { Figure } from './Figure';
 import { useGatewayPage } from './gatewayPage';
-import { LatePaymentNotice } from './LatePaymentNotice';
+import { LatePaymentNotice } from '../../components/situation/LatePaymentNotice';
 import { ReceiptActions } from './ReceiptActions';
 import { ReceiptImage } from './ReceiptImage';
 import { dateOf, STATE_TONES, stateOf, summaryOf, uncountedText } from './wording';
@@ -124,7 +124,7 @@ export function PaymentDetailsScreen({ route, navigation }) {
         </Text>
         <Text>{t(`payment.outcomes.${state}`)}</Text>
       </Card>
-      {payment.state === 'paid' ? <LatePaymentNotice facts={situation} /> : null}
+      {payment.state === 'paid' ? <LatePaymentNotice situation={situation} /> : null}
       <Particulars {...{ payment, patent, cover }} />
       {payment.receiptImageId ? (
         <>

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { newestFirst } from '../../../domain/payments/index.js';
 import { payablePatent } from '../../../domain/payments/offer.js';
 import { Card, EmptyState, Notice, PillButton, Text } from '../../components/kit';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { useGo } from '../../hooks/useGo';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { StandInChoice } from '../demo/StandInChoice';
-import { LapseNotice } from '../path/LapseNotice';
-import { Section } from '../path/Section';
+import { StandInChoice } from '../../components/StandInChoice';
+import { LapseNotice } from '../../components/situation/LapseNotice';
+import { Section } from '../../components/Section';
 import { CoverCard } from './CoverCard';
-import { LatePaymentNotice } from './LatePaymentNotice';
+import { LatePaymentNotice } from '../../components/situation/LatePaymentNotice';
 import { PayCard } from './PayCard';
 import { PaymentRow } from './PaymentRow';
 import { ReceiptRequest } from './ReceiptRequest';
@@ -60,7 +60,7 @@ export function PaymentScreen() {
 
   return (
     <Page testID="payment-screen" footer={footer}>
-      <LatePaymentNotice facts={situation} />
+      <LatePaymentNotice situation={situation} />
       <ReceiptRequest situation={situation} />
       {obstacle === 'patentIncomplete' ? (
         <EmptyState icon="briefcase" text={t('common.errors.patentIncomplete')}>

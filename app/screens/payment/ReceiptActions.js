@@ -4,9 +4,9 @@ import { receiptImageIdsOf, receiptRemoval } from '../../../domain/payments/rece
 import { PillButton, Stack } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { usePrintableImages } from '../../hooks/usePrintableImages';
-import { usePrinter } from '../../hooks/usePrinter';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { usePrintableImages } from '../../hooks/backup/usePrintableImages';
+import { usePrinter } from '../../hooks/files/usePrinter';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 import { codedError } from '../../utils/codedError';
 
 /** A receipt can leave as a PDF. Only one that the worker added can be removed: the gateway's is the server's record. */

@@ -5,7 +5,7 @@ import { Notice, PillButton } from '../../components/kit';
 import { useSlipDetails } from '../../hooks/payment/useSlipDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 
 /** Asks for the receipt of the last slip, until a payment follows or the worker says that there was none. */
 export function ReceiptRequest({ situation }) {

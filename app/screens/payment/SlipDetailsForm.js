@@ -14,7 +14,7 @@ import { fieldLabel } from '../../components/papers/wording';
 import { useGaps } from '../../hooks/useGaps';
 import { useGo } from '../../hooks/useGo';
 import { useLeaving } from '../../hooks/useLeaving';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
 import { GapFields } from '../../templates/GapFields';
 import { Page } from '../../templates/Page';
 import { FormFault } from './FormFault';

@@ -1,7 +1,7 @@
-import { usePaymentPolling } from '../../hooks/usePaymentPolling';
+import { usePaymentPolling } from '../../hooks/payment/usePaymentPolling';
 import { later } from '../later';
 
-function PaymentCompanion() {
+function PaymentPolling() {
   usePaymentPolling();
   return null;
 }
@@ -15,5 +15,5 @@ export default {
     route('BankSlip', 'payment/slip', 'payment.slip.title'),
     route('PaidElsewhere', 'payment/elsewhere', 'payment.elsewhere.title'),
   ],
-  Companion: PaymentCompanion,
+  BackgroundTask: PaymentPolling,
 };

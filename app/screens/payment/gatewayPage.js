@@ -7,7 +7,7 @@ import { bankAppAddresses, isCertificateError } from '../../../domain/payments/g
 import { Notice, PillButton, Stack } from '../../components/kit';
 import { apiUrl } from '../../config/apiUrl';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useHandOver } from '../../hooks/useHandOver';
+import { openOtherApp } from '../../utils/systemScreens';
 import { AboveKeyboard } from '../../templates/AboveKeyboard';
 import { codedError } from '../../utils/codedError';
 
@@ -25,7 +25,6 @@ function GatewayPage({ url, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [attempt] = useAttempt();
-  const handOver = useHandOver();
   // The system may kill the page while the worker fetches a code from their bank's app. It then stays blank.
   const [loads, setLoads] = useState(0);
   const reload = () => setLoads(loads + 1);
@@ -36,7 +35,7 @@ function GatewayPage({ url, onClose }) {
   // The web view's own way first asks `canOpenURL`, which says no to any app that the manifest doesn't list.
   function staysInPage({ url: target }) {
     if (WEB_ADDRESS.test(target)) return true;
-    attempt(() => handOver(() => openFirst(bankAppAddresses(target))));
+    attempt(() => openOtherApp(() => openFirst(bankAppAddresses(target))));
     return false;
   }
 
@@ -46,7 +45,7 @@ function GatewayPage({ url, onClose }) {
         testID="payment-page-browser"
         variant="outline"
         label={t('payment.openInBrowser')}
-        onPress={() => attempt(() => handOver(() => Linking.openURL(uri)))}
+        onPress={() => attempt(() => openOtherApp(() => Linking.openURL(uri)))}
       />
     </Notice>
   );

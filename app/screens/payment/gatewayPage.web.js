@@ -1,4 +1,4 @@
-import { useHandOver } from '../../hooks/useHandOver';
+import { openOtherApp } from '../../utils/systemScreens';
 
 /**
  * Browsers let only a tap open a tab, so it is opened empty before the server is asked. If it is blocked
@@ -15,6 +15,5 @@ export function reservePage() {
 }
 
 export function useGatewayPage(url) {
-  const handOver = useHandOver();
-  return { open: () => handOver(() => window.open(url, '_blank', 'noopener')), page: null };
+  return { open: () => openOtherApp(() => window.open(url, '_blank', 'noopener')), page: null };
 }

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { elsewhereSchema } from '../../../domain/payments/elsewhere.js';
-import { useDrafts } from '../../hooks/useDrafts';
+import { useDrafts } from '../../hooks/documents/useDrafts';
 import { useLeaving } from '../../hooks/useLeaving';
 
 /** The form for a new payment, which may be that of a `slip`, or for the `entry` being corrected. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PHOTO_RATIO } from '../../../domain/photo/crop.js';
 import { useAttempt } from '../../hooks/useAttempt';
-import { usePortrait } from '../../hooks/usePortrait';
+import { usePortrait } from '../../hooks/forms/usePortrait';
 import { CaptureFrame } from '../../templates/CaptureFrame';
 import { CropStage } from './CropStage';
 import { HeadOutline } from './HeadOutline';

@@ -5,10 +5,10 @@ import { StoredImage } from '../../components/StoredImage';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useGo } from '../../hooks/useGo';
-import { usePortrait } from '../../hooks/usePortrait';
-import { usePrinter } from '../../hooks/usePrinter';
+import { usePortrait } from '../../hooks/forms/usePortrait';
+import { usePrinter } from '../../hooks/files/usePrinter';
 import { Page } from '../../templates/Page';
-import { ExportFooter } from '../forms/ExportFooter';
+import { ExportFooter } from '../../components/forms/ExportFooter';
 
 export default function PortraitScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useReminderDelivery } from '../../hooks/useReminderDelivery';
+import { useReminderDelivery } from '../../hooks/reminders/useReminderDelivery';
 
-function ReminderCompanion() {
+function ReminderDelivery() {
   useReminderDelivery();
   return null;
 }
 
-export default { routes: [], Companion: ReminderCompanion };
+export default { routes: [], BackgroundTask: ReminderDelivery };

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { isDay } from '../../../domain/calendar/index.js';
 import { Card, ChoiceField, Notice, Stack, Text } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
-import { usePages } from '../../hooks/usePages';
-import { useValueText } from '../../hooks/useValueText';
+import { usePages } from '../../hooks/pages/usePages';
+import { useValueText } from '../../hooks/documents/useValueText';
 import { fieldLabel } from '../../components/papers/wording';
 
 function Difference({ name, field, before, after }) {

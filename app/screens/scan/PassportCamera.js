@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Notice, PillButton } from '../../components/kit';
-import { useServerConfig } from '../../hooks/useServerConfig';
+import { useServerConfig } from '../../hooks/server/useServerConfig';
 import { CaptureFrame } from '../../templates/CaptureFrame';
 import { viewfinder } from '../../theme/palette';
 

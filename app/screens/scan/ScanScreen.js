@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHandedSheet } from '../../hooks/intake/useHandedSheet';
-import { usePassportScan } from '../../hooks/usePassportScan';
+import { usePassportScan } from '../../hooks/scan/usePassportScan';
 import { Confirmation } from './Confirmation';
 import { PassportCamera } from './PassportCamera';
 

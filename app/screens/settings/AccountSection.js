@@ -7,8 +7,8 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { useRecoveryCode } from '../../hooks/account/useRecoveryCode';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useSession } from '../../hooks/useSession';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSession } from '../../hooks/account/useSession';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { ConnectAccountDialog } from './ConnectAccountDialog';
 
 // Each opens the dialog of its name.

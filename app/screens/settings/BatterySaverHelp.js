@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { FoldingSection, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useHandOver } from '../../hooks/useHandOver';
+import { openOtherApp } from '../../utils/systemScreens';
 
 const TIPS = ['battery', 'autostart', 'reopen'];
 
 export function BatterySaverHelp() {
   const { t } = useTranslation();
   const [attempt] = useAttempt();
-  const handOver = useHandOver();
   if (Platform.OS !== 'android') return null;
   return (
     <FoldingSection title={t('reminders.batterySaver.title')} testID="settings-battery">
@@ -19,7 +18,7 @@ export function BatterySaverHelp() {
       <PillButton
         variant="outline"
         label={t('reminders.openPhoneSettings')}
-        onPress={() => attempt(() => handOver(() => Linking.openSettings()))}
+        onPress={() => attempt(() => openOtherApp(() => Linking.openSettings()))}
       />
     </FoldingSection>
   );

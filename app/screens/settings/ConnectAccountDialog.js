@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '../../../domain/accounts/index.js';
 import { CheckRow } from '../../components/kit';
 import { PasswordDialog } from '../../components/PasswordDialog';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 
 /** Gives an account to a worker who began with no signal. */
 export function ConnectAccountDialog({ onClose }) {

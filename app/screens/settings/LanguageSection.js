@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { PROFILE_ID } from '../../../domain/accounts/records.js';
 import { ChoiceField, FoldingSection } from '../../components/kit';
-import { LANGUAGES } from '../../config/languages';
+import { LANGUAGES } from '../../../languages/index.js';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { useSettings } from '../../hooks/useSettings';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
+import { useSettings } from '../../hooks/account/useSettings';
 
 const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROFILE_ID } from '../../../domain/accounts/records.js';
 import { FoldingSection } from '../../components/kit';
-import { useRecord } from '../../hooks/useRecord';
-import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { ProfileForm } from '../onboarding/ProfileForm';
-import { LeavingDialog } from '../stay/LeavingDialog';
+import { useRecord } from '../../hooks/records/useRecord';
+import { useSaveEdits } from '../../hooks/records/useSaveEdits';
+import { ProfileForm } from '../../components/profile/ProfileForm';
+import { LeavingDialog } from '../../components/profile/LeavingDialog';
 
 export function ProfileSection({ startOpen }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Card, CheckRow, Notice, Stack, Text } from '../../components/kit';
 import { NotificationHelp } from '../../components/NotificationHelp';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useNotifications } from '../../hooks/useNotifications';
+import { useNotifications } from '../../hooks/reminders/useNotifications';
 
 export function ReminderSection() {
   const { t } = useTranslation();

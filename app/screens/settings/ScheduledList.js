@@ -3,7 +3,7 @@ import { REMINDER_HOUR } from '../../../domain/reminders/index.js';
 import { EmptyState, FoldingSection, ListRow } from '../../components/kit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useNotifications } from '../../hooks/useNotifications';
+import { useNotifications } from '../../hooks/reminders/useNotifications';
 
 /** Read back from the system, so it shows what will really fire. */
 export function ScheduledList() {

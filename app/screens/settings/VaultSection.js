@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '../../components/kit';
 import { useGo } from '../../hooks/useGo';
-import { PinRow } from '../lock/PinRow';
+import { PinRow } from '../../components/PinRow';
 
 export function VaultSection() {
   const { t } = useTranslation();

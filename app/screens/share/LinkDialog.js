@@ -3,12 +3,11 @@ import QRCode from 'react-native-qrcode-svg';
 import { Dialog, PillButton, Scroller, Stack, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
-import { usePassText } from '../../hooks/usePassText';
+import { passText, TEXT_IS_COPIED } from '../../utils/passText';
 
 export function LinkDialog({ share: { url, expiresAt }, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { passText, isCopied } = usePassText();
   const [attempt, busy] = useAttempt();
   return (
     <Dialog title={t('share.ready')} isCovered={busy} onClose={onClose}>
@@ -27,8 +26,8 @@ export function LinkDialog({ share: { url, expiresAt }, onClose }) {
       </Scroller>
       <PillButton
         testID="share-pass"
-        label={t(isCopied ? 'share.copy' : 'share.send')}
-        onPress={() => attempt(() => passText(url), isCopied && t('share.copied'))}
+        label={t(TEXT_IS_COPIED ? 'share.copy' : 'share.send')}
+        onPress={() => attempt(() => passText(url), TEXT_IS_COPIED && t('share.copied'))}
       />
     </Dialog>
   );

@@ -4,13 +4,13 @@ import { currentReceipts } from '../../../domain/payments/receipts.js';
 import { SHARE_DAYS } from '../../../domain/shares/index.js';
 import { Card, CheckRow, ChoiceField, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRecords } from '../../hooks/useRecords';
-import { useShares } from '../../hooks/useShares';
-import { useSituation } from '../../hooks/useSituation';
+import { useRecords } from '../../hooks/records/useRecords';
+import { useShares } from '../../hooks/share/useShares';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { DocumentChecklist } from '../documents/DocumentChecklist';
-import { Section } from '../path/Section';
+import { DocumentChecklist } from '../../components/papers/DocumentChecklist';
+import { Section } from '../../components/Section';
 import { ActiveShare } from './ActiveShare';
 import { LinkDialog } from './LinkDialog';
 

@@ -2,7 +2,7 @@ import { paperSummary } from '../../../domain/documents/index.js';
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { russianName, russianRows } from '../../../domain/russian/index.js';
 import { Card, Notice, Stack, Text } from '../../components/kit';
-import { usePages } from '../../hooks/usePages';
+import { usePages } from '../../hooks/pages/usePages';
 import { Deferred } from '../../templates/Deferred';
 import { ShownPages } from './ShownPages';
 

@@ -1,7 +1,7 @@
 import { COPY_WORDS } from '../../../domain/russian/copies.js';
 import { Notice, Row, Stack, Text, Touchable } from '../../components/kit';
 import { StoredImage } from '../../components/StoredImage';
-import { useImageTransfers } from '../../hooks/useImageTransfers';
+import { useImageTransfers } from '../../hooks/pages/useImageTransfers';
 
 // The rest of a long contract is thumbnails, which keeps memory flat.
 const SHOWN_LARGE = 2;

@@ -3,11 +3,11 @@ import { Card, FoldingSection, Stack, Text } from '../../components/kit';
 import { DeadlineList } from '../../components/situation/DeadlineList';
 import { LegalBasis } from '../../components/situation/LegalBasis';
 import { QuestionCard } from '../../components/situation/QuestionCard';
-import { useSituation } from '../../hooks/useSituation';
+import { useSituation } from '../../hooks/situation/useSituation';
 import { Deferred } from '../../templates/Deferred';
 import { Page } from '../../templates/Page';
-import { Section } from '../path/Section';
-import { LatePaymentNotice } from '../payment/LatePaymentNotice';
+import { Section } from '../../components/Section';
+import { LatePaymentNotice } from '../../components/situation/LatePaymentNotice';
 import { LastDayCard } from './LastDayCard';
 import { TripForm } from './TripForm';
 import { TripList } from './TripList';
@@ -47,7 +47,7 @@ export default function StayScreen() {
     <Page>
       <LastDayCard situation={situation} />
       {question ? <QuestionCard {...{ question, situation }} /> : null}
-      <LatePaymentNotice facts={situation} />
+      <LatePaymentNotice situation={situation} />
       <DayCounts stay={stay} />
       <Deferred after={1}>
         <Section title={t('stay.extensions')}>
@@ -61,7 +61,7 @@ export default function StayScreen() {
           <TripList situation={situation} />
         </Section>
         <Section title={t('stay.earlierTrip')}>
-          <TripForm facts={situation} />
+          <TripForm situation={situation} />
         </Section>
         <LegalBasis rule={stay.rule} />
       </Deferred>

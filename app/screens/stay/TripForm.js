@@ -5,17 +5,17 @@ import { v4 as uuid } from 'uuid';
 import { newTripSchema } from '../../../domain/stay/records.js';
 import { Card, PillButton, Text } from '../../components/kit';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
-import { DayFields } from './DayFields';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
+import { DayFields } from '../../components/profile/DayFields';
 
 const EMPTY = { entryDate: '', exitDate: '' };
 
-export function TripForm({ facts }) {
+export function TripForm({ situation }) {
   const { t } = useTranslation();
   const writer = useRecordWriter();
   const [attempt, busy] = useAttempt();
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(newTripSchema(facts)),
+    resolver: yupResolver(newTripSchema(situation)),
     defaultValues: EMPTY,
   });
   const add = handleSubmit(async (trip) => {

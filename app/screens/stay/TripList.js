@@ -4,7 +4,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useGo } from '../../hooks/useGo';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useRecordWriter } from '../../hooks/records/useRecordWriter';
 
 export function TripList({ situation: { entryDate, trips } }) {
   const { t } = useTranslation();

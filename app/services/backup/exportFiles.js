@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { codedError } from '../../utils/codedError';
 import { discardFile } from '../images/discardFile';
-import { asErrand } from '../platform/errands';
+import { withSystemScreen } from '../../utils/systemScreens';
 import { sendFile } from '../platform/fileDestinations';
 import { discardFolder, temporaryFolder } from '../platform/temporaryFiles';
 
@@ -49,7 +49,7 @@ async function takeIntoCache(picked) {
 /** The chosen file as `{size, read(start, length), close()}`, or null if the worker cancels. */
 export async function pickZip(onChosen) {
   // Of any type, since messengers relabel a ZIP, and the picker would grey it out.
-  const { result: picked } = await asErrand(() => File.pickFileAsync({ mimeTypes: ['*/*'] }));
+  const { result: picked } = await withSystemScreen(() => File.pickFileAsync({ mimeTypes: ['*/*'] }));
   if (!picked) return null;
   onChosen();
   const file = await takeIntoCache(picked);

@@ -29,7 +29,7 @@ function* jsonPieces(value, depth, newLine = '\n') {
 /** Hands the account's ZIP to `write` piece by piece. Resolves to the number of images that were not here. */
 export async function exportVault({ account: { records, images }, write, onProgress, ...about }) {
   const rows = records.rows().filter(({ body }) => body);
-  const paths = [...imagePaths(rows, about.facts)];
+  const paths = [...imagePaths(rows, about.situation)];
   const zip = createZipWriter(write);
   const imageFiles = {};
   const missingImageIds = [];

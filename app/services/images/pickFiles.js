@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { asErrand } from '../platform/errands';
+import { withSystemScreen } from '../../utils/systemScreens';
 import { discardFile } from './discardFile';
 
 /**
@@ -41,7 +41,7 @@ const PICKERS = {
 };
 
 /** The PickedFiles from the `gallery` or from `files`: none if the worker cancels. */
-export const pickFiles = (source, { single } = {}) => asErrand(() => PICKERS[source](single));
+export const pickFiles = (source, { single } = {}) => withSystemScreen(() => PICKERS[source](single));
 
 /** What the gallery returned after Android had killed the app behind it. */
 export const photosLeftWaiting = async () => photosIn(await getPendingResultAsync());

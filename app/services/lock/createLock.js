@@ -1,6 +1,6 @@
 import { codedError } from '../../utils/codedError';
 import { createObservable } from '../../utils/observable';
-import { startErrand } from '../platform/errands';
+import { returnDeadline } from '../../utils/systemScreens';
 import { createGuessLimit } from '../session/guessLimit';
 import { newCheck, passesCheck } from '../session/secretChecks';
 
@@ -19,7 +19,7 @@ export function createLock({ localValues, isRestored }) {
   // A wait that is noted while the PIN is being removed must not bring back a PIN that nothing opens.
   const store = async (spent) => stored() && localValues.set(KEY, { ...stored(), ...spent });
   let limit = createGuessLimit({ stored: stored(), store });
-  let errand = null;
+  let absence = null;
 
   async function prove(pin) {
     if (!(await limit.guess(() => passesCheck(pin, stored().check)))) throw codedError('wrongPin');
@@ -42,14 +42,14 @@ export function createLock({ localValues, isRestored }) {
   }
 
   function onBackground() {
-    const endsAt = startErrand();
-    errand = endsAt && { leftAt: Date.now(), endsAt };
-    if (!errand) lockNow();
+    const endsAt = returnDeadline();
+    absence = endsAt && { leftAt: Date.now(), endsAt };
+    if (!absence) lockNow();
   }
 
   function onForeground() {
-    if (errand && (Date.now() > errand.endsAt || Date.now() < errand.leftAt)) lockNow();
-    errand = null;
+    if (absence && (Date.now() > absence.endsAt || Date.now() < absence.leftAt)) lockNow();
+    absence = null;
   }
 
   return {

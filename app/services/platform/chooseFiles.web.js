@@ -1,4 +1,4 @@
-import { asErrand } from './errands';
+import { withSystemScreen } from '../../utils/systemScreens';
 
 /** Opens the browser's file chooser. It gives no files if the worker cancels. */
 export function chooseFiles({ accept, multiple, capture }) {
@@ -10,7 +10,7 @@ export function chooseFiles({ accept, multiple, capture }) {
   });
   if (capture) input.setAttribute('capture', capture);
   document.body.append(input);
-  return asErrand(
+  return withSystemScreen(
     () =>
       new Promise((resolve) => {
         input.onchange = input.oncancel = () => {

@@ -3,7 +3,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { codedError } from '../../utils/codedError';
-import { asErrand, handOver } from './errands';
+import { withSystemScreen, openOtherApp } from '../../utils/systemScreens';
 
 /** Where a worker can have a file go. Only on iOS does the share sheet itself save and print. */
 export const DESTINATIONS = Platform.OS === 'android' ? ['folder', 'printer', 'app'] : ['app'];
@@ -23,7 +23,7 @@ async function copyUnderFreeName(file, folder) {
 async function saveToFolder(uri) {
   const file = new File(uri);
   try {
-    await copyUnderFreeName(file, await asErrand(() => Directory.pickDirectoryAsync()));
+    await copyUnderFreeName(file, await withSystemScreen(() => Directory.pickDirectoryAsync()));
     return file.name;
   } catch (cause) {
     if (cause.code === 'ERR_PICKER_CANCELLED') return null;
@@ -37,7 +37,7 @@ async function saveToFolder(uri) {
  */
 export async function sendFile(uri, destination, shareOptions) {
   if (destination === 'folder') return saveToFolder(uri);
-  if (destination === 'printer') await handOver(() => printAsync({ uri }));
-  else await asErrand(() => shareAsync(uri, shareOptions));
+  if (destination === 'printer') await openOtherApp(() => printAsync({ uri }));
+  else await withSystemScreen(() => shareAsync(uri, shareOptions));
   return new File(uri).name;
 }

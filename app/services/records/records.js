@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { PAPER_TYPES } from '../../../domain/documents/index.js';
+import { DOCUMENT_TYPES } from '../../../domain/documents/index.js';
 import { editedVersion, fieldStamp } from '../../../domain/sync/lineage.js';
 import { LOST_VERSION, lostVersionBody, lostVersionId } from '../../../domain/sync/lostVersions.js';
 import { isErasure } from '../../../domain/sync/merge.js';
@@ -14,7 +14,7 @@ const ROW_STATES = { synced: 'synced', dirty: 'savedOnPhone', rejected: 'refused
 
 /** A newer app may add a type of paper. This one syncs and exports it, but has no way to show it. */
 const isReadable = ({ kind, body }) =>
-  Boolean(body) && (kind !== 'document' || PAPER_TYPES.includes(body.type));
+  Boolean(body) && (kind !== 'document' || DOCUMENT_TYPES.includes(body.type));
 
 const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { asErrand } from '../platform/errands';
+import { withSystemScreen } from '../../utils/systemScreens';
 
 const CHANNEL_ID = 'deadlines';
 
@@ -65,7 +65,7 @@ export function createNotifier() {
 
     async askPermission() {
       if ((await permission()) === 'blocked') await Linking.openSettings();
-      else await asErrand(() => Notifications.requestPermissionsAsync());
+      else await withSystemScreen(() => Notifications.requestPermissionsAsync());
     },
 
     listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(fromRequest),

@@ -9,7 +9,7 @@ import { Dialog, PillButton, Row, Scroller, Stack } from '../../components/kit';
 import { PageStage } from '../../components/pages/PageStage';
 import { PageTurner } from '../../components/pages/PageTurner';
 import { fieldLabel } from '../../components/papers/wording';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/situation/useToday';
 import { ValueInput } from '../ValueInput';
 
 const PICKED = ['choice', 'region', 'country'];

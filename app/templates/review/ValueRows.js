@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isUnfinished } from '../../../domain/intake/sheets.js';
 import { Icon, PillButton, Row, Stack, Text, Touchable } from '../../components/kit';
 import { fieldLabel } from '../../components/papers/wording';
-import { useValueText } from '../../hooks/useValueText';
+import { useValueText } from '../../hooks/documents/useValueText';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
 import { Strip } from './Strip';
 import { ValueDialog } from './ValueDialog';

@@ -1,17 +1,10 @@
 import { array, object, string } from 'yup';
+import { languageOf } from '../../../languages/index.js';
 import { createGateway, ProviderError } from './gateway.js';
 
 // Room for a model that thinks aloud before it answers.
 const MAX_ANSWER_TOKENS = 2000;
 const MAX_ANSWER_LENGTH = 4000;
-const LANGUAGE_NAMES = {
-  ru: 'Russian',
-  uz: 'Uzbek, in Latin letters',
-  tg: 'Tajik',
-  ky: 'Kyrgyz',
-  hi: 'Hindi',
-  en: 'English',
-};
 
 const completionSchema = object({
   choices: array(
@@ -33,7 +26,7 @@ const withoutThinking = (content) =>
 
 const instructions = ({ language, opening, articles, today, status, dates }) =>
   [
-    `You help a foreign worker in Russia. Answer in ${LANGUAGE_NAMES[language]}, in a few short, plain sentences, with no markup.`,
+    `You help a foreign worker in Russia. Answer in ${languageOf(language).englishName}, in a few short, plain sentences, with no markup.`,
     'Use only the articles and dates below. If they do not answer the question, say that you do not know, and advise asking the migration office or a lawyer.',
     'Never work out a date or an amount yourself, and never say that the worker is legal, paid up or clear.',
     `Today is ${today}. The worker's status: ${status ?? 'unknown'}.`,

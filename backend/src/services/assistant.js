@@ -1,6 +1,7 @@
 import { anonymous } from '../../../domain/assistant/anonymous.js';
 import { allDates, answerQuestion } from '../../../domain/assistant/answer.js';
 import { articleOn } from '../../../domain/assistant/article.js';
+import { GUIDE } from '../../../domain/assistant/guides.js';
 import { QUESTIONS_A_DAY } from '../../../domain/assistant/index.js';
 import { topicOf } from '../../../domain/assistant/topics.js';
 import { moscowDay } from '../../../domain/calendar/index.js';
@@ -37,7 +38,9 @@ export function createAssistant({ serverRecords, readSituation, pacing, model, l
       today: situation.today,
       status: situation.profile.status,
       dates: allDates(situation),
-      articles: [{ topic }, ...offered].map((each) => articleOn(each.topic, language, situation.reference)),
+      articles: [{ topic }, ...offered].map((each) =>
+        articleOn(each.topic, GUIDE[language], situation.reference),
+      ),
     });
   }
 

@@ -3,10 +3,9 @@ import { test } from 'node:test';
 import { defaultReference } from '../../reference/index.js';
 import { anonymous } from '../anonymous.js';
 import { articleOn } from '../article.js';
-import { GUIDE } from '../guide/index.js';
+import { GUIDE, STEMS } from '../guides.js';
 import { CLEAR_MEANINGS, LIKELY_MEANINGS } from '../meanings.js';
 import { wordsOf } from '../spelling.js';
-import { STEMS } from '../stems/index.js';
 import { TOPIC_IDS } from '../topics.js';
 
 const MEANINGS = [...CLEAR_MEANINGS, ...LIKELY_MEANINGS];
@@ -18,7 +17,7 @@ test('every language has every article, with the same figures, and words for eve
   for (const [language, { articles, sentences }] of Object.entries(GUIDE)) {
     for (const id of [...TOPIC_IDS, 'unknown', 'unsure', 'greeting']) {
       assert.deepEqual(figuresOf(articles[id].text), figuresOf(GUIDE.en.articles[id].text));
-      assert.doesNotMatch(articleOn(id, language, defaultReference).text, /undefined|[{}]/);
+      assert.doesNotMatch(articleOn(id, GUIDE[language], defaultReference).text, /undefined|[{}]/);
     }
     for (const [key, text] of Object.entries(GUIDE.en.sentences))
       assert.deepEqual(figuresOf(sentences[key]), figuresOf(text));
@@ -50,7 +49,10 @@ test("an article follows the operator's rule table", () => {
   const rules = defaultReference.rules.map((rule) =>
     rule.id === 'medical' ? { ...rule, term: { ...rule.term, count: 20 } } : rule,
   );
-  assert.match(articleOn('medical', 'en', { ...defaultReference, rules }).text, /within 20 days of entry/);
+  assert.match(
+    articleOn('medical', GUIDE.en, { ...defaultReference, rules }).text,
+    /within 20 days of entry/,
+  );
 });
 
 test('a question loses the names in the documents, long numbers and emails, and keeps the rest', () => {

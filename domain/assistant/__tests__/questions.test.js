@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { GUIDE } from '../guide/index.js';
+import { GUIDE } from '../guides.js';
 import { answerQuestions, sureTopic as topicOf } from './answerQuestions.js';
 
 const LEAST_RIGHT = 0.94;

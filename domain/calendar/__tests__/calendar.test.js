@@ -8,7 +8,7 @@ import { addDays, addMonths, addWorkingDays, daysBetween, isDay, isWorkingDay } 
 
 const { calendar } = defaultReference;
 
-test('case 16: working days skip the holidays and count a working Saturday', () => {
+test('working days skip the holidays and count a working Saturday', () => {
   assert.equal(addWorkingDays('2027-01-03', 7, calendar), '2027-01-19');
   assert.equal(addWorkingDays('2027-02-11', 7, calendar), '2027-02-20');
 });

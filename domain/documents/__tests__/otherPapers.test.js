@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { on, worker } from '../../path/__tests__/workers.js';
 import { stepOf } from '../../path/index.js';
-import { documentFromValues, editorSchema, nextEditionId, otherPapers, paperSummary } from '../index.js';
+import { documentFromValues, editorSchema, nextEditionId, otherDocuments, paperSummary } from '../index.js';
 import { begunRenewalId, editionToEdit, openingId } from '../opening.js';
 import { COMPLETE_VALUES, paperWith, sampleBody } from './samples.js';
 
@@ -48,7 +48,7 @@ test('several of a kind are in use at once, each with its own renewals and deadl
   assert.equal(nextEditionId(documents, documents[0]), 'a-1.2');
   documents.push(certificate('a-1.2', '2028-01-10'), certificate('c', '2027-01-07', { trashedAt: today }));
   const facts = factsWith(...documents);
-  assert.deepEqual(ids(otherPapers(facts)).sort(), ['a-1.2', 'a-2']);
+  assert.deepEqual(ids(otherDocuments(facts)).sort(), ['a-1.2', 'a-2']);
 
   const deadlines = facts.deadlines.filter(({ source }) => source === 'document');
   assert.deepEqual(

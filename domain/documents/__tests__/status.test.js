@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { situationWith } from '../../path/__tests__/workers.js';
 import {
   currentDocument,
-  DOCUMENT_TYPES,
-  documentSummary,
+  MAIN_TYPES,
+  paperInUse,
   nextDocumentId,
   requiredTypes,
   startingValues,
@@ -19,7 +19,7 @@ const statusOf = (document, profile) => factsOf([document], profile).inUse[docum
 const readiness = (situation) => situation.readiness;
 
 test('each type is complete with its required fields, and partial without any one of them', () => {
-  for (const type of DOCUMENT_TYPES) {
+  for (const type of MAIN_TYPES) {
     assert.equal(statusOf(paper(type)), 'complete', type);
     for (const name of Object.keys(COMPLETE_VALUES[type])) {
       const oneNameIsEnough = name === 'surname' || name === 'givenNames';
@@ -31,7 +31,7 @@ test('each type is complete with its required fields, and partial without any on
     }
   }
   assert.equal(statusOf(paper('passport', { surname: '', givenNames: '' })), 'partial');
-  assert.equal(documentSummary('visa', factsOf([])).status, 'missing');
+  assert.equal(paperInUse('visa', factsOf([])).status, 'missing');
 });
 
 test('a document is valid through its last day, and expired outranks partial', () => {
@@ -83,7 +83,7 @@ test('readiness rounds down, ignores papers that are not required, and puts the 
     missing.map(({ type }) => type),
     ['insurance', 'contract', 'migrationCard', 'registration', 'patent'],
   );
-  assert.equal(readiness(factsOf(DOCUMENT_TYPES.map((type) => paper(type)))).percent, 100);
+  assert.equal(readiness(factsOf(MAIN_TYPES.map((type) => paper(type)))).percent, 100);
 });
 
 test('of editions with the same dates, the last that is not in the trash is in use', () => {
@@ -110,7 +110,7 @@ test('a new passport keeps the holder, but not the old number or dates', () => {
 
 test('the record schema takes every sample and names a field that the rules could not read', () => {
   const check = (body) => recordSchemas.document.validateSync(body, { strict: true });
-  for (const type of DOCUMENT_TYPES) assert.deepEqual(check(sampleBody(type)), sampleBody(type));
+  for (const type of MAIN_TYPES) assert.deepEqual(check(sampleBody(type)), sampleBody(type));
   const faults = {
     expiryDate: sampleBody('visa', { expiryDate: '2027-02-30' }),
     'fields.validFrom': sampleBody('visa', { validFrom: '२०२७-०१-०६' }),

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { innProblem } from '../checksums.js';
 import {
   DOCUMENT_SPECS,
-  DOCUMENT_TYPES,
+  MAIN_TYPES,
   documentFromValues,
   editorSchema,
   fieldWarning,
@@ -85,7 +85,7 @@ test('sound check digits, equal dates and empty forms pass', () => {
   assert.deepEqual(faults('passport', { citizenship: 'UZB', personalNumber: '3 121093 204 024 7' }), {});
   assert.deepEqual(faults('passport', { citizenship: 'KGZ', personalNumber: '31210932040248' }), {});
   assert.deepEqual(faults('insurance', { issueDate: '6.1.2027', expiryDate: '06012027' }), {});
-  for (const type of DOCUMENT_TYPES) assert.deepEqual(faults(type, readValues(type, {})), {});
+  for (const type of MAIN_TYPES) assert.deepEqual(faults(type, readValues(type, {})), {});
 });
 
 test('an unusual value only warns', () => {
@@ -111,9 +111,7 @@ test('an unusual value only warns', () => {
 
 test('whatever the editor accepts, the backend stores, and reading it again changes nothing', () => {
   const keys = fc.constantFrom(..."0129०७ .-/№'ʻoOgGаАрPбz");
-  const places = DOCUMENT_TYPES.flatMap((type) =>
-    DOCUMENT_SPECS[type].fields.map(({ name }) => [type, name]),
-  );
+  const places = MAIN_TYPES.flatMap((type) => DOCUMENT_SPECS[type].fields.map(({ name }) => [type, name]));
   const holds = ([type, name], text) => {
     const values = readValues(type, { [name]: text });
     assert.deepEqual(readValues(type, values), values);

@@ -30,7 +30,7 @@ function assertField(field, value, state, reason) {
   if (reason) assert.ok(field.reasons.includes(reason), `${reason} is not among ${field.reasons}`);
 }
 
-test('case 1: a passport with no surname passes every check and is complete', () => {
+test('a passport with no surname passes every check and is complete', () => {
   const result = parse(INDIAN);
   assert.deepEqual(fieldsIn('sure', result), ALL_FIELDS);
   const { documentNumber, ...values } = valuesOf(result);
@@ -38,26 +38,26 @@ test('case 1: a passport with no surname passes every check and is complete', ()
   assert.deepEqual(missingFields('passport', { ...values, number: documentNumber }), []);
 });
 
-test('case 2: a number that fails its check digit is kept as read, and the repair is only offered', () => {
+test('a number that fails its check digit is kept as read, and the repair is only offered', () => {
   const { documentNumber } = parse(misread(UZBEK, 1, 2, 'O')).fields;
   assertField(documentNumber, 'FAO012345', 'failed', 'checkDigit');
   assert.equal(documentNumber.repair, 'FA0012345');
   assert.deepEqual(documentNumber.doubtful, [{ line: 1, column: 2, index: 2 }]);
 });
 
-test("case 3: a filler read as K passes the check digits but not the country's format", () => {
+test("a filler read as K passes the check digits but not the country's format", () => {
   const { documentNumber } = parse(misread(INDIAN, 1, 8, 'K')).fields;
   assertField(documentNumber, 'Z0000017K', 'compare');
   assert.deepEqual([documentNumber.reasons, documentNumber.repair], [['unusual'], 'Z0000017']);
 });
 
-test('case 4: a birth date is in the past and an expiry may be in the future', () => {
+test('a birth date is in the past and an expiry may be in the future', () => {
   const { birthDate, expiryDate } = parse(UZBEK).fields;
   assertField(birthDate, '1966-05-20', 'sure');
   assertField(expiryDate, '2034-05-19', 'sure');
 });
 
-test('case 5: an impossible birth date is flagged and empty, and the rest is kept', () => {
+test('an impossible birth date is flagged and empty, and the rest is kept', () => {
   const result = parse(TAJIK);
   assertField(result.fields.birthDate, null, 'failed', 'impossibleDate');
   assert.deepEqual(valuesOf(result), {
@@ -72,7 +72,7 @@ test('case 5: an impossible birth date is flagged and empty, and the rest is kep
   });
 });
 
-test('case 6: a Kyrgyz ID card', () => {
+test('a Kyrgyz ID card', () => {
   const { format, kind, fields } = parse(KYRGYZ);
   assert.deepEqual([format, kind], ['TD1', 'idCard']);
   assertField(fields.documentNumber, 'ID0000456', 'sure');

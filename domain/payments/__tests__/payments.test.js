@@ -5,7 +5,7 @@ import { answering, worker } from '../../path/__tests__/workers.js';
 import { stepOf } from '../../path/index.js';
 import { defaultReference as reference } from '../../reference/index.js';
 import { findProblem } from '../../sync/problems.js';
-import { elsewhereSchema, likelyTwin, manualPaymentBody, manualPaymentId } from '../elsewhere.js';
+import { elsewhereSchema, possibleDuplicate, manualPaymentBody, manualPaymentId } from '../elsewhere.js';
 import { allPayments, latestReceipts } from '../index.js';
 import { knownRate, paymentOffer } from '../offer.js';
 
@@ -152,8 +152,8 @@ test('an entry that would count months twice, or past twelve, is refused with th
   assert.equal(problem('2027-01-25', 1, { amongTypedMonths: true }), undefined);
   assert.equal(problem('2027-01-25', 2, { amongTypedMonths: true }), 'overTyped');
   assert.equal(problem('2027-04-20', 1, { amongTypedMonths: null }), 'required');
-  assert.equal(likelyTwin(patent, others, '2027-02-22'), others[0]);
-  assert.equal(likelyTwin(patent, others, '2027-03-20'), undefined);
+  assert.equal(possibleDuplicate(patent, others, '2027-02-22'), others[0]);
+  assert.equal(possibleDuplicate(patent, others, '2027-03-20'), undefined);
 });
 
 test('a payment that the worker enters while the gateway is silent counts once when "paid" comes', () => {
@@ -164,8 +164,8 @@ test('a payment that the worker enters while the gateway is silent counts once w
     const entered = manualPaymentBody(patent, entry('2027-02-20', 1), allPayments([known]));
     return patentCover(patent, allPayments([confirmed], [entered])).paidThrough;
   };
-  assert.equal(likelyTwin(patent, allPayments([silent]), '2027-02-21').id, 'one');
-  assert.equal(likelyTwin(patent, allPayments([silent]), '2027-03-21'), undefined);
+  assert.equal(possibleDuplicate(patent, allPayments([silent]), '2027-02-21').id, 'one');
+  assert.equal(possibleDuplicate(patent, allPayments([silent]), '2027-03-21'), undefined);
   assert.equal(throughAfterEntering(silent), '2027-03-30');
   assert.equal(
     throughAfterEntering(confirmed),

@@ -33,7 +33,7 @@ test('a clean zone gives a complete passport with nothing in the way', () => {
   assert.deepEqual([blockedBy(rows), cautions, needsAnswer], [[], [], false]);
 });
 
-test('case 1: a holder with one name gets a complete passport', () => {
+test('a holder with one name gets a complete passport', () => {
   const lines = [
     'P<IND<<TESTRAJ<<<<<<<<<<<<<<<<<<<<<<<<<<<<<<',
     'Z0000017<3IND9003152M3303148<<<<<<<<<<<<<<<6',
@@ -47,7 +47,7 @@ test('case 1: a holder with one name gets a complete passport', () => {
   assert.equal(paperSummary(document, facts).status, 'complete');
 });
 
-test('case 2: a red number blocks until it is corrected or accepted, and its repair is only offered', () => {
+test('a red number blocks until it is corrected or accepted, and its repair is only offered', () => {
   const lines = misread(ZONE, 1, 2, 'O');
   const { value, state, marked, offer } = rowOf(review(lines), 'number');
   assert.deepEqual([value, state, marked, offer], ['FAO012345', 'failed', [2], 'FA0012345']);
@@ -61,7 +61,7 @@ test('case 2: a red number blocks until it is corrected or accepted, and its rep
   assert.deepEqual([blockedBy(accepted), accepted.document.fields.number], [[], 'FAO012345']);
 });
 
-test('case 5: an impossible birth date is red and empty, comes first, and may be left for later', () => {
+test('an impossible birth date is red and empty, comes first, and may be left for later', () => {
   const lines = printZone('TD3', { birthDate: '1988-13-41' });
   assert.equal(worstFirst(review(lines).zone, parse(lines))[0].name, 'birthDate');
   assert.deepEqual(blockedBy(review(lines)), ['birthDate']);
@@ -75,7 +75,7 @@ test('case 5: an impossible birth date is red and empty, comes first, and may be
   assert.equal(paperSummary(document, factsWith()).status, 'partial');
 });
 
-test('case 6: an ID card is saved as one, and counts only for an EAEU worker', () => {
+test('an ID card is saved as one, and counts only for an EAEU worker', () => {
   const lines = [
     'IDKGZID00004564<<<<<<<<<<<<<<<',
     '9907043M3107036KGZ<<<<<<<<<<<8',

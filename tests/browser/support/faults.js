@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 
-const TEXT_FILES = readdirSync(new URL('../../../app/i18n/en', import.meta.url)).map(
+const TEXT_FILES = readdirSync(new URL('../../../languages/en/screens', import.meta.url)).map(
   (name) => name.split('.')[0],
 );
 const RAW_TEXT = new RegExp(`\\b(${TEXT_FILES.join('|')})\\.\\w[\\w.]*|{{|\\bundefined\\b|\\bNaN\\b`, 'g');

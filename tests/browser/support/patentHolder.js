@@ -1,7 +1,7 @@
 import { addDays, addMonths, moscowDay } from '../../../domain/calendar/index.js';
 import { documentFromValues } from '../../../domain/documents/index.js';
 import { formatDay } from '../../../app/i18n/formats.js';
-import common from '../../../app/i18n/en/common.json' with { type: 'json' };
+import common from '../../../languages/en/screens/common.json' with { type: 'json' };
 
 export const TODAY = moscowDay(Date.now());
 

@@ -1,5 +1,5 @@
 import { DOCUMENT_SPECS, specOf } from '../../../../domain/documents/index.js';
-import english from '../../../i18n/en/documents.json';
+import english from '../../../../languages/en/screens/documents.json';
 import { paperHues } from '../../../theme/palette';
 import { sideWith } from '../drawings';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-lib
 import { sampleBody, sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
 import { DOCUMENT_SPECS } from '../../../../domain/documents/index.js';
 import { manualPaymentBody } from '../../../../domain/payments/elsewhere.js';
-import english from '../../../i18n/en/documents.json';
+import english from '../../../../languages/en/screens/documents.json';
 import { renderApp } from '../../../testing/renderApp';
 import { textKeyOf } from '../../../components/papers/wording';
 

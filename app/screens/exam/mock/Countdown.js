@@ -3,7 +3,7 @@ import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { MOCK_SECONDS } from '../../../../domain/exam/mockClock.js';
 import { Stack, Text } from '../../../components/kit';
 import { useSecondsLeft } from '../../../hooks/exam/useRunningMock';
-import { useColors } from '../../../hooks/useColors';
+import { useColors } from '../../../theme/useColors';
 import { minutesAndSeconds } from '../../../utils/minutesAndSeconds';
 
 const HURRY_MINUTES = 5;

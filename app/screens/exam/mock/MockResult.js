@@ -7,7 +7,7 @@ import { ITEMS } from '../../../data/exam';
 import { UNSEEN_RESULT } from '../../../hooks/exam/localKeys';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useGo } from '../../../hooks/useGo';
-import { useLocalValue } from '../../../hooks/useLocalValue';
+import { useLocalValue } from '../../../hooks/records/useLocalValue';
 import { Page } from '../../../templates/Page';
 import { isTextLarge } from '../../../theme/typeScale';
 import { lookOf, verdictKey } from '../task/Feedback';

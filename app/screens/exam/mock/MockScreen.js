@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PillButton } from '../../../components/kit';
 import { useRunningMock } from '../../../hooks/exam/useRunningMock';
 import { useGo } from '../../../hooks/useGo';
-import { useRecord } from '../../../hooks/useRecord';
+import { useRecord } from '../../../hooks/records/useRecord';
 import { Page } from '../../../templates/Page';
 import { MockResult } from './MockResult';
 import { MockSitting } from './MockSitting';

@@ -5,7 +5,7 @@ import { UNSEEN_RESULT } from '../../../hooks/exam/localKeys';
 import { useRunningMock, useSecondsLeft } from '../../../hooks/exam/useRunningMock';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useGo } from '../../../hooks/useGo';
-import { useLocalValue } from '../../../hooks/useLocalValue';
+import { useLocalValue } from '../../../hooks/records/useLocalValue';
 
 /** Hands in a mock whose time is up and says so, whichever screen is open. Clears one that is already handed in. */
 export function MockTimeout() {

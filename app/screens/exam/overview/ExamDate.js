@@ -4,7 +4,7 @@ import { isDay } from '../../../../domain/calendar/index.js';
 import { examDateDoubt } from '../../../../domain/exam/study.js';
 import { DateField, Notice, PillButton } from '../../../components/kit';
 import { useExamPlan } from '../../../hooks/exam/useExamPlan';
-import { useToday } from '../../../hooks/useToday';
+import { useToday } from '../../../hooks/situation/useToday';
 
 /** A likely date is saved as it is typed, and a doubtful one only after a question. */
 export function ExamDate() {

@@ -6,7 +6,7 @@ import { forecastExam } from '../../../../domain/exam/forecast.js';
 import { Card, FoldingSection, ListRow, Notice, Text } from '../../../components/kit';
 import { useStudy } from '../../../hooks/exam/useStudy';
 import { useGo } from '../../../hooks/useGo';
-import { useSituation } from '../../../hooks/useSituation';
+import { useSituation } from '../../../hooks/situation/useSituation';
 import { Deferred } from '../../../templates/Deferred';
 import { Page } from '../../../templates/Page';
 import { preloadExamTexts } from '../WithExamTexts';

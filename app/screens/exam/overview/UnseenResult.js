@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, PillButton } from '../../../components/kit';
 import { UNSEEN_RESULT } from '../../../hooks/exam/localKeys';
 import { useGo } from '../../../hooks/useGo';
-import { useLocalValue } from '../../../hooks/useLocalValue';
+import { useLocalValue } from '../../../hooks/records/useLocalValue';
 
 /** Stays until the result of a mock that ran out of time has been opened. */
 export function UnseenResult() {

@@ -7,7 +7,7 @@ import { useExamTexts } from '../../../hooks/exam/useExamTexts';
 import { useStudy } from '../../../hooks/exam/useStudy';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useGo } from '../../../hooks/useGo';
-import { useRecordWriter } from '../../../hooks/useRecordWriter';
+import { useRecordWriter } from '../../../hooks/records/useRecordWriter';
 import { Page } from '../../../templates/Page';
 import { WithExamTexts } from '../WithExamTexts';
 import { PracticeTurn } from './PracticeTurn';

@@ -6,8 +6,8 @@ import { Card, PillButton, Row, Stack, TAKES_FOCUS, Text } from '../../../compon
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useExamTexts } from '../../../hooks/exam/useExamTexts';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useRecord } from '../../../hooks/useRecord';
-import { useRecordWriter } from '../../../hooks/useRecordWriter';
+import { useRecord } from '../../../hooks/records/useRecord';
+import { useRecordWriter } from '../../../hooks/records/useRecordWriter';
 import { Page } from '../../../templates/Page';
 import { Revealed } from '../../../templates/Revealed';
 import { CardTask } from '../task/CardTask';

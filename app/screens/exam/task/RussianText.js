@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { splitAtWords } from '../../../../domain/exam/glossary.js';
 import { Stack, Text } from '../../../components/kit';
-import { useColors } from '../../../hooks/useColors';
+import { useColors } from '../../../theme/useColors';
 import { Word } from './Word';
 
 /** `{words, lookUp(words)}` where words may be looked up, and otherwise null. */

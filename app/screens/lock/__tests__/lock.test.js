@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState, BackHandler, Modal, Share } from 'react-native';
 import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
-import { asErrand } from '../../../services/platform/errands';
-import { passLink } from '../../../services/sharing/passLink';
+import { withSystemScreen } from '../../../utils/systemScreens';
+import { passText } from '../../../utils/passText';
 import { pressEach } from '../../../testing/insuredWorker';
 import { renderApp } from '../../../testing/renderApp';
 import { maskedLogin } from '../maskedLogin';
@@ -83,7 +83,7 @@ test.each([
   ['a clock set back', -60_000, true],
 ])('a trip to the camera that ends after %s', async (_, elapsed, locks) => {
   await openWithPin();
-  await asErrand(async () => {
+  await withSystemScreen(async () => {
     await become('background');
     jest.setSystemTime(Date.now() + elapsed);
   });
@@ -94,7 +94,7 @@ test.each([
 test('sending a link takes no PIN, though Android answers before it leaves, but the next absence does', async () => {
   await openWithPin();
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await passLink('https://example.test/s/token');
+  await passText('https://example.test/s/token');
   await become('background');
   await become('active');
   expect(isLocked()).toBe(false);

@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 import { nextStamp } from '../../../../domain/sync/stamps.js';
 import { addDays, dayAt } from '../../../../domain/calendar/index.js';
 import { renderApp } from '../../../testing/renderApp';
-import { formValuesOf, profileBody } from '../profileValues';
+import { formValuesOf, profileBody } from '../../../components/profile/profileValues';
 
 const GRANT = { accessToken: 'access', refreshToken: 'refresh', user: { id: 'u1', login: 'botir' } };
 const RECOVERY_CODE = 'ABCD-EFGH-JKMN-PQRS';

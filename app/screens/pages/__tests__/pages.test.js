@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { sampleRecord } from '../../../../domain/documents/__tests__/samples.js';
-import english from '../../../i18n/en/common.json';
+import english from '../../../../languages/en/screens/common.json';
 import { intakeOf } from '../../../services/intake/intakeOf';
 import { cachedFile } from '../../../testing/cachedFile';
 import { renderApp } from '../../../testing/renderApp';

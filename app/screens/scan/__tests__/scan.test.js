@@ -76,7 +76,7 @@ test('a shot goes through the web view, and only confirming saves the passport a
   expect(engine.alive).toBe(0);
 });
 
-test('case 2: a red number is refused until its repair is taken, and a failed print blocks nothing', async () => {
+test('a red number is refused until its repair is taken, and a failed print blocks nothing', async () => {
   const { records } = await openApp();
   reads(misread(printZone('TD3'), 1, 2, 'O'));
   engine.methods.loadAddOn = () => Promise.reject(new Error('No WebAssembly'));

@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { html } from '../../../../domain/html.js';
 import { ConfirmContext } from '../../../components/ConfirmProvider';
-import { usePrinter } from '../../../hooks/usePrinter';
+import { usePrinter } from '../../../hooks/files/usePrinter';
 import '../../../i18n';
 import { cachedFiles, sharedPdfs } from '../../../testing/printingMock';
 

@@ -1,5 +1,5 @@
 import { addDays, addMonths } from '../../../../domain/calendar/index.js';
-import { toLatin } from '../../../../domain/toLatin.js';
+import { transliterate } from '../../../../domain/transliterate.js';
 import { drawSignature } from '../artwork.js';
 import { ROW_STYLES, createTypesetter, drawStamp } from './typesetter.js';
 import { dotted } from './worker.js';
@@ -17,7 +17,7 @@ export function migrationCard(random, worker) {
     (day) => dotted(day).replace(/20(\d\d)$/, '$1'),
     (day) => dotted(day).replaceAll('.', '/'),
   ]);
-  const inBoth = (name) => `${name}/${toLatin(name)}`.toUpperCase();
+  const inBoth = (name) => `${name}/${transliterate(name)}`.toUpperCase();
 
   function draw(pen) {
     const set = createTypesetter(pen, random, {

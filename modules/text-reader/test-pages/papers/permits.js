@@ -1,6 +1,6 @@
 import { addDays, addMonths } from '../../../../domain/calendar/index.js';
 import { checkDigit } from '../../../../domain/passport/characters.js';
-import { toLatin } from '../../../../domain/toLatin.js';
+import { transliterate } from '../../../../domain/transliterate.js';
 import { drawPortrait } from '../artwork.js';
 import { write } from '../fonts.js';
 import { createTypesetter, drawQrCode } from './typesetter.js';
@@ -111,7 +111,7 @@ export function visa(random, worker) {
   const checked = (text) => text + checkDigit(text);
   const short = (day) => day.slice(2).replaceAll('-', '');
   const zone = [
-    toLatin(`V<RUS${worker.surname}<<${worker.givenName}`).toUpperCase(),
+    transliterate(`V<RUS${worker.surname}<<${worker.givenName}`).toUpperCase(),
     `${checked(series + number)}IND${checked(short(worker.birthDate))}M${checked(short(expiryDate))}`,
   ];
   const [entries, entriesRu] = random.pick([

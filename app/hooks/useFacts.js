@@ -1,1 +1,0 @@
-export { useSituation as useFacts } from './useSituation';

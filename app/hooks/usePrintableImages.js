@@ -1,7 +1,0 @@
-import { printableImages } from '../services/printing/printableImages';
-import { useImages } from './useImages';
-
-export function usePrintableImages() {
-  const images = useImages();
-  return (ids) => printableImages(images, ids);
-}
