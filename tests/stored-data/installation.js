@@ -1,9 +1,17 @@
-// A server and a phone on the files of one folder, run by the code of any checkout.
+// A server and a phone on the files of one folder.
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
+import { createDatabase } from '../../app/database/database.js';
+import { openAccount } from '../../app/services/account.js';
+import { situationOf } from '../../app/services/situation.js';
+import { createApp } from '../../backend/src/app.js';
+import { readConfig } from '../../backend/src/config.js';
+import { openDatabase } from '../../backend/src/db/database.js';
+import { createServices } from '../../backend/src/services/index.js';
+import { paperSummary } from '../../domain/documents/index.js';
+import { defaultReference } from '../../domain/reference/index.js';
 import { connectionTo } from '../sync/device.js';
 
 const QUIET = { info() {}, warn() {}, error: (entry) => assert.fail(JSON.stringify(entry)) };
@@ -18,16 +26,14 @@ async function renderPicture(source, { maxSide }) {
 }
 
 /** With `demo`, the providers are stand-ins, yet the data is kept in `folder`. */
-export async function openInstallation({ checkout, folder, startAt, demo = false }) {
-  const load = (path) => import(pathToFileURL(join(checkout, path)));
+export async function openInstallation({ folder, startAt, demo = false }) {
   let time = Date.parse(startAt);
   const now = () => (time += 1);
 
-  const config = { ...(await load('backend/src/config.js')).readConfig({ DATA_DIR: folder }), demo };
-  const db = await (await load('backend/src/db/database.js')).openDatabase(config.databaseFile);
-  const { createServices } = await load('backend/src/services/index.js');
+  const config = { ...readConfig({ DATA_DIR: folder }), demo };
+  const db = await openDatabase(config.databaseFile);
   const services = await createServices({ db, config, log: QUIET, now });
-  const app = (await load('backend/src/app.js')).createApp({ services, config, log: QUIET });
+  const app = createApp({ services, config, log: QUIET });
   const closers = [() => db.destroy()];
 
   function clientFor(accessToken) {
@@ -52,9 +58,8 @@ export async function openInstallation({ checkout, folder, startAt, demo = false
   /** The app's own store and sync. Without a `file`, it is a new phone. */
   async function openPhone({ user, accessToken }, { deviceId, file }) {
     const sqlite = new Sqlite(file ? join(folder, file) : ':memory:');
-    const database = await (await load('app/database/database.js')).createDatabase(connectionTo(sqlite));
+    const database = await createDatabase(connectionTo(sqlite));
     const client = clientFor(accessToken);
-    const { openAccount } = await load('app/services/account.js');
     const parts = { database, user, client, deviceId, now, renderPicture, onReferenceVersion() {} };
     const account = await openAccount(parts);
     closers.unshift(() => account.close().then(() => sqlite.close()));
@@ -71,13 +76,11 @@ export async function openInstallation({ checkout, folder, startAt, demo = false
 
   /** What the rules make of a phone's records. */
   async function situationOn({ records }, today) {
-    const { defaultReference } = await load('domain/reference/index.js');
-    return (await load('app/services/situation.js')).situationOf(records, defaultReference, today);
+    return situationOf(records, defaultReference, today);
   }
 
   async function meaningOf(phone, today) {
     const situation = await situationOn(phone, today);
-    const { paperSummary } = await load('domain/documents/index.js');
     const papers = situation.documents.map((document) => paperSummary(document, situation));
     return Object.fromEntries(
       papers.map(({ document, status, expiryDate }) => [document.id, [status, expiryDate]]),
@@ -88,5 +91,5 @@ export async function openInstallation({ checkout, folder, startAt, demo = false
     for (const closeOne of closers) await closeOne();
   }
 
-  return { load, now, app, post: clientFor().post, openPhone, situationOn, meaningOf, close };
+  return { now, app, post: clientFor().post, openPhone, situationOn, meaningOf, close };
 }

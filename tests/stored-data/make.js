@@ -1,5 +1,4 @@
-// Usage: node tests/stored-data/make.js [CHECKOUT]
-// Writes sets/<the checkout's version>/ with that checkout's own code. The default is this one.
+// Writes sets/<this version>/. Run it once for each release.
 import assert from 'node:assert/strict';
 import {
   appendFileSync,
@@ -11,21 +10,20 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { exportVault } from '../../app/services/backup/exportVault.js';
 import { ROOT } from '../../scripts/lib/run.js';
 import { contentsOf } from './contents.js';
 import { openInstallation } from './installation.js';
-import { storeBasics, storeServices, storeUnsent } from './worker.js';
+import { storeBasics, storeEventsAndSlips, storeServices, storeUnsent } from './worker.js';
 
 const TODAY = '2027-01-06';
 const CREDENTIALS = { login: 'Botir Namunaev', password: 'a stored password' };
 
-const checkout = resolve(process.argv[2] ?? ROOT);
-const { version } = JSON.parse(readFileSync(join(checkout, 'package.json'), 'utf8'));
+const { version } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 const target = join(ROOT, 'tests/stored-data/sets', version);
 assert.ok(!existsSync(target), `${target} exists, and a release's set never changes.`);
-const isFirstRelease = version === '0.1.0';
 
 const folder = mkdtempSync(join(tmpdir(), 'stored-data-'));
 process.on('exit', () => rmSync(folder, { recursive: true }));
@@ -38,7 +36,6 @@ function kindsOnPhone() {
 }
 
 async function writeExport(site, phone) {
-  const { exportVault } = await site.load('app/services/backup/exportVault.js');
   await exportVault({
     account: phone,
     user: { id: phone.user.id, login: phone.user.login },
@@ -49,14 +46,15 @@ async function writeExport(site, phone) {
   });
 }
 
-const site = await openInstallation({ checkout, folder, startAt: `${TODAY}T09:00:00Z`, demo: true });
+const site = await openInstallation({ folder, startAt: `${TODAY}T09:00:00Z`, demo: true });
 const grant = await site.post('/auth/sign-up', CREDENTIALS);
 const phone = await site.openPhone(grant, { deviceId: 'phone', file: 'device.sqlite' });
 await storeBasics(site, phone);
-if (!isFirstRelease) await storeServices(site, phone, grant);
+await storeServices(site, phone, grant);
+await storeEventsAndSlips(site, phone);
 const onServer = await contentsOf(phone, kindsOnPhone());
 const localValues = await storeUnsent(site, phone);
-if (!isFirstRelease) await writeExport(site, phone);
+await writeExport(site, phone);
 
 const expected = {
   today: TODAY,

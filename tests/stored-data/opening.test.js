@@ -30,7 +30,7 @@ for (const version of readdirSync(SETS)) {
   async function openCopy(t) {
     const folder = temporaryFolder(t);
     cpSync(set, folder, { recursive: true });
-    const site = await openInstallation({ checkout: ROOT, folder, startAt: `${today}T15:00:00Z` });
+    const site = await openInstallation({ folder, startAt: `${today}T15:00:00Z` });
     t.after(site.close);
     return site;
   }

@@ -1,6 +1,14 @@
 // What one invented worker has stored, written through the functions of the release that makes the set.
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { COMPLETE_VALUES, sampleBody, sampleRecord } from '../../domain/documents/__tests__/samples.js';
+import { documentFromValues } from '../../domain/documents/index.js';
+import { eraseItem, trashDocument, trashPage } from '../../domain/documents/trash.js';
+import { eventEdit } from '../../domain/events/index.js';
+import { progressAfter } from '../../domain/exam/progress.js';
+import { finishedRecords, startMock } from '../../domain/exam/mock.js';
+import { QUESTIONS } from '../../domain/forms/questions.js';
+import { items } from '../../scripts/lib/examBank.js';
 
 const ENTRY = '2026-11-20';
 const OTHER_PAPERS = {
@@ -31,22 +39,16 @@ async function addPage(phone, documentId, order = 0) {
   return phone.records.get('page', id);
 }
 
-async function startExam({ load, now }) {
-  const { items } = await load('scripts/lib/examBank.js');
-  const { startMock } = await load('domain/exam/mock.js');
+async function startExam({ now }) {
   const mock = startMock({ id: randomUUID(), items, progress: new Map(), now: now() });
   const answered = (task, position) =>
     position < 3 ? { ...task, given: [task.item.answer].flat()[0] } : task;
   return { ...mock, tasks: mock.tasks.map(answered), position: 3 };
 }
 
-/** Documents of each type, a deleted one, pages, steps, a trip and the exam: all that 0.1.0 can hold. */
+/** Documents of each type, a deleted one, pages, steps, a trip and the exam. */
 export async function storeBasics(site, phone) {
   const { records } = phone;
-  const { COMPLETE_VALUES, sampleBody, sampleRecord } = await site.load(
-    'domain/documents/__tests__/samples.js',
-  );
-  const { finishedRecords } = await site.load('domain/exam/mock.js');
   const profile = { language: 'uz', status: 'patent', citizenship: 'UZB', region: '77', entryDate: ENTRY };
   const done = { state: 'done', doneAt: '2026-11-23T10:00:00.000Z', doneOn: '2026-11-23', forEntry: ENTRY };
   await records.saveAll([
@@ -67,10 +69,8 @@ export async function storeBasics(site, phone) {
   await phone.syncAll();
 }
 
-async function storeVault({ load, now, openPhone }, phone, grant) {
+async function storeVault({ now, openPhone }, phone, grant) {
   const { records } = phone;
-  const { documentFromValues } = await load('domain/documents/index.js');
-  const { eraseItem, trashDocument, trashPage } = await load('domain/documents/trash.js');
   const instant = new Date(now()).toISOString();
   for (const [type, values] of Object.entries(OTHER_PAPERS))
     await records.save('document', randomUUID(), documentFromValues(type, values));
@@ -111,12 +111,11 @@ async function storePayments(phone) {
   });
 }
 
-/** What 0.2.0 adds: other papers, the trash, a lost version, payments, a check, chat, paperwork and a share. */
+/** Other papers, the trash, a lost version, payments, a check, chat, paperwork and a share. */
 export async function storeServices(site, phone, grant) {
   const { client, records } = phone;
   await storeVault(site, phone, grant);
   await storePayments(phone);
-  const { QUESTIONS } = await site.load('domain/forms/questions.js');
   function answersIn(record) {
     const asked = Object.values(QUESTIONS).filter(({ input, home }) => input === 'text' && home === record);
     return Object.fromEntries(asked.map(({ name }) => [name, `Ответ ${name}`]));
@@ -139,9 +138,31 @@ export async function storeServices(site, phone, grant) {
   await phone.syncAll();
 }
 
+/** Events, a flattened page with its whole photo, bank slips, a helped answer and the study plan. */
+export async function storeEventsAndSlips({ now }, phone) {
+  const { records } = phone;
+  const { id, ...page } = await addPage(phone, 'patent-1');
+  const corners = [0.1, 0.9].flatMap((y) => [y, 1 - y].map((x) => [x, y]));
+  const photo = { photoImageId: (await addImage(phone)).imageId, photoSize: { width: 30, height: 40 } };
+  const slip = { oktmo: '45000000', amountMinor: 890_000, scannedOn: '2027-01-05' };
+  await records.saveAll([
+    eventEdit(['moved', '2027-01-04'], { type: 'moved', day: '2027-01-04', toHotel: false }),
+    eventEdit(['lost', 'insurance'], { type: 'lost', day: '2027-01-03', subject: 'insurance' }),
+    { kind: 'page', id, body: { ...page, ...photo, corners } },
+    { kind: 'paymentSlip', id: 'slip', body: { ...slip, imageId: (await addImage(phone)).imageId } },
+    { kind: 'slipDetails', id: '77', body: { ownRate: { year: 2027, monthlyKopecks: 890_000 } } },
+    {
+      kind: 'examProgress',
+      id: items.at(-1).id,
+      body: progressAfter(null, { right: true, helped: true }, now()),
+    },
+    { kind: 'examPlan', id: 'plan', body: { examDate: '2027-02-01', readsCyrillic: true, reminderHour: 20 } },
+  ]);
+  await phone.syncAll();
+}
+
 /** What only the phone has: an unsent edit and photo, a draft, and a mock exam under way. */
 export async function storeUnsent(site, phone) {
-  const { sampleBody } = await site.load('domain/documents/__tests__/samples.js');
   await phone.records.save('document', 'insurance-1', sampleBody('insurance', { insurer: 'Не отправлено' }));
   await addPage(phone, 'insurance-1');
   const localValues = {
