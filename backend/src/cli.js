@@ -20,9 +20,9 @@ const USAGE = `Usage: work-permit-assistant admin COMMAND (in a checkout: npm ru
 The settings must be the same as the server's.`;
 
 const SESSIONS_ENDED =
-  'Every worker must sign in again. Passwords, recovery codes and deleted accounts are back as in the backup: see docs/operating.md.';
+  'Every worker must sign in again. Passwords, recovery codes and deleted accounts are back as in the backup: see docs/server/operating.md.';
 const LATER_PAYMENTS =
-  'Payments made after the backup come back only from a phone that saw them paid. Compare with your payment gateway: see docs/operating.md.';
+  'Payments made after the backup come back only from a phone that saw them paid. Compare with your payment gateway: see docs/server/operating.md.';
 
 // npm runs scripts from the project's root, and notes here where the operator was.
 const operatorPath = (file) => resolve(process.env.INIT_CWD ?? '.', file);

@@ -32,7 +32,7 @@ async function serve(db, config) {
   await services.imageStore.assertUsable();
   if (!knowsOwnAddress(config)) log.warn('Workers cannot make share links until PUBLIC_URL is set.');
   if (await services.reference.hidesNewerBundle()) {
-    log.warn('This release has newer reference tables than the imported ones. See docs/operating.md.');
+    log.warn('This release has newer reference tables than the imported ones. See docs/server/operating.md.');
   }
 
   const server = await listen(createApp({ services, config, log }), config);

@@ -7,12 +7,12 @@ import { readDocumentNumber, readPersonalNumber } from './fields/numbers.js';
 import { toVerdict } from './readings.js';
 import { readZone } from './zone.js';
 
-// Calibrated for modules/text-reader on damaged photos: see docs/passport.md.
+// Calibrated for modules/text-reader on damaged photos: see docs/code/reader.md.
 const DEFAULT_MIN_CONFIDENCE = 0.995;
 
 /**
  * Parses a machine-readable zone into `{format, kind, issuer, fields}`, or null if the lines are not one.
- * Each field is `{value, state, reasons, doubtful, repair}`: see docs/passport.md.
+ * Each field is `{value, state, reasons, doubtful, repair}`: see docs/code/reader.md.
  *
  * `confidences[line][character]` runs from 0 to 1. `today` (YYYY-MM-DD) settles the centuries.
  * No content of `lines` or `confidences` makes it throw.

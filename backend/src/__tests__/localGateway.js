@@ -19,7 +19,7 @@ export const FAULTS = {
 };
 
 /**
- * A gateway on this machine that keeps docs/providers.md. It does the work of each call, and then answers
+ * A gateway on this machine that keeps docs/server/providers.md. It does the work of each call, and then answers
  * through `fault`, if one is set, with `override` laid over the right reply.
  */
 export async function openGateway(test) {

@@ -38,7 +38,7 @@ const instructions = ({ language, opening, articles, today, status, dates }) =>
     ...articles.map(({ title, text }) => `\n${title}\n${text}`),
   ].join('\n');
 
-/** A model behind an OpenAI-compatible endpoint. docs/providers.md says what it is sent. */
+/** A model behind an OpenAI-compatible endpoint. docs/server/providers.md says what it is sent. */
 export function createAssistantModel({ model, ...settings }) {
   const gateway = createGateway(settings);
   return {

@@ -38,7 +38,7 @@ function statusOf(payment, reply) {
   };
 }
 
-/** The operator's payment gateway. docs/providers.md has the contract. */
+/** The operator's payment gateway. docs/server/providers.md has the contract. */
 export function createPaymentGateway(settings) {
   const gateway = createGateway({ ...settings, maxBytes: MAX_REPLY_BYTES });
 

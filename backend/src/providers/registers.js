@@ -10,7 +10,7 @@ const answerSchema = (kind) =>
     detail: string().nullable().max(1000),
   }).required();
 
-/** The operator's gateway to the official registers. docs/providers.md has the contract. */
+/** The operator's gateway to the official registers. docs/server/providers.md has the contract. */
 export function createRegistersGateway(settings) {
   const gateway = createGateway(settings);
   return {

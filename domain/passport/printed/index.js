@@ -33,7 +33,7 @@ function findSuggestions(lines, values, { kind, today }) {
 }
 
 /**
- * Adds what `readPrinted` saw to what `parseMrz` gave, changing neither: see docs/printed-zone.md.
+ * Adds what `readPrinted` saw to what `parseMrz` gave, changing neither: see docs/code/reader.md.
  * A field found only in print comes as `compare`, with its `box` on the page. A field of the zone that the
  * print contradicts keeps its value, stops being `sure` and gains `printed: {value, box}`.
  */

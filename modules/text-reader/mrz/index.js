@@ -52,7 +52,7 @@ function readPlacement(pyramid, placement) {
 
 /**
  * Finds and reads the machine-readable zone in `{width, height, data}` RGBA pixels, at any angle.
- * Gives `{lines, confidences, cells, geometry, problem}`, or `{lines: null, problem}`: see docs/passport.md.
+ * Gives `{lines, confidences, cells, geometry, problem}`, or `{lines: null, problem}`: see docs/code/reader.md.
  */
 export function readZone(pixels) {
   const pyramid = buildPyramid(pixels);

@@ -1,4 +1,4 @@
-// Trains the reader's networks, one a thread, and writes their weights. See docs/passport.md.
+// Trains the reader's networks, one a thread, and writes their weights. See docs/code/reader.md.
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';

@@ -1,4 +1,4 @@
-// Trains the network that tells which way up a letter stands, and writes its weights. See docs/reading-papers.md.
+// Trains the network that tells which way up a letter stands, and writes its weights. See docs/code/reader.md.
 import { writeFileSync } from 'node:fs';
 import { decodePhoto } from '../../../scripts/lib/photo.js';
 import { toGrey } from '../image/grey.js';

@@ -23,7 +23,7 @@ async function furnishedWorker(site) {
   return worker;
 }
 
-function movesOf(page, check) {
+export function movesOf(page, check) {
   const see = (testId) => visible(page, testId).first().waitFor();
   async function tap(...testIds) {
     for (const testId of testIds) await visible(page, testId).first().click();
