@@ -62,7 +62,10 @@ function rowsOf(lines) {
     const misfits = rows.map((row) => {
       const last = lastOf(lastOf(row).words);
       if (first.box.x < last.box.x + last.box.width - 2 * last.box.height) return Infinity;
-      return Math.abs(middleOf(first) - middleOf(last)) / Math.min(first.box.height, last.box.height);
+      const heights = [first.box.height, last.box.height];
+      // A caption in small letters is level with a form's boxes anywhere between their top and bottom.
+      const halfBox = line.isBoxed || lastOf(row).isBoxed ? Math.max(...heights) / 2 : 0;
+      return Math.abs(middleOf(first) - middleOf(last)) / Math.max(halfBox, Math.min(...heights));
     });
     const least = Math.min(...misfits);
     if (least < 0.9) rows[misfits.indexOf(least)].push(line);

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { PAGE, read, valuesOn } from './printed.js';
+import { toSheet } from '../sheet.js';
+import { PAGE, linesOf, read, valuesOn } from './printed.js';
 
 const PATENT_FRONT = `ПАТЕНТ
 серия 50 № 2612345678
@@ -154,4 +155,11 @@ test('no jumble of captions and values makes any kind throw, or gives a box off 
     ),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test("a small caption stays in the row of a form's tall boxes", () => {
+  const lines = linesOf('[120]   квартира   [262]');
+  for (const { isBoxed, words } of lines)
+    Object.assign(words[0].box, isBoxed ? { y: 0, height: 32 } : { y: 22, height: 10 });
+  assert.equal(toSheet(lines).text, '120\tквартира\t262\n');
 });
