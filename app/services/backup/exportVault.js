@@ -39,14 +39,14 @@ export async function exportVault({ account: { records, images }, write, onProgr
     const bytes = await images.bytes(id);
     if (bytes) {
       imageFiles[id] = `${path}.${endingOf(bytes)}`;
-      await zip.add(imageFiles[id], bytes, 0);
+      await zip.add(imageFiles[id], bytes);
     } else missingImageIds.push(id);
   }
   const data = exportedData({ ...about, rows, imageFiles, missingImageIds, exportedAt: records.now() });
   await nextTask();
   const pieces = await mapWithPauses(jsonPieces(data, RECORD_DEPTH), strToU8);
   await nextTask();
-  await zip.add(DATA_FILE, concatBytes(...pieces, strToU8('\n')), 6);
+  await zip.add(DATA_FILE, concatBytes(...pieces, strToU8('\n')));
   zip.end();
   return missingImageIds.length;
 }
