@@ -96,7 +96,7 @@ test("someone who can't read Cyrillic starts with the letters, and the flag less
   await page.getByTestId('header-back').click();
   await page.getByTestId('exam-lessons').click();
   await page.getByTestId('lesson-symbols').click();
-  await page.getByTestId('picture-in-lesson').locator('svg').last().scrollIntoViewIfNeeded();
+  await page.getByTestId('picture-in-lesson').locator('img').last().scrollIntoViewIfNeeded();
   await site.shot(page, 'exam-hi-lessons');
 });
 

@@ -1,17 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedProps, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { isConvex } from '../../../domain/pages/convex.js';
 import { fittedSize } from '../../../domain/pages/geometry.js';
 import { CONTROL_HEIGHT as HANDLE } from '../../theme/metrics';
 import { palette, viewfinder } from '../../theme/palette';
-import { StoredImage } from '../StoredImage';
 import { Magnifier } from './Magnifier';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 const { accent } = palette.light;
 
 function outlineOf(points, { width, height }) {
@@ -53,7 +50,8 @@ function Handle({ index, points, held, size: { width, height }, onChange }) {
 }
 
 /** A whole photo with the paper's four `corners` on it, to drag. A magnifier shows what the finger covers. */
-export function CornerFrame({ page, box, label, corners, onChange }) {
+export function CornerFrame({ page, box, label, corners, onChange, StoredImage, Svg, Path }) {
+  const AnimatedPath = useMemo(() => Animated.createAnimatedComponent(Path), [Path]);
   const size = fittedSize(page, { width: box.width - HANDLE, height: box.height - HANDLE });
   const points = useSharedValue(corners);
   const held = useSharedValue(null);
@@ -74,7 +72,7 @@ export function CornerFrame({ page, box, label, corners, onChange }) {
           <Handle key={index} {...{ index, points, held, size, onChange }} />
         ))}
       </View>
-      <Magnifier imageId={page.imageId} stageWidth={box.width} {...{ points, held, size }} />
+      <Magnifier imageId={page.imageId} stageWidth={box.width} {...{ points, held, size, StoredImage }} />
     </GestureHandlerRootView>
   );
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { palette, viewfinder } from '../../theme/palette';
-import { StoredImage } from '../StoredImage';
 
 const LENS = 116;
 const RIM = 3;
@@ -10,7 +9,7 @@ const MARGIN = 8;
 const ZOOM = 3;
 
 /** The photo around the `held` corner, enlarged, on the side of the stage that the finger is not on. */
-export function Magnifier({ imageId, size, stageWidth, points, held }) {
+export function Magnifier({ imageId, size, stageWidth, points, held, StoredImage }) {
   const [width, height] = [size.width * ZOOM, size.height * ZOOM];
   const lens = useAnimatedStyle(() => {
     const isOnLeft = points.get()[held.get() ?? 0][0] < 0.5;

@@ -3,7 +3,6 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fittedSize } from '../../../domain/pages/geometry.js';
-import { StoredImage } from '../StoredImage';
 
 // In widths of the stage, since a tall page starts far narrower than that.
 const WIDEST = 6;
@@ -22,7 +21,7 @@ function keptInSight(shift, length, room) {
  * Pinch or tap twice to zoom, drag to look around, and swipe to turn the page while it is whole. It opens
  * on `focus`, a box in fractions of the page, if there is one.
  */
-export function ZoomablePage({ page, box: { width, height }, label, focus, onSwipe }) {
+export function ZoomablePage({ page, box: { width, height }, label, focus, onSwipe, StoredImage }) {
   const size = fittedSize(page, { width, height });
   const fullWidth = width / size.width;
   const scale = useSharedValue(focus ? fullWidth * clamp(0.6 / focus.width, 1, AFTER_DOUBLE_TAP) : 1);

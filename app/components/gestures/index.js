@@ -1,7 +1,11 @@
 // gesture-handler and reanimated are a megabyte of JavaScript, so they come with the first part that needs them.
 import { useEffect, useState } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { fittedSize } from '../../../domain/pages/geometry.js';
 import { StoredImage } from '../StoredImage';
+
+// Handed to the parts, since what two late chunks both import is moved into the start-up bundle.
+const SHARED = { StoredImage, Svg, Path };
 
 let parts = null;
 
@@ -18,7 +22,7 @@ function onDemand(name, Still) {
         () => setPart(() => Still),
       );
     }, []);
-    return Part ? <Part {...props} /> : null;
+    return Part ? <Part {...SHARED} {...props} /> : null;
   };
 }
 

@@ -1,1 +1,1 @@
-export { Circle, Ellipse, Line, Path, Polygon, Polyline, Rect, Svg } from 'react-native-svg';
+export { Circle, Ellipse, Line, Path, Polygon, Polyline, Rect, Svg, SvgXml } from 'react-native-svg';

@@ -7,3 +7,7 @@ export const Polygon = 'polygon';
 export const Polyline = 'polyline';
 export const Rect = 'rect';
 export const Svg = 'svg';
+
+export const SvgXml = ({ xml, ...size }) => (
+  <img alt="" src={`data:image/svg+xml,${encodeURIComponent(xml)}`} {...size} />
+);

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SvgXml } from 'react-native-svg';
 import { FoldingSection, Row, Stack, Text } from '../../components/kit';
+import { SvgXml } from '../../components/kit/svg';
 import { LESSONS, PICTURES } from '../../data/exam';
 import { useExamTexts } from '../../hooks/exam/useExamTexts';
 import { Deferred } from '../../templates/Deferred';

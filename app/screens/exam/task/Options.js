@@ -1,9 +1,9 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import { russianWordsIn } from '../../../../domain/exam/glossary.js';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../../components/kit';
+import { SvgXml } from '../../../components/kit/svg';
 import { PICTURES } from '../../../data/exam';
 import { CONTROL_HEIGHT } from '../../../theme/metrics';
 import { isTextLarge } from '../../../theme/typeScale';
