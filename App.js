@@ -11,7 +11,7 @@ import { Startup } from './app/navigation/Startup';
 import { ThemeNameContext } from './app/theme/useColors';
 import tamaguiConfig from './tamagui.config';
 
-export { beginLaunch } from './app/navigation/launch';
+export { launch } from './app/navigation/launch';
 
 export default function App({ openServices = openConfiguredServices }) {
   const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -1,6 +1,6 @@
 import { blobReading } from './blobReading.js';
 import { withoutBlanking } from './freeSpace.js';
-import { createImageRepository } from './imageRepository.js';
+import { createImageRepository, readImageIndex } from './imageRepository.js';
 import { OWNED_TABLES } from './migrations.js';
 import { NO_CIPHER } from './noCipher.js';
 
@@ -51,10 +51,11 @@ export function createAccountRepository(database, owner, { blobs = blobReading, 
 
     load: () =>
       asOwner(async ({ all }) => {
-        const [rows, values, [progress]] = await Promise.all([
+        const [rows, values, [progress], imageIndex] = await Promise.all([
           all('SELECT * FROM records WHERE owner = ?'),
           all('SELECT key, value FROM local_values WHERE owner = ?'),
           all('SELECT value FROM sync_progress WHERE owner = ?'),
+          readImageIndex({ all }),
         ]);
         const bodies = await decryptColumn(rows, 'body');
         const contents = await decryptColumn(values, 'value');
@@ -62,6 +63,7 @@ export function createAccountRepository(database, owner, { blobs = blobReading, 
           rows: rows.map((row, index) => rowFromColumns(row, bodies[index])),
           localValues: Object.fromEntries(values.map(({ key }, index) => [key, contents[index]])),
           progress: progress ? JSON.parse(progress.value) : null,
+          imageIndex,
         };
       }),
 

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { codedError } from '../utils/codedError.js';
-import { allowShrinking, shrink } from './freeSpace.js';
+import { allowShrinking, canShrink, shrink } from './freeSpace.js';
 import { MIGRATIONS } from './migrations.js';
 
 // expo-sqlite passes on only SQLite's words. A browser over its quota gives the second.
@@ -27,11 +27,15 @@ export async function createDatabase(connection, migrations = MIGRATIONS) {
       }
     });
 
-  // Without this, a wiped passport number would stay readable in the file's free pages.
-  await connection.execAsync('PRAGMA secure_delete = ON');
-  const [{ user_version: applied }] = await connection.getAllAsync('PRAGMA user_version', []);
+  // Asked together, since in a browser each step of each statement is a trip to the store's worker.
+  const [[{ user_version: applied }], isShrinkable] = await Promise.all([
+    connection.getAllAsync('PRAGMA user_version', []),
+    canShrink(connection),
+    // Without this, a wiped passport number would stay readable in the file's free pages.
+    connection.execAsync('PRAGMA secure_delete = ON'),
+  ]);
   if (applied > migrations.length) throw codedError('storeTooNew');
-  await allowShrinking(connection);
+  if (!isShrinkable) await allowShrinking(connection);
   for (let number = applied + 1; number <= migrations.length; number += 1) {
     await transaction(async (sql) => {
       await sql.execAsync(migrations[number - 1]);

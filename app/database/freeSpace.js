@@ -11,11 +11,10 @@ async function pragma(connection, name) {
   return Number(Object.values(row)[0]);
 }
 
-const canShrink = async (connection) => (await pragma(connection, 'auto_vacuum')) === INCREMENTAL;
+export const canShrink = async (connection) => (await pragma(connection, 'auto_vacuum')) === INCREMENTAL;
 
 /** Lets the file shrink. One made by 0.2.0 must be rebuilt for that, which waits for a launch with enough room. */
 export async function allowShrinking(connection) {
-  if (await canShrink(connection)) return;
   await connection.execAsync('PRAGMA auto_vacuum = INCREMENTAL');
   const usedPages = (await pragma(connection, 'page_count')) - (await pragma(connection, 'freelist_count'));
   if (usedPages * (await pragma(connection, 'page_size')) <= MAX_REBUILT_BYTES)

@@ -1,6 +1,14 @@
 const MARK_SENT = 'INSERT OR REPLACE INTO sent_images (owner, id, epoch) VALUES (?, ?, ?)';
 const MARK_UNSENT = 'DELETE FROM sent_images WHERE owner = ? AND id = ?';
 
+/** Maps each stored image to the epoch of the server that holds it, or null while it is unsent. */
+export async function readImageIndex({ all }) {
+  const rows = await all(
+    'SELECT id, epoch FROM images LEFT JOIN sent_images USING (owner, id) WHERE owner = ?',
+  );
+  return new Map(rows.map(({ id, epoch }) => [id, epoch]));
+}
+
 /** One account's images. They are BLOBs, so they depend on no file path and no cache. */
 export function createImageRepository({ asOwner, shrink, cipher, blobs: { select, toBytes } }) {
   const readColumn = (column) => async (id) => {
@@ -22,14 +30,7 @@ export function createImageRepository({ asOwner, shrink, cipher, blobs: { select
   }
 
   return {
-    /** Maps each stored image to the epoch of the server that holds it, or null while it is unsent. */
-    loadIndex: () =>
-      asOwner(async ({ all }) => {
-        const rows = await all(
-          'SELECT id, epoch FROM images LEFT JOIN sent_images USING (owner, id) WHERE owner = ?',
-        );
-        return new Map(rows.map(({ id, epoch }) => [id, epoch]));
-      }),
+    loadIndex: () => asOwner(readImageIndex),
     bytes: readColumn('bytes'),
     thumbnail: readColumn('thumbnail'),
     save: ({ id, sentEpoch, thumbnail, bytes }) =>

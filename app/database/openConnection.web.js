@@ -4,14 +4,18 @@ import { codedError } from '../utils/codedError';
 // A reloaded page's worker lets go of the files a moment after the page itself has gone.
 const LOCK_WAIT_MS = 2000;
 
-/** Resolves once this tab holds the lock, which it keeps until it closes. */
-function holdLock(name) {
+/** Whether this tab has got the lock, which it then keeps until it closes. */
+function requestLock(name, options) {
   return new Promise((resolve, reject) => {
-    navigator.locks
-      .request(name, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => new Promise(() => resolve()))
-      .catch(reject);
+    const keep = (lock) => (lock ? new Promise(() => resolve(true)) : resolve(false));
+    navigator.locks.request(name, options, keep).catch(reject);
   });
 }
+
+// A free lock is taken with no time limit, which a slow phone's own start-up could outlast.
+const holdLock = async (name) =>
+  (await requestLock(name, { ifAvailable: true })) ||
+  requestLock(name, { signal: AbortSignal.timeout(LOCK_WAIT_MS) });
 
 let isLockHeld = false;
 

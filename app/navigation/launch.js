@@ -4,6 +4,7 @@ import { switchLanguage } from '../i18n';
 import { createServices } from '../services/createServices';
 import { readStoredLanguage } from '../services/storedLanguage';
 import { onceSuccessfully } from '../utils/onceSuccessfully';
+import { afterPaint } from '../utils/scheduling';
 
 let releaseNetwork;
 // The first screen needs nothing from the backend, so requests, and the loading of axios, follow it.
@@ -23,4 +24,8 @@ export const loadStoredLanguage = async () => {
 };
 
 /** Lets the store open and the texts load while React starts. Startup asks for both again, and reports a failure. */
-export const beginLaunch = () => Promise.allSettled([openConfiguredServices(), loadStoredLanguage()]);
+export function launch(startReact) {
+  Promise.allSettled([openConfiguredServices(), loadStoredLanguage()]);
+  // A browser starts the store's worker only once the page's own thread is free for a moment.
+  afterPaint(startReact);
+}

@@ -36,8 +36,9 @@ export async function openAccount({
   const localValues = createLocalValues(repository, loaded.localValues);
   const vault = () => ({ documents: records.list('document'), pages: records.list('page') });
   const urgentIds = () => urgentImageIds(vault());
-  const images = await openImages({
+  const images = openImages({
     repository: repository.images,
+    index: loaded.imageIndex,
     replica,
     client,
     renderPicture,

@@ -3,8 +3,8 @@ import { createObservable } from '../../utils/observable.js';
 import { unlessStorageFull } from '../../utils/unlessStorageFull.js';
 
 /** The repository with a live index: a Map of each image on this phone to its `sentEpoch`. */
-export async function openImageStore(repository) {
-  const index = createObservable(await repository.loadIndex());
+export function openImageStore(repository, loadedIndex) {
+  const index = createObservable(loadedIndex);
   let isClosed = false;
 
   async function write(statement, change) {

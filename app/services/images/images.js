@@ -13,8 +13,8 @@ const asUnreadable = (cause) => Promise.reject(codedError('unreadableImage', { c
 export const asDataUri = async (bytes) => bytes && `data:image/jpeg;base64,${await encodeBase64(bytes)}`;
 
 /** One account's images, and the PDFs that some came from: stored on this phone, and exchanged with the backend. */
-export async function openImages({ repository, replica, client, renderPicture, urgentIds, unconfirmedIds }) {
-  const store = await openImageStore(repository);
+export function openImages({ repository, index, replica, client, renderPicture, urgentIds, unconfirmedIds }) {
+  const store = openImageStore(repository, index);
   const { hold, ...transfers } = createImageTransfers({
     store,
     replica,
