@@ -36,3 +36,5 @@ export { AddPapersScreen } from './intake/AddPapersScreen';
 export { IncomingFiles } from './intake/IncomingFiles';
 export { PaperCameraScreen } from './intake/PaperCameraScreen';
 export { SheetScreen } from './intake/SheetScreen';
+// In the exam's own chunk it would share react-native-svg with this one, which would move that to start-up.
+export { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
