@@ -134,8 +134,7 @@ export function nextOf({ deadlines, steps, duties, inRussia, today }) {
   const undated = [...(inRussia ? steps : []), ...duties.filter(({ kind }) => STEP_KINDS[kind].loss)]
     .filter(({ isOpen, dueDate }) => isOpen && !dueDate)
     .map((step) => completed(aboutStep(step), today));
-  return [...deadlines.filter(({ isRenewed }) => !isRenewed), ...undated].reduce(
-    (best, each) => (best && urgencyOf(best) <= urgencyOf(each) ? best : each),
-    null,
-  );
+  // Of two on one day, the payment leads, as its money takes days to arrive.
+  const byUrgency = (a, b) => urgencyOf(a) - urgencyOf(b) || Boolean(b.payBy) - Boolean(a.payBy);
+  return [...deadlines.filter(({ isRenewed }) => !isRenewed), ...undated].sort(byUrgency)[0] ?? null;
 }

@@ -43,6 +43,8 @@ test('a worker with no signal starts at once, and later makes an account under a
   await tap(page, 'connect-submit');
   await page.getByText('This login is taken').waitFor();
   await page.getByTestId('connect-login').fill(WORKER.login);
+  // The button moves as the error goes.
+  await page.getByText('This login is taken').waitFor({ state: 'detached' });
   await tap(page, 'connect-submit');
   await writeCodeDown(page);
   await openPassport(page);

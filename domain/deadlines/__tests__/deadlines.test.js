@@ -33,6 +33,13 @@ test('a payment moves the next one under the same id, until the twelfth month', 
   assert.deepEqual(besidesSteps(paying(payment(11))), ['2028-01-30 document patent']);
 });
 
+test('the payment leads a step that is due on the same day', () => {
+  const documents = [patent('2027-01-31', 2)];
+  const { deadlines, next } = worker({ entryDate: null }, { documents, today: '2027-03-20' });
+  assert.deepEqual([deadlines[0].source, deadlines[0].dueDate], ['step', '2027-03-30']);
+  assert.deepEqual(linesOf([next]), ['2027-03-30 patentPayment patentPayment']);
+});
+
 test('a lapsed patent is listed once, as its missed payment, with any visa-free days that remain', () => {
   const lapsed = (today) => worker({}, { documents: [patent('2027-01-31', 1)], today });
   const missed = '2027-02-27 patentPayment patentPayment';
