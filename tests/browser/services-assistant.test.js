@@ -19,8 +19,9 @@ test('acceptance 11: the assistant answers from the guide, and offline says that
   const worker = await site.newWorker({
     profile: { status: 'patent', citizenship: 'UZB', region: '77', entryDate: '2027-01-03' },
   });
-  const page = await site.openPage({ now: '2027-01-06T12:00:00+03:00' });
+  const page = await site.openPage({ now: '2027-01-06T12:00:00+03:00', serviceWorkers: 'allow' });
   await site.signIn(page, worker);
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
   await page.getByTestId('quick-assistant').click();
   await page.getByTestId('assistant-banner').waitFor();
 

@@ -5,6 +5,7 @@ import { openBackend, policy } from './support.js';
 
 const HOUR_MS = 3_600_000;
 const QUERY = { birthDate: '1994-04-12', passportNumber: 'FA0000001', passportIssueDate: '2020-01-10' };
+const SHARE = { documentIds: ['insurance-1'], days: 1, utcOffsetMinutes: 180 };
 
 const USES = {
   checkResult: {
@@ -20,8 +21,7 @@ const USES = {
   share: {
     times: 35,
     everyMs: 24 * HOUR_MS,
-    use: ({ shares }, userId) =>
-      shares.create(userId, { documentIds: ['insurance-1'], days: 1 }, 'https://permits.example'),
+    use: ({ shares }, userId) => shares.create(userId, SHARE, 'https://permits.example'),
   },
 };
 
@@ -39,6 +39,8 @@ for (const [kind, { times, everyMs, use }] of Object.entries(USES)) {
       return (await db.selectFrom('records').select('id').where('kind', '=', kind).execute()).length;
     }
     assert.equal(await rowsAfter(times), await rowsAfter(5));
-    assert.deepEqual(await services.serverRecords.read(grant.user.id).get(kind, latest.id), latest);
+    // The assistant's reply also carries its question, which is a record of its own.
+    const { question, ...record } = latest;
+    assert.deepEqual(await services.serverRecords.read(grant.user.id).get(kind, latest.id), record);
   });
 }
