@@ -116,7 +116,7 @@ test('the page screens fit a small phone in Russian, Tajik and Hindi', async (t)
     const { x, y, width, height } = await page.getByTestId('viewer-delete').boundingBox();
     assert.ok(x + width <= 360 && y + height <= 640);
     await page.getByTestId('viewer-crop').click();
-    await page.locator('img').filter({ visible: true }).waitFor();
+    await page.locator('img').filter({ visible: true }).first().waitFor();
     await site.shot(page, `pages-crop-${language}`);
     await goBack(page);
     await goBack(page);
