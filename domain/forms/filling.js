@@ -85,12 +85,10 @@ function fillRow(spec, situation) {
 export function fillForm(template, situation) {
   const form = FORMS[template];
   const applies = ({ when }) => when?.(situation) ?? true;
-  const sections = form.sections
-    .filter(applies)
-    .map((section) => ({
-      ...section,
-      rows: section.rows.filter(applies).map((row) => fillRow(row, situation)),
-    }));
+  const sections = form.sections.filter(applies).map((section) => ({
+    ...section,
+    rows: section.rows.filter(applies).map((row) => fillRow(row, situation)),
+  }));
   const rows = sections.flatMap((section) => section.rows);
   const { letters, overflows = {} } = form.blank ? letterBlank(form.blank, rows) : {};
   // An earlier patent is named precisely because it has ended.
